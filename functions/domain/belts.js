@@ -1,0 +1,91 @@
+import { MEDAL_PLACINGS } from './constants.js';
+import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from './dates.js';
+import { filterSessionsBetween, sumMinutes } from './load.js';
+
+export const BELT_FLOORS = {
+  white: 0,
+  yellow: 100,
+  orange: 200,
+  green: 350,
+  blue: 500,
+  brown: 750,
+  black: 1000,
+};
+export const BELTS = Object.keys(BELT_FLOORS);
+
+export const MINUTES_PER_POINT = 10;
+export const POINTS_PER_COMPETITION = 20;
+export const POINTS_PER_MEDAL = 30;
+
+const PACE_WINDOW_DAYS = 56;
+const PACE_MIN_DAYS = 14;
+const PACE_MIN_SESSIONS = 4;
+
+export function hasMedal(competition) {
+  return MEDAL_PLACINGS.includes(String(competition.placing));
+}
+
+/** Returns the { minutes, competitions, medals } totals that beltStanding takes. */
+export function countBeltTotals({ sessions, competitions }) {
+  return {
+    minutes: sumMinutes(sessions),
+    competitions: competitions.length,
+    medals: competitions.filter(hasMedal).length,
+  };
+}
+
+/** `progress` runs from 0 to 1 within the current belt. At black, `nextBelt` is null. */
+export function beltStanding({ startingBelt, minutes, competitions, medals }) {
+  const sources = {
+    start: BELT_FLOORS[startingBelt],
+    training: Math.floor(minutes / MINUTES_PER_POINT),
+    competitions: competitions * POINTS_PER_COMPETITION,
+    medals: medals * POINTS_PER_MEDAL,
+  };
+  const points = sources.start + sources.training + sources.competitions + sources.medals;
+  const reachedCount = BELTS.filter((belt) => BELT_FLOORS[belt] <= points).length;
+  const belt = BELTS[reachedCount - 1];
+  const nextBelt = BELTS[reachedCount] ?? null;
+  if (!nextBelt) return { belt, points, sources, nextBelt, pointsToNext: null, progress: 1 };
+
+  const pointsToNext = BELT_FLOORS[nextBelt] - points;
+  const progress = (points - BELT_FLOORS[belt]) / (BELT_FLOORS[nextBelt] - BELT_FLOORS[belt]);
+  return { belt, points, sources, nextBelt, pointsToNext, progress };
+}
+
+export function isHigherBelt(belt, otherBelt) {
+  return BELT_FLOORS[belt] > BELT_FLOORS[otherBelt];
+}
+
+/**
+ * Returns `totals` after one record of `collection` changes from `before` to `after`.
+ * `before` is null for a create and `after` is null for a delete.
+ */
+export function applyChangeToTotals(totals, { collection, before, after }) {
+  const countRecord = (record) =>
+    countBeltTotals({ sessions: [], competitions: [], [collection]: record ? [record] : [] });
+  const removed = countRecord(before);
+  const added = countRecord(after);
+  return {
+    minutes: totals.minutes - removed.minutes + added.minutes,
+    competitions: totals.competitions - removed.competitions + added.competitions,
+    medals: totals.medals - removed.medals + added.medals,
+  };
+}
+
+/** Returns the weeks that `points` take at the pace of the last 8 weeks, or null on thin history. */
+export function estimateWeeksToEarn(points, sessions, today) {
+  const windowStart = shiftDate(today, 1 - PACE_WINDOW_DAYS);
+  const recentSessions = filterSessionsBetween(sessions, windowStart, today);
+  if (recentSessions.length < PACE_MIN_SESSIONS) return null;
+
+  const hasOlderSessions = sessions.some((session) => session.localDate < windowStart);
+  const firstDate = hasOlderSessions
+    ? windowStart
+    : recentSessions.map((session) => session.localDate).sort()[0];
+  const dayCount = countDaysBetween(firstDate, today) + 1;
+  if (dayCount < PACE_MIN_DAYS) return null;
+
+  const pointsPerDay = sumMinutes(recentSessions) / MINUTES_PER_POINT / dayCount;
+  return Math.max(1, Math.round(points / pointsPerDay / DAYS_PER_WEEK));
+}

@@ -1,0 +1,54 @@
+// A "date" is a YYYY-MM-DD string, which sorts and compares lexicographically.
+// An "instant" is epoch milliseconds. `utcOffsetMin` is positive east of Greenwich.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+export const MS_PER_MINUTE = 60_000;
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the date of `instant` in the time zone of this process. */
+export function toLocalDate(instant) {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the date of `instant` at a fixed UTC offset. */
+export function toDateAtOffset(instant, utcOffsetMin) {
+  return new Date(instant + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 10);
+}
+
+export function shiftDate(date, dayCount) {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function countDaysBetween(earlierDate, laterDate) {
+  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+}
+
+export function mondayOf(date) {
+  return toLocalDate(startOfISOWeek(parseISO(date)));
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(date) {
+  return getISODay(parseISO(date)) - 1;
+}
+
+export function listWeekDates(monday) {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDate(monday, index));
+}
+
+/** Returns `weekCount` consecutive Mondays, oldest first, ending with `lastMonday`. */
+export function listMondays(lastMonday, weekCount) {
+  return Array.from({ length: weekCount }, (_, index) =>
+    shiftDate(lastMonday, (index + 1 - weekCount) * DAYS_PER_WEEK),
+  );
+}
+
+/** Returns the YYYY-MM prefix of `date`. */
+export function toMonth(date) {
+  return date.slice(0, 7);
+}

@@ -1,0 +1,78 @@
+import { GYM_FOCUSES } from './constants.js';
+import { mondayOf } from './dates.js';
+import { computeLoad, groupSessionsByWeek, sumLoad, sumMinutes } from './load.js';
+import { apportionTotal, compareValues } from './math.js';
+
+function mapFocuses(getValue) {
+  return Object.fromEntries(GYM_FOCUSES.map((focus, index) => [focus, getValue(focus, index)]));
+}
+
+function filterGymSessions(sessions) {
+  return sessions.filter((session) => session.kind === 'gym');
+}
+
+/** Splits each gym session's minutes and load evenly among its focuses. Results are unrounded. */
+export function focusTotals(sessions) {
+  const totals = mapFocuses(() => ({ minutes: 0, load: 0, sessions: 0 }));
+  for (const session of filterGymSessions(sessions)) {
+    const focusCount = session.gymFocus.length;
+    for (const focus of session.gymFocus) {
+      totals[focus] ??= { minutes: 0, load: 0, sessions: 0 };
+      totals[focus].minutes += session.durationMin / focusCount;
+      totals[focus].load += computeLoad(session) / focusCount;
+      totals[focus].sessions += 1;
+    }
+  }
+  return totals;
+}
+
+/** Returns { [focus]: date }, with null for a focus that was never trained. */
+export function findLastTrainedDates(sessions) {
+  const lastDates = mapFocuses(() => null);
+  for (const { gymFocus, localDate } of filterGymSessions(sessions)) {
+    for (const focus of gymFocus) {
+      if (lastDates[focus] === null || localDate > lastDates[focus]) lastDates[focus] = localDate;
+    }
+  }
+  return lastDates;
+}
+
+/** Returns { focus, lastDate } for the least recently trained focus. Never trained comes first. */
+export function findLeastRecentFocus(sessions) {
+  const lastDates = findLastTrainedDates(sessions);
+  return GYM_FOCUSES.map((focus) => ({ focus, lastDate: lastDates[focus] })).sort((first, second) =>
+    compareValues(first.lastDate ?? '', second.lastDate ?? ''),
+  )[0];
+}
+
+/** Returns the gym totals with integer shares by focus that sum to them exactly. */
+export function computeFocusShares(sessions) {
+  const gymSessions = filterGymSessions(sessions);
+  const totals = focusTotals(gymSessions);
+  const minutes = sumMinutes(gymSessions);
+  const load = sumLoad(gymSessions);
+  const minuteWeights = GYM_FOCUSES.map((focus) => totals[focus].minutes);
+  const loadWeights = GYM_FOCUSES.map((focus) => totals[focus].load);
+  const minuteParts = apportionTotal(minutes, minuteWeights);
+  const loadParts = apportionTotal(load, loadWeights);
+  const minutePercents = apportionTotal(100, minuteWeights);
+  const loadPercents = apportionTotal(100, loadWeights);
+
+  const byFocus = mapFocuses((focus, index) => ({
+    sessions: totals[focus].sessions,
+    minutes: minuteParts[index],
+    load: loadParts[index],
+    minutesPercent: minutePercents[index],
+    loadPercent: loadPercents[index],
+  }));
+  return { sessions: gymSessions.length, minutes, load, byFocus };
+}
+
+/** Returns the focus shares of the last `weekCount` weeks, in total and for each week. */
+export function summarizeFocusBalance(sessions, today, weekCount) {
+  const weeks = groupSessionsByWeek(sessions, mondayOf(today), weekCount);
+  return {
+    ...computeFocusShares(weeks.flatMap((week) => week.sessions)),
+    weeks: weeks.map((week) => ({ monday: week.monday, ...computeFocusShares(week.sessions) })),
+  };
+}

@@ -1,0 +1,27 @@
+export function sumValues(values) {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Splits the integer `total` in proportion to `weights` by the largest remainder method. */
+export function apportionTotal(total, weights) {
+  const weightSum = sumValues(weights);
+  if (weightSum === 0) return weights.map(() => 0);
+
+  const exactParts = weights.map((weight) => (weight * total) / weightSum);
+  const parts = exactParts.map(Math.floor);
+  const indexesByRemainder = [...parts.keys()].sort(
+    (first, second) => (exactParts[second] % 1) - (exactParts[first] % 1) || first - second,
+  );
+  for (const index of indexesByRemainder.slice(0, total - sumValues(parts))) parts[index] += 1;
+  return parts;
+}
+
+/** Sort comparator for numbers, dates and ids. Unlike localeCompare, it ignores the locale. */
+export function compareValues(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,0 +1,109 @@
+// Each parser takes text as typed and returns { value } or { error }. `error` is shown to the user.
+import { LIMITS, TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from './constants.js';
+
+// Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali keypads.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
+
+/** Converts full-width characters and non-Latin digits to ASCII, and trims. */
+function normalizeInput(text) {
+  return [...(text ?? '').normalize('NFKC').replace('\u066b', '.')]
+    .map((character) => {
+      const codePoint = character.codePointAt(0);
+      const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint < start + 10);
+      return zero ? codePoint - zero : character;
+    })
+    .join('')
+    .trim();
+}
+
+/** Counts Unicode code points, as firestore.rules does. */
+export function countCharacters(text) {
+  return [...text].length;
+}
+
+/** Empty text gives { value: null }. */
+export function parseDistanceKm(text) {
+  const input = normalizeInput(text);
+  if (input === '') return { value: null };
+
+  const digits = input.replace(/\s*km$/i, '');
+  if (!/^[-−]?[\d.,]+$/.test(digits) || !/\d/.test(digits)) {
+    return { error: 'Enter the distance as a number of kilometres, like 4.3.' };
+  }
+  if (/[.,].*[.,]/.test(digits)) {
+    return { error: 'Use only one decimal separator, like 4.3 or 4,3.' };
+  }
+  const value = Number(digits.replace(',', '.').replace('−', '-'));
+  if (value <= 0) return { error: 'The distance must be more than 0 km.' };
+  if (value > LIMITS.distanceKm.max) return { error: 'The distance can be 1,000 km at most.' };
+  return { value };
+}
+
+function parseInteger(digits, { min, max }, error) {
+  const value = Number(digits);
+  return /^\d+$/.test(digits) && value >= min && value <= max ? { value } : { error };
+}
+
+export function parseDurationMin(text) {
+  const { min, max } = LIMITS.durationMin;
+  const error = `Enter whole minutes, from ${min} to ${max}.`;
+  return parseInteger(normalizeInput(text), LIMITS.durationMin, error);
+}
+
+/** Empty text gives { value: 0 }. */
+export function parseBoutCount(text) {
+  const { min, max } = LIMITS.bouts;
+  const error = `Enter a whole number, from ${min} to ${max}.`;
+  return parseInteger(normalizeInput(text) || '0', LIMITS.bouts, error);
+}
+
+export function parseTeamCode(text) {
+  const value = normalizeInput(text)
+    .toUpperCase()
+    .replace(/[\s\u2010-\u2015\u2212-]/g, '')
+    .replace(/0/g, 'O')
+    .replace(/1/g, 'I');
+  if (![...value].every((character) => TEAM_CODE_ALPHABET.includes(character))) {
+    return {
+      error: `A team code has ${TEAM_CODE_LENGTH} characters: letters A–Z and digits only.`,
+    };
+  }
+  if (value.length !== TEAM_CODE_LENGTH) {
+    return { error: `A team code has ${TEAM_CODE_LENGTH} characters. This has ${value.length}.` };
+  }
+  return { value };
+}
+
+export function parseEmail(text) {
+  const value = normalizeInput(text).toLowerCase();
+  return EMAIL_PATTERN.test(value)
+    ? { value }
+    : { error: 'Enter an email address, like name@example.com.' };
+}
+
+export function parseNewPassword(text) {
+  const { min } = LIMITS.password;
+  return text.length >= min ? { value: text } : { error: `Use at least ${min} characters.` };
+}
+
+function createTextParser({ min, max }, tooShortError) {
+  return (text) => {
+    const value = text.trim();
+    const length = countCharacters(value);
+    if (length < min) return { error: tooShortError };
+    if (length <= max) return { value };
+    const [limit, excess] = [max, length - max].map((count) => count.toLocaleString('en-US'));
+    return { error: `The limit is ${limit} characters. Shorten this by ${excess}.` };
+  };
+}
+
+export const parseDisplayName = createTextParser(LIMITS.displayName, 'Enter your name.');
+export const parseTeamName = createTextParser(
+  LIMITS.teamName,
+  `Enter a team name of at least ${LIMITS.teamName.min} characters.`,
+);
+export const parseEventName = createTextParser(LIMITS.eventName, 'Enter the name of the event.');
+export const parseWeightClass = createTextParser(LIMITS.weightClass);
+export const parseNotes = createTextParser(LIMITS.notes);
+export const parseCoachNote = createTextParser(LIMITS.coachNote, 'Write a note first.');

@@ -1,0 +1,53 @@
+// A session start is { startedAt, localDate, utcOffsetMin }. The stored offset fixes its date and
+// clock time for every viewer, in every time zone.
+import { parseISO } from 'date-fns/parseISO';
+import { MS_PER_MINUTE, toLocalDate } from './dates.js';
+
+/** Returns the session start for `instant` in the time zone of this process. */
+export function createStart(instant) {
+  return {
+    startedAt: instant,
+    localDate: toLocalDate(instant),
+    // Subtraction instead of negation: Firestore stores -0 as a double, which the rules reject.
+    utcOffsetMin: 0 - new Date(instant).getTimezoneOffset(),
+  };
+}
+
+/** Returns the session start for a clock time in the time zone of this process. */
+export function createStartAt(localDate, minuteOfDay) {
+  return createStart(parseISO(localDate).setHours(0, minuteOfDay));
+}
+
+/** Returns the clock time of a session start, as minutes after its own midnight. */
+export function getMinuteOfDay({ startedAt, utcOffsetMin }) {
+  const clockTime = new Date(startedAt + utcOffsetMin * MS_PER_MINUTE);
+  return clockTime.getUTCHours() * 60 + clockTime.getUTCMinutes();
+}
+
+/** Changes the date or clock time of `start`. A start from another time zone keeps its offset. */
+export function moveStart(start, changes) {
+  const { localDate = start.localDate, minuteOfDay = getMinuteOfDay(start) } = changes;
+  const { utcOffsetMin } = start;
+  if (createStart(start.startedAt).utcOffsetMin === utcOffsetMin) {
+    return createStartAt(localDate, minuteOfDay);
+  }
+  const startedAt = Date.parse(localDate) + (minuteOfDay - utcOffsetMin) * MS_PER_MINUTE;
+  return { startedAt, localDate, utcOffsetMin };
+}
+
+export function getEndInstant({ startedAt, durationMin }) {
+  return startedAt + durationMin * MS_PER_MINUTE;
+}
+
+/**
+ * Returns another session that shares more than one minute with `session`, or undefined.
+ * Durations are rounded to minutes, so back-to-back sessions can share up to one.
+ */
+export function findOverlappingSession(sessions, session) {
+  return sessions.find((other) => {
+    const overlapMs =
+      Math.min(getEndInstant(other), getEndInstant(session)) -
+      Math.max(other.startedAt, session.startedAt);
+    return overlapMs > MS_PER_MINUTE && other.id !== session.id;
+  });
+}

@@ -1,0 +1,95 @@
+// Infers an athlete's timetable from the same weekday of recent weeks.
+import { DAYS_PER_WEEK, shiftDate, toLocalDate } from './dates.js';
+import { filterSessionsBetween } from './load.js';
+import {
+  createStartAt,
+  findOverlappingSession,
+  getEndInstant,
+  getMinuteOfDay,
+} from './sessionTime.js';
+
+const LOOKBACK_WEEKS = 4;
+// With 2 of 4 weeks required, a slot expires after three missed weeks.
+const MIN_WEEK_COUNT = 2;
+const START_TOLERANCE_MIN = 60;
+const ROUNDING_MIN = 5;
+
+function computeRoundedMedian(values) {
+  const median = [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+  return median < ROUNDING_MIN ? median : Math.round(median / ROUNDING_MIN) * ROUNDING_MIN;
+}
+
+function isSameSlot(first, second) {
+  return (
+    first.kind === second.kind &&
+    Math.abs(getMinuteOfDay(first) - getMinuteOfDay(second)) < START_TOLERANCE_MIN
+  );
+}
+
+/** Groups sessions by kind and start time. A group holds at most one session for each date. */
+function groupBySlot(sessions) {
+  const groups = [];
+  for (const session of sessions) {
+    const group = groups.find((candidate) => isSameSlot(candidate[0], session));
+    if (!group) groups.push([session]);
+    else if (!group.some(({ localDate }) => localDate === session.localDate)) group.push(session);
+  }
+  return groups;
+}
+
+/** Returns the session with the most frequent choices. The first in `sessions` wins a tie. */
+function findTypicalSession(sessions) {
+  const toChoiceKey = ({ judoType, gymFocus, cardioMode }) =>
+    `${judoType} ${gymFocus} ${cardioMode}`;
+  const countMatches = (session) =>
+    sessions.filter((other) => toChoiceKey(other) === toChoiceKey(session)).length;
+  return sessions.reduce((typical, session) =>
+    countMatches(session) > countMatches(typical) ? session : typical,
+  );
+}
+
+function listSlots(sessions, date) {
+  const earlierDates = Array.from({ length: LOOKBACK_WEEKS }, (_, index) =>
+    shiftDate(date, -(index + 1) * DAYS_PER_WEEK),
+  );
+  const sameWeekdaySessions = sessions
+    .filter((session) => earlierDates.includes(session.localDate))
+    .sort((first, second) => second.startedAt - first.startedAt);
+
+  return groupBySlot(sameWeekdaySessions)
+    .filter((group) => group.length >= MIN_WEEK_COUNT)
+    .map((group) => {
+      const { kind, judoType, gymFocus, cardioMode } = findTypicalSession(group);
+      const minuteOfDay = computeRoundedMedian(group.map(getMinuteOfDay));
+      return {
+        key: `${date}_${kind}_${minuteOfDay}`,
+        kind,
+        judoType,
+        gymFocus,
+        cardioMode,
+        durationMin: computeRoundedMedian(group.map((session) => session.durationMin)),
+        ...createStartAt(date, minuteOfDay),
+      };
+    });
+}
+
+function isSlotLogged(slot, sessions) {
+  const sameDaySessions = sessions.filter((session) => session.localDate === slot.localDate);
+  return (
+    sameDaySessions.some((session) => isSameSlot(session, slot)) ||
+    findOverlappingSession(sameDaySessions, slot) !== undefined
+  );
+}
+
+/** Returns the usual slots of today and yesterday that ended before `now` unlogged, latest first. */
+export function findUnloggedSlots(sessions, now) {
+  const today = toLocalDate(now);
+  const yesterday = shiftDate(today, -1);
+  const firstDate = shiftDate(yesterday, -LOOKBACK_WEEKS * DAYS_PER_WEEK);
+  const recentSessions = filterSessionsBetween(sessions, firstDate, today);
+
+  return [today, yesterday]
+    .flatMap((date) => listSlots(recentSessions, date))
+    .filter((slot) => getEndInstant(slot) <= now && !isSlotLogged(slot, recentSessions))
+    .sort((first, second) => second.startedAt - first.startedAt);
+}
