@@ -7,7 +7,23 @@ function createNodeProject(name) {
   };
 }
 
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.js'],
+    resolver: '<rootDir>/test/app/support/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/support/setup.js'],
+  };
+}
+
+// Expo's fetch needs its native module. This keeps Node's fetch, which reaches the emulators.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 module.exports = {
   testTimeout: 60_000,
-  projects: ['domain', 'rules', 'functions', 'sync', 'release', 'dev'].map(createNodeProject),
+  projects: [
+    ...['domain', 'rules', 'functions', 'sync', 'release', 'dev'].map(createNodeProject),
+    ...['ios', 'android'].map(createPhoneProject),
+  ],
 };
