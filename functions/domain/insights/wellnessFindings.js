@@ -1,0 +1,76 @@
+import { LIMITS, WELLNESS_ITEMS } from '../constants.js';
+import { formatDecimal } from '../formatting.js';
+import { WELLNESS_LABELS } from '../labels.js';
+import { sumBy } from '../math.js';
+import { normalizeScores } from '../wellness.js';
+import { PRIORITY } from './priorities.js';
+import { pickVariant } from './wording.js';
+
+const MIN_WEEK_CHECK_INS = 3;
+const MIN_EARLIER_CHECK_INS = 7;
+const MIN_SCORE_CHANGE = 0.5;
+
+const DECLINE_SUGGESTIONS = {
+  sleep: [
+    'Plan an early night before your hardest session next week.',
+    'Next week, move a hard session if it falls after a poor night.',
+  ],
+  energy: [
+    'Save next week’s hardest session for a day when your energy is good.',
+    'On a low-energy day next week, swap hard rounds for technique.',
+  ],
+  soreness: [
+    'Leave an easy day between your hard sessions next week.',
+    'Open next week with light technique rather than hard rounds.',
+  ],
+  mood: [
+    'Make room next week for the kind of session you enjoy most.',
+    'Arrange one session next week with a partner you like working with.',
+  ],
+  stress: [
+    'Keep next week’s plan simple, and count a short session as a win.',
+    'Fit next week’s hard sessions around your busiest days, not on top of them.',
+  ],
+};
+
+function computeMean(checkIns, getScore) {
+  return sumBy(checkIns, getScore) / checkIns.length;
+}
+
+/** Returns { item, improvement } for the item that moved most. A decline is negative. */
+function findLargestChange({ checkIns, earlierCheckIns }) {
+  return WELLNESS_ITEMS.map((item, index) => {
+    const getScore = (checkIn) => normalizeScores(checkIn)[index];
+    const improvement = computeMean(checkIns, getScore) - computeMean(earlierCheckIns, getScore);
+    return { item, improvement };
+  }).sort((first, second) => Math.abs(second.improvement) - Math.abs(first.improvement))[0];
+}
+
+export function describeWellness(context) {
+  const { checkIns, earlierCheckIns } = context;
+  if (checkIns.length < MIN_WEEK_CHECK_INS) return null;
+  if (earlierCheckIns.length < MIN_EARLIER_CHECK_INS) return null;
+
+  const { item, improvement } = findLargestChange(context);
+  if (Math.abs(improvement) < MIN_SCORE_CHANGE) {
+    const text = pickVariant(context, [
+      `Your ${checkIns.length} check-ins were in line with recent weeks.`,
+      `Across ${checkIns.length} check-ins, you felt much as you have lately.`,
+    ]);
+    return { priority: PRIORITY.routine, text };
+  }
+
+  const name = WELLNESS_LABELS[item].toLowerCase();
+  const mean = computeMean(checkIns, (checkIn) => checkIn[item]);
+  const earlierMean = computeMean(earlierCheckIns, (checkIn) => checkIn[item]);
+  const direction = mean > earlierMean ? 'higher' : 'lower';
+  const score = `${formatDecimal(mean)} out of ${LIMITS.wellnessScore.max}`;
+  const text = pickVariant(context, [
+    `Your check-ins put ${name} at ${score}, ${direction} than your recent ${formatDecimal(earlierMean)}.`,
+    `You rated ${name} ${direction} than in recent weeks: ${score}, against ${formatDecimal(earlierMean)}.`,
+  ]);
+  if (improvement > 0) return { priority: PRIORITY.wellnessImprovement, text };
+
+  const suggestion = pickVariant(context, DECLINE_SUGGESTIONS[item]);
+  return { priority: PRIORITY.wellnessDecline, text, suggestion, isCaution: true };
+}
