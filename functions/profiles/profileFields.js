@@ -1,0 +1,64 @@
+// Recomputes the derived fields of a profile. `scope` is { db, transaction, athleteId }.
+import { AggregateField } from 'firebase-admin/firestore';
+import { beltStanding } from '../domain/belts.js';
+import { MEDAL_PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
+import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
+import { computeCheckInFlag } from '../domain/wellness.js';
+import { queryByAthlete, querySessions } from '../shared/documents.js';
+
+async function readAggregate(transaction, query, aggregateField) {
+  const snapshot = await transaction.get(query.aggregate({ value: aggregateField }));
+  return snapshot.data().value;
+}
+
+export function computeBeltFields(startingBelt, beltTotals) {
+  const { belt, points } = beltStanding({ startingBelt, ...beltTotals });
+  return { startingBelt, belt, beltPoints: points, beltTotals };
+}
+
+export async function readBeltTotals({ db, transaction, athleteId }) {
+  const sessionQuery = queryByAthlete(db, 'sessions', athleteId);
+  const competitionQuery = queryByAthlete(db, 'competitions', athleteId);
+  const medalQuery = competitionQuery.where('placing', 'in', MEDAL_PLACINGS);
+  const [minutes, competitions, medals] = await Promise.all([
+    readAggregate(transaction, sessionQuery, AggregateField.sum('durationMin')),
+    readAggregate(transaction, competitionQuery, AggregateField.count()),
+    readAggregate(transaction, medalQuery, AggregateField.count()),
+  ]);
+  return { minutes, competitions, medals };
+}
+
+/** Returns every date that a rolling 7-day load can include at `now`, in any time zone. */
+export function listRecentDates(now) {
+  const latestDate = shiftDate(toDateAtOffset(now, 0), 1);
+  return Array.from({ length: DAYS_PER_WEEK + 2 }, (_, index) => shiftDate(latestDate, -index));
+}
+
+/** Recomputes `changedDates` in `loadByDate`, and drops the dates that are no longer recent. */
+export async function readLoadByDate(scope, { loadByDate, changedDates, now }) {
+  const { db, transaction, athleteId } = scope;
+  const readLoad = (date) =>
+    readAggregate(
+      transaction,
+      queryByAthlete(db, 'sessions', athleteId).where('localDate', '==', date),
+      AggregateField.sum('load'),
+    );
+  const recentLoadByDate = {};
+  for (const date of listRecentDates(now)) {
+    const load = changedDates.includes(date) ? await readLoad(date) : loadByDate[date];
+    if (load > 0) recentLoadByDate[date] = load;
+  }
+  return recentLoadByDate;
+}
+
+export async function readLastSessionDate({ db, transaction, athleteId }) {
+  const { docs } = await transaction.get(querySessions(db, athleteId, 'desc').limit(1));
+  return docs[0]?.get('localDate') ?? null;
+}
+
+export async function readLatestCheckIn({ db, transaction, athleteId }) {
+  const query = queryByAthlete(db, 'checkIns', athleteId).orderBy('date', 'desc').limit(1);
+  const { docs } = await transaction.get(query.select('date', ...WELLNESS_ITEMS));
+  const checkIn = docs[0]?.data();
+  return checkIn ? { ...checkIn, flag: computeCheckInFlag(checkIn) } : null;
+}

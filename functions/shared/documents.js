@@ -1,0 +1,41 @@
+import { FieldPath, FieldValue, Timestamp } from 'firebase-admin/firestore';
+
+/** Converts a document snapshot to a plain record: `id` added, timestamps in epoch milliseconds. */
+export function toRecord(snapshot) {
+  const entries = Object.entries(snapshot.data()).map(([field, value]) => [
+    field,
+    value instanceof Timestamp ? value.toMillis() : value,
+  ]);
+  return { ...Object.fromEntries(entries), id: snapshot.id };
+}
+
+/** Phones sync by `updatedAt`, so every write to a document that they read must set it. */
+export function addUpdatedAt(fields) {
+  return { ...fields, updatedAt: FieldValue.serverTimestamp() };
+}
+
+export function queryByAthlete(db, collection, athleteId) {
+  return db.collection(collection).where('athleteId', '==', athleteId);
+}
+
+/** With `direction` 'asc', the order is that of compareSessions. */
+export function querySessions(db, athleteId, direction) {
+  return queryByAthlete(db, 'sessions', athleteId)
+    .orderBy('localDate', direction)
+    .orderBy('startedAt', direction)
+    .orderBy(FieldPath.documentId(), direction);
+}
+
+export async function readRecords(transaction, query) {
+  const { docs } = await transaction.get(query);
+  return docs.map(toRecord);
+}
+
+/** Deletes a record, and writes the tombstone that removes it from the athlete's phones. */
+export function deleteWithTombstone({ db, transaction, athleteId }, collection, recordId) {
+  transaction.delete(db.doc(`${collection}/${recordId}`));
+  transaction.set(
+    db.doc(`deletions/${athleteId}_${collection}_${recordId}`),
+    addUpdatedAt({ athleteId, collection, recordId }),
+  );
+}

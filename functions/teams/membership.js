@@ -1,0 +1,86 @@
+// firestore.rules grants a coach access by the profile's `coachId`, so one write here grants or
+// revokes all of it.
+import { FieldValue } from 'firebase-admin/firestore';
+import { readActiveUser, requireAthleteProfile, requireCoach } from '../accounts/guards.js';
+import { MS_PER_MINUTE } from '../domain/dates.js';
+import { addUpdatedAt } from '../shared/documents.js';
+import { createCallableError } from '../shared/errors.js';
+
+const MAX_FAILED_JOINS = 10;
+const FAILED_JOIN_WINDOW_MIN = 60;
+
+export const NO_TEAM = {
+  teamId: null,
+  teamName: null,
+  coachId: null,
+  coachName: null,
+  joinedAt: null,
+};
+
+/** Returns the profile's team fields for `code`, or null if no active team has it. */
+async function readTeamByCode(db, transaction, code) {
+  const reservation = await transaction.get(db.doc(`teamCodes/${code}`));
+  if (!reservation.exists) return null;
+  const team = await transaction.get(db.doc(`teams/${reservation.get('teamId')}`));
+  const { name, coachId } = team.data();
+  const coach = await readActiveUser(db, transaction, coachId);
+  return coach && { teamId: team.id, teamName: name, coachId, coachName: coach.displayName };
+}
+
+async function readRecentFailures(transaction, attemptsRef, now) {
+  const failureInstants = (await transaction.get(attemptsRef)).get('failureInstants') ?? [];
+  const windowStart = now - FAILED_JOIN_WINDOW_MIN * MS_PER_MINUTE;
+  return failureInstants.filter((instant) => instant > windowStart);
+}
+
+export async function joinTeam(db, { athleteId, code, now = Date.now() }) {
+  const attemptsRef = db.doc(`joinAttempts/${athleteId}`);
+  const joinedTeam = await db.runTransaction(async (transaction) => {
+    const profile = await requireAthleteProfile(db, transaction, athleteId);
+    if (profile.get('teamId') !== null) {
+      throw createCallableError('already-member', `Athlete ${athleteId} is already in a team.`);
+    }
+    const failureInstants = await readRecentFailures(transaction, attemptsRef, now);
+    if (failureInstants.length >= MAX_FAILED_JOINS) {
+      throw createCallableError(
+        'too-many-attempts',
+        `${MAX_FAILED_JOINS} unknown codes in ${FAILED_JOIN_WINDOW_MIN} minutes. Try again later.`,
+      );
+    }
+
+    const team = await readTeamByCode(db, transaction, code);
+    if (team) {
+      const joinedAt = FieldValue.serverTimestamp();
+      transaction.update(profile.ref, addUpdatedAt({ ...team, joinedAt }));
+    } else {
+      transaction.set(attemptsRef, { failureInstants: [...failureInstants, now] });
+    }
+    return team;
+  });
+
+  // Thrown after the commit, because an error inside the transaction rolls back the failure count.
+  if (!joinedTeam) throw createCallableError('code-not-found', 'Code not found');
+  return { teamId: joinedTeam.teamId, teamName: joinedTeam.teamName };
+}
+
+/** Idempotent: an athlete without a team stays without one. */
+export function leaveTeam(db, { athleteId }) {
+  return db.runTransaction(async (transaction) => {
+    const profile = await requireAthleteProfile(db, transaction, athleteId);
+    transaction.update(profile.ref, addUpdatedAt(NO_TEAM));
+  });
+}
+
+export function removeMember(db, { coachId, athleteId }) {
+  return db.runTransaction(async (transaction) => {
+    await requireCoach(db, transaction, coachId);
+    const profile = await transaction.get(db.doc(`athleteProfiles/${athleteId}`));
+    if (profile.get('coachId') !== coachId) {
+      throw createCallableError(
+        'not-a-member',
+        `Athlete ${athleteId} is not in a team of coach ${coachId}.`,
+      );
+    }
+    transaction.update(profile.ref, addUpdatedAt(NO_TEAM));
+  });
+}
