@@ -1,0 +1,35 @@
+import { DAYS_PER_WEEK, shiftDate, toLocalDate, toMonth } from '../../../functions/domain/dates';
+import { getRecordMonth, USERS } from './collections';
+
+const RECENT_DAY_COUNT = 10 * DAYS_PER_WEEK;
+const FIRST_PAINT_DELAY_MS = 200;
+const MONTHS_PER_SLICE = 12;
+
+function sleep(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+function listItemMonths({ collection, record, base }) {
+  if (collection === USERS) return [];
+  return [record, base].filter(Boolean).map((version) => getRecordMonth(collection, version));
+}
+
+/** Loads what the first frame needs, which does not grow with the history. */
+export async function loadRecentData({ cache, outbox }) {
+  await Promise.all([outbox.load(), cache.loadIndex()]);
+  const firstRecentMonth = toMonth(shiftDate(toLocalDate(Date.now()), -RECENT_DAY_COUNT));
+  // Belt totals need the cached version of each record that an outbox item replaces.
+  const outboxMonths = new Set(outbox.listItems().flatMap(listItemMonths));
+  const isNeeded = (month) => month >= firstRecentMonth || outboxMonths.has(month);
+  await cache.loadMonths(cache.listUnloadedMonths().filter(isNeeded));
+}
+
+/** Loads the remaining months after the first paint, yielding to input events between slices. */
+export async function loadOlderMonths(cache) {
+  // Without a cached account there is nothing to paint until the listeners have started.
+  if (cache.getIndex().user) await sleep(FIRST_PAINT_DELAY_MS);
+  while (cache.listUnloadedMonths().length > 0) {
+    await cache.loadMonths(cache.listUnloadedMonths().slice(0, MONTHS_PER_SLICE));
+    await sleep(0);
+  }
+}

@@ -1,0 +1,28 @@
+import { compareNewestFirst } from './collections';
+import { isDeepEqual } from './isDeepEqual';
+
+/**
+ * Merges `changes`, a Map of id to record (null to remove it), into the sorted `records` without
+ * sorting them again. The array and each record keep their identity unless they changed.
+ */
+export function mergeSortedRecords(collection, records, changes) {
+  if (changes.size === 0) return records;
+  const compare = (record, otherRecord) => compareNewestFirst(collection, record, otherRecord);
+  const insertions = [...changes.values()].filter(Boolean).sort(compare);
+  const merged = [];
+  let insertionIndex = 0;
+
+  for (const record of records) {
+    while (insertionIndex < insertions.length && compare(insertions[insertionIndex], record) <= 0) {
+      const insertion = insertions[insertionIndex];
+      merged.push(isDeepEqual(insertion, record) ? record : insertion);
+      insertionIndex += 1;
+    }
+    if (!changes.has(record.id)) merged.push(record);
+  }
+
+  const result = merged.concat(insertions.slice(insertionIndex));
+  const isUnchanged =
+    result.length === records.length && result.every((record, index) => record === records[index]);
+  return isUnchanged ? records : result;
+}

@@ -1,0 +1,67 @@
+import { startDownloader } from './downloader';
+import { subscribeToReconnect } from './reconnect';
+import { createUploader } from './uploader';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Runs the downloader and the uploader, and restarts them after an error: with exponential backoff,
+ * or at once when the network returns. `onErrorChange` gets the error, then null on recovery.
+ */
+export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange, onErrorChange }) {
+  const uploader = createUploader({ db, uid, cache, outbox, canUpload, onError: handleError });
+  let downloader = null;
+  let retryTimer = null;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let isStopped = false;
+
+  // The SDK cannot cancel a queued write, so items stay in the outbox until the server answers.
+  function canUpload(item) {
+    if (!network.getState().isOnline) return false;
+    return item.wasSent ? downloader.isCaughtUp() : downloader.isConnected();
+  }
+
+  function handleDownload() {
+    onCacheChange();
+    if (retryTimer === null && downloader.isCaughtUp()) onErrorChange(null);
+    uploader.uploadPendingItems();
+  }
+
+  function handleError(error) {
+    if (isStopped || retryTimer !== null) return;
+    retryTimer = setTimeout(restart, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    onErrorChange(error);
+  }
+
+  function restart() {
+    clearTimeout(retryTimer);
+    retryTimer = null;
+    downloader?.stop();
+    downloader = startDownloader({
+      db,
+      uid,
+      cache,
+      onChange: handleDownload,
+      onError: handleError,
+    });
+    uploader.resumeItems();
+  }
+
+  const unsubscribeFromNetwork = subscribeToReconnect(network, () => {
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+    if (retryTimer === null) uploader.uploadPendingItems();
+    else restart();
+  });
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribeFromNetwork();
+    downloader.stop();
+  }
+
+  restart();
+  return { restart, stop, uploadPendingItems: uploader.uploadPendingItems };
+}

@@ -1,0 +1,61 @@
+import { freezeBeltBaseline } from './beltTotals';
+import { applyItemToCache, getCachedVersion, inferSendOutcome } from './itemCache';
+import { writeItemToServer } from './serverWrites';
+
+const MAX_CONCURRENT_UPLOADS = 20;
+
+/**
+ * Sends pending outbox items, one revision of a record at a time. `canUpload(item)` says whether
+ * the connection allows it. An item whose upload throws stays pending until `resumeItems`.
+ */
+export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
+  const activeKeys = new Set();
+  const suspendedKeys = new Set();
+
+  async function completeItem(item) {
+    await cache.flush();
+    await outbox.removeItem(item);
+  }
+
+  async function sendItem(pendingItem) {
+    await freezeBeltBaseline(cache, pendingItem);
+    const base = getCachedVersion(cache, pendingItem);
+    const item = await outbox.updateItem(pendingItem, { wasSent: true, base });
+    if (!item || !canUpload(pendingItem)) return;
+
+    const earliestWriteTime = cache.replica.getLastWriteTime(item.collection, item.id) + 1;
+    const failure = await writeItemToServer({ db, uid }, item);
+    if (failure) {
+      await outbox.updateItem(item, { failure });
+      return;
+    }
+    applyItemToCache(cache, item, earliestWriteTime);
+    await completeItem(item);
+  }
+
+  async function uploadItem(item) {
+    activeKeys.add(item.key);
+    try {
+      const outcome = item.wasSent ? inferSendOutcome(cache, item) : 'unapplied';
+      if (outcome === 'unapplied') await sendItem(item);
+      else if (outcome === 'applied') await completeItem(item);
+      // Either version could be the later one, so both are kept until the user retries or discards.
+      else await outbox.updateItem(item, { failure: 'rejected' });
+    } catch (error) {
+      suspendedKeys.add(item.key);
+      onError(error);
+    }
+    activeKeys.delete(item.key);
+    uploadPendingItems();
+  }
+
+  function uploadPendingItems() {
+    for (const item of outbox.listItems()) {
+      if (activeKeys.size >= MAX_CONCURRENT_UPLOADS) return;
+      const isIdle = !activeKeys.has(item.key) && !suspendedKeys.has(item.key);
+      if (isIdle && !item.failure && canUpload(item)) uploadItem(item);
+    }
+  }
+
+  return { uploadPendingItems, resumeItems: () => suspendedKeys.clear() };
+}
