@@ -1,0 +1,112 @@
+// Each function returns seedAccount options.
+import { getDateDaysAgo, listCompletedWeeks } from '../seed/records.mjs';
+import {
+  createPicker,
+  generateCheckIns,
+  generateSessions,
+  getSaturdayWeeksAgo,
+} from './generators.mjs';
+import { DEMO_LOGINS } from './logins.mjs';
+import { BEGINNER_TIMETABLE, CLUB_TIMETABLE, COMPETITOR_TIMETABLE } from './timetables.mjs';
+
+/** One athlete for each state of a dashboard row: loaded, flagged, injured, absent and new. */
+export function buildSeniorSquad() {
+  const pick = createPicker(81);
+  const today = getDateDaysAgo(0);
+  return [
+    {
+      uid: 'kenji',
+      displayName: 'Kenji Watanabe',
+      startingBelt: 'brown',
+      sessions: generateSessions({ timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 55, pick }),
+      checkIns: [{ date: today }, ...generateCheckIns({ dayCount: 14, pick })],
+      competitions: [
+        {
+          name: 'Northern Open',
+          date: getSaturdayWeeksAgo(5),
+          level: 'national',
+          weightClass: '−73 kg',
+          wins: 5,
+          placing: '1',
+        },
+      ],
+    },
+    {
+      uid: 'sofia',
+      displayName: 'Sofía Álvarez',
+      startingBelt: 'green',
+      sessions: generateSessions({ timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 41, pick }),
+      checkIns: [
+        { date: today, sleep: 2, energy: 2, soreness: 5, mood: 3, stress: 4 },
+        ...generateCheckIns({ dayCount: 14, pick }),
+      ],
+    },
+    {
+      uid: 'luka',
+      displayName: 'Luka Beridze',
+      startingBelt: 'blue',
+      sessions: generateSessions({
+        timetable: CLUB_TIMETABLE,
+        firstDaysAgo: 48,
+        lastDaysAgo: 8,
+        pick,
+      }),
+      checkIns: [{ date: today, soreness: 3, mood: 3 }],
+      injuries: [
+        {
+          bodyPart: 'shoulder',
+          side: 'right',
+          severity: 'severe',
+          status: 'recovering',
+          onsetDate: getDateDaysAgo(8),
+          expectedReturn: getDateDaysAgo(-34),
+          notes: 'Landed on the point of the shoulder. Physio twice a week.',
+        },
+      ],
+    },
+    {
+      uid: 'tom',
+      displayName: 'Tom Whitfield',
+      startingBelt: 'orange',
+      sessions: generateSessions({
+        timetable: BEGINNER_TIMETABLE,
+        firstDaysAgo: 55,
+        lastDaysAgo: 17,
+        pick,
+      }),
+    },
+    {
+      uid: 'amira',
+      displayName: 'Amira Haddad',
+      startingBelt: 'white',
+      sessions: generateSessions({ timetable: BEGINNER_TIMETABLE, firstDaysAgo: 10, pick }),
+      checkIns: [{ date: today, soreness: 4, mood: 5 }],
+    },
+  ];
+}
+
+/** Trains with the seniors and coaches the juniors. */
+export function buildDualRoleAccount() {
+  const pick = createPicker(90);
+  return {
+    uid: DEMO_LOGINS.both.uid,
+    displayName: 'Jonas Lindqvist',
+    isAthlete: true,
+    teamName: 'Riverside Juniors',
+    startingBelt: 'brown',
+    sessions: generateSessions({ timetable: CLUB_TIMETABLE, firstDaysAgo: 41, pick }),
+    checkIns: generateCheckIns({ dayCount: 7, pick }),
+    insightWeeks: listCompletedWeeks(2),
+  };
+}
+
+export function buildJuniorSquad() {
+  const pick = createPicker(48);
+  return [
+    { uid: 'noor', displayName: 'Noor Rahman', startingBelt: 'yellow' },
+    { uid: 'finn', displayName: 'Finn O’Connell', startingBelt: 'white' },
+  ].map((athlete) => ({
+    ...athlete,
+    sessions: generateSessions({ timetable: BEGINNER_TIMETABLE, firstDaysAgo: 27, pick }),
+  }));
+}

@@ -1,0 +1,53 @@
+// npm run seed -- FILE.csv
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { formatCount } from '../../functions/domain/formatting.js';
+import { TEST_PASSWORD } from '../demo/logins.mjs';
+import { connectAdmin, runWithoutTriggers } from '../seed/admin.mjs';
+import { importLog } from '../seed/importLog.mjs';
+import { parseLog } from '../seed/parseLog.mjs';
+import { planImport } from '../seed/planImport.mjs';
+import { getDateDaysAgo } from '../seed/records.mjs';
+import { CommandError, runCommand } from './command.mjs';
+
+function readLogFile(fileName) {
+  // npm runs a script in the project root, and INIT_CWD is where the command was typed.
+  const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileName);
+  return readFile(filePath).catch((cause) => {
+    throw new CommandError(`Cannot read ${filePath} (${cause.code}).`, { cause });
+  });
+}
+
+function printAccount({ email, team, sessions }) {
+  const detail = team ? `coach of "${team.name}"` : formatCount(sessions.length, 'session');
+  console.log(`  ${email}: ${detail}`);
+}
+
+await runCommand(async (signal) => {
+  const fileNames = process.argv.slice(2);
+  if (fileNames.length !== 1) throw new CommandError('Usage: npm run seed -- FILE.csv');
+  const [fileName] = fileNames;
+
+  const { rows, refusals } = parseLog(await readLogFile(fileName), getDateDaysAgo(0));
+  for (const { lineNumber, cause } of refusals)
+    console.warn(`Refused line ${lineNumber}: ${cause}`);
+  if (rows.length === 0) throw new CommandError(`${fileName} has no valid row.`);
+
+  const plan = planImport({ logName: path.parse(fileName).name, rows, now: Date.now() });
+  const admin = connectAdmin();
+  try {
+    await runWithoutTriggers(() =>
+      importLog(admin, plan, (account) => {
+        printAccount(account);
+        signal.throwIfAborted();
+      }),
+    );
+  } finally {
+    await admin.close();
+  }
+
+  console.log(
+    `Loaded ${formatCount(rows.length, 'session')}, moved by ${formatCount(plan.weekCount, 'week')}. ` +
+      `Refused ${formatCount(refusals.length, 'row')}. Every password is ${TEST_PASSWORD}.`,
+  );
+});

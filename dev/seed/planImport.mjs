@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import { LIMITS } from '../../functions/domain/constants.js';
+import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../functions/domain/dates.js';
+import { sumMinutes } from '../../functions/domain/load.js';
+import { createStart, getMinuteOfDay } from '../../functions/domain/sessionTime.js';
+
+const DAY_END_MINUTE = 20 * 60;
+
+function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+/** 'Anna Berg' → 'anna-berg'. A name that loses characters gets a hash, to keep it distinct. */
+function toSlug(name) {
+  const normalizedName = name.normalize('NFKC').toLowerCase();
+  const slug = normalizedName.replace(/[^a-z0-9]+/g, '-');
+  if (/^[a-z0-9 ]+$/.test(normalizedName)) return slug;
+  const hash = createHash('sha256').update(normalizedName).digest('hex').slice(0, 6);
+  return `${slug}-${hash}`.replace(/^-+/, '');
+}
+
+function formatTime(minuteOfDay) {
+  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+}
+
+/** A log has no clock times, so the sessions of a day run back to back until `endMinute`. */
+function scheduleDay(rows, { localDate, endMinute }) {
+  let nextMinute = Math.max(0, endMinute - sumMinutes(rows));
+  return rows.map(({ durationMin, rpe }) => {
+    const time = formatTime(Math.min(nextMinute, endMinute));
+    nextMinute += durationMin;
+    return { kind: 'training', judoType: 'other', localDate, time, durationMin, rpe };
+  });
+}
+
+/**
+ * Turns the rows of the log named `logName` into seedAccount options: { coach, athletes }.
+ * Every date moves by the same `weekCount`, the largest that starts no session after `now`.
+ */
+export function planImport({ logName, rows, now }) {
+  const currentStart = createStart(now);
+  const today = currentStart.localDate;
+  const lastDate = rows
+    .map((row) => row.date)
+    .sort()
+    .at(-1);
+  const weekCount = Math.floor(countDaysBetween(lastDate, today) / DAYS_PER_WEEK);
+
+  const scheduleRows = (athleteRows) =>
+    [...groupBy(athleteRows, (row) => row.date)].flatMap(([date, dayRows]) => {
+      const localDate = shiftDate(date, weekCount * DAYS_PER_WEEK);
+      const endMinute =
+        localDate === today
+          ? Math.min(DAY_END_MINUTE, getMinuteOfDay(currentStart))
+          : DAY_END_MINUTE;
+      return scheduleDay(dayRows, { localDate, endMinute });
+    });
+
+  const logSlug = toSlug(logName);
+  const rowsByUid = groupBy(rows, (row) => `${toSlug(row.athlete)}.${logSlug}`);
+  return {
+    weekCount,
+    coach: {
+      uid: `coach.of.${logSlug}`,
+      displayName: 'Squad coach',
+      teamName: [...`Squad: ${logName}`].slice(0, LIMITS.teamName.max).join(''),
+    },
+    athletes: [...rowsByUid].map(([uid, athleteRows]) => ({
+      uid,
+      displayName: athleteRows[0].athlete,
+      sessions: scheduleRows(athleteRows),
+    })),
+  };
+}

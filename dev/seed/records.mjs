@@ -1,0 +1,95 @@
+// Each builder fills in defaults and applies the app's own validation, so that no seeded record is
+// one that the forms would refuse.
+import {
+  DAYS_PER_WEEK,
+  listMondays,
+  mondayOf,
+  shiftDate,
+  toLocalDate,
+} from '../../functions/domain/dates.js';
+import { createStartAt, moveStart } from '../../functions/domain/sessionTime.js';
+import {
+  validateCheckIn,
+  validateCompetition,
+  validateInjury,
+  validateSession,
+} from '../../functions/domain/validation.js';
+
+/** Returns the date `dayCount` days before today, in the time zone of this process. */
+export function getDateDaysAgo(dayCount) {
+  return shiftDate(toLocalDate(Date.now()), -dayCount);
+}
+
+/** Returns the Mondays of the `weekCount` weeks before this one, oldest first. */
+export function listCompletedWeeks(weekCount) {
+  return listMondays(mondayOf(getDateDaysAgo(DAYS_PER_WEEK)), weekCount);
+}
+
+function unwrapResult({ value, errors }, fields) {
+  if (errors)
+    throw new Error(`Invalid record ${JSON.stringify(fields)}: ${JSON.stringify(errors)}`);
+  return value;
+}
+
+/** `time` is HH:mm, at `utcOffsetMin` if given, else in the time zone of this process. */
+export function buildStart({ localDate, time, utcOffsetMin }) {
+  const [hours, minutes] = time.split(':').map(Number);
+  const minuteOfDay = hours * 60 + minutes;
+  const localStart = createStartAt(localDate, minuteOfDay);
+  if (utcOffsetMin === undefined) return localStart;
+  return moveStart({ ...localStart, utcOffsetMin }, { localDate, minuteOfDay });
+}
+
+/** Defaults to yesterday at 18:00. For today, `time` defaults to 00:00, which is never future. */
+export function buildSession(fields) {
+  const { localDate = getDateDaysAgo(1), utcOffsetMin, durationMin = 60, distanceKm } = fields;
+  const time = fields.time ?? (localDate === getDateDaysAgo(0) ? '00:00' : '18:00');
+  const form = {
+    kind: 'training',
+    judoType: 'randori',
+    gymFocus: ['hypertrophy'],
+    cardioMode: 'run',
+    rpe: 6,
+    notes: '',
+    ...fields,
+    start: buildStart({ localDate, time, utcOffsetMin }),
+    durationMin: String(durationMin),
+    distanceKm: String(distanceKm ?? ''),
+  };
+  return unwrapResult(validateSession(form, Date.now()), fields);
+}
+
+export function buildInjury(fields) {
+  const form = {
+    bodyPart: 'knee',
+    side: 'left',
+    severity: 'minor',
+    status: 'active',
+    onsetDate: getDateDaysAgo(1),
+    expectedReturn: null,
+    notes: '',
+    ...fields,
+  };
+  return unwrapResult(validateInjury(form, getDateDaysAgo(0)), fields);
+}
+
+export function buildCompetition(fields) {
+  const { wins = 0, losses = 0, placing = 'dnp' } = fields;
+  const form = {
+    name: 'County Open',
+    date: getDateDaysAgo(1),
+    level: 'regional',
+    weightClass: '',
+    notes: '',
+    ...fields,
+    wins: String(wins),
+    losses: String(losses),
+    placing: String(placing),
+  };
+  return unwrapResult(validateCompetition(form, getDateDaysAgo(0)), fields);
+}
+
+export function buildCheckIn(fields) {
+  const form = { sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2, ...fields };
+  return { date: fields.date ?? getDateDaysAgo(0), ...unwrapResult(validateCheckIn(form), fields) };
+}
