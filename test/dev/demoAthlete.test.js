@@ -1,0 +1,30 @@
+import { buildDemoAthlete } from '../../dev/demo/athlete.mjs';
+import { buildSession, getDateDaysAgo } from '../../dev/seed/records.mjs';
+import { beltStanding, countBeltTotals } from '../../functions/domain/belts.js';
+import { listWeekDates } from '../../functions/domain/dates.js';
+import { findUnloggedSlots } from '../../functions/domain/usualSessions.js';
+
+const SEED_TIMES = [
+  ...listWeekDates('2026-03-02').map((date) => `${date}T00:01`),
+  '2026-03-08T23:59',
+];
+
+describe.each(SEED_TIMES)('the demo athlete seeded at %s', (seedTime) => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date(seedTime) }));
+  afterEach(() => jest.useRealTimers());
+
+  test('is in the middle of green belt', () => {
+    const athlete = buildDemoAthlete();
+    const { belt, progress } = beltStanding({ ...athlete, ...countBeltTotals(athlete) });
+    expect(belt).toBe('green');
+    expect(progress).toBeGreaterThan(0.3);
+    expect(progress).toBeLessThan(0.7);
+  });
+
+  test("is offered yesterday's randori as a usual session", () => {
+    const sessions = buildDemoAthlete().sessions.map(buildSession);
+    expect(findUnloggedSlots(sessions, Date.now())).toMatchObject([
+      { judoType: 'randori', localDate: getDateDaysAgo(1) },
+    ]);
+  });
+});
