@@ -8,7 +8,7 @@ import {
 /** The sync progress of a phone that has to download the whole history. */
 export const INITIAL_PROGRESS = { cursors: {}, verifiedUntil: 0, isDownloaded: false };
 
-export const EMPTY_INDEX = { ...INITIAL_PROGRESS, totalsByMonth: {}, beltBaseline: null };
+export const EMPTY_INDEX = { ...INITIAL_PROGRESS, totalsByMonth: {} };
 
 function isValidCursor(cursor) {
   return (

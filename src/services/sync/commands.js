@@ -1,7 +1,7 @@
 import { collection as getCollectionReference, doc } from 'firebase/firestore';
 import { isStorableRecord, USERS } from './collections';
 import { toContent } from './documents';
-import { getCachedVersion } from './itemCache';
+import { getCachedContent } from './itemCache';
 
 /** The store's write methods. Each changes only the outbox, so none waits on the network. */
 export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }) {
@@ -11,7 +11,7 @@ export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }
 
   function addChanges(changes) {
     return outbox.addChanges(
-      changes.map((change) => ({ ...change, base: getCachedVersion(cache, change) })),
+      changes.map((change) => ({ ...change, base: getCachedContent(cache, change) })),
     );
   }
 

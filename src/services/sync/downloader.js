@@ -40,7 +40,7 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
   function commitChanges() {
     if (isCaughtUp() && !hasStartedOverlapCheck) {
       hasStartedOverlapCheck = true;
-      cache.updateIndex({ isDownloaded: true, beltBaseline: null });
+      cache.updateIndex({ isDownloaded: true });
       repairOverlap().catch(handleOverlapError);
     }
     cache.flush().catch(onError);
@@ -92,10 +92,5 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
   followAccountDocument(PROFILES, 'profile');
   SYNCED_COLLECTIONS.forEach(followCollection);
 
-  return {
-    stop,
-    isCaughtUp,
-    /** True while the server is answering, and accepts Firestore's current user as `uid`. */
-    isConnected: () => currentCollections.has(USERS) && currentCollections.has(PROFILES),
-  };
+  return { stop, isCaughtUp };
 }

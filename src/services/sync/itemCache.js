@@ -3,10 +3,11 @@ import { USERS } from './collections';
 import { toContent } from './documents';
 import { isDeepEqual } from './isDeepEqual';
 
-/** Returns the cached version of what the item changes, or null. */
-export function getCachedVersion(cache, { collection, id }) {
+/** Returns the cached content of what the item changes, or null. */
+export function getCachedContent(cache, { collection, id }) {
   if (collection === USERS) return { [id]: cache.getIndex().user?.[id] ?? null };
-  return cache.replica.getRecord(collection, id);
+  const record = cache.replica.getRecord(collection, id);
+  return record && toContent(record);
 }
 
 /**
@@ -14,12 +15,12 @@ export function getCachedVersion(cache, { collection, id }) {
  * 'applied', 'unapplied', or 'conflict' if another phone wrote the record before or after it.
  */
 export function inferSendOutcome(cache, item) {
-  const cached = getCachedVersion(cache, item);
+  const cached = getCachedContent(cache, item);
   if (!cached) {
     const hasTombstone = cache.replica.getLastWriteTime(item.collection, item.id) > 0;
     return item.operation === 'delete' && hasTombstone ? 'applied' : 'unapplied';
   }
-  if (item.operation === 'save' && isDeepEqual(toContent(cached), item.record)) return 'applied';
+  if (item.operation === 'save' && isDeepEqual(cached, item.record)) return 'applied';
   return isDeepEqual(cached, item.base) ? 'unapplied' : 'conflict';
 }
 

@@ -16,10 +16,10 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isStopped = false;
 
-  // The SDK cannot cancel a queued write, so items stay in the outbox until the server answers.
-  function canUpload(item) {
-    if (!network.getState().isOnline) return false;
-    return item.wasSent ? downloader.isCaughtUp() : downloader.isConnected();
+  // The SDK cannot cancel a queued write. Being caught up shows that the server accepts the current
+  // user as `uid`, and that the cache reflects every write sent before this launch.
+  function canUpload() {
+    return network.getState().isOnline && downloader.isCaughtUp();
   }
 
   function handleDownload() {

@@ -1,12 +1,11 @@
-import { freezeBeltBaseline } from './beltTotals';
-import { applyItemToCache, getCachedVersion, inferSendOutcome } from './itemCache';
+import { applyItemToCache, getCachedContent, inferSendOutcome } from './itemCache';
 import { writeItemToServer } from './serverWrites';
 
 const MAX_CONCURRENT_UPLOADS = 20;
 
 /**
- * Sends pending outbox items, one revision of a record at a time. `canUpload(item)` says whether
- * the connection allows it. An item whose upload throws stays pending until `resumeItems`.
+ * Sends pending outbox items, one revision of a record at a time, while `canUpload()` holds.
+ * An item whose upload throws stays pending until `resumeItems`.
  */
 export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
   const activeKeys = new Set();
@@ -18,10 +17,9 @@ export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
   }
 
   async function sendItem(pendingItem) {
-    await freezeBeltBaseline(cache, pendingItem);
-    const base = getCachedVersion(cache, pendingItem);
+    const base = getCachedContent(cache, pendingItem);
     const item = await outbox.updateItem(pendingItem, { wasSent: true, base });
-    if (!item || !canUpload(pendingItem)) return;
+    if (!item || !canUpload()) return;
 
     const earliestWriteTime = cache.replica.getLastWriteTime(item.collection, item.id) + 1;
     const failure = await writeItemToServer({ db, uid }, item);
@@ -50,10 +48,11 @@ export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
   }
 
   function uploadPendingItems() {
+    if (!canUpload()) return;
     for (const item of outbox.listItems()) {
       if (activeKeys.size >= MAX_CONCURRENT_UPLOADS) return;
       const isIdle = !activeKeys.has(item.key) && !suspendedKeys.has(item.key);
-      if (isIdle && !item.failure && canUpload(item)) uploadItem(item);
+      if (isIdle && !item.failure) uploadItem(item);
     }
   }
 
