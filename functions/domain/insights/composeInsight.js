@@ -15,7 +15,7 @@ export const INSIGHT_HISTORY_WEEKS = 7;
 
 const MAX_FINDINGS = 3;
 
-// Each takes the week context and returns one finding or null.
+// Each takes the week context and returns one finding or null. The text keeps this order.
 const FINDING_RULES = [
   describeCompetitions,
   describeInjuries,
@@ -34,7 +34,7 @@ const GENERAL_SUGGESTIONS = [
   'Pick one technique to sharpen next week, and note how it goes after each session.',
   'Set one goal for next week’s first session before you step on the mat.',
   'Ask your coach or a partner for one thing to work on next week.',
-  'Choose next week’s training days now, and treat them as appointments.',
+  'Give one practice next week a theme, such as grips or transitions.',
   'After each session next week, note one thing that worked.',
 ];
 
@@ -58,8 +58,8 @@ function rotateItems(items, offset) {
   return items.map((_, index) => items[(index + offset) % items.length]);
 }
 
-function selectFindings(context) {
-  const findings = FINDING_RULES.map((applyRule) => applyRule(context)).filter(Boolean);
+/** Returns the findings to write up, highest priority first. */
+function selectTopFindings(context, findings) {
   const notableFindings = findings
     .filter((finding) => finding.priority > PRIORITY.routine)
     .sort((first, second) => second.priority - first.priority);
@@ -83,11 +83,15 @@ export function composeInsight({ weekStart, sessions, checkIns, injuries, compet
     { weekStart, sessions, checkIns, injuries, competitions },
     INSIGHT_HISTORY_WEEKS,
   );
-  const findings = selectFindings(context);
+  const findings = FINDING_RULES.map((applyRule) => applyRule(context)).filter(Boolean);
+  const topFindings = selectTopFindings(context, findings);
   const paragraphs = [
     describeFigures(context),
-    findings.map((finding) => finding.text).join(' '),
-    selectSuggestion(context, findings),
+    findings
+      .filter((finding) => topFindings.includes(finding))
+      .map((finding) => finding.text)
+      .join(' '),
+    selectSuggestion(context, topFindings),
   ];
   const { minutes, load, sessions: sessionCount, avgRpe } = context.summary;
   return {

@@ -81,6 +81,11 @@ function describeHealedInjuries(context, injuries) {
   };
 }
 
+/** Returns whether `injury` had begun and not yet healed at the end of `date`. */
+function isActiveAfter(injury, date) {
+  return injury.onsetDate <= date && (isInjuryActive(injury) || injury.healedDate > date);
+}
+
 export function describeInjuries(context) {
   const { injuries, monday, sunday } = context;
   const activeInjuries = injuries.filter((injury) => isActiveAfter(injury, sunday));
@@ -88,9 +93,4 @@ export function describeInjuries(context) {
 
   const healedInjuries = injuries.filter((injury) => wasInjuredBetween([injury], monday, sunday));
   return healedInjuries.length > 0 ? describeHealedInjuries(context, healedInjuries) : null;
-}
-
-/** Returns whether `injury` had begun and not yet healed at the end of `date`. */
-function isActiveAfter(injury, date) {
-  return injury.onsetDate <= date && (isInjuryActive(injury) || injury.healedDate > date);
 }

@@ -32,7 +32,7 @@ export function describeRecord(context) {
   if (summary.load > earlierMaxLoad) {
     const text = pickVariant(context, [
       `It is your highest load of ${period}, ahead of ${formatInteger(earlierMaxLoad)}.`,
-      `None of ${period} had more load; the nearest was ${formatInteger(earlierMaxLoad)}.`,
+      `Your load tops ${period}, in which the previous high was ${formatInteger(earlierMaxLoad)}.`,
     ]);
     return { priority: PRIORITY.record, text };
   }
@@ -51,7 +51,7 @@ export function describeStreak(context) {
   if (weeks.every(hasSessions)) {
     const text = pickVariant(context, [
       `You have trained in every one of the last ${weeks.length} weeks.`,
-      `You have not missed a week in the last ${weeks.length}.`,
+      `You have kept training going through all of the last ${weeks.length} weeks.`,
     ]);
     return { priority: PRIORITY.routine, text };
   }

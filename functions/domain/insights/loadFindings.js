@@ -7,6 +7,7 @@ import { pickVariant } from './wording.js';
 // summarizeWeek's ratio covers the week itself and this many weeks before it.
 const RATIO_EARLIER_WEEKS = 3;
 const HIGH_RATIO = 1.25;
+const RAISED_RATIO = 1.1;
 const LOW_RATIO = 0.85;
 const SIMILAR_CHANGE_PERCENT = 5;
 const LOAD_TARGET_STEP = 10;
@@ -40,7 +41,7 @@ function describeLighterWeek(context) {
     text: pickVariant(context, [
       `It was a lighter week: a taper of ${percent} from the ${previous} of the week before.`,
       `After a load of ${previous} the week before, this lighter week works as a taper.`,
-      `That makes it a lighter week, a taper ${percent} below the previous week’s ${previous}.`,
+      `Count it as a taper: a lighter week, ${percent} below the previous week’s ${previous}.`,
     ]),
     suggestion: isBelowUsual
       ? pickVariant(context, [
@@ -48,7 +49,7 @@ function describeLighterWeek(context) {
           'If you feel fresh, put your most demanding session early next week.',
         ])
       : pickVariant(context, [
-          'Decide now whether next week builds or stays light, and plan its first session to match.',
+          'Use any extra freshness next week for sharp, high-quality rounds.',
           'Pick next week’s key session now, and keep the day before it easy.',
         ]),
   };
@@ -79,7 +80,7 @@ function describeAgainstUsual(context, ratio) {
       priority: PRIORITY.aboveUsualLoad,
       isCaution: true,
       text: pickVariant(context, [
-        `That is a big week for you, at ${multiple} your usual load.`,
+        `It was a big week for you, at ${multiple} your usual load.`,
         `You stepped up to ${multiple} the load of your usual week.`,
         `Against your usual week of about ${usual}, this one was ${multiple} the work.`,
       ]),
@@ -94,7 +95,7 @@ function describeAgainstUsual(context, ratio) {
     return {
       priority: PRIORITY.loadComparison,
       text: pickVariant(context, [
-        `That is on the easier side for you, at ${multiple} your usual load.`,
+        `The week was on the easier side, at ${multiple} your usual load.`,
         `Against your usual week of about ${usual}, this was a quieter one.`,
       ]),
       suggestion: pickVariant(context, [
@@ -103,10 +104,11 @@ function describeAgainstUsual(context, ratio) {
       ]),
     };
   }
+  const relation = ratio >= RAISED_RATIO ? 'a little above' : 'in line with';
   const text = pickVariant(context, [
-    `That is within your normal range: your usual week is about ${usual}.`,
-    `Your load stayed in range of your usual week of about ${usual}.`,
-    `Against your usual load of about ${usual}, it was a typical week.`,
+    `Your usual week is about ${usual}, and this one was ${relation} it.`,
+    `Your load was ${relation} your usual week of about ${usual}.`,
+    `You finished ${relation} your usual weekly load, which is about ${usual}.`,
   ]);
   return { priority: PRIORITY.loadComparison, text };
 }
@@ -119,7 +121,7 @@ function describeAgainstPreviousWeek(context) {
     magnitude < SIMILAR_CHANGE_PERCENT ? 'close to' : `${formatInteger(magnitude)}% ${direction}`;
   const text = pickVariant(context, [
     `Your load was ${relation} the ${formatInteger(previousLoad)} of the week before.`,
-    `That puts you ${relation} the previous week’s load of ${formatInteger(previousLoad)}.`,
+    `You finished ${relation} the previous week’s load of ${formatInteger(previousLoad)}.`,
   ]);
   return { priority: PRIORITY.loadComparison, text };
 }
@@ -127,7 +129,11 @@ function describeAgainstPreviousWeek(context) {
 /** Compares the week's load with the most informative reference that the history supports. */
 export function describeLoad(context) {
   const { summary, comparison, earlierWeeks, previousSessionDate } = context;
-  if (summary.load === 0 || previousSessionDate === null) return null;
+  if (summary.load === 0) return null;
+  if (previousSessionDate === null) {
+    const text = 'It is the first week in your log, and the start of your baseline.';
+    return { priority: PRIORITY.loadComparison, text };
+  }
   if (!hasSessions(earlierWeeks[0])) return describeReturnFromBreak(context);
   if (comparison === null) return null;
   if (comparison.trend) return describeLighterWeek(context);

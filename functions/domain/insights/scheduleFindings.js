@@ -38,7 +38,7 @@ export function describeRestDays(context) {
     restDays.length <= MAX_LISTED_DAYS
       ? [
           `You trained on ${trainingDays.length} days and rested on ${formatList(restDays)}.`,
-          `${formatList(restDays)} gave you ${restDayCount}.`,
+          `You kept ${formatList(restDays)} free for rest.`,
         ]
       : [
           `You trained on ${formatList(trainingDays)}, which left ${restDayCount}.`,
@@ -64,7 +64,8 @@ export function describePeakDay(context) {
     ]),
     suggestion: pickVariant(context, [
       `If ${day} is your big day again next week, keep the day after it easy.`,
-      `Keep the day before your biggest session light next week, so that you reach it fresh.`,
+      'Keep the day before your biggest session light next week, so that you reach it fresh.',
+      `Look back at ${day}, and pick one thing from it to repeat next week.`,
     ]),
   };
 }

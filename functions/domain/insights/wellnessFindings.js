@@ -37,13 +37,14 @@ function computeMean(checkIns, getScore) {
   return sumBy(checkIns, getScore) / checkIns.length;
 }
 
-/** Returns { item, improvement } for the item that moved most. A decline is negative. */
-function findLargestChange({ checkIns, earlierCheckIns }) {
-  return WELLNESS_ITEMS.map((item, index) => {
+/** Returns { item, improvement } for the largest notable decline, else for the largest improvement. */
+function findMainChange({ checkIns, earlierCheckIns }) {
+  const changes = WELLNESS_ITEMS.map((item, index) => {
     const getScore = (checkIn) => normalizeScores(checkIn)[index];
     const improvement = computeMean(checkIns, getScore) - computeMean(earlierCheckIns, getScore);
     return { item, improvement };
-  }).sort((first, second) => Math.abs(second.improvement) - Math.abs(first.improvement))[0];
+  }).sort((first, second) => first.improvement - second.improvement);
+  return changes[0].improvement <= -MIN_SCORE_CHANGE ? changes[0] : changes[changes.length - 1];
 }
 
 export function describeWellness(context) {
@@ -51,7 +52,7 @@ export function describeWellness(context) {
   if (checkIns.length < MIN_WEEK_CHECK_INS) return null;
   if (earlierCheckIns.length < MIN_EARLIER_CHECK_INS) return null;
 
-  const { item, improvement } = findLargestChange(context);
+  const { item, improvement } = findMainChange(context);
   if (Math.abs(improvement) < MIN_SCORE_CHANGE) {
     const text = pickVariant(context, [
       `Your ${checkIns.length} check-ins were in line with recent weeks.`,
