@@ -1,7 +1,10 @@
 import { GYM_FOCUSES } from './constants.js';
 import { mondayOf } from './dates.js';
 import { computeLoad, groupSessionsByWeek, sumLoad, sumMinutes } from './load.js';
-import { apportionTotal, compareValues } from './math.js';
+import { apportionTotal, compareValues, sumBy } from './math.js';
+
+// Divisible by every focus count, so shares sum as integers and session order cannot change rounding.
+const SHARE_UNITS = 60;
 
 function mapFocuses(getValue) {
   return Object.fromEntries(GYM_FOCUSES.map((focus, index) => [focus, getValue(focus, index)]));
@@ -11,17 +14,23 @@ function filterGymSessions(sessions) {
   return sessions.filter((session) => session.kind === 'gym');
 }
 
+function sumShares(gymSessions, getValue) {
+  const getShareUnits = (session) => (getValue(session) * SHARE_UNITS) / session.gymFocus.length;
+  return sumBy(gymSessions, getShareUnits) / SHARE_UNITS;
+}
+
 /** Splits each gym session's minutes and load evenly among its focuses. Results are unrounded. */
 export function focusTotals(sessions) {
-  const totals = mapFocuses(() => ({ minutes: 0, load: 0, sessions: 0 }));
-  for (const session of filterGymSessions(sessions)) {
-    const focusCount = session.gymFocus.length;
-    for (const focus of session.gymFocus) {
-      totals[focus] ??= { minutes: 0, load: 0, sessions: 0 };
-      totals[focus].minutes += session.durationMin / focusCount;
-      totals[focus].load += computeLoad(session) / focusCount;
-      totals[focus].sessions += 1;
-    }
+  const gymSessions = filterGymSessions(sessions);
+  const focuses = new Set([...GYM_FOCUSES, ...gymSessions.flatMap((session) => session.gymFocus)]);
+  const totals = {};
+  for (const focus of focuses) {
+    const focusSessions = gymSessions.filter((session) => session.gymFocus.includes(focus));
+    totals[focus] = {
+      minutes: sumShares(focusSessions, (session) => session.durationMin),
+      load: sumShares(focusSessions, computeLoad),
+      sessions: focusSessions.length,
+    };
   }
   return totals;
 }

@@ -27,6 +27,8 @@ export function getMinuteOfDay({ startedAt, utcOffsetMin }) {
 /** Changes the date or clock time of `start`. A start from another time zone keeps its offset. */
 export function moveStart(start, changes) {
   const { localDate = start.localDate, minuteOfDay = getMinuteOfDay(start) } = changes;
+  if (localDate === start.localDate && minuteOfDay === getMinuteOfDay(start)) return start;
+
   const { utcOffsetMin } = start;
   if (createStart(start.startedAt).utcOffsetMin === utcOffsetMin) {
     return createStartAt(localDate, minuteOfDay);

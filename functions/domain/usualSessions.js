@@ -13,6 +13,8 @@ const LOOKBACK_WEEKS = 4;
 const MIN_WEEK_COUNT = 2;
 const START_TOLERANCE_MIN = 60;
 const ROUNDING_MIN = 5;
+// Rounding 23:58 up would move the slot to the next date.
+const MAX_START_MINUTE = 24 * 60 - ROUNDING_MIN;
 
 function computeRoundedMedian(values) {
   const median = [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
@@ -60,7 +62,10 @@ function listSlots(sessions, date) {
     .filter((group) => group.length >= MIN_WEEK_COUNT)
     .map((group) => {
       const { kind, judoType, gymFocus, cardioMode } = findTypicalSession(group);
-      const minuteOfDay = computeRoundedMedian(group.map(getMinuteOfDay));
+      const minuteOfDay = Math.min(
+        computeRoundedMedian(group.map(getMinuteOfDay)),
+        MAX_START_MINUTE,
+      );
       return {
         key: `${date}_${kind}_${minuteOfDay}`,
         kind,

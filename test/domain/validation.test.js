@@ -1,0 +1,153 @@
+import {
+  validateCheckIn,
+  validateCompetition,
+  validateInjury,
+  validateSession,
+} from '../../functions/domain/validation';
+
+const TODAY = '2026-06-12';
+const NOW = Date.parse('2026-06-12T18:00Z');
+
+function listInvalidFields({ errors = {} }) {
+  return Object.keys(errors);
+}
+
+describe('validateSession', () => {
+  const start = { startedAt: NOW, localDate: TODAY, utcOffsetMin: 0 };
+  const FORM = {
+    kind: 'gym',
+    start,
+    judoType: 'randori',
+    gymFocus: ['explosivity', 'hypertrophy'],
+    cardioMode: 'run',
+    distanceKm: '4,3',
+    durationMin: '60',
+    rpe: 7,
+    notes: ' Squats ',
+  };
+  const validateForm = (fields) => validateSession({ ...FORM, ...fields }, NOW);
+
+  test('builds a gym record with its load', () => {
+    expect(validateForm().value).toStrictEqual({
+      kind: 'gym',
+      ...start,
+      judoType: null,
+      gymFocus: ['hypertrophy', 'explosivity'],
+      cardioMode: null,
+      distanceKm: null,
+      durationMin: 60,
+      rpe: 7,
+      load: 420,
+      notes: 'Squats',
+    });
+  });
+
+  test.each([
+    ['training', { judoType: 'randori', gymFocus: [], cardioMode: null, distanceKm: null }],
+    ['cardio', { judoType: null, gymFocus: [], cardioMode: 'run', distanceKm: 4.3 }],
+  ])('keeps only the choices of a %s session', (kind, expected) => {
+    expect(validateForm({ kind }).value).toMatchObject(expected);
+  });
+
+  test.each([
+    ['start', { start: { ...start, startedAt: NOW + 1 } }],
+    ['judoType', { kind: 'training', judoType: null }],
+    ['gymFocus', { gymFocus: [] }],
+    ['cardioMode', { kind: 'cardio', cardioMode: null }],
+    ['distanceKm', { kind: 'cardio', distanceKm: '4,3,1' }],
+    ['durationMin', { durationMin: '601' }],
+    ['rpe', { rpe: null }],
+    ['rpe', { rpe: 0 }],
+    ['rpe', { rpe: 11 }],
+    ['rpe', { rpe: 6.5 }],
+  ])('reports %s for %j', (field, fields) => {
+    expect(listInvalidFields(validateForm(fields))).toEqual([field]);
+  });
+
+  test('reports every invalid field at once', () => {
+    const result = validateForm({ durationMin: '0', notes: 'a'.repeat(2001) });
+    expect(listInvalidFields(result)).toEqual(['durationMin', 'notes']);
+  });
+});
+
+describe('validateInjury', () => {
+  const FORM = {
+    bodyPart: 'knee',
+    side: 'left',
+    severity: 'minor',
+    status: 'active',
+    onsetDate: TODAY,
+    expectedReturn: null,
+    healedDate: null,
+    notes: '',
+  };
+  const validateForm = (fields) => validateInjury({ ...FORM, ...fields }, TODAY);
+
+  test.each([null, TODAY, '2026-09-01'])('accepts the expected return %s', (expectedReturn) => {
+    expect(validateForm({ expectedReturn })).toStrictEqual({ value: { ...FORM, expectedReturn } });
+  });
+
+  test.each([
+    ['expectedReturn', { expectedReturn: '2026-06-11' }],
+    ['onsetDate', { onsetDate: '2026-06-13' }],
+    ['healedDate', { status: 'healed' }],
+    ['healedDate', { status: 'healed', healedDate: '2026-06-11' }],
+    ['healedDate', { status: 'healed', healedDate: '2026-06-13' }],
+    ['bodyPart', { bodyPart: null }],
+    ['severity', { severity: null }],
+  ])('reports %s for %j', (field, fields) => {
+    expect(listInvalidFields(validateForm(fields))).toEqual([field]);
+  });
+
+  test('clears the side of a body part that has none', () => {
+    expect(validateForm({ bodyPart: 'neck' }).value.side).toBeNull();
+  });
+
+  test('clears the healed date of an injury that is active again', () => {
+    expect(validateForm({ status: 'recovering', healedDate: TODAY }).value.healedDate).toBeNull();
+  });
+});
+
+describe('validateCompetition', () => {
+  const FORM = {
+    name: 'City Open',
+    date: TODAY,
+    level: 'club',
+    weightClass: '−73',
+    wins: '30',
+    losses: '',
+    placing: 'dnp',
+    notes: '',
+  };
+
+  test('converts bout counts to integers', () => {
+    expect(validateCompetition(FORM, TODAY)).toStrictEqual({
+      value: { ...FORM, wins: 30, losses: 0 },
+    });
+  });
+
+  test.each([
+    ['name', ' '],
+    ['date', '2026-06-13'],
+    ['level', null],
+    ['wins', '31'],
+    ['losses', '-1'],
+    ['placing', '4'],
+  ])('reports %s for %j', (field, value) => {
+    expect(listInvalidFields(validateCompetition({ ...FORM, [field]: value }, TODAY))).toEqual([
+      field,
+    ]);
+  });
+});
+
+describe('validateCheckIn', () => {
+  const FORM = { sleep: 1, energy: 2, soreness: 3, mood: 4, stress: 5 };
+
+  test('accepts scores from 1 to 5', () => {
+    expect(validateCheckIn(FORM)).toStrictEqual({ value: FORM });
+  });
+
+  test.each([null, 0, 6, 2.5])('refuses the score %j', (mood) => {
+    expect(listInvalidFields(validateCheckIn({ ...FORM, mood }))).toEqual(['mood']);
+  });
+});
