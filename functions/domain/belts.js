@@ -21,6 +21,10 @@ const PACE_WINDOW_DAYS = 56;
 const PACE_MIN_DAYS = 14;
 const PACE_MIN_SESSIONS = 4;
 
+function countTrainingPoints(minutes) {
+  return Math.floor(minutes / MINUTES_PER_POINT);
+}
+
 export function hasMedal(competition) {
   return MEDAL_PLACINGS.includes(String(competition.placing));
 }
@@ -38,7 +42,7 @@ export function countBeltTotals({ sessions, competitions }) {
 export function beltStanding({ startingBelt, minutes, competitions, medals }) {
   const sources = {
     start: BELT_FLOORS[startingBelt],
-    training: Math.floor(minutes / MINUTES_PER_POINT),
+    training: countTrainingPoints(minutes),
     competitions: competitions * POINTS_PER_COMPETITION,
     medals: medals * POINTS_PER_MEDAL,
   };
@@ -51,6 +55,13 @@ export function beltStanding({ startingBelt, minutes, competitions, medals }) {
   const pointsToNext = BELT_FLOORS[nextBelt] - points;
   const progress = (points - BELT_FLOORS[belt]) / (BELT_FLOORS[nextBelt] - BELT_FLOORS[belt]);
   return { belt, points, sources, nextBelt, pointsToNext, progress };
+}
+
+/** Returns the points that `totals`, which include `session`, would lose without it. */
+export function countSessionPoints(session, totals) {
+  return (
+    countTrainingPoints(totals.minutes) - countTrainingPoints(totals.minutes - session.durationMin)
+  );
 }
 
 export function isHigherBelt(belt, otherBelt) {

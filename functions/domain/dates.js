@@ -1,6 +1,7 @@
 // A "date" is a YYYY-MM-DD string, which sorts and compares lexicographically.
 // An "instant" is epoch milliseconds. `utcOffsetMin` is positive east of Greenwich.
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
@@ -51,4 +52,19 @@ export function listMondays(lastMonday, weekCount) {
 /** Returns the YYYY-MM prefix of `date`. */
 export function toMonth(date) {
   return date.slice(0, 7);
+}
+
+export function shiftMonth(month, monthCount) {
+  return toMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
+}
+
+/** Returns the dates of each Monday-to-Sunday week that has a day in the YYYY-MM `month`. */
+export function listMonthWeeks(month) {
+  const weeks = [];
+  let monday = mondayOf(`${month}-01`);
+  while (toMonth(monday) <= month) {
+    weeks.push(listWeekDates(monday));
+    monday = shiftDate(monday, DAYS_PER_WEEK);
+  }
+  return weeks;
 }

@@ -18,6 +18,7 @@ import {
   parseBoutCount,
   parseDistanceKm,
   parseDurationMin,
+  parseEmail,
   parseEventName,
   parseNotes,
   parseWeightClass,
@@ -128,4 +129,8 @@ export function validateCheckIn(form) {
       ]),
     ),
   );
+}
+
+export function validateEmailForm(form) {
+  return combineResults({ email: parseEmail(form.email) });
 }
