@@ -1,0 +1,73 @@
+import { createStore } from 'zustand/vanilla';
+import { DEFAULT_THEME } from '../theme/palettes';
+import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
+
+/**
+ * Opens and wipes an account's stores as the signed-in user changes. In the state, `account` is
+ * undefined until the device store has loaded, and null while signed out.
+ */
+export function createAccountManager({ api, auth, storage, openRecordStore }) {
+  const device = createDeviceStore(storage);
+  const store = createStore(() => ({ account: undefined, isDeleting: false }));
+
+  function openAccount(identity) {
+    const records = openRecordStore(identity.uid);
+    const live = createLiveSessionStore(storage, identity.uid);
+    const preferences = createPreferenceStore(storage, identity.uid);
+    live.load();
+    preferences.load();
+    // The device store keeps a copy of the theme for the first frame of the next launch.
+    records.subscribe(({ user }) => {
+      if (user && user.theme !== device.getValue().theme) device.update({ theme: user.theme });
+    });
+    return { ...identity, records, live, preferences };
+  }
+
+  async function switchAccount(identity) {
+    const { account } = store.getState();
+    if (account?.uid === identity?.uid) return;
+
+    if (account) {
+      store.setState({ account: null, isDeleting: false });
+      // The identity is removed last, so the next launch repeats an interrupted wipe.
+      await account.records.clearCache();
+      await device.update({ identity: null, theme: DEFAULT_THEME, signUpDetails: null });
+    }
+    if (identity) {
+      await device.update({ identity, linkEmail: null });
+      store.setState({ account: openAccount(identity) });
+    }
+  }
+
+  /** Opens the cached account without waiting for Firebase Auth. Returns the stop function. */
+  function startWatching() {
+    let transitionQueue = device.load().then(() => {
+      const { identity } = device.getValue();
+      store.setState({ account: identity && openAccount(identity) });
+    });
+    const unsubscribe = auth.subscribeToAccount((identity) => {
+      transitionQueue = transitionQueue
+        .then(() => switchAccount(identity))
+        .catch((storageError) => device.setState({ storageError }));
+    });
+    return () => {
+      unsubscribe();
+      store.getState().account?.records.close();
+    };
+  }
+
+  async function deleteAccount() {
+    const { records } = store.getState().account;
+    store.setState({ isDeleting: true });
+    try {
+      await api.deleteAccount();
+      await records.clearAll();
+      await auth.signOut();
+    } catch (error) {
+      store.setState({ isDeleting: false });
+      throw error;
+    }
+  }
+
+  return { ...store, device, startWatching, deleteAccount };
+}

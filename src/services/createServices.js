@@ -1,0 +1,20 @@
+import { createApi } from './api';
+import { createAuthService } from './auth';
+import { createQueries } from './queries';
+import { reconnectWhenOnline } from './sync/reconnect';
+import { createRecordStore } from './sync/recordStore';
+
+/** Builds the `services` prop of App from a Firebase app and the services of deviceServices.js. */
+export function createServices({ firebase, ...deviceServices }) {
+  const { auth, db, functions } = firebase;
+  const { storage, network } = deviceServices;
+  reconnectWhenOnline(db, network);
+
+  return {
+    ...deviceServices,
+    auth: createAuthService(auth),
+    api: createApi(functions, network),
+    queries: createQueries(db),
+    openRecordStore: (uid) => createRecordStore({ uid, db, storage, network }),
+  };
+}

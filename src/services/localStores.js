@@ -1,0 +1,59 @@
+// Small values that live on this phone only. Each is one AsyncStorage row: { version, value }.
+import { createStore } from 'zustand/vanilla';
+import { DEFAULT_THEME } from '../theme/palettes';
+import { getAccountKey } from './sync/storageKeys';
+
+const FORMAT_VERSION = 1;
+
+/** The state is { value, isLoaded, storageError }. `load` and `update` never reject. */
+function createLocalStore(storage, key, defaultValue) {
+  const store = createStore(() => ({ value: defaultValue, isLoaded: false, storageError: null }));
+
+  async function load() {
+    try {
+      const row = JSON.parse(await storage.getItem(key));
+      store.setState({ value: { ...defaultValue, ...row?.value }, isLoaded: true });
+    } catch (storageError) {
+      store.setState({ storageError, isLoaded: true });
+    }
+  }
+
+  async function update(patch) {
+    const value = { ...store.getState().value, ...patch };
+    store.setState({ value });
+    try {
+      await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+    } catch (storageError) {
+      store.setState({ storageError });
+    }
+  }
+
+  return { ...store, load, update, getValue: () => store.getState().value };
+}
+
+export function createDeviceStore(storage) {
+  return createLocalStore(storage, 'device', {
+    // { uid, email } of the signed-in account.
+    identity: null,
+    theme: DEFAULT_THEME,
+    // { email, displayName } from the sign-up form, until role setup sends the name.
+    signUpDetails: null,
+    // The address that the last sign-in link was sent to.
+    linkEmail: null,
+  });
+}
+
+export function createLiveSessionStore(storage, uid) {
+  // `session` is { id, timer, values }: the future record id, a domain timer and the form values.
+  return createLocalStore(storage, getAccountKey(uid, 'live'), { session: null });
+}
+
+export function createPreferenceStore(storage, uid) {
+  return createLocalStore(storage, getAccountKey(uid, 'preferences'), {
+    homeMode: 'training',
+    selectedTeamId: null,
+    dismissedSlotKeys: [],
+    // { belt, recordId, isAcknowledged } of the last promotion earned on this phone.
+    promotion: null,
+  });
+}
