@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  getElapsedMs,
+  isTimerPaused,
+  isTooLong,
+  isTooShort,
+  pauseTimer,
+} from '../../functions/domain/timer';
+import { validateSession } from '../../functions/domain/validation';
+import { getLiveDurationText } from '../utils/sessionValues';
+import { useFeedback } from './FeedbackContext';
+import { useForm } from './useForm';
+import { useLiveSessionActions } from './useLiveSession';
+import { useRecordActions } from './useRecordActions';
+
+function validateLiveSession(values, timer) {
+  const now = Date.now();
+  const durationMin = getLiveDurationText(values, getElapsedMs(timer, now));
+  return validateSession({ ...values, start: timer.start, durationMin }, now);
+}
+
+/** The form of the live `session`. Every change is written to disk. */
+export function useLiveSessionForm(session) {
+  const navigation = useNavigation();
+  const { confirmAction, showDialog } = useFeedback();
+  const { saveRecord } = useRecordActions('sessions');
+  const live = useLiveSessionActions();
+  const [isShortSessionKept, setIsShortSessionKept] = useState(false);
+  // Finish pauses the timer and validates before the next render, so `session.timer` can be stale.
+  const getCurrentTimer = () => (live.getSession() ?? session).timer;
+
+  const form = useForm({
+    initialValues: session.values,
+    onFieldChange: live.setField,
+    validate: (values) => validateLiveSession(values, getCurrentTimer()),
+    async onSubmit(fields) {
+      if (!(await saveRecord({ ...fields, id: session.id }))) return;
+      navigation.replace('SessionSaved', { sessionId: session.id });
+      live.clearSession();
+    },
+  });
+
+  function discardSession() {
+    navigation.goBack();
+    live.clearSession();
+  }
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this session?',
+      message: 'Its time and notes will not be saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep going',
+    });
+    if (isConfirmed) discardSession();
+  }
+
+  async function finishSession() {
+    if (!live.getSession()) return;
+    live.updateTimer(pauseTimer);
+    if (isTooShort(getElapsedMs(getCurrentTimer())) && !isShortSessionKept) {
+      const choice = await showDialog({
+        title: 'Under a minute',
+        message: 'Keep it as a 1-minute session, or discard it?',
+        actions: [
+          { label: 'Discard', value: 'discard', variant: 'danger' },
+          { label: 'Keep', value: 'keep', variant: 'primary' },
+        ],
+      });
+      if (choice === 'discard') discardSession();
+      if (choice !== 'keep') return;
+      setIsShortSessionKept(true);
+    }
+    await form.submit();
+  }
+
+  const needsTypedDuration = isTimerPaused(session.timer) && isTooLong(getElapsedMs(session.timer));
+  return { ...form, needsTypedDuration, finishSession, confirmDiscard };
+}

@@ -1,0 +1,50 @@
+import { useStore } from 'zustand';
+import { useAccount } from './AccountContext';
+
+export function selectFailedItems({ outboxItems }) {
+  return outboxItems.filter((item) => item.syncState === 'failed');
+}
+
+export function useRecordState(selector) {
+  return useStore(useAccount().records, selector);
+}
+
+/** Returns the account's records of `collection`, newest first. */
+export function useRecords(collection) {
+  return useRecordState((state) => state[collection]);
+}
+
+export function useRecord(collection, id) {
+  return useRecordState((state) => state[collection].find((record) => record.id === id));
+}
+
+export function useOutboxItem(collection, id) {
+  return useRecordState((state) =>
+    state.outboxItems.find((item) => item.collection === collection && item.id === id),
+  );
+}
+
+export function useUser() {
+  return useRecordState((state) => state.user);
+}
+
+export function useProfile() {
+  return useRecordState((state) => state.profile);
+}
+
+export function useIsHistoryComplete() {
+  return useRecordState((state) => state.isHistoryComplete);
+}
+
+/** Returns true until this phone has downloaded the account's history once. */
+export function useIsDownloadingHistory() {
+  return useRecordState((state) => state.isCacheLoaded && !state.isHistoryComplete);
+}
+
+/** The athlete role follows the profile, which can arrive after the user document. */
+export function useRoles() {
+  return {
+    isAthlete: useRecordState((state) => Boolean(state.profile)),
+    isCoach: useRecordState((state) => state.user.isCoach),
+  };
+}

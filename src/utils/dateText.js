@@ -1,0 +1,69 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { countDaysBetween, mondayOf, shiftDate } from '../../functions/domain/dates';
+
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+/** Formats a YYYY-MM-DD or YYYY-MM string with a date-fns pattern. */
+export function formatDate(date, pattern = 'd MMM yyyy') {
+  return format(parseISO(date), pattern);
+}
+
+/** Adds the year to `pattern` unless it is the current year. */
+function formatNearDate(date, today, pattern) {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} yyyy`);
+}
+
+/** 'Today', 'Yesterday' or 'Tue 3 Mar' */
+export function formatDay(date, today) {
+  return (
+    ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
+    formatNearDate(date, today, 'EEE d MMM')
+  );
+}
+
+/** 'Today', 'Yesterday' or '9 days ago' */
+export function formatDaysAgo(date, today) {
+  const dayCount = Math.max(0, countDaysBetween(date, today));
+  return ['Today', 'Yesterday'][dayCount] ?? `${dayCount} days ago`;
+}
+
+/** '2–8 Mar' or '23 Feb – 1 Mar' */
+export function formatWeekRange(monday, today) {
+  const sunday = shiftDate(monday, 6);
+  const isSameMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  return (
+    formatDate(monday, isSameMonth ? 'd–' : 'd MMM – ') + formatNearDate(sunday, today, 'd MMM')
+  );
+}
+
+/** 'This week', 'Last week' or the date range */
+export function formatWeek(monday, today) {
+  const weeksAgo = countDaysBetween(monday, mondayOf(today)) / 7;
+  return ['This week', 'Last week'][weeksAgo] ?? formatWeekRange(monday, today);
+}
+
+/** 1110 → '18:30' */
+export function formatClockTime(minuteOfDay) {
+  return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
+}
+
+/** '59:48' or '1:30:00' */
+export function formatElapsed(elapsedMs) {
+  const totalSeconds = Math.floor(elapsedMs / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = `${padTwoDigits(Math.floor(totalSeconds / 60) % 60)}:${padTwoDigits(totalSeconds % 60)}`;
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
