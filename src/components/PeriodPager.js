@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { layout } from '../theme/layout';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** Steps through weeks or months. `onStep` receives -1 or 1. */
+function PeriodPager({ title, unit, hasNext, onStep }) {
+  return (
+    <View style={layout.row}>
+      <IconButton
+        icon="chevron-back"
+        variant="raised"
+        label={`Previous ${unit}`}
+        onPress={() => onStep(-1)}
+      />
+      <Text role="heading" aria-live="polite" variant="figure" isCentered style={layout.fill}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        variant="raised"
+        label={`Next ${unit}`}
+        isDisabled={!hasNext}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+export default PeriodPager;

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { useStyles } from '../theme/ThemeContext';
+import Text from './Text';
+import Touchable from './Touchable';
+
+function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.segment, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}
+          >
+            <Text
+              variant={options.length > 3 ? 'captionStrong' : 'bodyStrong'}
+              tone={isSelected ? 'onBrand' : 'subtle'}
+              isCentered
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (palette) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.input },
+  selected: { backgroundColor: palette.brand },
+});
+
+export default SegmentedControl;

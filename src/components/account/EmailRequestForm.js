@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { validateEmailForm } from '../../../functions/domain/validation';
+import { useForm } from '../../state/useForm';
+import EmptyState from '../feedback/EmptyState';
+import FormFooter from '../form/FormFooter';
+import Screen from '../screen/Screen';
+import EmailField from './EmailField';
+
+/** Asks for an address, calls `sendEmail(email)`, then says `describeSent(email)`. */
+function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeSent }) {
+  const [sentEmail, setSentEmail] = useState(null);
+  const form = useForm({
+    initialValues: { email: initialEmail },
+    validate: validateEmailForm,
+    async onSubmit({ email }) {
+      await sendEmail(email);
+      setSentEmail(email);
+    },
+  });
+
+  if (sentEmail) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="mail-outline"
+          title="Check your email"
+          message={describeSent(sentEmail)}
+          actionLabel="Send another"
+          onAction={() => setSentEmail(null)}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} footer={<FormFooter form={form} label="Send link" />}>
+      <EmailField
+        hint={hint}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+        {...form.bindField('email')}
+      />
+    </Screen>
+  );
+}
+
+export default EmailRequestForm;

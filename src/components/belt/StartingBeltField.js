@@ -1,0 +1,16 @@
+import { BELTS } from '../../../functions/domain/belts';
+import { BELT_LABELS } from '../../../functions/domain/labels';
+import TileField from '../form/TileField';
+import BeltIcon from './BeltIcon';
+
+const OPTIONS = BELTS.map((belt) => ({
+  value: belt,
+  label: BELT_LABELS[belt],
+  leading: <BeltIcon belt={belt} />,
+}));
+
+function StartingBeltField(props) {
+  return <TileField label="Starting belt" options={OPTIONS} {...props} />;
+}
+
+export default StartingBeltField;

@@ -1,0 +1,95 @@
+// The four tabs of the coach's athlete view. Each scrolls `header` above the athlete's own components.
+import { useState } from 'react';
+import { toMonth } from '../../../functions/domain/dates';
+import { useToday } from '../../state/ClockContext';
+import { useServices } from '../../state/ServicesContext';
+import { useLiveQuery } from '../../state/useLiveQuery';
+import { useAuthoredNotes } from '../../state/useSquad';
+import TrainingCalendar from '../calendar/TrainingCalendar';
+import EmptyState from '../feedback/EmptyState';
+import LoadingState from '../feedback/LoadingState';
+import CompetitionList from '../records/CompetitionList';
+import InjuryList from '../records/InjuryList';
+import ScrollBody from '../screen/ScrollBody';
+import SessionList from '../session/SessionList';
+import Text from '../Text';
+
+const NO_RECORDS = [];
+
+function QueryEmptyState({ query, ...emptyStateProps }) {
+  if (!query.data) return <LoadingState error={query.error} onRetry={query.retry} />;
+  return <EmptyState message="They appear here as the athlete logs them." {...emptyStateProps} />;
+}
+
+export function SessionsTab({ athleteId, header, onOpenSession }) {
+  const query = useLiveQuery(useServices().queries.watchSessionPages, { athleteId });
+  return (
+    <SessionList
+      header={header}
+      sessions={query.data?.records ?? NO_RECORDS}
+      coachNotes={useAuthoredNotes(athleteId)}
+      emptyState={<QueryEmptyState query={query} icon="list" title="No sessions yet" />}
+      onOpen={onOpenSession}
+      onLoadMore={query.data?.loadMore}
+    />
+  );
+}
+
+export function CalendarTab({ athleteId, header, onOpenSession }) {
+  const { queries } = useServices();
+  const [selectedDate, setSelectedDate] = useState(useToday());
+  const sessions = useLiveQuery(queries.watchMonthSessions, {
+    athleteId,
+    month: toMonth(selectedDate),
+  });
+  const competitions = useLiveQuery(queries.watchCompetitions, { athleteId });
+  const injuries = useLiveQuery(queries.watchInjuries, { athleteId });
+  const pendingQuery = [sessions, competitions, injuries].find((query) => !query.data);
+
+  return (
+    <ScrollBody>
+      {header}
+      <TrainingCalendar
+        records={{
+          sessions: sessions.data ?? NO_RECORDS,
+          competitions: competitions.data ?? NO_RECORDS,
+          injuries: injuries.data ?? NO_RECORDS,
+        }}
+        selectedDate={selectedDate}
+        emptyDay={
+          pendingQuery ? (
+            <LoadingState error={pendingQuery.error} onRetry={pendingQuery.retry} />
+          ) : (
+            <Text tone="subtle">Nothing logged on this day.</Text>
+          )
+        }
+        onSelectDate={setSelectedDate}
+        onOpenSession={onOpenSession}
+      />
+    </ScrollBody>
+  );
+}
+
+export function InjuriesTab({ athleteId, header }) {
+  const query = useLiveQuery(useServices().queries.watchInjuries, { athleteId });
+  return (
+    <InjuryList
+      header={header}
+      injuries={query.data ?? NO_RECORDS}
+      emptyState={<QueryEmptyState query={query} icon="bandage-outline" title="No injuries" />}
+    />
+  );
+}
+
+export function CompetitionsTab({ athleteId, header }) {
+  const query = useLiveQuery(useServices().queries.watchCompetitions, { athleteId });
+  return (
+    <CompetitionList
+      header={header}
+      competitions={query.data ?? NO_RECORDS}
+      emptyState={
+        <QueryEmptyState query={query} icon="podium-outline" title="No competitions yet" />
+      }
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useRosterQuery } from '../../state/useSquad';
+import EmptyState from '../feedback/EmptyState';
+import LoadingState from '../feedback/LoadingState';
+import Screen from '../screen/Screen';
+
+/**
+ * Renders `children(profile)` only while `athleteId` is on the coach's roster. Listeners on the
+ * athlete's own data stay silent when access ends, so only the roster can tell.
+ */
+function MembershipGate({ athleteId, children }) {
+  const { data: roster, error, retry } = useRosterQuery();
+  const profile = roster?.find(({ id }) => id === athleteId);
+  if (profile) return children(profile);
+
+  return (
+    <Screen title="Athlete">
+      {roster ? (
+        <EmptyState
+          icon="exit-outline"
+          title="No longer a member"
+          message="This athlete has left your team, so their log is private again."
+        />
+      ) : (
+        <LoadingState error={error} onRetry={retry} />
+      )}
+    </Screen>
+  );
+}
+
+export default MembershipGate;

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../../../functions/domain/formatting';
+import { BELT_LABELS } from '../../../functions/domain/labels';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
+import { formatDaysAgo } from '../../utils/dateText';
+import BeltIcon from '../belt/BeltIcon';
+import Caption from '../Caption';
+import Card from '../Card';
+import Icon from '../Icon';
+import Text from '../Text';
+import CheckInFlag, { getFlagLabel } from './CheckInFlag';
+
+/** `row` is a result of buildSquadRow. */
+function SquadRow({ row, onPress }) {
+  const belt = BELT_LABELS[row.belt];
+  const load = formatInteger(row.rollingLoad);
+  const isInjured = row.activeInjuryCount > 0;
+  const lastSession =
+    row.lastSessionDate && formatDaysAgo(row.lastSessionDate, row.today).toLowerCase();
+  const label = [
+    row.displayName,
+    `${belt} belt`,
+    `7-day load ${load}`,
+    `check-in ${getFlagLabel(row.flag)}`,
+    ...(isInjured ? ['injured'] : []),
+    lastSession ? `last session ${lastSession}` : 'no sessions yet',
+  ].join(', ');
+
+  return (
+    <Card isCompact label={label} style={[layout.row, styles.card]} onPress={onPress}>
+      <BeltIcon belt={row.belt} width={38} />
+      <View style={[layout.fill, layout.spacedRow]}>
+        <View style={styles.identity}>
+          <View style={layout.tightRow}>
+            <Text variant="bodyStrong">{row.displayName}</Text>
+            {isInjured && <Icon name="bandage" size={16} tone="bad" />}
+          </View>
+          <Caption>{`${belt} · ${lastSession ?? 'no sessions'}`}</Caption>
+        </View>
+        <View style={styles.figures}>
+          <CheckInFlag flag={row.flag} />
+          <Text variant="figure">{lastSession ? load : '–'}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.md },
+  identity: { maxWidth: '100%' },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    minWidth: 128,
+    marginLeft: 'auto',
+  },
+});
+
+export default SquadRow;

@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../state/FeedbackContext';
+import { useServices } from '../../state/ServicesContext';
+import { useAsyncAction } from '../../state/useAsyncAction';
+import { layout } from '../../theme/layout';
+import Button from '../Button';
+import Card from '../Card';
+import Text from '../Text';
+
+/** `children` are extra buttons. */
+function TeamCodeCard({ team, children }) {
+  const { sharing } = useServices();
+  const { showToast } = useFeedback();
+  const [copyCode] = useAsyncAction(async () => {
+    await setStringAsync(team.code);
+    showToast({ message: 'Code copied', tone: 'good' });
+  });
+  const [shareCode] = useAsyncAction(() =>
+    sharing.shareText(`Join ${team.name} on Matside with the team code ${team.code}`),
+  );
+
+  return (
+    <Card title="Team code">
+      <View accessible role="group" aria-label={`Team code: ${[...team.code].join(' ')}`}>
+        <Text variant="timer" isCentered numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
+          {team.code}
+        </Text>
+      </View>
+      <View style={layout.centeredRow}>
+        <Button variant="compact" icon="copy-outline" label="Copy" onPress={copyCode} />
+        <Button variant="compact" icon="share-outline" label="Share" onPress={shareCode} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: 54, letterSpacing: 5 },
+});
+
+export default TeamCodeCard;

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useStyles } from '../../theme/ThemeContext';
+import Button from '../Button';
+import Icon from '../Icon';
+import Text from '../Text';
+
+function EmptyState({ icon, title, message, actionLabel, onAction }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[layout.centeredStack, styles.container]}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={32} />
+      </View>
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text tone="subtle" isCentered>
+        {message}
+      </Text>
+      {onAction && <Button label={actionLabel} style={styles.action} onPress={onAction} />}
+    </View>
+  );
+}
+
+const createStyles = (palette) => ({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 72,
+    height: 72,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.raised,
+  },
+  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
+});
+
+export default EmptyState;

@@ -1,0 +1,31 @@
+import { useIsOnline } from '../../state/ServicesContext';
+import EmptyState from './EmptyState';
+import Skeleton from './Skeleton';
+
+/** Stands in for content that has to come from the server: offline, failed or still loading. */
+function LoadingState({ error, onRetry }) {
+  const isOnline = useIsOnline();
+  if (error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="This didn’t load"
+        message="Nothing is lost. Check your connection and try again."
+        actionLabel="Try again"
+        onAction={onRetry}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="You’re offline"
+        message="This loads as soon as you have a connection."
+      />
+    );
+  }
+  return <Skeleton />;
+}
+
+export default LoadingState;

@@ -1,0 +1,41 @@
+import { LIMITS } from '../../../functions/domain/constants';
+import { formatCount } from '../../../functions/domain/formatting';
+import { useFocusStatuses } from '../../state/useFocusStatuses';
+import { useUser } from '../../state/useRecords';
+import { useSaveSettings } from '../../state/useSaveSettings';
+import { layout } from '../../theme/layout';
+import Caption from '../Caption';
+import Card from '../Card';
+import Stepper from '../form/Stepper';
+import Text from '../Text';
+
+function FocusTargetCard({ focus }) {
+  const saveSettings = useSaveSettings();
+  const status = useFocusStatuses()[focus];
+  const { [focus]: target = 0, ...otherTargets } = useUser().focusTargets;
+
+  function saveTarget(nextTarget) {
+    saveSettings({
+      focusTargets: nextTarget === 0 ? otherTargets : { ...otherTargets, [focus]: nextTarget },
+    });
+  }
+
+  return (
+    <Card title="Weekly target">
+      <Stepper
+        name="weekly target"
+        value={target}
+        min={0}
+        max={LIMITS.focusTarget.max}
+        onChange={saveTarget}
+      >
+        <Text aria-live="polite" variant="figure" isCentered style={layout.fill}>
+          {target === 0 ? 'No target' : formatCount(target, 'session')}
+        </Text>
+      </Stepper>
+      {target > 0 && <Caption isCentered>{status}</Caption>}
+    </Card>
+  );
+}
+
+export default FocusTargetCard;

@@ -1,0 +1,44 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { toLocalDate } from '../../../functions/domain/dates';
+import { useToday } from '../../state/ClockContext';
+import { useServices } from '../../state/ServicesContext';
+import { formatDate } from '../../utils/dateText';
+import Chip from '../Chip';
+
+/** Opens the date picker. `value` is a date or null. */
+function DateChip({ label, placeholder, value, allowsFuture, isSelected, onChange }) {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = value ? formatDate(value) : placeholder;
+
+  function handlePick(pickedDate) {
+    setIsOpen(false);
+    onChange(toLocalDate(pickedDate));
+  }
+
+  return (
+    <>
+      <Chip
+        icon="calendar-outline"
+        label={text}
+        accessibleLabel={`${label}: ${text}`}
+        isSelected={isSelected}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePicker
+          mode="date"
+          label={label}
+          value={parseISO(`${value ?? today}T12:00`)}
+          maximumDate={allowsFuture ? undefined : parseISO(`${today}T23:59`)}
+          onPick={handlePick}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default DateChip;

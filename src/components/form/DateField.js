@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import Button from '../Button';
+import DateChip from './DateChip';
+import Field from './Field';
+
+function DateField({ label, isOptional, allowsFuture, value, error, onChange }) {
+  return (
+    <Field label={label} error={error}>
+      <View style={layout.wrappingRow}>
+        <DateChip
+          label={label}
+          placeholder="Not set"
+          value={value}
+          allowsFuture={allowsFuture}
+          onChange={onChange}
+        />
+        {isOptional && value && (
+          <Button
+            variant="link"
+            label="Clear"
+            accessibleLabel={`Clear ${label.toLowerCase()}`}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+export default DateField;

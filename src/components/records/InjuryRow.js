@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { formatInjurySite } from '../../../functions/domain/formatting';
+import { INJURY_STATUS_LABELS, SEVERITY_LABELS } from '../../../functions/domain/labels';
+import { layout } from '../../theme/layout';
+import { formatDate } from '../../utils/dateText';
+import Caption from '../Caption';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import SyncBadge from '../sync/SyncBadge';
+import Text from '../Text';
+
+const STATUS_TONES = { active: 'bad', recovering: 'caution', healed: 'good' };
+
+function describeDates({ onsetDate, expectedReturn, healedDate }) {
+  if (healedDate) return `${formatDate(onsetDate)} to ${formatDate(healedDate)}`;
+  const returnText = expectedReturn ? ` · back by ${formatDate(expectedReturn)}` : '';
+  return `Since ${formatDate(onsetDate)}${returnText}`;
+}
+
+function InjuryRow({ injury, onOpen }) {
+  const tone = STATUS_TONES[injury.status];
+  return (
+    <ListRow
+      leading={<Icon name="bandage" size={26} tone={tone} />}
+      title={`${formatInjurySite(injury)} · ${SEVERITY_LABELS[injury.severity]}`}
+      subtitle={describeDates(injury)}
+      onPress={onOpen && (() => onOpen(injury.id))}
+    >
+      {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
+      <View style={layout.legend}>
+        <Text variant="captionStrong" tone={tone}>
+          {INJURY_STATUS_LABELS[injury.status]}
+        </Text>
+        <SyncBadge syncState={injury.syncState} />
+      </View>
+    </ListRow>
+  );
+}
+
+export default InjuryRow;

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { formatInjurySite } from '../../../functions/domain/formatting';
+import { BELT_LABELS } from '../../../functions/domain/labels';
+import { useRecord } from '../../state/useRecords';
+import { formatDate } from '../../utils/dateText';
+import { describeResult } from '../../utils/recordText';
+import BeltIcon from '../belt/BeltIcon';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import KindIcon from '../session/KindIcon';
+import PlacingIcon from './PlacingIcon';
+
+// `competition` and `injury` are undefined until a new phone has downloaded them.
+const PRESENTERS = {
+  promotion: ({ event }) => ({
+    icon: <BeltIcon belt={event.belt} />,
+    title: `${BELT_LABELS[event.belt]} belt earned`,
+    detail: 'Promotion',
+  }),
+  first_session: ({ event }) => ({
+    icon: <KindIcon kind={event.kind} />,
+    title: `First ${event.kind} session`,
+  }),
+  competition: ({ competition }) => ({
+    icon: <PlacingIcon placing={competition?.placing} />,
+    title: competition?.name ?? 'Competition',
+    detail: competition && describeResult(competition),
+  }),
+  injury_healed: ({ injury }) => ({
+    icon: <Icon name="bandage" size={26} tone="good" />,
+    title: 'Back from injury',
+    detail: injury && formatInjurySite(injury),
+  }),
+};
+
+function JourneyRow({ event }) {
+  const competition = useRecord('competitions', event.refId);
+  const injury = useRecord('injuries', event.refId);
+  const { icon, title, detail } = PRESENTERS[event.type]({ event, competition, injury });
+  return (
+    <ListRow
+      accessible
+      leading={<View style={styles.icon}>{icon}</View>}
+      title={title}
+      subtitle={[formatDate(event.date), detail].filter(Boolean).join(' · ')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignItems: 'center', width: 44 },
+});
+
+export default JourneyRow;

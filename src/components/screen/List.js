@@ -1,0 +1,35 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
+
+function Gap() {
+  return <View style={styles.separator} />;
+}
+
+/** A virtualized screen body. Each item needs a `key` or an `id`. */
+function List({ items, renderItem, header, footer, emptyState, Separator = Gap, onEndReached }) {
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={10}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layout.listContent}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={<View style={layout.grow}>{emptyState}</View>}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: SPACING.sm },
+  header: { gap: SPACING.md, marginBottom: SPACING.sm },
+  footer: { marginTop: SPACING.sm },
+});
+
+export default List;

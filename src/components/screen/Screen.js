@@ -1,0 +1,53 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useContext, useEffect } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../theme/layout';
+import { GUTTER, SPACING } from '../../theme/metrics';
+import { useStyles } from '../../theme/ThemeContext';
+import ScrollBody from './ScrollBody';
+import StackHeader from './StackHeader';
+
+/**
+ * The frame of every screen: safe areas, keyboard avoidance, a header and a pinned `footer`.
+ * `title` gives the standard header with Back. Set `hasList` if the children scroll by themselves.
+ */
+function Screen({ title, headerAction, header, footer, hasList, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  useEffect(hideSplashScreen, []);
+
+  // The keyboard covers the bottom inset, so the offset takes it out of the added padding.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.page}
+    >
+      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        {title ? <StackHeader title={title} action={headerAction} /> : header}
+        {hasList ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollBody>{children}</ScrollBody>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = (palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});
+
+export default Screen;

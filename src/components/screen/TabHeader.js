@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { GUTTER, LARGE_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import Text from '../Text';
+
+/** `children` are the icon buttons after the title. */
+function TabHeader({ title, leading, children }) {
+  return (
+    <View style={styles.header}>
+      <View style={[layout.row, layout.fill]}>
+        {leading}
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: LARGE_TOUCH_TARGET,
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.sm,
+  },
+});
+
+export default TabHeader;

@@ -1,0 +1,104 @@
+import { Linking, StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../state/FeedbackContext';
+import { useServices } from '../../state/ServicesContext';
+import { useAnnouncement } from '../../state/useAnnouncement';
+import { useAsyncAction } from '../../state/useAsyncAction';
+import { useDictation } from '../../state/useDictation';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
+import Button from '../Button';
+import NotesInput from '../form/NotesInput';
+import IconButton from '../IconButton';
+import { useScrollAnchor } from '../screen/ScrollBody';
+import StatusLabel from '../StatusLabel';
+
+const FAILURE_MESSAGES = {
+  'permission-denied':
+    'Dictation needs the microphone and speech recognition, which are turned off for Matside. You can still type.',
+  unsupported:
+    'This phone can’t transcribe without sending your voice to a server, so dictation is off. You can still type.',
+  'language-missing':
+    'Your language isn’t installed for on-device dictation. Turn on Dictation in the phone’s keyboard settings. You can still type.',
+  'model-missing': 'Your language isn’t installed for on-device dictation yet. You can still type.',
+  'released-early': 'Hold the mic while you speak, then let go.',
+  'no-speech': 'No words were heard. Hold the mic and try again.',
+  failed: 'Dictation stopped. Hold the mic to try again, or type.',
+};
+
+function DictationFailure({ failure }) {
+  const { speech } = useServices();
+  const { showToast } = useFeedback();
+  const [openSettings] = useAsyncAction(() => Linking.openSettings());
+  const [downloadModel, isDownloading] = useAsyncAction(async () => {
+    await speech.downloadLanguageModel();
+    showToast({ message: 'Try the mic again once the download has finished.', tone: 'good' });
+  });
+  useAnnouncement(FAILURE_MESSAGES[failure]);
+
+  return (
+    <View style={[layout.stack, styles.failure]}>
+      <StatusLabel icon="mic-off" tone="caution">
+        {FAILURE_MESSAGES[failure]}
+      </StatusLabel>
+      {failure === 'permission-denied' && (
+        <Button variant="compact" label="Open phone settings" onPress={openSettings} />
+      )}
+      {failure === 'model-missing' && (
+        <Button
+          variant="compact"
+          label="Download language"
+          isBusy={isDownloading}
+          onPress={downloadModel}
+        />
+      )}
+    </View>
+  );
+}
+
+function DictatedNotes({ value, error, onChange }) {
+  const setAnchoredToEnd = useScrollAnchor();
+  const { isListening, failure, startListening, stopListening } = useDictation(value, onChange);
+
+  function startDictation() {
+    setAnchoredToEnd(true);
+    startListening();
+  }
+  // A screen reader cannot hold a button, so its activation toggles instead.
+  const toggleDictation = isListening ? stopListening : startDictation;
+
+  const micButton = (
+    <IconButton
+      icon="mic"
+      tone="brand"
+      size={52}
+      variant={isListening ? 'active' : 'raised'}
+      label={isListening ? 'Stop dictating' : 'Dictate'}
+      onPressIn={startDictation}
+      onPressOut={stopListening}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={toggleDictation}
+      onAccessibilityTap={toggleDictation}
+    />
+  );
+
+  return (
+    <>
+      <NotesInput
+        placeholder={isListening ? 'Listening…' : 'Notes: type, or hold the mic'}
+        value={value}
+        error={error}
+        trailing={micButton}
+        style={styles.notes}
+        onChange={onChange}
+      />
+      {failure && <DictationFailure failure={failure} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { paddingRight: SPACING.md },
+  failure: { alignItems: 'flex-start' },
+});
+
+export default DictatedNotes;

@@ -1,0 +1,80 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mondayOf } from '../../../functions/domain/dates';
+import { formatInteger } from '../../../functions/domain/formatting';
+import { sumLoad, sumMinutes } from '../../../functions/domain/load';
+import { useToday } from '../../state/ClockContext';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
+import { formatWeek } from '../../utils/dateText';
+import { formatVolume } from '../../utils/sessionText';
+import Caption from '../Caption';
+import Skeleton from '../feedback/Skeleton';
+import Overline from '../Overline';
+import List from '../screen/List';
+import SessionRow from './SessionRow';
+
+/** Inserts a { key, monday, sessions } item before each week of `sessions`, ordered newest first. */
+function insertWeekItems(sessions) {
+  const items = [];
+  let week = null;
+  for (const session of sessions) {
+    if (!week || session.localDate < week.monday) {
+      const monday = mondayOf(session.localDate);
+      week = { key: monday, monday, sessions: [] };
+      items.push(week);
+    }
+    week.sessions.push(session);
+    items.push(session);
+  }
+  return items;
+}
+
+function WeekHeader({ week: { monday, sessions }, isPartial }) {
+  const today = useToday();
+  const volume = formatVolume({ sessions: sessions.length, minutes: sumMinutes(sessions) });
+  return (
+    <View accessible role="heading" style={[layout.spacedRow, styles.weekHeader]}>
+      <Overline>{formatWeek(monday, today)}</Overline>
+      {!isPartial && <Caption>{`${volume} · ${formatInteger(sumLoad(sessions))} load`}</Caption>}
+    </View>
+  );
+}
+
+/** Sessions grouped by week. With `onLoadMore`, the last week may be incomplete and has no totals. */
+function SessionList({ sessions, coachNotes, onOpen, onLoadMore, ...listProps }) {
+  const items = useMemo(() => insertWeekItems(sessions), [sessions]);
+  const notedSessionIds = useMemo(
+    () => new Set(coachNotes.map((note) => note.sessionId)),
+    [coachNotes],
+  );
+
+  function renderItem(item) {
+    if (!item.monday)
+      return (
+        <SessionRow session={item} hasCoachNote={notedSessionIds.has(item.id)} onOpen={onOpen} />
+      );
+    return (
+      <WeekHeader
+        week={item}
+        isPartial={Boolean(onLoadMore) && item.sessions.includes(sessions.at(-1))}
+      />
+    );
+  }
+
+  return (
+    <List
+      items={items}
+      renderItem={renderItem}
+      footer={onLoadMore && <Skeleton rowCount={2} />}
+      onEndReached={onLoadMore}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  weekHeader: { paddingTop: SPACING.sm },
+});
+
+export default SessionList;

@@ -1,0 +1,17 @@
+import { useAccount } from '../../state/AccountContext';
+import { useIsDownloadingHistory, useRecordState } from '../../state/useRecords';
+import LoadingState from '../feedback/LoadingState';
+import Skeleton from '../feedback/Skeleton';
+
+/** Stands in for content while the history is read from disk or downloaded. */
+function HistoryLoadingState() {
+  const { records } = useAccount();
+  const syncError = useRecordState((state) => state.syncError);
+  return useIsDownloadingHistory() ? (
+    <LoadingState error={syncError} onRetry={records.retrySync} />
+  ) : (
+    <Skeleton />
+  );
+}
+
+export default HistoryLoadingState;

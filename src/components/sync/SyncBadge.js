@@ -1,0 +1,35 @@
+import StatusLabel from '../StatusLabel';
+
+const SYNC_STATES = {
+  pending: {
+    icon: 'cloud-offline-outline',
+    tone: 'subtle',
+    label: 'Pending',
+    detail: 'It’s safe on this phone and syncs when online.',
+  },
+  failed: {
+    icon: 'alert-circle',
+    tone: 'bad',
+    label: 'Failed to sync',
+    detail: 'It’s kept on this phone.',
+  },
+  synced: {
+    icon: 'cloud-done-outline',
+    tone: 'subtle',
+    label: 'Synced',
+    detail: 'It’s saved to your account.',
+  },
+};
+
+/** Renders nothing without a `syncState`, as for the records that a coach reads. */
+function SyncBadge({ syncState, hasDetail }) {
+  if (!syncState) return null;
+  const { icon, tone, label, detail } = SYNC_STATES[syncState];
+  return (
+    <StatusLabel icon={icon} tone={tone}>
+      {hasDetail ? `${label}. ${detail}` : label}
+    </StatusLabel>
+  );
+}
+
+export default SyncBadge;
