@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import AccountLoadingScreen from '../screens/AccountLoadingScreen';
+import RoleSetupScreen from '../screens/RoleSetupScreen';
+import { useAccount } from '../state/AccountContext';
+import { useRecordState } from '../state/useRecords';
+import SignedInStack from './SignedInStack';
+
+function selectAccountStatus({ isLoaded, loadError, user, profile }) {
+  if (!isLoaded && !loadError) return 'readingDisk';
+  if (user === null) return 'needsSetup';
+  return user === undefined || profile === undefined ? 'unknown' : 'ready';
+}
+
+function selectIsLoaded(state) {
+  return state.isLoaded;
+}
+
+function AccountGate() {
+  const { live, preferences } = useAccount();
+  const status = useRecordState(selectAccountStatus);
+  const isLiveLoaded = useStore(live, selectIsLoaded);
+  const arePreferencesLoaded = useStore(preferences, selectIsLoaded);
+  const [isNewCoach, setIsNewCoach] = useState(false);
+
+  if (status === 'readingDisk' || !isLiveLoaded || !arePreferencesLoaded) return null;
+  if (status === 'unknown') return <AccountLoadingScreen />;
+  if (status === 'needsSetup')
+    return <RoleSetupScreen onRolesChosen={({ isCoach }) => setIsNewCoach(isCoach)} />;
+  return <SignedInStack isNewCoach={isNewCoach} />;
+}
+
+export default AccountGate;

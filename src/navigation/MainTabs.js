@@ -1,0 +1,66 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import LiveSessionBar from '../components/session/LiveSessionBar';
+import CalendarScreen from '../screens/CalendarScreen';
+import HomeScreen from '../screens/HomeScreen';
+import LogScreen from '../screens/LogScreen';
+import SquadScreen from '../screens/SquadScreen';
+import WeeklyStatsScreen from '../screens/WeeklyStatsScreen';
+import { useRoles } from '../state/useRecords';
+import { usePalette } from '../theme/ThemeContext';
+import { TEXT_VARIANTS } from '../theme/typography';
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 58;
+const TABS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Log', icon: 'list', component: LogScreen },
+  { name: 'Calendar', icon: 'calendar', component: CalendarScreen },
+  { name: 'Stats', icon: 'bar-chart', component: WeeklyStatsScreen },
+];
+
+function renderTabBar(props) {
+  return (
+    <>
+      <LiveSessionBar onResume={() => props.navigation.navigate('LiveSession')} />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+/** The athlete's four tabs. A coach who is not an athlete has only the dashboard. */
+function MainTabs() {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  if (!useRoles().isAthlete) return <SquadScreen />;
+
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: palette.brand,
+    tabBarInactiveTintColor: palette.subtle,
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: TEXT_VARIANTS.caption,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={screenOptions}>
+      {TABS.map(({ name, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export default MainTabs;

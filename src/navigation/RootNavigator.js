@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import DeletingAccountScreen from '../screens/DeletingAccountScreen';
+import { AccountContext, useAccountManager } from '../state/AccountContext';
+import AccountGate from './AccountGate';
+import SignedOutStack from './SignedOutStack';
+import { useSignInLink } from './useSignInLink';
+
+function RootNavigator() {
+  const { account, isDeleting } = useStore(useAccountManager());
+  const signInLink = useSignInLink();
+
+  if (account === undefined) return null;
+  if (account === null)
+    return <SignedOutStack key={signInLink?.receivedAt} signInUrl={signInLink?.url} />;
+  if (isDeleting) return <DeletingAccountScreen />;
+  return (
+    <AccountContext key={account.uid} value={account}>
+      <AccountGate />
+    </AccountContext>
+  );
+}
+
+export default RootNavigator;

@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { usePalette } from '../theme/ThemeContext';
+
+const Stack = createNativeStackNavigator();
+
+// A full-width back swipe would take the drag of the RPE slider, so only the edge swipe is on.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+function createNavigationTheme(palette) {
+  return {
+    ...DefaultTheme,
+    dark: palette.isDark,
+    colors: {
+      primary: palette.brand,
+      background: palette.page,
+      card: palette.surface,
+      text: palette.text,
+      border: palette.line,
+      notification: palette.bad,
+    },
+  };
+}
+
+/** A themed stack of `screens` by route name. It opens on the first, with `pushedRoute` above it. */
+function StackNavigator({ screens, pushedRoute }) {
+  const palette = usePalette();
+  const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+  const [rootName] = Object.keys(screens);
+  const initialState = pushedRoute ? { routes: [{ name: rootName }, pushedRoute] } : undefined;
+
+  return (
+    <NavigationContainer theme={theme} initialState={initialState}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default StackNavigator;
