@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { createNetworkMonitor } from '../../src/services/network';
+import BrowserDatePicker from './BrowserDatePicker';
+import { downloadSharing } from './downloadSharing';
+import { createScriptedSpeech } from './scriptedSpeech';
+
+function setColorScheme(colorScheme) {
+  document.documentElement.style.colorScheme = colorScheme;
+}
+
+/** The browser's counterpart of createDeviceServices. */
+export function createBrowserServices() {
+  return {
+    storage: AsyncStorage,
+    network: createNetworkMonitor(),
+    speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
+    sharing: downloadSharing,
+    setColorScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme),
+    setColorScheme,
+    DatePicker: BrowserDatePicker,
+    authPersistence: browserLocalPersistence,
+  };
+}

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        overflow: hidden;
+        background: #24262b;
+      }
+      #root {
+        display: flex;
+      }
+      /* The body is the phone frame. Its transform also confines modals, which are position: fixed. */
+      @media (min-width: 431px) {
+        html body {
+          width: 390px;
+          margin: 0 auto;
+          outline: 1px solid #4a4e57;
+          transform: translateZ(0);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
