@@ -1,0 +1,22 @@
+// What the browser and Firestore log for a request that fails offline. These can arrive after the
+// phone is back online.
+export const OFFLINE_ERROR_PATTERNS = [
+  /net::ERR_INTERNET_DISCONNECTED/,
+  /net::ERR_NAME_NOT_RESOLVED.*www\.google\.com\/images\/cleardot\.gif/,
+  /@firebase\/firestore.*Could not reach Cloud Firestore backend/s,
+];
+
+/** Collects the uncaught errors of `page`, and its console errors that match no allowed pattern. */
+export function createErrorLog(page) {
+  const errors = [];
+  const allowedPatterns = [];
+
+  page.on('pageerror', (error) => errors.push(error.stack || error.message));
+  page.on('console', (message) => {
+    if (message.type() !== 'error') return;
+    const text = `${message.text()} (${message.location().url})`;
+    if (!allowedPatterns.some((pattern) => pattern.test(text))) errors.push(text);
+  });
+
+  return { errors, allowConsoleErrors: (...patterns) => allowedPatterns.push(...patterns) };
+}

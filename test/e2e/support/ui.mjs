@@ -1,0 +1,60 @@
+// Locators and steps shared by the specs. A string name matches exactly; a RegExp matches a part.
+import { expect } from '@playwright/test';
+
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox'];
+const RPE_MAX = 10;
+
+/** While a dialog or a sheet is open, only its own controls can be tapped. */
+async function getActiveLayer(page) {
+  const dialog = page.locator('[aria-modal="true"]');
+  return (await dialog.count()) > 0 ? dialog.last() : page;
+}
+
+export function findControl(scope, name) {
+  return CONTROL_ROLES.map((role) => scope.getByRole(role, { name, exact: true })).reduce(
+    (first, second) => first.or(second),
+  );
+}
+
+export function findText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function findHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function findGroup(page, name) {
+  return page.getByRole('group', { name, exact: true });
+}
+
+export function findInput(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Taps the first control of each name, in order. */
+export async function tapControls(page, ...names) {
+  for (const name of names)
+    await findControl(await getActiveLayer(page), name)
+      .first()
+      .click();
+}
+
+/** Sets the RPE with one tap on the slider's track. */
+export async function tapRpe(page, rpe) {
+  const slider = page.getByRole('slider', { name: 'RPE' });
+  await expect(slider).toBeVisible();
+  const { width, height } = await slider.boundingBox();
+  await slider.click({
+    position: { x: Math.min(width - 1, (width * rpe) / RPE_MAX), y: height / 2 },
+  });
+}
+
+/** From any tab, saves a past randori session through the form, and stays on the saved screen. */
+export async function logPastSession(page, { durationMin, rpe }) {
+  await tapControls(page, 'Log', 'Log a past session', 'Training', /^Randori/);
+  await findInput(page, 'Duration in minutes').fill(String(durationMin));
+  await tapRpe(page, rpe);
+  await tapControls(page, 'Save');
+  await expect(findHeading(page, 'Session saved')).toBeVisible();
+}
