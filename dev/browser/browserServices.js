@@ -16,7 +16,6 @@ export function createBrowserServices() {
     network: createNetworkMonitor(),
     speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
     sharing: downloadSharing,
-    setColorScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme),
     setColorScheme,
     DatePicker: BrowserDatePicker,
     authPersistence: browserLocalPersistence,
