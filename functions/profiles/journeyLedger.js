@@ -70,16 +70,17 @@ function isPrefixComplete(prefix) {
 
 /** Extends or trims a prefix of the athlete's sessions, oldest first, to the shortest complete one. */
 export async function resizeSessionPrefix(scope, initialPrefix) {
+  const last = initialPrefix.at(-1);
+  let query = querySessionEntries(scope);
+  if (last) query = query.startAfter(last.localDate, new Date(last.startedAt), last.id);
+
   let prefix = initialPrefix;
-  let hasMoreSessions = true;
-  while (hasMoreSessions && !isPrefixComplete(prefix)) {
+  while (!isPrefixComplete(prefix)) {
     const pageSize = Math.max(MIN_PREFIX_LENGTH - prefix.length, MIN_PAGE_SIZE);
-    const last = prefix.at(-1);
-    let query = querySessionEntries(scope).limit(pageSize);
-    if (last) query = query.startAfter(last.localDate, new Date(last.startedAt), last.id);
-    const page = await readRecords(scope.transaction, query);
-    prefix = mergeEntries(prefix, page).sort(compareSessions);
-    hasMoreSessions = page.length === pageSize;
+    const { docs } = await scope.transaction.get(query.limit(pageSize));
+    prefix = mergeEntries(prefix, docs.map(toRecord)).sort(compareSessions);
+    if (docs.length < pageSize) break;
+    query = query.startAfter(docs.at(-1));
   }
   while (isPrefixComplete(prefix.slice(0, -1))) prefix = prefix.slice(0, -1);
   return prefix;

@@ -1,0 +1,162 @@
+import { randomInt } from 'node:crypto';
+import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
+import { TEAM_CODE_ALPHABET } from '../../functions/domain/constants.js';
+import { MS_PER_MINUTE } from '../../functions/domain/dates.js';
+import { joinTeam, leaveTeam, NO_TEAM } from '../../functions/teams/membership.js';
+import { regenerateTeamCode } from '../../functions/teams/teams.js';
+import { openProject } from './support/project.mjs';
+import { readProfile, seedMember, seedTeam, seedUser } from './support/seeding.mjs';
+
+jest.mock('node:crypto', () => {
+  const crypto = jest.requireActual('node:crypto');
+  return { ...crypto, randomInt: jest.fn(crypto.randomInt) };
+});
+
+// No generated code contains a zero.
+const UNKNOWN_CODE = '000000';
+const NOW = Date.parse('2025-06-10T12:00Z');
+
+const { db, auth, close } = openProject();
+let team;
+let athleteId;
+
+/** Returns 'joined', or the reason for the refusal. */
+async function attemptJoin(options) {
+  try {
+    await joinTeam(db, { athleteId, code: team.code, now: NOW, ...options });
+    return 'joined';
+  } catch (error) {
+    if (!error.details?.reason) throw error;
+    return error.details.reason;
+  }
+}
+
+async function enterUnknownCodes(count) {
+  for (let index = 0; index < count; index += 1) {
+    expect(await attemptJoin({ code: UNKNOWN_CODE })).toBe('code-not-found');
+  }
+}
+
+beforeEach(async () => {
+  [team, athleteId] = await Promise.all([seedTeam(db), seedUser(db)]);
+});
+afterAll(close);
+
+describe('codes', () => {
+  test('a code has 6 characters from A–Z and 2–9', () => {
+    expect(team.code).toMatch(/^[A-Z2-9]{6}$/);
+  });
+
+  test("a generated code that collides with another team's is generated again", async () => {
+    for (const character of team.code) {
+      randomInt.mockReturnValueOnce(TEAM_CODE_ALPHABET.indexOf(character));
+    }
+    randomInt.mockClear();
+    const otherTeam = await seedTeam(db);
+
+    expect(randomInt).toHaveBeenCalledTimes(2 * team.code.length);
+    expect(otherTeam.code).not.toBe(team.code);
+  });
+
+  test('a regenerated code admits new members', async () => {
+    const { code } = await regenerateTeamCode(db, team);
+    expect(await attemptJoin({ code })).toBe('joined');
+  });
+
+  test('regenerating the code keeps the members', async () => {
+    const memberId = await seedMember(db, team);
+    await regenerateTeamCode(db, team);
+    expect(await readProfile(db, memberId)).toMatchObject({ teamId: team.teamId });
+  });
+});
+
+describe('joining', () => {
+  test('stores the team and its coach on the profile', async () => {
+    await attemptJoin();
+    expect(await readProfile(db, athleteId)).toMatchObject({
+      teamId: team.teamId,
+      teamName: 'Seniors',
+      coachId: team.coachId,
+      coachName: 'Sensei',
+      joinedAt: expect.any(Number),
+    });
+  });
+
+  test('a member must leave one team before joining another', async () => {
+    await attemptJoin({ code: (await seedTeam(db)).code });
+    expect(await attemptJoin()).toBe('already-member');
+    await leaveTeam(db, { athleteId });
+    expect(await attemptJoin()).toBe('joined');
+  });
+
+  test('a coach may join their own team', async () => {
+    const { coachId, code } = await seedTeam(db, { isAthlete: true });
+    expect(await attemptJoin({ athleteId: coachId, code })).toBe('joined');
+  });
+});
+
+describe('the limit on unknown codes', () => {
+  test('nine unknown codes do not block a valid one', async () => {
+    await enterUnknownCodes(9);
+    expect(await attemptJoin()).toBe('joined');
+  });
+
+  test('ten unknown codes block a valid one for an hour', async () => {
+    await enterUnknownCodes(10);
+    expect(await attemptJoin({ now: NOW + 59 * MS_PER_MINUTE })).toBe('too-many-attempts');
+    expect(await attemptJoin({ now: NOW + 60 * MS_PER_MINUTE })).toBe('joined');
+  });
+
+  test('joining and leaving a team does not reset the count', async () => {
+    await enterUnknownCodes(9);
+    await attemptJoin();
+    await leaveTeam(db, { athleteId });
+    await enterUnknownCodes(1);
+    expect(await attemptJoin()).toBe('too-many-attempts');
+  });
+});
+
+describe('races', () => {
+  test('a join that races a regenerate either succeeds or changes nothing', async () => {
+    const [outcome] = await Promise.all([attemptJoin(), regenerateTeamCode(db, team)]);
+    const { teamId } = await readProfile(db, athleteId);
+    expect([
+      { outcome: 'joined', teamId: team.teamId },
+      { outcome: 'code-not-found', teamId: null },
+    ]).toContainEqual({ outcome, teamId });
+  });
+
+  test("joins that race the team's deletion leave no one in it", async () => {
+    const athleteIds = await Promise.all(Array.from({ length: 8 }, () => seedUser(db)));
+
+    await Promise.all([
+      ...athleteIds.map((id) => attemptJoin({ athleteId: id })),
+      deleteAccount(db, auth, team.coachId),
+    ]);
+
+    const profiles = await Promise.all(athleteIds.map((id) => readProfile(db, id)));
+    expect(profiles).toMatchObject(athleteIds.map(() => NO_TEAM));
+  });
+
+  test('a join that read the team just before its deletion is detached with it', async () => {
+    let deletion;
+    const runTransaction = db.runTransaction.bind(db);
+    jest.spyOn(db, 'runTransaction').mockImplementationOnce((runJoin) =>
+      runTransaction(async (transaction) => {
+        const result = await runJoin(transaction);
+        deletion ??= deleteAccount(db, auth, team.coachId);
+        return result;
+      }),
+    );
+
+    await attemptJoin();
+    await deletion;
+
+    expect(await readProfile(db, athleteId)).toMatchObject(NO_TEAM);
+  });
+
+  test("a code is unknown once the deletion of the coach's account has begun", async () => {
+    await db.doc(`users/${team.coachId}`).update({ isDeleting: true });
+    expect(await attemptJoin()).toBe('code-not-found');
+  });
+});
