@@ -23,7 +23,7 @@ export async function createPhone(browser, options = {}) {
     viewport: DEFAULT_VIEWPORT,
     locale: 'en-GB',
     timezoneId: timeZone,
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     ...contextOptions,
   });
   await context.route(`${APP_ORIGIN}/**`, serveWebExport);
@@ -49,13 +49,14 @@ export async function createPhone(browser, options = {}) {
     await launchApp();
   }
 
-  /** Submits the sign-in form, and waits until the app has left it. */
+  /** Submits the sign-in form, and waits until the account and its history have arrived. */
   async function signIn({ email, password }) {
     const passwordField = page.getByLabel('Password', { exact: true });
     await page.getByLabel('Email', { exact: true }).fill(email);
     await passwordField.fill(password);
     await page.getByRole('button', { name: /^sign in$/i }).click();
-    await passwordField.waitFor({ state: 'detached' });
+    await page.getByRole('button', { name: 'Settings' }).waitFor();
+    await page.getByText('Fetching your history').waitFor({ state: 'detached' });
   }
 
   async function goOffline() {

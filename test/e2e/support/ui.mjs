@@ -58,3 +58,38 @@ export async function logPastSession(page, { durationMin, rpe }) {
   await tapControls(page, 'Save');
   await expect(findHeading(page, 'Session saved')).toBeVisible();
 }
+
+/** From Home, saves today's check-in and waits until Home is back. */
+export async function saveCheckIn(page) {
+  await tapControls(
+    page,
+    /^How are you today/,
+    'Sleep 4',
+    'Energy 4',
+    'Soreness 2',
+    'Mood 4',
+    'Stress 2',
+    'Save',
+  );
+  await expect(findControl(page, /^Checked in today/)).toBeVisible();
+}
+
+/** From Home, submits `code` on the Join a team screen. */
+export async function joinTeam(page, code) {
+  await tapControls(page, 'Settings', /^Join a team/);
+  await findInput(page, 'Team code').fill(code);
+  await tapControls(page, 'Join team');
+}
+
+/** Holds a control down until `whileHeld()` resolves. */
+export async function holdControl(page, name, whileHeld) {
+  await findControl(page, name).hover();
+  await page.mouse.down();
+  await whileHeld();
+  await page.mouse.up();
+}
+
+/** Returns every key and value that the app has stored, as one string. */
+export function readStoredText(page) {
+  return page.evaluate(() => Object.entries(localStorage).flat().join('\n'));
+}
