@@ -13,9 +13,11 @@ function Chip({ label, accessibleLabel = label, icon, isSelected, style, ...prop
       {...props}
     >
       {icon && <Icon name={icon} size={17} tone={isSelected ? 'onBrand' : 'brand'} />}
-      <Text variant="bodyStrong" tone={isSelected ? 'onBrand' : 'text'}>
-        {label}
-      </Text>
+      {label && (
+        <Text variant="bodyStrong" tone={isSelected ? 'onBrand' : 'text'}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -25,7 +27,7 @@ const createStyles = (palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.chip,
     borderWidth: 1,

@@ -4,11 +4,18 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** `variant` is 'plain', 'raised' or 'active'. */
-function IconButton({ icon, variant = 'plain', tone = 'text', size = TOUCH_TARGET, ...props }) {
+function IconButton({
+  icon,
+  variant = 'plain',
+  tone = 'text',
+  size = TOUCH_TARGET,
+  iconSize = 24,
+  ...props
+}) {
   const styles = useStyles(createStyles);
   return (
     <Touchable style={[styles.base, styles[variant], { width: size, height: size }]} {...props}>
-      <Icon name={icon} size={24} tone={variant === 'active' ? 'onBrand' : tone} />
+      <Icon name={icon} size={iconSize} tone={variant === 'active' ? 'onBrand' : tone} />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
+import { SPACING } from '../theme/metrics';
 import Caption from './Caption';
 import Card from './Card';
 import Icon from './Icon';
@@ -10,6 +11,7 @@ function ListRow({
   icon,
   leading,
   title,
+  badge,
   subtitle,
   subtitleLineCount,
   trailing,
@@ -20,7 +22,10 @@ function ListRow({
     <Card isCompact style={layout.row} {...props}>
       {icon ? <Icon name={icon} /> : leading}
       <View style={layout.fill}>
-        <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong">{title}</Text>
+          {badge}
+        </View>
         {subtitle ? <Caption numberOfLines={subtitleLineCount}>{subtitle}</Caption> : null}
         {children}
       </View>
@@ -28,5 +33,14 @@ function ListRow({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+});
 
 export default ListRow;

@@ -6,6 +6,10 @@ import Touchable from './Touchable';
 
 function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
+  // Four labels fit a small phone only in smaller text, each at its own width.
+  const isDense = options.length > 3;
+  const equalWidth = { minWidth: `${99 / options.length}%` };
+
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -15,11 +19,11 @@ function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isDense && equalWidth, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
             <Text
-              variant={options.length > 3 ? 'captionStrong' : 'bodyStrong'}
+              variant={isDense ? 'captionStrong' : 'bodyStrong'}
               tone={isSelected ? 'onBrand' : 'subtle'}
               isCentered
             >

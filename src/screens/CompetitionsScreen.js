@@ -1,4 +1,4 @@
-import IconButton from '../components/IconButton';
+import AddButton from '../components/AddButton';
 import CompetitionList from '../components/records/CompetitionList';
 import Screen from '../components/screen/Screen';
 import HistoryEmptyState from '../components/sync/HistoryEmptyState';
@@ -9,9 +9,7 @@ function CompetitionsScreen({ navigation }) {
   return (
     <Screen
       title="Competitions"
-      headerAction={
-        <IconButton icon="add" variant="raised" label="Add competition" onPress={openForm} />
-      }
+      headerAction={<AddButton label="Add competition" onPress={openForm} />}
       hasList
     >
       <CompetitionList

@@ -49,7 +49,7 @@ function FocusBalanceScreen({ navigation }) {
       {balance.sessions > 0 ? (
         <>
           <Card>
-            <View style={layout.spacedRow}>
+            <View style={[layout.spacedRow, layout.stack]}>
               <View accessible>
                 <Overline>Gym total</Overline>
                 <Text variant="figure">{formatInteger(balance.minutes)} min</Text>

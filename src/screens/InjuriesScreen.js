@@ -1,4 +1,4 @@
-import IconButton from '../components/IconButton';
+import AddButton from '../components/AddButton';
 import InjuryList from '../components/records/InjuryList';
 import Screen from '../components/screen/Screen';
 import HistoryEmptyState from '../components/sync/HistoryEmptyState';
@@ -9,9 +9,7 @@ function InjuriesScreen({ navigation }) {
   return (
     <Screen
       title="Injuries"
-      headerAction={
-        <IconButton icon="add" variant="raised" label="Add injury" onPress={openForm} />
-      }
+      headerAction={<AddButton label="Add injury" onPress={openForm} />}
       hasList
     >
       <InjuryList

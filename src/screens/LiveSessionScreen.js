@@ -41,7 +41,7 @@ function LiveSessionForm({ session }) {
           <StatusLabel icon="time" tone="caution">
             The timer ran for over 4 hours. How long did you really train?
           </StatusLabel>
-          <DurationField {...form.bindField('durationMin')} />
+          <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
         </>
       )}
       <KindFields form={form} />

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { KIND_LABELS } from '../../functions/domain/labels';
 import ChipGroup from '../components/ChipGroup';
 import Input from '../components/form/Input';
-import IconButton from '../components/IconButton';
+import AddButton from '../components/AddButton';
 import Screen from '../components/screen/Screen';
 import TabHeader from '../components/screen/TabHeader';
 import OwnSessionList from '../components/session/OwnSessionList';
@@ -28,7 +28,7 @@ function LogScreen({ navigation }) {
 
   const header = (
     <TabHeader title="Log">
-      <IconButton icon="add" variant="raised" label="Log a past session" onPress={logSession} />
+      <AddButton label="Log a past session" onPress={logSession} />
     </TabHeader>
   );
   const filters = (

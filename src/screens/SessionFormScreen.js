@@ -49,7 +49,7 @@ function SessionFormScreen({ navigation, route }) {
     <Screen title={recordId ? 'Edit session' : 'Log a session'} footer={footer}>
       <SegmentedControl label="Kind" options={KIND_OPTIONS} {...form.bindField('kind')} />
       <StartField {...form.bindField('start')} />
-      <DurationField {...form.bindField('durationMin')} />
+      <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
       <RpeField {...form.bindField('rpe')} />
       <KindFields form={form} />
       <DictatedNotes {...form.bindField('notes')} />

@@ -23,7 +23,7 @@ function StartingBeltScreen() {
 
   return (
     <Screen
-      title={profile ? 'Starting belt' : 'Become an athlete'}
+      title={profile ? 'Correct your belt' : 'Become an athlete'}
       footer={<FormFooter form={form} />}
     >
       <StartingBeltField {...form.bindField('startingBelt')} />

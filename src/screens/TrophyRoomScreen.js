@@ -1,6 +1,6 @@
 import { hasMedal } from '../../functions/domain/belts';
 import { MEDAL_LABELS } from '../../functions/domain/labels';
-import IconButton from '../components/IconButton';
+import AddButton from '../components/AddButton';
 import JourneyRow from '../components/records/JourneyRow';
 import PlacingIcon from '../components/records/PlacingIcon';
 import List from '../components/screen/List';
@@ -28,9 +28,7 @@ function TrophyRoomScreen({ navigation }) {
   return (
     <Screen
       title="Trophy room"
-      headerAction={
-        <IconButton icon="add" variant="raised" label="Add competition" onPress={addCompetition} />
-      }
+      headerAction={<AddButton label="Add competition" onPress={addCompetition} />}
       hasList
     >
       <List

@@ -1,14 +1,15 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { createFirestoreSettings } from './sync/firestoreSettings';
 
 export function initializeFirebase(config, authPersistence) {
   const app = initializeApp(config);
   return {
     app,
     auth: initializeAuth(app, { persistence: authPersistence }),
-    db: getFirestore(app),
+    db: initializeFirestore(app, createFirestoreSettings()),
     functions: getFunctions(app),
   };
 }

@@ -20,7 +20,7 @@ export const layout = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 2 },
   stack: { gap: SPACING.sm },
   tightStack: { gap: SPACING.xs },
   centeredStack: { alignItems: 'center', gap: SPACING.sm },

@@ -60,5 +60,6 @@ export function formatPace({ cardioMode, distanceKm, durationMin }) {
   const unit = PACE_UNITS[cardioMode];
   if (!unit) return `${formatDecimal((distanceKm * 60) / durationMin)} km/h`;
   const paceMs = (durationMin * MS_PER_MINUTE * unit.distanceKm) / distanceKm;
-  return `${formatElapsed(Math.round(paceMs / 1000) * 1000)} ${unit.label}`;
+  const pace = formatElapsed(Math.round(paceMs / 1000) * 1000).replace(/^0/, '');
+  return `${pace} ${unit.label}`;
 }

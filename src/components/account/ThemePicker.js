@@ -31,7 +31,7 @@ function ThemePicker() {
 }
 
 const styles = StyleSheet.create({
-  swatch: { padding: 6, borderRadius: RADIUS.pill, borderWidth: 1 },
+  swatch: { padding: 3, borderRadius: RADIUS.pill, borderWidth: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 });
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { BELT_LABELS } from '../../../functions/domain/labels';
+import { useIsNarrow } from '../../state/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatDaysAgo } from '../../utils/dateText';
@@ -13,6 +14,7 @@ import CheckInFlag, { getFlagLabel } from './CheckInFlag';
 
 /** `row` is a result of buildSquadRow. */
 function SquadRow({ row, onPress }) {
+  const isNarrow = useIsNarrow();
   const belt = BELT_LABELS[row.belt];
   const load = formatInteger(row.rollingLoad);
   const isInjured = row.activeInjuryCount > 0;
@@ -30,18 +32,16 @@ function SquadRow({ row, onPress }) {
   return (
     <Card isCompact label={label} style={[layout.row, styles.card]} onPress={onPress}>
       <BeltIcon belt={row.belt} width={38} />
-      <View style={[layout.fill, layout.spacedRow]}>
-        <View style={styles.identity}>
-          <View style={layout.tightRow}>
-            <Text variant="bodyStrong">{row.displayName}</Text>
-            {isInjured && <Icon name="bandage" size={16} tone="bad" />}
-          </View>
-          <Caption>{`${belt} · ${lastSession ?? 'no sessions'}`}</Caption>
+      <View style={layout.fill}>
+        <View style={layout.tightRow}>
+          <Text variant="bodyStrong">{row.displayName}</Text>
+          {isInjured && <Icon name="bandage" size={16} tone="bad" />}
         </View>
-        <View style={styles.figures}>
-          <CheckInFlag flag={row.flag} />
-          <Text variant="figure">{lastSession ? load : '–'}</Text>
-        </View>
+        <Caption>{`${belt} · ${lastSession ?? 'no sessions yet'}`}</Caption>
+      </View>
+      <View style={isNarrow ? styles.stackedFigures : styles.figures}>
+        <CheckInFlag flag={row.flag} />
+        <Text variant="figure">{lastSession ? load : '–'}</Text>
       </View>
     </Card>
   );
@@ -49,15 +49,14 @@ function SquadRow({ row, onPress }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md },
-  identity: { maxWidth: '100%' },
   figures: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     minWidth: 128,
-    marginLeft: 'auto',
   },
+  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
 });
 
 export default SquadRow;

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildSquadRow, sortSquadRows } from '../../../functions/domain/squad';
 import { useNow } from '../../state/ClockContext';
+import { useIsNarrow } from '../../state/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import Caption from '../Caption';
@@ -15,6 +16,7 @@ import SquadSortButton from './SquadSortButton';
 function SquadTable({ members, children }) {
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const [sort, setSort] = useState({ column: 'flag', isReversed: false });
   const rows = useMemo(
     () =>
@@ -37,8 +39,8 @@ function SquadTable({ members, children }) {
       />
       <View style={[layout.spacedRow, styles.columns]}>
         <SquadSortButton sort={sort} onChange={setSort} />
-        <View aria-hidden style={layout.row}>
-          <Caption>Check-in</Caption>
+        <View aria-hidden style={[layout.row, styles.columnNames]}>
+          {!isNarrow && <Caption>Check-in</Caption>}
           <Caption>7-day load</Caption>
         </View>
       </View>
@@ -58,6 +60,7 @@ function SquadTable({ members, children }) {
 
 const styles = StyleSheet.create({
   columns: { marginVertical: -SPACING.sm, paddingRight: SPACING.md },
+  columnNames: { marginLeft: 'auto' },
 });
 
 export default SquadTable;

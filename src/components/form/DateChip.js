@@ -23,7 +23,7 @@ function DateChip({ label, placeholder, value, allowsFuture, isSelected, onChang
       <Chip
         icon="calendar-outline"
         label={text}
-        accessibleLabel={`${label}: ${text}`}
+        accessibleLabel={text ? `${label}: ${text}` : label}
         isSelected={isSelected}
         onPress={() => setIsOpen(true)}
       />

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { layout } from '../../theme/layout';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
 import Caption from '../Caption';
 import Overline from '../Overline';
 import FieldError from './FieldError';
@@ -7,7 +7,7 @@ import FieldError from './FieldError';
 /** A label above a control, with its error or `hint` below. */
 function Field({ label, hint, error, style, children }) {
   return (
-    <View style={[layout.stack, style]}>
+    <View style={[styles.field, style]}>
       <Overline>{label}</Overline>
       {children}
       <FieldError message={error} />
@@ -15,5 +15,9 @@ function Field({ label, hint, error, style, children }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm, marginTop: SPACING.xs },
+});
 
 export default Field;

@@ -7,7 +7,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-/** A radio or checkbox that takes half a wrapping row, or all of it if its text needs the room. */
+/** `role` is 'radio' or 'checkbox'. */
 function OptionTile({ role, label, description, leading, isSelected, onPress }) {
   const styles = useStyles(createStyles);
 
@@ -44,7 +44,6 @@ const createStyles = (palette) => ({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACING.sm,
-    minWidth: '48.5%',
     minHeight: LARGE_TOUCH_TARGET,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,

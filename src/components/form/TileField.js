@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { layout } from '../../theme/layout';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
 import Field from './Field';
 import OptionTile from './OptionTile';
 
@@ -15,23 +15,26 @@ function TileField({ label, hint, options, isMultiple, value, error, onChange })
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <View
-        role={isMultiple ? 'group' : 'radiogroup'}
-        aria-label={label}
-        style={layout.wrappingRow}
-      >
+      <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.grid}>
         {options.map(({ value: optionValue, ...content }) => (
-          <OptionTile
-            key={optionValue}
-            {...content}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            isSelected={selectedValues.includes(optionValue)}
-            onPress={() => selectValue(optionValue)}
-          />
+          <View key={optionValue} style={styles.cell}>
+            <OptionTile
+              {...content}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              isSelected={selectedValues.includes(optionValue)}
+              onPress={() => selectValue(optionValue)}
+            />
+          </View>
         ))}
       </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  // Half a row, or all of it if the text needs the room.
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: SPACING.xs },
+});
 
 export default TileField;

@@ -21,9 +21,12 @@ function CheckInCard() {
       />
     );
   return (
-    <ListRow icon="heart" title="Checked in today" onPress={openCheckIn}>
-      <SyncBadge syncState={checkIn.syncState} />
-    </ListRow>
+    <ListRow
+      icon="heart"
+      title="Checked in today"
+      badge={<SyncBadge syncState={checkIn.syncState} />}
+      onPress={openCheckIn}
+    />
   );
 }
 

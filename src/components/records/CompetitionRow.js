@@ -1,6 +1,4 @@
-import { View } from 'react-native';
 import { LEVEL_LABELS } from '../../../functions/domain/labels';
-import { layout } from '../../theme/layout';
 import { formatDate } from '../../utils/dateText';
 import { describeResult } from '../../utils/recordText';
 import Caption from '../Caption';
@@ -16,13 +14,12 @@ function CompetitionRow({ competition, onOpen }) {
       leading={<PlacingIcon placing={competition.placing} />}
       title={competition.name}
       subtitle={[formatDate(date), LEVEL_LABELS[level], weightClass].filter(Boolean).join(' · ')}
+      badge={<SyncBadge syncState={competition.syncState} />}
       onPress={onOpen && (() => onOpen(competition.id))}
     >
       {notes !== '' && <Caption numberOfLines={onOpen && 2}>{notes}</Caption>}
-      <View style={layout.legend}>
-        <Text variant="captionStrong">{describeResult(competition)}</Text>
-        <SyncBadge syncState={competition.syncState} />
-      </View>
+
+      <Text variant="captionStrong">{describeResult(competition)}</Text>
     </ListRow>
   );
 }

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
 import { formatInjurySite } from '../../../functions/domain/formatting';
 import { INJURY_STATUS_LABELS, SEVERITY_LABELS } from '../../../functions/domain/labels';
-import { layout } from '../../theme/layout';
 import { formatDate } from '../../utils/dateText';
 import Caption from '../Caption';
 import Icon from '../Icon';
@@ -24,15 +22,14 @@ function InjuryRow({ injury, onOpen }) {
       leading={<Icon name="bandage" size={26} tone={tone} />}
       title={`${formatInjurySite(injury)} · ${SEVERITY_LABELS[injury.severity]}`}
       subtitle={describeDates(injury)}
+      badge={<SyncBadge syncState={injury.syncState} />}
       onPress={onOpen && (() => onOpen(injury.id))}
     >
       {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
-      <View style={layout.legend}>
-        <Text variant="captionStrong" tone={tone}>
-          {INJURY_STATUS_LABELS[injury.status]}
-        </Text>
-        <SyncBadge syncState={injury.syncState} />
-      </View>
+
+      <Text variant="captionStrong" tone={tone}>
+        {INJURY_STATUS_LABELS[injury.status]}
+      </Text>
     </ListRow>
   );
 }

@@ -9,7 +9,7 @@ function TabHeader({ title, leading, children }) {
     <View style={styles.header}>
       <View style={[layout.row, layout.fill]}>
         {leading}
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
       </View>

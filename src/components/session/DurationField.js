@@ -4,14 +4,18 @@ import Chip from '../Chip';
 import Field from '../form/Field';
 import MinutesInput from './MinutesInput';
 
-const COMMON_DURATIONS = ['30', '45', '60', '90', '120'];
+const COMMON_DURATIONS = {
+  training: ['45', '60', '90', '120'],
+  gym: ['30', '45', '60', '90'],
+  cardio: ['20', '30', '45', '60'],
+};
 
-function DurationField({ value, error, onChange }) {
+function DurationField({ kind, value, error, onChange }) {
   return (
     <Field label="Duration in minutes" error={error}>
       <View style={layout.wrappingRow}>
         <MinutesInput value={value} isInvalid={Boolean(error)} onChange={onChange} />
-        {COMMON_DURATIONS.map((duration) => (
+        {COMMON_DURATIONS[kind].map((duration) => (
           <Chip
             key={duration}
             label={duration}

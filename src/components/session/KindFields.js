@@ -7,7 +7,7 @@ import TileField from '../form/TileField';
 
 const JUDO_TYPE_MEANINGS = {
   randori: 'Free sparring',
-  uchikomi: 'Repeated throw entries',
+  uchikomi: 'Throw-entry reps',
   newaza: 'Groundwork',
   technique: 'Learning and drilling',
   other: 'A mix, or another sport',

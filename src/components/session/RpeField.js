@@ -29,8 +29,8 @@ function RpeField({ value, error, onChange }) {
 
   return (
     <Card isCompact isInvalid={Boolean(error)} style={layout.tightStack}>
-      <View style={layout.spacedRow}>
-        <Overline>How hard was it?</Overline>
+      <View style={[layout.tightRow, styles.heading]}>
+        <Overline style={layout.fill}>How hard was it?</Overline>
         <Text variant="figure" tone={value === null ? 'subtle' : 'text'} aria-live="polite">
           {valueText}
         </Text>
@@ -58,6 +58,8 @@ function RpeField({ value, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  // Room for a two-line label, so that the slider stays under the thumb as the words change.
+  heading: { minHeight: 34 },
   slider: { flex: 1, height: TOUCH_TARGET },
 });
 

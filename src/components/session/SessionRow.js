@@ -28,17 +28,17 @@ function SessionRow({ session, hasCoachNote, onOpen }) {
       leading={<KindIcon kind={session.kind} />}
       title={getSessionTitle(session) + (distanceKm ? ` · ${distanceKm} km` : '')}
       subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)} · ${durationMin} min · RPE ${rpe}`}
+      badge={<SyncBadge syncState={session.syncState} />}
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}
     >
-      <View style={[layout.legend, styles.labels]}>
+      <View style={layout.legend}>
         <FocusLabels focuses={session.gymFocus} />
         {hasCoachNote && (
           <StatusLabel icon="chatbubble-ellipses" tone="brand">
             Coach note
           </StatusLabel>
         )}
-        <SyncBadge syncState={session.syncState} />
       </View>
     </ListRow>
   );
@@ -46,7 +46,6 @@ function SessionRow({ session, hasCoachNote, onOpen }) {
 
 const styles = StyleSheet.create({
   load: { alignItems: 'flex-end' },
-  labels: { marginTop: 2 },
 });
 
 export default memo(SessionRow);

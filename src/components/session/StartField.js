@@ -35,7 +35,7 @@ function StartField({ value: start, error, onChange }) {
         ))}
         <DateChip
           label="Other date"
-          placeholder="Pick"
+
           value={isOtherDate ? start.localDate : null}
           isSelected={isOtherDate}
           onChange={changeDate}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import Icon from '../Icon';
 import StatusLabel from '../StatusLabel';
 
 const SYNC_STATES = {
@@ -25,6 +27,14 @@ const SYNC_STATES = {
 function SyncBadge({ syncState, hasDetail }) {
   if (!syncState) return null;
   const { icon, tone, label, detail } = SYNC_STATES[syncState];
+  // Nearly every row of a list is synced, so that state is only an icon.
+  if (syncState === 'synced' && !hasDetail) {
+    return (
+      <View role="img" aria-label={label}>
+        <Icon name={icon} size={15} tone={tone} />
+      </View>
+    );
+  }
   return (
     <StatusLabel icon={icon} tone={tone}>
       {hasDetail ? `${label}. ${detail}` : label}
