@@ -17,6 +17,11 @@ const SORT_FIELDS = {
 export const SYNCED_COLLECTIONS = Object.keys(SORT_FIELDS);
 export const RECORD_COLLECTIONS = SYNCED_COLLECTIONS.filter((name) => name !== DELETIONS);
 
+/** True if the rules refuse to recreate a deleted id of `collection`. */
+export function isDeletionFinal(collection) {
+  return ['sessions', 'injuries', 'competitions'].includes(collection);
+}
+
 export function mapCollections(collections, getValue) {
   return Object.fromEntries(collections.map((collection) => [collection, getValue(collection)]));
 }

@@ -10,6 +10,12 @@ export function getCachedContent(cache, { collection, id }) {
   return record && toContent(record);
 }
 
+/** Returns the server time of the last cached write to what the item changes. */
+export function getCachedWriteTime(cache, { collection, id }) {
+  if (collection === USERS) return cache.getIndex().user?.updatedAt ?? 0;
+  return cache.replica.getLastWriteTime(collection, id);
+}
+
 /**
  * Infers from an up-to-date cache what became of an item that was sent and never acknowledged:
  * 'applied', 'unapplied', or 'conflict' if another phone wrote the record before or after it.
@@ -17,20 +23,9 @@ export function getCachedContent(cache, { collection, id }) {
 export function inferSendOutcome(cache, item) {
   const cached = getCachedContent(cache, item);
   if (!cached) {
-    const hasTombstone = cache.replica.getLastWriteTime(item.collection, item.id) > 0;
+    const hasTombstone = getCachedWriteTime(cache, item) > 0;
     return item.operation === 'delete' && hasTombstone ? 'applied' : 'unapplied';
   }
   if (item.operation === 'save' && isDeepEqual(cached, item.record)) return 'applied';
   return isDeepEqual(cached, item.base) ? 'unapplied' : 'conflict';
-}
-
-/** Stores an acknowledged item. The listener later replaces `updatedAt` with the server's value. */
-export function applyItemToCache(cache, { collection, id, operation, record }, updatedAt) {
-  const { user } = cache.getIndex();
-  if (collection === USERS) cache.updateIndex({ user: user && { ...user, ...record } });
-  else if (operation === 'delete') cache.replica.removeRecord(collection, id);
-  // A coach's note about another athlete must not stay on the coach's disk.
-  else if (record.athleteId === user?.id) {
-    cache.replica.putRecord(collection, { ...record, updatedAt });
-  }
 }

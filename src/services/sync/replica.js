@@ -1,4 +1,10 @@
-import { DELETIONS, getTombstoneId, mapCollections, SYNCED_COLLECTIONS } from './collections';
+import {
+  DELETIONS,
+  getTombstoneId,
+  isDeletionFinal,
+  mapCollections,
+  SYNCED_COLLECTIONS,
+} from './collections';
 import { isDeepEqual } from './isDeepEqual';
 
 /**
@@ -14,7 +20,9 @@ export function createReplica({ uid, onChange }) {
 
   function isDeleted(collection, record) {
     const tombstone = getTombstone(collection, record.id);
-    return tombstone !== null && tombstone.updatedAt >= record.updatedAt;
+    if (!tombstone) return false;
+    // A delete that races an edit can commit last and still carry the earlier timestamp.
+    return isDeletionFinal(collection) || tombstone.updatedAt >= record.updatedAt;
   }
 
   function removeRecord(collection, id) {

@@ -1,5 +1,5 @@
 import { doc, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
-import { DELETIONS, getTombstoneId, USERS } from './collections';
+import { DELETIONS, getTombstoneId, isDeletionFinal, USERS } from './collections';
 import { toDocument } from './documents';
 import { hasTombstoneOnServer } from './serverQueries';
 
@@ -25,7 +25,7 @@ export async function writeItemToServer(account, item) {
   } catch {
     // Only the owner may run this query, so a result proves that the credentials were valid.
     const hasTombstone = await hasTombstoneOnServer(account, item);
-    const isRecreationRefused = item.operation === 'save' && item.collection !== 'checkIns';
+    const isRecreationRefused = item.operation === 'save' && isDeletionFinal(item.collection);
     return hasTombstone && isRecreationRefused ? 'deleted' : 'rejected';
   }
 }

@@ -25,7 +25,7 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange
   function handleDownload() {
     onCacheChange();
     if (retryTimer === null && downloader.isCaughtUp()) onErrorChange(null);
-    uploader.uploadPendingItems();
+    uploader.handleCacheChange();
   }
 
   function handleError(error) {

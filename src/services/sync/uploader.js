@@ -1,4 +1,5 @@
-import { applyItemToCache, getCachedContent, inferSendOutcome } from './itemCache';
+import { USERS } from './collections';
+import { getCachedContent, getCachedWriteTime, inferSendOutcome } from './itemCache';
 import { writeItemToServer } from './serverWrites';
 
 const MAX_CONCURRENT_UPLOADS = 20;
@@ -10,6 +11,15 @@ const MAX_CONCURRENT_UPLOADS = 20;
 export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
   const activeKeys = new Set();
   const suspendedKeys = new Set();
+  const cacheChangeCallbacks = [];
+
+  async function waitUntilCached(item, previousWriteTime) {
+    // No listener delivers a coach's note about another athlete.
+    if (item.collection !== USERS && item.record.athleteId !== uid) return;
+    while (getCachedWriteTime(cache, item) === previousWriteTime) {
+      await new Promise((resolve) => cacheChangeCallbacks.push(resolve));
+    }
+  }
 
   async function completeItem(item) {
     await cache.flush();
@@ -21,13 +31,13 @@ export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
     const item = await outbox.updateItem(pendingItem, { wasSent: true, base });
     if (!item || !canUpload()) return;
 
-    const earliestWriteTime = cache.replica.getLastWriteTime(item.collection, item.id) + 1;
+    const previousWriteTime = getCachedWriteTime(cache, item);
     const failure = await writeItemToServer({ db, uid }, item);
     if (failure) {
       await outbox.updateItem(item, { failure });
       return;
     }
-    applyItemToCache(cache, item, earliestWriteTime);
+    await waitUntilCached(item, previousWriteTime);
     await completeItem(item);
   }
 
@@ -56,5 +66,10 @@ export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
     }
   }
 
-  return { uploadPendingItems, resumeItems: () => suspendedKeys.clear() };
+  function handleCacheChange() {
+    for (const callback of cacheChangeCallbacks.splice(0)) callback();
+    uploadPendingItems();
+  }
+
+  return { uploadPendingItems, handleCacheChange, resumeItems: () => suspendedKeys.clear() };
 }

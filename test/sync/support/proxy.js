@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** A loopback TCP proxy between one phone and the Firestore emulator, for network faults. */
+export async function startProxy({ isHanging }) {
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  const upstreamsByClient = new Map();
+  let isForwarding = !isHanging;
+
+  function forwardConnection(client) {
+    const upstream = net.connect({ host, port: Number(port), noDelay: true });
+    upstreamsByClient.set(client, upstream);
+    upstream.on('error', () => client.destroy());
+    client.pipe(upstream).pipe(client);
+  }
+
+  function closeConnection(client) {
+    client.destroy();
+    upstreamsByClient.get(client)?.destroy();
+    upstreamsByClient.delete(client);
+  }
+
+  const server = net.createServer({ noDelay: true }, (client) => {
+    upstreamsByClient.set(client, null);
+    client.on('error', () => closeConnection(client));
+    client.on('close', () => closeConnection(client));
+    if (isForwarding) forwardConnection(client);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  /** Cuts the open connections. New ones are accepted and get no response until `resume`. */
+  function hang() {
+    isForwarding = false;
+    [...upstreamsByClient.keys()].forEach(closeConnection);
+  }
+
+  function resume() {
+    if (isForwarding) return;
+    isForwarding = true;
+    [...upstreamsByClient.keys()].forEach(forwardConnection);
+  }
+
+  /** On the open connections, requests still reach the server but responses are discarded. */
+  function dropResponses() {
+    upstreamsByClient.forEach((upstream) => upstream?.unpipe().resume());
+  }
+
+  function close() {
+    hang();
+    server.close();
+  }
+
+  return { port: server.address().port, hang, resume, dropResponses, close };
+}
