@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
-import { createNetworkMonitor } from '../../src/services/network';
 import BrowserDatePicker from './BrowserDatePicker';
 import { downloadSharing } from './downloadSharing';
+import { createEmulatorNetworkMonitor } from './emulatorNetwork';
 import { createScriptedSpeech } from './scriptedSpeech';
 
 function setColorScheme(colorScheme) {
@@ -13,7 +13,7 @@ function setColorScheme(colorScheme) {
 export function createBrowserServices() {
   return {
     storage: AsyncStorage,
-    network: createNetworkMonitor(),
+    network: createEmulatorNetworkMonitor(),
     speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
     sharing: downloadSharing,
     setColorScheme,

@@ -1,9 +1,7 @@
-// npm run dev [-- --reset] [-- --lan]
 import { rmSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 import { ensureDemoData } from '../demo/demoData.mjs';
 import { DEMO_LOGINS, TEST_PASSWORD } from '../demo/logins.mjs';
-import { runCommand, runProgram } from './command.mjs';
+import { CommandError, runCommand, runProgram } from './command.mjs';
 import { EMULATOR_LOG_PATH, runWithEmulators } from './emulators.mjs';
 import { requireFreePort } from './prerequisites.mjs';
 
@@ -22,17 +20,19 @@ Ctrl-C stops everything and saves the data to ${DATA_DIRECTORY}.
 }
 
 await runCommand(async (signal) => {
-  const { values: flags } = parseArgs({
-    options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
-  });
+  const flags = process.argv.slice(2);
+  if (!flags.every((flag) => ['--reset', '--lan'].includes(flag))) {
+    throw new CommandError('Usage: npm run dev -- [--reset] [--lan]');
+  }
   await requireFreePort(METRO_PORT, 'Metro');
-  if (flags.reset) rmSync(DATA_DIRECTORY, { recursive: true, force: true });
+  if (flags.includes('--reset')) rmSync(DATA_DIRECTORY, { recursive: true, force: true });
 
   await runWithEmulators({ signal, dataDirectory: DATA_DIRECTORY }, async (taskSignal) => {
     await ensureDemoData();
     taskSignal.throwIfAborted();
     printInstructions();
-    const args = ['start', '--port', METRO_PORT, '--host', flags.lan ? 'lan' : 'localhost', 'dev'];
+    const hostType = flags.includes('--lan') ? 'lan' : 'localhost';
+    const args = ['start', '--port', METRO_PORT, '--host', hostType, 'dev'];
     process.exitCode = await runProgram('expo', args, { signal: taskSignal });
   });
 });

@@ -1,4 +1,3 @@
-// npm run seed -- FILE.csv
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { formatCount } from '../../functions/domain/formatting.js';
