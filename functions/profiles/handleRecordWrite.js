@@ -3,6 +3,7 @@
 import { isInjuryActive } from '../domain/injuries.js';
 import { rescheduleAfterChange } from '../insights/scheduleTimes.js';
 import { deleteNotesBySession } from '../notes/deleteNotes.js';
+import { runSerially } from '../shared/runSerially.js';
 import { readAthleteState, writeAthleteState } from './athleteState.js';
 import { readFirstSessions, refreshEntry, refreshSessionPrefix } from './journeyLedger.js';
 import {
@@ -62,14 +63,18 @@ export async function handleRecordWrite(db, { collection, recordId, before, afte
   const { athleteId } = after ?? before;
   const changedDates = [before, after].filter(Boolean).map((data) => data[dateField]);
 
-  await db.runTransaction(async (transaction) => {
+  async function recomputeState(transaction) {
     const scope = { db, transaction, athleteId };
     const state = await readAthleteState(scope);
     if (!state) return;
     const changes = await readChanges(scope, state, { collection, recordId, changedDates, now });
     const schedule = rescheduleAfterChange(state.schedule, changedDates, now);
     writeAthleteState(scope, state, { ...changes, schedule });
-  });
+  }
+
+  // An instance handles up to 80 events at once. In a burst, they would abort each other's
+  // transactions on the athlete's documents.
+  await runSerially(athleteId, () => db.runTransaction(recomputeState));
 
   if (collection === 'sessions' && !after) {
     await deleteNotesBySession(db, { athleteId, sessionId: recordId });

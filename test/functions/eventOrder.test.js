@@ -11,7 +11,7 @@ import { setStartingBelt } from '../../functions/profiles/setStartingBelt.js';
 import { computeExpectedState, readStoredState } from './support/derivedState';
 import { buildCompetition, buildInjury, buildSession } from './support/documents.mjs';
 import { openProject } from './support/project.mjs';
-import { seedDocuments, seedUser, writeRecord } from './support/seeding.mjs';
+import { seedDocuments, seedUser, writeAndTrigger, writeRecord } from './support/seeding.mjs';
 
 const SEED = 4;
 const TODAY = '2025-06-10';
@@ -111,6 +111,34 @@ test('they equal a fresh count where the ledger ends, just short of the black be
     await expectFreshCount(athleteId);
   });
   await fc.assert(property, { ...RUN_OPTIONS, numRuns: 5 });
+});
+
+test('moving the first session past the end of the ledger leaves no gap in it', async () => {
+  const athleteId = await seedUser(db);
+  const sessions = Array.from({ length: MIN_PREFIX_LENGTH + 50 }, (_, index) =>
+    buildSession(athleteId, { localDate: shiftDate('2024-01-01', index), durationMin: 30 }),
+  );
+  const [firstSessionId] = await seedDocuments(db, 'sessions', sessions);
+  await rebuildAthlete(db, athleteId, NOW);
+
+  const movedSession = buildSession(athleteId, { localDate: TODAY, durationMin: 30 });
+  await writeAndTrigger(db, `sessions/${firstSessionId}`, movedSession, NOW);
+
+  await expectFreshCount(athleteId);
+});
+
+test('events that one instance handles concurrently all succeed', async () => {
+  const athleteId = await seedUser(db);
+  const events = await Promise.all(
+    Array.from({ length: 30 }, (_, index) => {
+      const session = buildSession(athleteId, { localDate: shiftDate(TODAY, -index) });
+      return writeRecord(db, `sessions/${athleteId}-${index}`, session);
+    }),
+  );
+
+  await Promise.all(events.map((event) => handleRecordWrite(db, { ...event, now: NOW })));
+
+  await expectFreshCount(athleteId);
 });
 
 test('rebuildAthlete equals a fresh count after writes that fired no trigger', async () => {
