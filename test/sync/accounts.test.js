@@ -86,7 +86,9 @@ describe('with Firebase Auth', () => {
 
   function setUpAuth(app) {
     auth = initializeAuth(app);
-    connectAuthEmulator(auth, 'http://127.0.0.1:9099', { disableWarnings: true });
+    connectAuthEmulator(auth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, {
+      disableWarnings: true,
+    });
   }
 
   beforeEach(async () => {

@@ -80,6 +80,17 @@ test('a download that is killed partway completes at the next launch', async () 
   expect(phone.state.sessions).toHaveLength(400);
 });
 
+test('uploads continue when they fill the page that is being listened to', async () => {
+  const uid = await createAccount();
+  await writeRecords('sessions', buildHistory(uid, 198));
+  const phone = await launchSyncedPhone(uid);
+  for (const session of buildHistory(uid, 4)) {
+    await phone.store.saveRecord('sessions', session);
+    await phone.waitUntilSettled();
+  }
+  expect(phone.state.sessions.filter(({ syncState }) => syncState === 'synced')).toHaveLength(202);
+});
+
 test('a write that committed behind the cursor is found at the next launch', async () => {
   const uid = await createAccount();
   await writeRecords('sessions', [buildSession(uid)]);

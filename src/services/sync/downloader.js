@@ -69,16 +69,16 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
   }
 
   function followCollection(collectionName) {
-    function onChanges(records, progress) {
+    function onChanges({ records, cursor, isLastPage }) {
       for (const record of records) cache.replica.putRecord(collectionName, record);
-      if (progress?.cursor) setCursor(collectionName, progress.cursor);
-      if (progress?.isLastPage) currentCollections.add(collectionName);
-      else if (progress) currentCollections.delete(collectionName);
+      if (cursor) setCursor(collectionName, cursor);
+      if (isLastPage) currentCollections.add(collectionName);
+      else currentCollections.delete(collectionName);
       commitChanges();
     }
     const handlers = { onChanges, ...createStatusHandlers(collectionName) };
-    const cursor = cache.getIndex().cursors[collectionName];
-    const unsubscribe = listenToChanges({ db, uid, collectionName }, cursor, handlers);
+    const startCursor = cache.getIndex().cursors[collectionName];
+    const unsubscribe = listenToChanges({ db, uid, collectionName }, startCursor, handlers);
     unsubscribeByCollection.set(collectionName, unsubscribe);
   }
 

@@ -24,17 +24,25 @@ export function listenToAccountDocument(
 
 /**
  * Listens to the documents written after `startCursor`, one page at a time, so that the SDK never
- * holds more than a page. Calls `onChanges(records, progress)`, where `progress` is
- * { cursor, isLastPage }, or null if the cursor must not advance.
+ * holds more than a page. Calls `onChanges({ records, cursor, isLastPage })`.
  */
 export function listenToChanges(source, startCursor, { onChanges, onStale, onError }) {
   const unreportedIds = new Set();
   let cursor = startCursor;
+  let isLastPage = false;
   let unsubscribe = listenToPage();
 
   function listenToPage() {
     const page = buildPageQuery(source, cursor, PAGE_SIZE);
     return onSnapshot(page, LISTEN_OPTIONS, handleSnapshot, onError);
+  }
+
+  function advanceCursor(documents) {
+    if (documents.length > 0) cursor = getDocumentCursor(documents[documents.length - 1]);
+    isLastPage = documents.length < NEXT_PAGE_THRESHOLD;
+    if (isLastPage) return;
+    unsubscribe();
+    unsubscribe = listenToPage();
   }
 
   function handleSnapshot(snapshot) {
@@ -50,18 +58,8 @@ export function listenToChanges(source, startCursor, { onChanges, onStale, onErr
       .map(toRecord);
     unreportedIds.clear();
     // A pending write masks the server's version of its document, which the cursor must not skip.
-    if (snapshot.metadata.hasPendingWrites) {
-      onChanges(records, null);
-      return;
-    }
-
-    if (documents.length > 0) cursor = getDocumentCursor(documents[documents.length - 1]);
-    const isLastPage = documents.length < NEXT_PAGE_THRESHOLD;
-    if (!isLastPage) {
-      unsubscribe();
-      unsubscribe = listenToPage();
-    }
-    onChanges(records, { cursor, isLastPage });
+    if (!snapshot.metadata.hasPendingWrites) advanceCursor(documents);
+    onChanges({ records, cursor, isLastPage });
   }
 
   return () => unsubscribe();

@@ -24,7 +24,6 @@ export function createDisk(entries = []) {
         values.set(key, value);
       }
     },
-    removeItem: (key) => storage.multiRemove([key]),
     async multiRemove(keys) {
       for (const key of keys) {
         consumeWrite();

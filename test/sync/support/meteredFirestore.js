@@ -5,7 +5,7 @@ export function createMeteredFirestore(firestore) {
   function onSnapshot(target, options, onNext, onError) {
     let hasServerSnapshot = false;
     function handleSnapshot(snapshot) {
-      const changeCount = snapshot.docChanges?.().length ?? 1;
+      const changeCount = snapshot.docChanges?.().length ?? 0;
       const isFirstServerSnapshot = !hasServerSnapshot && !snapshot.metadata.fromCache;
       meter.readCount += isFirstServerSnapshot ? Math.max(1, changeCount) : changeCount;
       meter.documentCountsByListener.set(target, snapshot.size ?? 1);

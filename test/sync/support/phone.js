@@ -4,10 +4,10 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import { createFirestoreSettings } from '../../../src/services/sync/firestoreSettings';
-import { reconnectWhenOnline } from '../../../src/services/sync/reconnect';
 import { createRecordStore } from '../../../src/services/sync/recordStore';
 import { createDisk } from './disk';
 import { startProxy } from './proxy';
+import { reconnectWhenOnlineOrIdle } from './reconnection';
 import { PROJECT_ID } from './server';
 import { waitUntil } from './waitUntil';
 
@@ -43,17 +43,18 @@ export class Phone {
     connectFirestoreEmulator(db, '127.0.0.1', this.proxy.port, options);
 
     const network = createStore(() => ({ isOnline: this.isOnline }));
-    reconnectWhenOnline(db, network);
     this.network = network;
     this.store = createRecordStore({ uid: this.uid, db, storage: this.disk.storage, network });
     this.publishedStates = [];
     this.store.subscribe((state) => this.publishedStates.push(state));
+    this.stopReconnecting = reconnectWhenOnlineOrIdle({ db, network, store: this.store });
     runningPhones.add(this);
     await this.waitForState((state) => state.isLoaded || state.loadError);
   }
 
   async kill() {
     if (!runningPhones.delete(this)) return;
+    this.stopReconnecting();
     this.proxy.close();
     this.store.close();
     // A real process would take a reconnection in progress with it; here it has to finish first.
@@ -82,11 +83,6 @@ export class Phone {
     this.isOnline = true;
     this.proxy.resume();
     this.network.setState({ isOnline: true });
-  }
-
-  reconnect() {
-    this.network.setState({ isOnline: false });
-    this.goOnline();
   }
 
   waitForState(predicate) {

@@ -29,7 +29,7 @@ function toServerContent(snapshot) {
   return content;
 }
 
-async function commitBatch(batch) {
+export async function commitBatch(batch) {
   try {
     await batch.commit();
   } catch (error) {

@@ -1,0 +1,105 @@
+// Installed phones and the live database hold these formats. When a format changes, add a sample
+// and a migration; do not edit a sample.
+import { Timestamp } from 'firebase-admin/firestore';
+import { getElapsedMs } from '../../functions/domain/timer';
+import {
+  createDeviceStore,
+  createLiveSessionStore,
+  createPreferenceStore,
+} from '../../src/services/localStores';
+import firestoreSample from './samples/firestore-v1.json';
+import phoneSample from './samples/phone-v1.json';
+import { createDisk } from './support/disk';
+import { launchSyncedPhone, Phone } from './support/phone';
+import { adminDb, commitBatch, readRecord } from './support/server';
+
+const UID = 'aiko';
+
+function createSampleDisk() {
+  return createDisk(
+    Object.entries(phoneSample).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+}
+
+async function loadLocalValue(createLocalStore) {
+  const store = createLocalStore(createSampleDisk().storage, UID);
+  await store.load();
+  return store.getValue();
+}
+
+function writeFirestoreSample() {
+  const reviveTimestamp = (_, value) =>
+    value?.$timestamp ? Timestamp.fromDate(new Date(value.$timestamp)) : value;
+  const documents = JSON.parse(JSON.stringify(firestoreSample), reviveTimestamp);
+  const batch = adminDb.batch();
+  for (const [path, document] of Object.entries(documents)) batch.set(adminDb.doc(path), document);
+  return commitBatch(batch);
+}
+
+beforeAll(writeFirestoreSample);
+
+test('the device key opens', async () => {
+  const device = await loadLocalValue(createDeviceStore);
+  expect(device).toMatchObject({ identity: { uid: UID }, theme: 'forest' });
+});
+
+test('the live session key opens', async () => {
+  const { session } = await loadLocalValue(createLiveSessionStore);
+  expect(session.values).toMatchObject({ kind: 'training', notes: 'Grip drills' });
+  expect(getElapsedMs(session.timer, Date.parse('2025-03-11T18:31:00Z'))).toBe(30 * 60_000);
+});
+
+test('the preferences key opens', async () => {
+  const preferences = await loadLocalValue(createPreferenceStore);
+  expect(preferences).toMatchObject({
+    dismissedSlotKeys: ['2025-03-10_training_1080'],
+    promotion: { belt: 'yellow', isAcknowledged: true },
+  });
+});
+
+test('the cache and the outbox open offline', async () => {
+  const phone = new Phone({ uid: UID, isOnline: false, disk: createSampleDisk() });
+  await phone.launch();
+  await phone.waitForState((state) => state.isCacheLoaded);
+
+  expect(phone.state).toMatchObject({
+    isHistoryComplete: true,
+    user: { displayName: 'Aiko', theme: 'forest' },
+    sessions: [
+      { id: 'pendingSession', syncState: 'pending' },
+      { id: 'deletedSession', syncState: 'failed' },
+      { id: 'session', notes: '内股 🥋', syncState: 'synced' },
+    ],
+    injuries: [],
+    competitions: [{ name: 'City Open' }],
+    checkIns: [{ date: '2025-03-04' }],
+    coachNotes: [{ sessionId: 'session' }],
+    insights: [{ weekStart: '2025-03-03' }],
+    beltTotals: { minutes: 180, competitions: 1, medals: 1 },
+  });
+});
+
+test('the Firestore documents download to a new phone', async () => {
+  const { state } = await launchSyncedPhone(UID);
+  expect(state.sessions.find(({ id }) => id === 'session')).toMatchObject({
+    startedAt: Date.parse('2025-03-04T18:00:00Z'),
+    load: 360,
+  });
+  expect(state).toMatchObject({
+    profile: { teamName: 'Riverside Judo' },
+    competitions: [{ placing: '3' }],
+    checkIns: [{ sleep: 4 }],
+    coachNotes: [{ body: 'Good grip fighting.' }],
+    insights: [{ status: 'ready', metrics: { load: 360 } }],
+  });
+});
+
+test('the rules accept the pending items of the outbox', async () => {
+  const phone = new Phone({ uid: UID, disk: createSampleDisk() });
+  await phone.launch();
+  await phone.waitUntilSettled();
+
+  expect(await readRecord('sessions', 'pendingSession')).toMatchObject({ load: 360 });
+  expect(await readRecord('injuries', 'injury')).toBeNull();
+  expect(await readRecord('users', UID)).toMatchObject({ theme: 'forest' });
+});
