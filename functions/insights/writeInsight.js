@@ -61,10 +61,11 @@ export async function saveInsight(scope, weekStart) {
   }
 }
 
-/** Returns the number of consecutive failed attempts. */
+/** A failed rewrite keeps the earlier text. Returns the number of consecutive failed attempts. */
 export async function saveFailedInsight(scope, weekStart) {
   const snapshot = await readInsight(scope, weekStart);
-  return saveAttempt(scope, snapshot, { weekStart, body: '', metrics: null, status: 'failed' });
+  const { body = '', metrics = null } = snapshot.data() ?? {};
+  return saveAttempt(scope, snapshot, { weekStart, body, metrics, status: 'failed' });
 }
 
 /** Writes the insight of any week, outside the schedule. */

@@ -6,6 +6,10 @@ import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
 import { NO_TEAM } from './membership.js';
 
+function queryByCoach(db, collection, coachId) {
+  return db.collection(collection).where('coachId', '==', coachId);
+}
+
 function generateCode() {
   const pickCharacter = () => TEAM_CODE_ALPHABET[randomInt(TEAM_CODE_ALPHABET.length)];
   return Array.from({ length: TEAM_CODE_LENGTH }, pickCharacter).join('');
@@ -29,10 +33,15 @@ async function requireOwnTeam(db, transaction, { coachId, teamId }) {
   return team;
 }
 
+/** Returns the coach's existing team of that name, so a retry after a lost response adds none. */
 export function createTeam(db, { coachId, name }) {
   const teamRef = db.collection('teams').doc();
   return db.runTransaction(async (transaction) => {
     await requireCoach(db, transaction, coachId);
+    const ownTeams = await transaction.get(queryByCoach(db, 'teams', coachId));
+    const existingTeam = ownTeams.docs.find((team) => team.get('name') === name);
+    if (existingTeam) return { teamId: existingTeam.id, code: existingTeam.get('code') };
+
     const code = await reserveCode(db, transaction, teamRef.id);
     transaction.create(teamRef, { name, coachId, code, createdAt: FieldValue.serverTimestamp() });
     return { teamId: teamRef.id, code };
@@ -62,10 +71,9 @@ export function regenerateTeamCode(db, { coachId, teamId }) {
 
 /** Deletes a coach's teams and codes, and detaches their members, atomically. */
 export function deleteTeamsByCoach(db, coachId) {
-  const queryByCoach = (collection) => db.collection(collection).where('coachId', '==', coachId);
   return db.runTransaction(async (transaction) => {
-    const teams = await transaction.get(queryByCoach('teams'));
-    const members = await transaction.get(queryByCoach('athleteProfiles'));
+    const teams = await transaction.get(queryByCoach(db, 'teams', coachId));
+    const members = await transaction.get(queryByCoach(db, 'athleteProfiles', coachId));
     for (const team of teams.docs) {
       transaction.delete(db.doc(`teamCodes/${team.get('code')}`));
       transaction.delete(team.ref);

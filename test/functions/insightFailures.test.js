@@ -1,11 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 import { composeInsight } from '../../functions/domain/insights/composeInsight.js';
+import { buildSession } from './support/documents.mjs';
 import { setUpInsightProject } from './support/insightFixtures';
+import { writeAndTrigger } from './support/seeding.mjs';
 
 jest.mock('firebase-functions/logger');
 jest.mock('../../functions/domain/insights/composeInsight.js');
 
-const { seedAthlete, runScheduleAt, readInsight } = setUpInsightProject();
+const { db, seedAthlete, runScheduleAt, readInsight } = setUpInsightProject();
 const failingAthleteIds = new Set();
 
 composeInsight.mockImplementation((records) => {
@@ -63,4 +65,21 @@ test("one athlete's failure stops no other athlete", async () => {
   const { athleteId } = await seedAthlete();
   await runScheduleAt('2025-06-08T18:00Z');
   expect(await readInsight(athleteId)).toMatchObject({ status: 'ready' });
+});
+
+test('a failed rewrite keeps the earlier text', async () => {
+  const { athleteId } = await seedAthlete();
+  await runScheduleAt('2025-06-08T18:00Z');
+  const { body } = await readInsight(athleteId);
+
+  failingAthleteIds.add(athleteId);
+  await writeAndTrigger(
+    db,
+    'sessions/late',
+    buildSession(athleteId),
+    Date.parse('2025-06-08T20:00Z'),
+  );
+  await runScheduleAt('2025-06-08T20:15Z');
+
+  expect(await readInsight(athleteId)).toMatchObject({ status: 'failed', body });
 });

@@ -3,7 +3,7 @@ import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { TEAM_CODE_ALPHABET } from '../../functions/domain/constants.js';
 import { MS_PER_MINUTE } from '../../functions/domain/dates.js';
 import { joinTeam, leaveTeam, NO_TEAM } from '../../functions/teams/membership.js';
-import { regenerateTeamCode } from '../../functions/teams/teams.js';
+import { createTeam, regenerateTeamCode } from '../../functions/teams/teams.js';
 import { openProject } from './support/project.mjs';
 import { readProfile, seedMember, seedTeam, seedUser } from './support/seeding.mjs';
 
@@ -159,4 +159,10 @@ describe('races', () => {
     await db.doc(`users/${team.coachId}`).update({ isDeleting: true });
     expect(await attemptJoin()).toBe('code-not-found');
   });
+});
+
+test('a repeated createTeam returns the first team', async () => {
+  const request = { coachId: team.coachId, name: 'Juniors' };
+  const firstResult = await createTeam(db, request);
+  expect(await createTeam(db, request)).toEqual(firstResult);
 });
