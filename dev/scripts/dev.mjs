@@ -3,6 +3,7 @@ import { ensureDemoData } from '../demo/demoData.mjs';
 import { DEMO_LOGINS, TEST_PASSWORD } from '../demo/logins.mjs';
 import { CommandError, runCommand, runProgram } from './command.mjs';
 import { EMULATOR_LOG_PATH, runWithEmulators } from './emulators.mjs';
+import { runWithInsightScheduler } from './insightScheduler.mjs';
 import { requireFreePort } from './prerequisites.mjs';
 
 const DATA_DIRECTORY = 'dev/.data';
@@ -33,6 +34,8 @@ await runCommand(async (signal) => {
     printInstructions();
     const hostType = flags.includes('--lan') ? 'lan' : 'localhost';
     const args = ['start', '--port', METRO_PORT, '--host', hostType, 'dev'];
-    process.exitCode = await runProgram('expo', args, { signal: taskSignal });
+    process.exitCode = await runWithInsightScheduler(() =>
+      runProgram('expo', args, { signal: taskSignal }),
+    );
   });
 });
