@@ -12,7 +12,7 @@ export function createScriptedSpeech(getScript) {
   function startDictation({ onText, onEnd }) {
     const script = { ...DEFAULT_SCRIPT, ...getScript() };
     const remainingWords = script.transcript.split(' ');
-    const interval = setInterval(script.failure ? stop : emitNextWord, WORD_INTERVAL_MS);
+    const interval = setInterval(script.failure ? stopDictation : emitNextWord, WORD_INTERVAL_MS);
     let transcript = '';
     let isStopped = false;
 
@@ -22,7 +22,7 @@ export function createScriptedSpeech(getScript) {
       onText(transcript);
     }
 
-    function stop() {
+    function stopDictation() {
       if (isStopped) return;
       isStopped = true;
       clearInterval(interval);
@@ -30,7 +30,7 @@ export function createScriptedSpeech(getScript) {
       setTimeout(() => onEnd({ transcript, failure }), 0);
     }
 
-    return { stop };
+    return { stop: stopDictation };
   }
 
   return { startDictation, downloadLanguageModel: () => Promise.resolve() };

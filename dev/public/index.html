@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      /* The app draws its own focus border. */
+      #root :is(input, textarea) {
+        outline: none;
+      }
       /* The body is the phone frame. Its transform also confines modals, which are position: fixed. */
       @media (min-width: 431px) {
         html body {

@@ -1,9 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { DEFAULT_THEME } from '../domain/constants.js';
 import { createAthleteDocuments } from '../profiles/createAthleteDocuments.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
-
-const DEFAULT_THEME = 'navy';
 
 /** Idempotent: an existing account is left unchanged. */
 export function createAccount(db, account) {

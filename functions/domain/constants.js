@@ -1,6 +1,7 @@
 // Stored enum values and limits. firestore.rules repeats them; test/rules asserts that both agree.
 
 export const THEMES = ['navy', 'dark', 'light', 'forest', 'classic'];
+export const DEFAULT_THEME = 'navy';
 
 export const SESSION_KINDS = ['training', 'gym', 'cardio'];
 export const JUDO_TYPES = ['randori', 'uchikomi', 'newaza', 'technique', 'other'];

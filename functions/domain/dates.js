@@ -4,7 +4,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
@@ -31,11 +30,6 @@ export function countDaysBetween(earlierDate, laterDate) {
 
 export function mondayOf(date) {
   return toLocalDate(startOfISOWeek(parseISO(date)));
-}
-
-/** Returns 0 for Monday through 6 for Sunday. */
-export function getWeekdayIndex(date) {
-  return getISODay(parseISO(date)) - 1;
 }
 
 export function listWeekDates(monday) {

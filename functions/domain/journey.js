@@ -44,7 +44,7 @@ function* iterateEarningRecords(sessions, competitions) {
 }
 
 /** Returns one promotion event for each belt earned above `startingBelt`, lowest belt first. */
-export function findPromotions({ startingBelt, sessions, competitions }) {
+function findPromotions({ startingBelt, sessions, competitions }) {
   const remainingBelts = BELTS.filter((belt) => isHigherBelt(belt, startingBelt));
   const promotions = [];
   let totals = ZERO_TOTALS;
@@ -66,7 +66,7 @@ export function findPromotions({ startingBelt, sessions, competitions }) {
   return promotions;
 }
 
-export function findFirstSessions(sessions) {
+function findFirstSessions(sessions) {
   const orderedSessions = [...sessions].sort(compareSessions);
   return SESSION_KINDS.flatMap((kind) => {
     const session = orderedSessions.find((candidate) => candidate.kind === kind);
@@ -76,11 +76,11 @@ export function findFirstSessions(sessions) {
   });
 }
 
-export function createCompetitionEvent({ id, date }) {
+function createCompetitionEvent({ id, date }) {
   return { key: `competition_${id}`, type: 'competition', refId: id, date };
 }
 
-export function createHealedInjuryEvent({ id, healedDate }) {
+function createHealedInjuryEvent({ id, healedDate }) {
   return { key: `injury_healed_${id}`, type: 'injury_healed', refId: id, date: healedDate };
 }
 

@@ -86,3 +86,13 @@ export const WELLNESS_LABELS = {
   mood: 'Mood',
   stress: 'Stress',
 };
+
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];

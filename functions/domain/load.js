@@ -5,6 +5,7 @@ import { sumBy, sumValues } from './math.js';
 const BASELINE_WEEKS = 4;
 const BASELINE_DAYS = BASELINE_WEEKS * DAYS_PER_WEEK;
 const LIGHTER_WEEK_DROP_PERCENT = 30;
+const SIMILAR_LOAD_PERCENT = 5;
 
 export function computeLoad({ durationMin, rpe }) {
   return durationMin * rpe;
@@ -109,4 +110,8 @@ export function compareWithPreviousWeek({ sessions, injuries, monday, lastDate }
     trend = wasInjuredBetween(injuries, monday, lastDate) ? 'lighter' : 'taper';
   }
   return { previousLoad, changePercent, trend };
+}
+
+export function isSimilarLoad(changePercent) {
+  return Math.abs(changePercent) < SIMILAR_LOAD_PERCENT;
 }

@@ -56,3 +56,8 @@ export function correctTimerStart(timer, minuteOfDay, now) {
   }
   return { value: { ...timer, start } };
 }
+
+/** Returns the duration that Finish submits, as text. After 4 hours only `typedText` counts. */
+export function getDurationText(elapsedMs, typedText) {
+  return isTooLong(elapsedMs) ? typedText : String(toDurationMin(elapsedMs));
+}

@@ -78,11 +78,22 @@ function listSlots(sessions, date) {
     });
 }
 
-function isSlotLogged(slot, sessions) {
-  const sameDaySessions = sessions.filter((session) => session.localDate === slot.localDate);
+/** A session logged afterwards often keeps a late default start, so it counts if it fits no slot. */
+function fillsSlot(session, slot, slots) {
+  const isLaterOfSameKind = session.kind === slot.kind && session.startedAt > slot.startedAt;
   return (
-    sameDaySessions.some((session) => isSameSlot(session, slot)) ||
-    findOverlappingSession(sameDaySessions, slot) !== undefined
+    isSameSlot(session, slot) ||
+    (isLaterOfSameKind && !slots.some((other) => isSameSlot(session, other)))
+  );
+}
+
+function listUnloggedSlots(sessions, date) {
+  const slots = listSlots(sessions, date);
+  const loggedSessions = filterSessionsBetween(sessions, date, date);
+  return slots.filter(
+    (slot) =>
+      !loggedSessions.some((session) => fillsSlot(session, slot, slots)) &&
+      !findOverlappingSession(loggedSessions, slot),
   );
 }
 
@@ -94,7 +105,7 @@ export function findUnloggedSlots(sessions, now) {
   const recentSessions = filterSessionsBetween(sessions, firstDate, today);
 
   return [today, yesterday]
-    .flatMap((date) => listSlots(recentSessions, date))
-    .filter((slot) => getEndInstant(slot) <= now && !isSlotLogged(slot, recentSessions))
+    .flatMap((date) => listUnloggedSlots(recentSessions, date))
+    .filter((slot) => getEndInstant(slot) <= now)
     .sort((first, second) => second.startedAt - first.startedAt);
 }

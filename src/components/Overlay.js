@@ -14,7 +14,11 @@ function Overlay({ label, style, onClose, children }) {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[layout.fill, style]} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={[layout.fill, style]}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           role="button"
           aria-label="Close"

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../state/useAnnouncement';
 import { layout } from '../theme/layout';
 import IconButton from './IconButton';
 import Text from './Text';
 
 /** Steps through weeks or months. `onStep` receives -1 or 1. */
 function PeriodPager({ title, unit, hasNext, onStep }) {
+  useAnnouncement(title);
   return (
     <View style={layout.row}>
       <IconButton
@@ -13,7 +15,7 @@ function PeriodPager({ title, unit, hasNext, onStep }) {
         label={`Previous ${unit}`}
         onPress={() => onStep(-1)}
       />
-      <Text role="heading" aria-live="polite" variant="figure" isCentered style={layout.fill}>
+      <Text role="heading" variant="figure" isCentered style={layout.fill}>
         {title}
       </Text>
       <IconButton

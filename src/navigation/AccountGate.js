@@ -7,7 +7,7 @@ import { useRecordState } from '../state/useRecords';
 import SignedInStack from './SignedInStack';
 
 function selectAccountStatus({ isLoaded, loadError, user, profile }) {
-  if (!isLoaded && !loadError) return 'readingDisk';
+  if (!isLoaded) return loadError ? 'unknown' : 'loading';
   if (user === null) return 'needsSetup';
   return user === undefined || profile === undefined ? 'unknown' : 'ready';
 }
@@ -23,7 +23,7 @@ function AccountGate() {
   const arePreferencesLoaded = useStore(preferences, selectIsLoaded);
   const [isNewCoach, setIsNewCoach] = useState(false);
 
-  if (status === 'readingDisk' || !isLiveLoaded || !arePreferencesLoaded) return null;
+  if (status === 'loading' || !isLiveLoaded || !arePreferencesLoaded) return null;
   if (status === 'unknown') return <AccountLoadingScreen />;
   if (status === 'needsSetup')
     return <RoleSetupScreen onRolesChosen={({ isCoach }) => setIsNewCoach(isCoach)} />;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LEVEL_LABELS, PLACING_LABELS } from '../../functions/domain/labels';
 import { validateCompetition } from '../../functions/domain/validation';
@@ -48,13 +49,14 @@ const BOUT_INPUT_PROPS = {
 function CompetitionFormScreen({ route }) {
   const recordId = route.params?.recordId;
   const today = useToday();
+  const [openedDate] = useState(today);
   const form = useRecordForm({
     collection: 'competitions',
     recordId,
     toValues: (competition) =>
       competition
         ? { ...competition, wins: String(competition.wins), losses: String(competition.losses) }
-        : { ...NEW_COMPETITION, date: today },
+        : { ...NEW_COMPETITION, date: openedDate },
     validate: (values) => validateCompetition(values, today),
   });
 

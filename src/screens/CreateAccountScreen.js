@@ -26,7 +26,7 @@ function CreateAccountScreen({ route }) {
 
   async function createAccount({ displayName, email, password }) {
     await auth.signUp({ email, password });
-    device.update({ signUpDetails: { email, displayName } });
+    device.updateValue({ signUpDetails: { email, displayName } });
     await auth.sendVerificationEmail().catch(() =>
       showToast({
         message: 'Your account is ready, but the verification email couldn’t be sent.',

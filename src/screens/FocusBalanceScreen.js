@@ -13,6 +13,7 @@ import Screen from '../components/screen/Screen';
 import SegmentedControl from '../components/SegmentedControl';
 import StatusLabel from '../components/StatusLabel';
 import HistoryEmptyState from '../components/sync/HistoryEmptyState';
+import SyncNotice from '../components/sync/SyncNotice';
 import Text from '../components/Text';
 import { useToday } from '../state/ClockContext';
 import { useFocusStatuses } from '../state/useFocusStatuses';
@@ -40,6 +41,7 @@ function FocusBalanceScreen({ navigation }) {
 
   return (
     <Screen title="Focus balance">
+      <SyncNotice />
       <SegmentedControl
         label="Period"
         options={PERIOD_OPTIONS}

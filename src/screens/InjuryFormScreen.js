@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { hasBodySide } from '../../functions/domain/injuries';
 import {
   BODY_PART_LABELS,
@@ -27,14 +28,15 @@ const NEW_INJURY = {
 function InjuryFormScreen({ route }) {
   const recordId = route.params?.recordId;
   const today = useToday();
+  const [openedDate] = useState(today);
   const form = useRecordForm({
     collection: 'injuries',
     recordId,
     toValues: (injury) => ({
       ...NEW_INJURY,
-      onsetDate: today,
+      onsetDate: openedDate,
       ...injury,
-      healedDate: injury?.healedDate ?? today,
+      healedDate: injury?.healedDate ?? openedDate,
     }),
     validate: (values) => validateInjury(values, today),
   });

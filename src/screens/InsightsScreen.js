@@ -12,7 +12,7 @@ function InsightCard({ insight }) {
   const [figures, ...paragraphs] = insight.body.split('\n\n');
   return (
     <Card title={formatWeekRange(insight.weekStart, today)}>
-      {insight.status === 'failed' ? (
+      {insight.body === '' ? (
         <Text tone="subtle">
           This insight couldn’t be written. The week’s figures are in Stats.
         </Text>

@@ -1,5 +1,6 @@
 import { KIND_LABELS } from '../../functions/domain/labels';
 import Button from '../components/Button';
+import FieldError from '../components/form/FieldError';
 import FormStatus from '../components/form/FormStatus';
 import Screen from '../components/screen/Screen';
 import StackHeader from '../components/screen/StackHeader';
@@ -36,6 +37,7 @@ function LiveSessionForm({ session }) {
   return (
     <Screen header={header} footer={footer}>
       <TimerCard timer={timer} />
+      <FieldError message={form.errors.start} />
       {form.needsTypedDuration && (
         <>
           <StatusLabel icon="time" tone="caution">

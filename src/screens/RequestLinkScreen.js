@@ -8,7 +8,7 @@ function RequestLinkScreen({ route }) {
 
   async function sendSignInLink(email) {
     await auth.sendSignInLink(email);
-    await device.update({ linkEmail: email });
+    await device.updateValue({ linkEmail: email });
   }
 
   return (

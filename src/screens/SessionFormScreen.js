@@ -13,27 +13,22 @@ import StartField from '../components/session/StartField';
 import { useAccount } from '../state/AccountContext';
 import { useRecordForm } from '../state/useRecordForm';
 import { toOptions } from '../utils/options';
-import { createPastSessionValues, toSessionValues } from '../utils/sessionValues';
+import { createPastSessionValues, fillDefaultStart, toSessionValues } from '../utils/sessionValues';
 
 const KIND_OPTIONS = toOptions(KIND_LABELS);
 
 /** Edits the session `recordId`, or logs a past one from an optional `template` or `date`. */
 function SessionFormScreen({ navigation, route }) {
-  const { recordId, template, date } = route.params ?? {};
+  const { recordId, template = {}, date } = route.params ?? {};
   const { records } = useAccount();
-  const [newSessionValues] = useState(() =>
-    createPastSessionValues({
-      template,
-      date,
-      sessions: records.getState().sessions,
-      now: Date.now(),
-    }),
-  );
+  const [newSessionValues] = useState(() => createPastSessionValues(template, records.getState()));
+  const [openedAt] = useState(Date.now);
+  const fillStart = (values) => fillDefaultStart(values, { now: openedAt, date });
   const form = useRecordForm({
     collection: 'sessions',
     recordId,
     toValues: (session) => (session ? toSessionValues(session) : newSessionValues),
-    validate: (values) => validateSession(values, Date.now()),
+    validate: (values) => validateSession(fillStart(values), Date.now()),
     onSaved: recordId
       ? undefined
       : (sessionId) => navigation.replace('SessionSaved', { sessionId }),
@@ -48,7 +43,7 @@ function SessionFormScreen({ navigation, route }) {
   return (
     <Screen title={recordId ? 'Edit session' : 'Log a session'} footer={footer}>
       <SegmentedControl label="Kind" options={KIND_OPTIONS} {...form.bindField('kind')} />
-      <StartField {...form.bindField('start')} />
+      <StartField {...form.bindField('start')} value={fillStart(form.values).start} />
       <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
       <RpeField {...form.bindField('rpe')} />
       <KindFields form={form} />

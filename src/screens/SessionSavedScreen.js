@@ -12,7 +12,6 @@ import SessionLoad from '../components/session/SessionLoad';
 import SessionTags from '../components/session/SessionTags';
 import WeekCard from '../components/stats/WeekCard';
 import SyncStatus from '../components/sync/SyncStatus';
-import { useDiscardGuard } from '../state/useDiscardGuard';
 import { useDurationDraft } from '../state/useDurationDraft';
 import { useRecord, useRecordState } from '../state/useRecords';
 import { layout } from '../theme/layout';
@@ -21,23 +20,16 @@ function SavedSession({ session }) {
   const navigation = useNavigation();
   const earnedPoints = useRecordState((state) => countSessionPoints(session, state.beltTotals));
   const durationDraft = useDurationDraft(session);
-  const disableGuard = useDiscardGuard(durationDraft.isDirty);
 
   async function openEditor() {
     if (await durationDraft.saveText())
       navigation.navigate('SessionForm', { recordId: session.id });
   }
 
-  async function closeScreen() {
-    if (!(await durationDraft.saveText())) return;
-    disableGuard();
-    navigation.popTo('Main');
-  }
-
   const footer = (
     <View style={layout.row}>
       <Button variant="outline" label="Edit" style={layout.grow} onPress={openEditor} />
-      <Button label="Done" style={styles.doneButton} onPress={closeScreen} />
+      <Button label="Done" style={styles.doneButton} onPress={() => navigation.popTo('Main')} />
     </View>
   );
 

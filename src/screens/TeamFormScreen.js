@@ -18,7 +18,7 @@ function TeamFormScreen({ navigation, route }) {
   async function createTeam({ name }) {
     if (!isCoach) await api.addRole({ role: 'coach', startingBelt: null });
     const team = await api.createTeam({ name });
-    preferences.update({ selectedTeamId: team.teamId, homeMode: 'coaching' });
+    preferences.updateValue({ selectedTeamId: team.teamId, homeMode: 'coaching' });
   }
 
   const form = useScreenForm({

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { DEFAULT_THEME } from '../theme/palettes';
+import { DEFAULT_THEME } from '../../functions/domain/constants';
 import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
+import { LIVE_SESSION_NAME } from './sync/storageKeys';
 
 /**
  * Opens and wipes an account's stores as the signed-in user changes. In the state, `account` is
@@ -14,11 +15,11 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     const records = openRecordStore(identity.uid);
     const live = createLiveSessionStore(storage, identity.uid);
     const preferences = createPreferenceStore(storage, identity.uid);
-    live.load();
-    preferences.load();
+    live.loadValue();
+    preferences.loadValue();
     // The device store keeps a copy of the theme for the first frame of the next launch.
     records.subscribe(({ user }) => {
-      if (user && user.theme !== device.getValue().theme) device.update({ theme: user.theme });
+      if (user && user.theme !== device.getValue().theme) device.updateValue({ theme: user.theme });
     });
     return { ...identity, records, live, preferences };
   }
@@ -29,19 +30,22 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
 
     if (account) {
       store.setState({ account: null, isDeleting: false });
+      // Firebase Auth can end a revoked sign-in before the first read has finished.
+      await account.live.loadValue();
+      // Like an outbox item, a running session stays until this account signs in again.
+      await account.records.clearCache(account.live.getValue().session ? [LIVE_SESSION_NAME] : []);
       // The identity is removed last, so the next launch repeats an interrupted wipe.
-      await account.records.clearCache();
-      await device.update({ identity: null, theme: DEFAULT_THEME, signUpDetails: null });
+      await device.updateValue({ identity: null, theme: DEFAULT_THEME, signUpDetails: null });
     }
     if (identity) {
-      await device.update({ identity, linkEmail: null });
+      await device.updateValue({ identity, linkEmail: null });
       store.setState({ account: openAccount(identity) });
     }
   }
 
   /** Opens the cached account without waiting for Firebase Auth. Returns the stop function. */
   function startWatching() {
-    let transitionQueue = device.load().then(() => {
+    let transitionQueue = device.loadValue().then(() => {
       const { identity } = device.getValue();
       store.setState({ account: identity && openAccount(identity) });
     });

@@ -1,15 +1,15 @@
 // Small values that live on this phone only. Each is one AsyncStorage row: { version, value }.
 import { createStore } from 'zustand/vanilla';
-import { DEFAULT_THEME } from '../theme/palettes';
-import { getAccountKey } from './sync/storageKeys';
+import { DEFAULT_THEME } from '../../functions/domain/constants';
+import { getAccountKey, LIVE_SESSION_NAME } from './sync/storageKeys';
 
 const FORMAT_VERSION = 1;
 
-/** The state is { value, isLoaded, storageError }. `load` and `update` never reject. */
+/** The state is { value, isLoaded, storageError }. Its methods never reject. */
 function createLocalStore(storage, key, defaultValue) {
   const store = createStore(() => ({ value: defaultValue, isLoaded: false, storageError: null }));
 
-  async function load() {
+  async function loadValue() {
     try {
       const row = JSON.parse(await storage.getItem(key));
       store.setState({ value: { ...defaultValue, ...row?.value }, isLoaded: true });
@@ -18,7 +18,7 @@ function createLocalStore(storage, key, defaultValue) {
     }
   }
 
-  async function update(patch) {
+  async function updateValue(patch) {
     const value = { ...store.getState().value, ...patch };
     store.setState({ value });
     try {
@@ -28,7 +28,7 @@ function createLocalStore(storage, key, defaultValue) {
     }
   }
 
-  return { ...store, load, update, getValue: () => store.getState().value };
+  return { ...store, loadValue, updateValue, getValue: () => store.getState().value };
 }
 
 export function createDeviceStore(storage) {
@@ -45,7 +45,7 @@ export function createDeviceStore(storage) {
 
 export function createLiveSessionStore(storage, uid) {
   // `session` is { id, timer, values }: the future record id, a domain timer and the form values.
-  return createLocalStore(storage, getAccountKey(uid, 'live'), { session: null });
+  return createLocalStore(storage, getAccountKey(uid, LIVE_SESSION_NAME), { session: null });
 }
 
 export function createPreferenceStore(storage, uid) {

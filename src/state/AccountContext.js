@@ -17,5 +17,5 @@ export function useAccount() {
 export function usePreference(key) {
   const { preferences } = useAccount();
   const value = useStore(preferences, (state) => state.value[key]);
-  return [value, (nextValue) => preferences.update({ [key]: nextValue })];
+  return [value, (nextValue) => preferences.updateValue({ [key]: nextValue })];
 }

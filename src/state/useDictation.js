@@ -25,7 +25,6 @@ export function useDictation(text, onChangeText) {
   useEffect(() => () => dictationRef.current?.stop(), []);
 
   function startListening() {
-    if (dictationRef.current) return;
     let insertedTranscript = '';
 
     function insertTranscript(transcript) {
@@ -38,21 +37,23 @@ export function useDictation(text, onChangeText) {
     playSelectionHaptic();
     setFailure(null);
     setIsListening(true);
-    dictationRef.current = speech.startDictation({
+    const dictation = speech.startDictation({
       onText: insertTranscript,
       onEnd(result) {
-        dictationRef.current = null;
         insertTranscript(result.transcript);
+        // The next hold can begin before this one has delivered its final text.
+        if (dictationRef.current !== dictation) return;
         setIsListening(false);
         setFailure(result.failure);
       },
     });
+    dictationRef.current = dictation;
   }
 
-  return {
-    isListening,
-    failure,
-    startListening,
-    stopListening: () => dictationRef.current?.stop(),
-  };
+  function stopListening() {
+    dictationRef.current?.stop();
+    setIsListening(false);
+  }
+
+  return { isListening, failure, startListening, stopListening };
 }

@@ -21,10 +21,14 @@ export function useFailureToasts() {
     return records.subscribe((state, previousState) => {
       const failedItems = selectFailedItems(state);
       if (failedItems.length <= selectFailedItems(previousState).length) return;
+      const retryableItems = failedItems.filter((item) => item.failure !== 'deleted');
       showToast({
         message: `${describeFailedItems(failedItems)}. Nothing is lost.`,
         tone: 'bad',
-        action: { label: 'Retry', onPress: () => retryItems(failedItems) },
+        action: retryableItems.length > 0 && {
+          label: 'Retry',
+          onPress: () => retryItems(retryableItems),
+        },
       });
     });
   }, [records, showToast]);

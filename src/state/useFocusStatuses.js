@@ -5,15 +5,17 @@ import { findLastTrainedDates, focusTotals } from '../../functions/domain/focus'
 import { filterSessionsBetween } from '../../functions/domain/load';
 import { describeFocusStatus } from '../utils/focusText';
 import { useToday } from './ClockContext';
-import { useRecords, useUser } from './useRecords';
+import { useIsDownloadingHistory, useRecords, useUser } from './useRecords';
 
-/** Returns { [focus]: status text }. */
+/** Returns { [focus]: status text }, which is empty until the history has been downloaded. */
 export function useFocusStatuses() {
   const sessions = useRecords('sessions');
   const { focusTargets } = useUser();
+  const isDownloadingHistory = useIsDownloadingHistory();
   const today = useToday();
 
   return useMemo(() => {
+    if (isDownloadingHistory) return {};
     const monday = mondayOf(today);
     const weekTotals = focusTotals(filterSessionsBetween(sessions, monday, shiftDate(monday, 6)));
     const lastDates = findLastTrainedDates(sessions);
@@ -27,5 +29,5 @@ export function useFocusStatuses() {
         return [focus, describeFocusStatus(status, today)];
       }),
     );
-  }, [sessions, focusTargets, today]);
+  }, [isDownloadingHistory, sessions, focusTargets, today]);
 }

@@ -15,7 +15,7 @@ export function useLiveSessionActions() {
   // Dictation can deliver its final text after the session has ended.
   function updateSession(createPatch) {
     const session = getSession();
-    if (session) live.update({ session: { ...session, ...createPatch(session) } });
+    if (session) live.updateValue({ session: { ...session, ...createPatch(session) } });
   }
 
   return {
@@ -23,14 +23,16 @@ export function useLiveSessionActions() {
     /** Does nothing while another session is live. */
     startSession(kind) {
       if (getSession()) return;
-      const values = createSessionValues(kind, records.getState().sessions);
-      live.update({ session: { id: records.createId(), timer: startTimer(Date.now()), values } });
+      const values = createSessionValues(kind, records.getState());
+      live.updateValue({
+        session: { id: records.createId(), timer: startTimer(Date.now()), values },
+      });
     },
     /** `transformTimer` receives (timer, now) and returns the next timer. */
     updateTimer: (transformTimer) =>
       updateSession(({ timer }) => ({ timer: transformTimer(timer, Date.now()) })),
     setField: (field, value) =>
       updateSession(({ values }) => ({ values: { ...values, [field]: value } })),
-    clearSession: () => live.update({ session: null }),
+    clearSession: () => live.updateValue({ session: null }),
   };
 }

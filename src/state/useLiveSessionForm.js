@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
+  getDurationText,
   getElapsedMs,
   isTimerPaused,
   isTooLong,
@@ -8,7 +9,6 @@ import {
   pauseTimer,
 } from '../../functions/domain/timer';
 import { validateSession } from '../../functions/domain/validation';
-import { getLiveDurationText } from '../utils/sessionValues';
 import { useFeedback } from './FeedbackContext';
 import { useForm } from './useForm';
 import { useLiveSessionActions } from './useLiveSession';
@@ -16,7 +16,7 @@ import { useRecordActions } from './useRecordActions';
 
 function validateLiveSession(values, timer) {
   const now = Date.now();
-  const durationMin = getLiveDurationText(values, getElapsedMs(timer, now));
+  const durationMin = getDurationText(getElapsedMs(timer, now), values.durationMin);
   return validateSession({ ...values, start: timer.start, durationMin }, now);
 }
 

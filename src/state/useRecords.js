@@ -38,7 +38,7 @@ export function useIsHistoryComplete() {
 
 /** Returns true until this phone has downloaded the account's history once. */
 export function useIsDownloadingHistory() {
-  return useRecordState((state) => state.isCacheLoaded && !state.isHistoryComplete);
+  return useRecordState((state) => state.isDownloadingHistory);
 }
 
 /** The athlete role follows the profile, which can arrive after the user document. */
@@ -47,4 +47,8 @@ export function useRoles() {
     isAthlete: useRecordState((state) => Boolean(state.profile)),
     isCoach: useRecordState((state) => state.user.isCoach),
   };
+}
+
+export function useSyncError() {
+  return useRecordState((state) => state.loadError ?? state.syncError);
 }

@@ -4,7 +4,7 @@ import { useServices } from './ServicesContext';
 import { useLiveQuery } from './useLiveQuery';
 import { useRecords } from './useRecords';
 
-export function useTeamsQuery() {
+function useTeamsQuery() {
   return useLiveQuery(useServices().queries.watchTeams, { coachId: useAccount().uid });
 }
 

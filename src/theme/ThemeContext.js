@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { DEFAULT_THEME, PALETTES } from './palettes';
+import { DEFAULT_THEME } from '../../functions/domain/constants';
+import { PALETTES } from './palettes';
 
 export const ThemeContext = createContext(PALETTES[DEFAULT_THEME]);
 

@@ -36,8 +36,6 @@ const LIGHT_BASE = {
   medal: { 1: '#A37A00', 2: '#6B7787', 3: '#A0561F' },
 };
 
-export const DEFAULT_THEME = 'navy';
-
 export const PALETTES = {
   navy: {
     ...DARK_BASE,

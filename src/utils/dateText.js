@@ -2,16 +2,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, mondayOf, shiftDate } from '../../functions/domain/dates';
 
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
-
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }

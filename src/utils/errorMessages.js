@@ -1,5 +1,7 @@
 export const OFFLINE_MESSAGE = 'This needs a connection. Try again when you’re online.';
 export const STORAGE_MESSAGE = 'This phone couldn’t store that. Free some space and try again.';
+export const PARTLY_DELETED_MESSAGE =
+  'This account is partly deleted. Delete it again in Settings to finish.';
 
 const UNREACHABLE_MESSAGE = 'Can’t reach Matside. Check your connection and try again.';
 const WRONG_CREDENTIALS_MESSAGE = 'Wrong email or password.';
@@ -13,6 +15,7 @@ const MESSAGES = {
   'code-not-found': 'Code not found',
   'too-many-attempts': 'Too many wrong codes. Try later, in about an hour.',
   'already-member': 'Leave your current team before you join another.',
+  'no-account': PARTLY_DELETED_MESSAGE,
   'not-a-member': 'No longer a member',
   'functions/internal': UNREACHABLE_MESSAGE,
   'functions/unavailable': UNREACHABLE_MESSAGE,

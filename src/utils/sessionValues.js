@@ -1,13 +1,15 @@
 // Builds the form values that validateSession takes.
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
+import { parseDurationMin } from '../../functions/domain/parsing';
 import { createStart, moveStart } from '../../functions/domain/sessionTime';
-import { isTooLong, toDurationMin } from '../../functions/domain/timer';
 
 const DEFAULT_DURATION_MIN = 60;
 const START_ROUNDING_MS = 5 * MS_PER_MINUTE;
 
-/** The choices start as they were last time. `sessions` is ordered newest first. */
-export function createSessionValues(kind, sessions) {
+/** The choices start as they were last time. `recordState` is the record store's state. */
+export function createSessionValues(kind, recordState) {
+  // A download delivers old sessions first, so "last time" is unknown until it ends.
+  const sessions = recordState.isDownloadingHistory ? [] : recordState.sessions;
   const findLatest = (latestKind) => sessions.find((session) => session.kind === latestKind);
   return {
     kind,
@@ -30,28 +32,24 @@ export function toSessionTemplate({ kind, judoType, gymFocus, cardioMode, durati
   return { kind, judoType, gymFocus, cardioMode, durationMin };
 }
 
-/**
- * `template` holds any fields of a session, such as a usual slot or a toSessionTemplate result.
- * Without a start in it, the session ends at the clock time of `now`, on `date` if that is given.
- */
-export function createPastSessionValues({ template = {}, date, sessions, now }) {
-  const kind = template.kind ?? sessions[0]?.kind ?? 'training';
-  const durationMin = template.durationMin ?? DEFAULT_DURATION_MIN;
-  const startedAt = now - durationMin * MS_PER_MINUTE;
-  const start = template.startedAt
-    ? getStart(template)
-    : createStart(startedAt - (startedAt % START_ROUNDING_MS));
+/** `template` holds any fields of a session, such as a usual slot or a toSessionTemplate result. */
+export function createPastSessionValues(template, recordState) {
+  const kind = template.kind ?? recordState.sessions[0]?.kind ?? 'training';
   return {
-    ...createSessionValues(kind, sessions),
+    ...createSessionValues(kind, recordState),
     ...template,
-    durationMin: String(durationMin),
-    start: date ? moveStart(start, { localDate: date }) : start,
+    durationMin: String(template.durationMin ?? DEFAULT_DURATION_MIN),
+    start: template.startedAt ? getStart(template) : null,
   };
 }
 
-/** Returns the duration text of a live session. After 4 hours only a typed duration counts. */
-export function getLiveDurationText(values, elapsedMs) {
-  return isTooLong(elapsedMs) ? values.durationMin : String(toDurationMin(elapsedMs));
+/** Until a start is chosen, the session ends at the clock time of `now`, on `date` if given. */
+export function fillDefaultStart(values, { now, date }) {
+  if (values.start) return values;
+  const durationMin = parseDurationMin(values.durationMin).value ?? DEFAULT_DURATION_MIN;
+  const startedAt = now - durationMin * MS_PER_MINUTE;
+  const start = createStart(startedAt - (startedAt % START_ROUNDING_MS));
+  return { ...values, start: date ? moveStart(start, { localDate: date }) : start };
 }
 
 export function toSessionValues(session) {

@@ -1,6 +1,5 @@
 import { formatInteger } from '../../functions/domain/formatting';
-
-const SIMILAR_LOAD_PERCENT = 5;
+import { isSimilarLoad } from '../../functions/domain/load';
 
 /** Words a result of compareWithPreviousWeek. A lower load is never worded as a decline. */
 export function describeComparison({ previousLoad, changePercent, trend }, isWeekInProgress) {
@@ -10,6 +9,6 @@ export function describeComparison({ previousLoad, changePercent, trend }, isWee
 
   if (trend === 'taper') return `A lighter week${qualifier}: a taper after ${reference}.`;
   if (trend === 'lighter') return `A lighter week${qualifier}, after ${reference}.`;
-  if (Math.abs(changePercent) <= SIMILAR_LOAD_PERCENT) return `In line with ${reference}.`;
+  if (isSimilarLoad(changePercent)) return `In line with ${reference}.`;
   return `That compares with ${reference}.`;
 }

@@ -2,6 +2,7 @@ import {
   applyChangeToTotals,
   beltStanding,
   countBeltTotals,
+  countSessionPoints,
   estimateWeeksToEarn,
 } from '../../functions/domain/belts';
 import { assertProperty, createSessionsArbitrary } from './support/properties';
@@ -122,4 +123,11 @@ describe('estimateWeeksToEarn', () => {
     const sessions = dates.map((date) => createSession(date, { durationMin: 60 }));
     expect(estimateWeeksToEarn(60, sessions, '2026-03-08')).toBe(expected);
   });
+});
+
+test.each([
+  [45, 4],
+  [90, 5],
+])('a 45-minute session among %d total minutes earns %d points', (minutes, expected) => {
+  expect(countSessionPoints({ durationMin: 45 }, { minutes })).toBe(expected);
 });

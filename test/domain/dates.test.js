@@ -1,8 +1,8 @@
 /** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
 import {
   countDaysBetween,
-  getWeekdayIndex,
   listMondays,
+  listMonthWeeks,
   listWeekDates,
   mondayOf,
   shiftDate,
@@ -30,7 +30,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   });
 
   test('31 October 2025 is a Friday', () => {
-    expect(getWeekdayIndex('2025-10-31')).toBe(4);
+    expect(listMonthWeeks('2025-10').at(-1).indexOf('2025-10-31')).toBe(4);
   });
 
   test('a week includes a leap day', () => {
@@ -68,4 +68,12 @@ describe.each([
   test('has the local date at the stored offset', () => {
     expect(toDateAtOffset(Date.parse(time), utcOffsetMin)).toBe(expected);
   });
+});
+
+test.each([
+  ['2027-02', 4, '2027-02-01'],
+  ['2026-03', 6, '2026-02-23'],
+])('%s spans %d weeks from %s', (month, weekCount, firstMonday) => {
+  const weeks = listMonthWeeks(month);
+  expect([weeks.length, weeks[0][0]]).toEqual([weekCount, firstMonday]);
 });

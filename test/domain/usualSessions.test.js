@@ -85,3 +85,17 @@ test('rounding does not move a 23:58 slot to the next date', () => {
     { localDate: THURSDAY },
   ]);
 });
+
+test('a slot that was logged with a later start is not offered', () => {
+  const sessions = [...createHabit('18:30'), createSessionAt(THURSDAY, '21:00')];
+  expect(findSlotsAt(sessions, `${THURSDAY}T23:00`)).toEqual([]);
+});
+
+test('logging the evening slot leaves the morning slot on offer', () => {
+  const sessions = [
+    ...createHabit('07:00'),
+    ...createHabit('18:30'),
+    createSessionAt(THURSDAY, '18:30'),
+  ];
+  expect(findSlotsAt(sessions)).toMatchObject([{ startedAt: Date.parse(`${THURSDAY}T07:00`) }]);
+});

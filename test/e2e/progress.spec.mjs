@@ -37,7 +37,9 @@ test.describe('a promotion earned offline', () => {
     await expect(findText(page, 'Yellow belt earned')).toBeVisible();
   });
 
-  test('is withdrawn, after a warning, by an edit and a delete', async ({ readDocument }) => {
+  test('goes from 101 to 98 to 95 points as its session is edited, then deleted', async ({
+    readDocument,
+  }) => {
     const readProfile = () => readDocument(`athleteProfiles/${athlete.uid}`);
     await phone.goOnline();
     await expect.poll(readProfile).toMatchObject({ belt: 'yellow', beltPoints: 101 });
@@ -56,6 +58,21 @@ test.describe('a promotion earned offline', () => {
     await expect.poll(readProfile).toMatchObject({ beltPoints: 95 });
     expect(await readDocument(`journeyEvents/${athlete.uid}_promotion_yellow`)).toBeUndefined();
   });
+});
+
+test('Done warns once about a typed duration that withdraws a promotion', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await createAccount({ sessions: SESSIONS_WORTH_95_POINTS }));
+  await logPastSession(page, { durationMin: 60, rpe: 6 });
+  await tapControls(page, 'Continue');
+  await findInput(page, 'Duration in minutes').fill('30');
+
+  await tapControls(page, 'Done', 'Save anyway');
+
+  await expect(findControl(page, /30 min · RPE 6|98 points/)).toBeVisible();
+  await expect(findControl(page, 'Save anyway')).toHaveCount(0);
 });
 
 test('correcting the starting belt keeps the points earned', async ({
@@ -146,7 +163,7 @@ test('the Home teaser opens the latest insight', async ({ createAccount, openPho
     insightWeeks: ['2026-02-23'],
   });
   const { page } = await openPhone(athlete, THURSDAY_EVENING);
-  await tapControls(page, /^Sunday’s insight/);
+  await tapControls(page, /^Insight for 23 Feb/);
 
   await expect(findHeading(page, '23 Feb – 1 Mar')).toBeVisible();
   await expect(findText(page, /load of 630/)).toBeVisible();

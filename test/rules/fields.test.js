@@ -70,15 +70,19 @@ describe.each(Object.keys(BUILDERS))('every record of %s', (collection) => {
 });
 
 describe('sessions', () => {
-  const gym = (gymFocus) => ({ kind: 'gym', gymFocus });
+  const createGymFields = (gymFocus) => ({ kind: 'gym', gymFocus });
 
   test.each([
     ['a forged load', { load: 360 }, { load: 361 }],
     ['a fractional duration', { durationMin: 30 }, { durationMin: 30.5 }],
     ['an unknown kind', { kind: 'gym' }, { kind: 'yoga' }],
     ['a judo type on gym work', { kind: 'gym' }, { kind: 'gym', judoType: 'randori' }],
-    ['a gym focus on training', gym(['mobility']), { gymFocus: ['mobility'] }],
-    ['a repeated gym focus', gym(['mobility', 'cardio']), gym(['mobility', 'mobility'])],
+    ['a gym focus on training', createGymFields(['mobility']), { gymFocus: ['mobility'] }],
+    [
+      'a repeated gym focus',
+      createGymFields(['mobility', 'cardio']),
+      createGymFields(['mobility', 'mobility']),
+    ],
     ['a cardio mode on training', { kind: 'cardio', cardioMode: 'row' }, { cardioMode: 'row' }],
     ['a distance on training', { kind: 'cardio', distanceKm: 5 }, { distanceKm: 5 }],
     ['a localDate that is not the day it started', { utcOffsetMin: 0 }, { utcOffsetMin: -1 }],

@@ -69,7 +69,7 @@ test('a download that is killed partway completes at the next launch', async () 
   const uid = await createAccount();
   await writeRecords('sessions', buildHistory(uid, 400));
   const phone = new Phone({ uid });
-  phone.disk.failAfterWrites(15, () => phone.proxy.hang());
+  phone.disk.failAfterWrites(15, () => phone.proxy.suspendTraffic());
   await phone.launch();
   await phone.waitForState((state) => state.syncError);
   await phone.kill();

@@ -130,7 +130,7 @@ describe('after a lost acknowledgement', () => {
 
 // The writes of an upload: the item's sent flag, the month, the index, the item's removal.
 test.each([0, 1, 2, 3])('a kill after %i writes of an upload loses nothing', async (writeCount) => {
-  phone.disk.failAfterWrites(1 + writeCount, () => phone.proxy.hang());
+  phone.disk.failAfterWrites(1 + writeCount, () => phone.proxy.suspendTraffic());
   await phone.store.saveRecord('sessions', { ...session, notes: 'edited' });
   await phone.waitForState((state) => state.syncError);
   phone.goOffline();

@@ -47,10 +47,10 @@ test('a record without its date is refused before it reaches the disk', async ()
 
 test('three Finish taps and a Retry on a slow connection make one session', async () => {
   const session = buildSession(uid);
-  phone.proxy.hang();
+  phone.proxy.suspendTraffic();
   await Promise.all([1, 2, 3].map(() => phone.store.saveRecord('sessions', session)));
   await phone.store.retryItem(phone.state.outboxItems[0].key);
-  phone.proxy.resume();
+  phone.proxy.resumeTraffic();
   await phone.waitUntilSettled();
 
   expect(await readRecords('sessions', uid)).toEqual([session]);

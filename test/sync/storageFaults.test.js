@@ -89,3 +89,14 @@ test('a failed read sets loadError, and retrySync loads again', async () => {
   await phone.waitUntilSettled();
   expect(phone.state).toMatchObject({ isLoaded: true, loadError: null, sessions });
 });
+
+test('a month that storage cannot read is downloaded again', async () => {
+  const { multiGet } = phone.disk.storage;
+  jest
+    .spyOn(phone.disk.storage, 'multiGet')
+    .mockImplementation((keys) =>
+      keys.includes(monthKey) ? Promise.reject(new Error('Row too big')) : multiGet(keys),
+    );
+  await launchAndSettle();
+  expect(phone.state).toMatchObject({ loadError: null, sessions });
+});

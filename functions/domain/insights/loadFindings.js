@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../dates.js';
 import { formatDecimal, formatInteger } from '../formatting.js';
+import { isSimilarLoad } from '../load.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
 import { pickVariant } from './wording.js';
@@ -9,7 +10,6 @@ const RATIO_EARLIER_WEEKS = 3;
 const HIGH_RATIO = 1.25;
 const RAISED_RATIO = 1.1;
 const LOW_RATIO = 0.85;
-const SIMILAR_CHANGE_PERCENT = 5;
 const LOAD_TARGET_STEP = 10;
 
 /** Returns null unless every week of the baseline has a session: a gap is not a usual week. */
@@ -117,8 +117,9 @@ function describeAgainstPreviousWeek(context) {
   const { changePercent, previousLoad } = context.comparison;
   const magnitude = Math.abs(changePercent);
   const direction = changePercent > 0 ? 'above' : 'below';
-  const relation =
-    magnitude < SIMILAR_CHANGE_PERCENT ? 'close to' : `${formatInteger(magnitude)}% ${direction}`;
+  const relation = isSimilarLoad(changePercent)
+    ? 'close to'
+    : `${formatInteger(magnitude)}% ${direction}`;
   const text = pickVariant(context, [
     `Your load was ${relation} the ${formatInteger(previousLoad)} of the week before.`,
     `You finished ${relation} the previous week’s load of ${formatInteger(previousLoad)}.`,

@@ -1,7 +1,8 @@
 import { DAYS_PER_WEEK } from '../dates.js';
 import { formatCount, formatInteger } from '../formatting.js';
+import { WEEKDAY_NAMES } from '../labels.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant, WEEKDAY_NAMES } from './wording.js';
+import { formatList, pickVariant } from './wording.js';
 
 const MAX_LISTED_DAYS = 3;
 

@@ -1,13 +1,3 @@
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
-
 /** Rotates through `variants` by week, so consecutive weeks differ and a rewrite does not. */
 export function pickVariant({ weekNumber }, variants) {
   return variants[weekNumber % variants.length];

@@ -15,7 +15,7 @@ function getInitials(name) {
 function Avatar({ name }) {
   const styles = useStyles(createStyles);
   return (
-    <View aria-hidden testID="fixed-size-text" style={styles.avatar}>
+    <View aria-hidden style={styles.avatar}>
       <Text variant="bodyStrong" allowFontScaling={false}>
         {getInitials(name)}
       </Text>

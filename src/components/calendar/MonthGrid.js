@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { listMonthWeeks, toMonth } from '../../../functions/domain/dates';
+import { WEEKDAY_NAMES } from '../../../functions/domain/labels';
 import { useToday } from '../../state/ClockContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
-import { formatDate, WEEKDAY_NAMES } from '../../utils/dateText';
+import { formatDate } from '../../utils/dateText';
 import Caption from '../Caption';
 import Card from '../Card';
 import Text from '../Text';

@@ -5,7 +5,7 @@ import Screen from '../screen/Screen';
 
 /**
  * Renders `children(profile)` only while `athleteId` is on the coach's roster. Listeners on the
- * athlete's own data stay silent when access ends, so only the roster can tell.
+ * athlete's own data receive no event when access is revoked.
  */
 function MembershipGate({ athleteId, children }) {
   const { data: roster, error, retry } = useRosterQuery();

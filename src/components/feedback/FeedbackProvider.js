@@ -1,18 +1,21 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FeedbackContext } from '../../state/FeedbackContext';
+import { useAnnouncement } from '../../state/useAnnouncement';
 import Dialog from './Dialog';
 import Toast from './Toast';
 
 function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const [dialog, setDialog] = useState(null);
+  // A queue, so that no caller is left waiting on a dialog that another one replaced.
+  const [[dialog], setDialogs] = useState([]);
   const closeToast = useCallback(() => setToast(null), []);
+  useAnnouncement(toast?.message);
 
   const feedback = useMemo(() => {
     function showDialog(content) {
       Keyboard.dismiss();
-      return new Promise((resolve) => setDialog({ content, resolve }));
+      return new Promise((resolve) => setDialogs((dialogs) => [...dialogs, { content, resolve }]));
     }
 
     async function confirmAction({
@@ -32,7 +35,7 @@ function FeedbackProvider({ children }) {
   }, []);
 
   function closeDialog(value) {
-    setDialog(null);
+    setDialogs((dialogs) => dialogs.slice(1));
     dialog.resolve(value);
   }
 
@@ -40,7 +43,7 @@ function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {toast && <Toast toast={toast} onClose={closeToast} />}
-      {dialog && <Dialog {...dialog.content} onClose={closeDialog} />}
+      {dialog && <Dialog key={dialog.content.title} {...dialog.content} onClose={closeDialog} />}
     </FeedbackContext>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../state/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { GUTTER, LARGE_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
@@ -16,7 +15,6 @@ function Toast({ toast, onClose }) {
   const { message, tone, action } = toast;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
 
   useEffect(() => {
     const timeoutId = setTimeout(onClose, TIMEOUT_MS_BY_TONE[toast.tone]);

@@ -11,11 +11,12 @@ import FocusIcon from './FocusIcon';
 function FocusShareRow({ focus, share, metric, status, onPress }) {
   const palette = usePalette();
   const percent = metric === 'load' ? share.loadPercent : share.minutesPercent;
+  const totals = `${formatInteger(share.minutes)} min · ${formatInteger(share.load)} load`;
   return (
     <ListRow
       leading={<FocusIcon focus={focus} size={22} />}
       title={FOCUS_LABELS[focus]}
-      subtitle={`${formatInteger(share.minutes)} min · ${formatInteger(share.load)} load · ${status}`}
+      subtitle={status ? `${totals} · ${status}` : totals}
       trailing={
         <Text variant="figure" style={styles.percent}>
           {percent}%

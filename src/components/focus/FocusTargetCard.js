@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../functions/domain/constants';
 import { formatCount } from '../../../functions/domain/formatting';
+import { useAnnouncement } from '../../state/useAnnouncement';
 import { useFocusStatuses } from '../../state/useFocusStatuses';
 import { useUser } from '../../state/useRecords';
 import { useSaveSettings } from '../../state/useSaveSettings';
@@ -13,6 +14,8 @@ function FocusTargetCard({ focus }) {
   const saveSettings = useSaveSettings();
   const status = useFocusStatuses()[focus];
   const { [focus]: target = 0, ...otherTargets } = useUser().focusTargets;
+  const targetText = target === 0 ? 'No target' : formatCount(target, 'session');
+  useAnnouncement(targetText);
 
   function saveTarget(nextTarget) {
     saveSettings({
@@ -29,8 +32,8 @@ function FocusTargetCard({ focus }) {
         max={LIMITS.focusTarget.max}
         onChange={saveTarget}
       >
-        <Text aria-live="polite" variant="figure" isCentered style={layout.fill}>
-          {target === 0 ? 'No target' : formatCount(target, 'session')}
+        <Text variant="figure" isCentered style={layout.fill}>
+          {targetText}
         </Text>
       </Stepper>
       {target > 0 && <Caption isCentered>{status}</Caption>}

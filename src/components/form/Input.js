@@ -61,8 +61,6 @@ const createStyles = (palette) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     color: palette.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   // A lineHeight would shift single-line text off centre on iOS.
   body: { fontFamily: TEXT_VARIANTS.body.fontFamily, fontSize: 16 },

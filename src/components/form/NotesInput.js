@@ -5,7 +5,7 @@ import { countCharacters } from '../../../functions/domain/parsing';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import Caption from '../Caption';
-import { useScrollAnchor } from '../screen/ScrollBody';
+import { useScrollControls } from '../screen/ScrollBody';
 import FieldError from './FieldError';
 import Input from './Input';
 
@@ -19,7 +19,7 @@ function NotesInput({
   error,
   ...inputProps
 }) {
-  const setAnchoredToEnd = useScrollAnchor();
+  const { setAnchoredToEnd } = useScrollControls();
   const length = countCharacters(value.trim());
 
   return (

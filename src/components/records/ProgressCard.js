@@ -31,7 +31,7 @@ function Figure({ value, label }) {
 function ProgressCard({ ref, name, standing, month, sessionCount, minutes, medal }) {
   const styles = useStyles(createStyles);
   return (
-    <View ref={ref} testID="fixed-size-text" collapsable={false} style={styles.card}>
+    <View ref={ref} collapsable={false} style={styles.card}>
       <View style={[layout.spacedRow, styles.banner]}>
         <FixedText variant="heading" tone="onBrand">
           Matside

@@ -1,32 +1,33 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useContext, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { layout } from '../../theme/layout';
 
-const ScrollAnchorContext = createContext(null);
+const ScrollControlsContext = createContext(null);
 
 /**
- * Returns setAnchoredToEnd(boolean). While anchored, the end of the content stays in view as the
- * keyboard opens or the content grows, which keeps the caret of a last, multiline field visible.
+ * Returns { scrollToEnd, setAnchoredToEnd }. While anchored, the end of the content stays in view as
+ * the keyboard opens or the content grows, which keeps the caret of a last, multiline field visible.
  */
-export function useScrollAnchor() {
-  return useContext(ScrollAnchorContext);
+export function useScrollControls() {
+  return useContext(ScrollControlsContext);
 }
 
 function ScrollBody({ children }) {
   const scrollRef = useRef(null);
   const isAnchoredRef = useRef(false);
 
-  const applyAnchor = useCallback(() => {
-    if (isAnchoredRef.current) scrollRef.current?.scrollToEnd({ animated: false });
+  const controls = useMemo(() => {
+    const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
+    function setAnchoredToEnd(isAnchored) {
+      isAnchoredRef.current = isAnchored;
+      if (isAnchored) scrollToEnd();
+    }
+    return { scrollToEnd, setAnchoredToEnd };
   }, []);
 
-  const setAnchoredToEnd = useCallback(
-    (isAnchored) => {
-      isAnchoredRef.current = isAnchored;
-      applyAnchor();
-    },
-    [applyAnchor],
-  );
+  function handleResize() {
+    if (isAnchoredRef.current) controls.scrollToEnd();
+  }
 
   return (
     <ScrollView
@@ -34,10 +35,10 @@ function ScrollBody({ children }) {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.scrollContent}
-      onLayout={applyAnchor}
-      onContentSizeChange={applyAnchor}
+      onLayout={handleResize}
+      onContentSizeChange={handleResize}
     >
-      <ScrollAnchorContext value={setAnchoredToEnd}>{children}</ScrollAnchorContext>
+      <ScrollControlsContext value={controls}>{children}</ScrollControlsContext>
     </ScrollView>
   );
 }

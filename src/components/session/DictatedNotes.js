@@ -9,7 +9,7 @@ import { SPACING } from '../../theme/metrics';
 import Button from '../Button';
 import NotesInput from '../form/NotesInput';
 import IconButton from '../IconButton';
-import { useScrollAnchor } from '../screen/ScrollBody';
+import { useScrollControls } from '../screen/ScrollBody';
 import StatusLabel from '../StatusLabel';
 
 const FAILURE_MESSAGES = {
@@ -25,6 +25,9 @@ const FAILURE_MESSAGES = {
   failed: 'Dictation stopped. Hold the mic to try again, or type.',
 };
 
+// Neither a drifting finger nor the enclosing ScrollView may end the hold.
+const HOLD_PROPS = { cancelable: false, blockNativeResponder: true, pressRetentionOffset: 200 };
+
 function DictationFailure({ failure }) {
   const { speech } = useServices();
   const { showToast } = useFeedback();
@@ -33,10 +36,10 @@ function DictationFailure({ failure }) {
     await speech.downloadLanguageModel();
     showToast({ message: 'Try the mic again once the download has finished.', tone: 'good' });
   });
-  useAnnouncement(FAILURE_MESSAGES[failure]);
+  const { scrollToEnd } = useScrollControls();
 
   return (
-    <View style={[layout.stack, styles.failure]}>
+    <View style={[layout.stack, styles.failure]} onLayout={scrollToEnd}>
       <StatusLabel icon="mic-off" tone="caution">
         {FAILURE_MESSAGES[failure]}
       </StatusLabel>
@@ -56,15 +59,11 @@ function DictationFailure({ failure }) {
 }
 
 function DictatedNotes({ value, error, onChange }) {
-  const setAnchoredToEnd = useScrollAnchor();
   const { isListening, failure, startListening, stopListening } = useDictation(value, onChange);
+  useAnnouncement(FAILURE_MESSAGES[failure]);
 
-  function startDictation() {
-    setAnchoredToEnd(true);
-    startListening();
-  }
   // A screen reader cannot hold a button, so its activation toggles instead.
-  const toggleDictation = isListening ? stopListening : startDictation;
+  const toggleDictation = isListening ? stopListening : startListening;
 
   const micButton = (
     <IconButton
@@ -73,8 +72,9 @@ function DictatedNotes({ value, error, onChange }) {
       size={52}
       variant={isListening ? 'active' : 'raised'}
       label={isListening ? 'Stop dictating' : 'Dictate'}
-      onPressIn={startDictation}
+      onPressIn={startListening}
       onPressOut={stopListening}
+      {...HOLD_PROPS}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={toggleDictation}
       onAccessibilityTap={toggleDictation}

@@ -1,9 +1,11 @@
+import { getDurationText } from '../../../functions/domain/timer';
 import { useElapsedMs } from '../../state/useElapsedMs';
-import { getLiveDurationText } from '../../utils/sessionValues';
 import LoadPreview from './LoadPreview';
 
 function LiveLoadPreview({ timer, values }) {
-  const durationMin = useElapsedMs(timer, (elapsedMs) => getLiveDurationText(values, elapsedMs));
+  const durationMin = useElapsedMs(timer, (elapsedMs) =>
+    getDurationText(elapsedMs, values.durationMin),
+  );
   return <LoadPreview values={{ ...values, durationMin }} />;
 }
 

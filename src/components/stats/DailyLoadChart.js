@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../../functions/domain/dates';
+import { WEEKDAY_NAMES } from '../../../functions/domain/labels';
 import { useToday } from '../../state/ClockContext';
-import { WEEKDAY_NAMES } from '../../utils/dateText';
 import BarChart from './BarChart';
 
 function DailyLoadChart({ monday, dailyLoads, ...chartProps }) {

@@ -18,7 +18,7 @@ function Metric({ label, value, formatValue, explanation }) {
 }
 
 function LoadPatternCard({ ratio, monotony, strain, isWeekInProgress }) {
-  const period = isWeekInProgress ? 'Your last 7 days' : 'This week';
+  const period = isWeekInProgress ? 'Your last 7 days' : 'That week';
   const ratioExplanation =
     ratio === null
       ? 'Building your baseline. This needs four weeks of training in your log.'

@@ -14,7 +14,7 @@ function WeekCard(cardProps) {
   const sessions = useRecords('sessions');
   const monday = mondayOf(useToday());
   const summary = useMemo(() => summarizeWeek(sessions, monday), [sessions, monday]);
-  if (useIsDownloadingHistory() && summary.sessions === 0) return <Skeleton rowCount={1} />;
+  if (useIsDownloadingHistory()) return <Skeleton rowCount={1} />;
 
   return (
     <Card style={[layout.row, styles.card]} {...cardProps}>

@@ -24,7 +24,7 @@ function WeekReport({ monday }) {
   const sessions = useRecords('sessions');
   const injuries = useRecords('injuries');
   const sunday = shiftDate(monday, 6);
-  const isWeekInProgress = today < sunday;
+  const isWeekInProgress = today <= sunday;
   const lastDate = isWeekInProgress ? today : sunday;
   const summary = summarizeWeek(sessions, monday);
   const comparison = compareWithPreviousWeek({ sessions, injuries, monday, lastDate });

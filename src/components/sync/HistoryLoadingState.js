@@ -1,12 +1,12 @@
 import { useAccount } from '../../state/AccountContext';
-import { useIsDownloadingHistory, useRecordState } from '../../state/useRecords';
+import { useIsDownloadingHistory, useSyncError } from '../../state/useRecords';
 import LoadingState from '../feedback/LoadingState';
 import Skeleton from '../feedback/Skeleton';
 
 /** Stands in for content while the history is read from disk or downloaded. */
 function HistoryLoadingState() {
   const { records } = useAccount();
-  const syncError = useRecordState((state) => state.syncError);
+  const syncError = useSyncError();
   return useIsDownloadingHistory() ? (
     <LoadingState error={syncError} onRetry={records.retrySync} />
   ) : (

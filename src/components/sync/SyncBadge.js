@@ -30,7 +30,7 @@ function SyncBadge({ syncState, hasDetail }) {
   // Nearly every row of a list is synced, so that state is only an icon.
   if (syncState === 'synced' && !hasDetail) {
     return (
-      <View role="img" aria-label={label}>
+      <View collapsable={false} role="img" aria-label={label}>
         <Icon name={icon} size={15} tone={tone} />
       </View>
     );

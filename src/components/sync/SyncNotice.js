@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '../../state/AccountContext';
 import { useIsOnline } from '../../state/ServicesContext';
-import { selectFailedItems, useIsDownloadingHistory, useRecordState } from '../../state/useRecords';
+import {
+  selectFailedItems,
+  useIsDownloadingHistory,
+  useRecordState,
+  useSyncError,
+} from '../../state/useRecords';
 import { describeFailedItems } from '../../utils/recordText';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
 
-/** The account's most pressing sync condition, or nothing if all is well. */
+/** The first that applies of: failed items, offline, a sync error and the first download. */
 function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this phone.' }) {
   const navigation = useNavigation();
   const { records } = useAccount();
   const isOnline = useIsOnline();
   const isDownloadingHistory = useIsDownloadingHistory();
   const failedItems = useRecordState(useShallow(selectFailedItems));
-  const syncError = useRecordState((state) => state.syncError);
+  const syncError = useSyncError();
   const alertIcon = <Icon name="alert-circle" tone="bad" />;
 
   if (failedItems.length > 0) {

@@ -37,8 +37,8 @@ export function createAccountStorage(storage, uid) {
 
   async function writeValues(entries) {
     if (entries.length === 0) return;
-    const serialize = (value) => JSON.stringify({ version: FORMAT_VERSION, ...value });
-    await storage.multiSet(entries.map(([name, value]) => [toKey(name), serialize(value)]));
+    const serializeValue = (value) => JSON.stringify({ version: FORMAT_VERSION, ...value });
+    await storage.multiSet(entries.map(([name, value]) => [toKey(name), serializeValue(value)]));
   }
 
   async function removeValues(names) {
@@ -51,7 +51,7 @@ export function createAccountStorage(storage, uid) {
   }
 
   /** Refuses new tasks. Tasks already queued still run. */
-  function close() {
+  function closeStorage() {
     isClosed = true;
   }
 
@@ -60,5 +60,13 @@ export function createAccountStorage(storage, uid) {
     return enqueue(async () => removeValues((await listNames()).filter(predicate)));
   }
 
-  return { listNames, readValues, writeValues, removeValues, runExclusive, close, removeMatching };
+  return {
+    listNames,
+    readValues,
+    writeValues,
+    removeValues,
+    runExclusive,
+    close: closeStorage,
+    removeMatching,
+  };
 }

@@ -66,7 +66,10 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
   }
 
   async function loadMonths(months) {
-    const entries = await readValues(months.map(getCacheMonthName));
+    // A row that cannot be read is treated like a malformed one.
+    const entries = await readValues(months.map(getCacheMonthName)).catch(() =>
+      months.map(() => null),
+    );
     months.forEach((month, monthIndex) => {
       unloadedMonths.delete(month);
       if (isValidMonthEntry(entries[monthIndex])) restoreMonth(month, entries[monthIndex]);
@@ -92,7 +95,7 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
   }
 
   /** Resolves once every change made before the call is on disk. */
-  function flush() {
+  function flushChanges() {
     return accountStorage.runExclusive(async () => {
       if (dirtyMonths.size === 0 && isDeepEqual(index, storedIndex)) return;
       const months = [...dirtyMonths];
@@ -111,7 +114,7 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
     loadIndex,
     loadMonths,
     updateIndex,
-    flush,
+    flushChanges,
     getIndex: () => index,
     listUnloadedMonths: () => [...unloadedMonths],
   };

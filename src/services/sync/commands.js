@@ -9,10 +9,16 @@ export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }
     return doc(getCollectionReference(db, 'sessions')).id;
   }
 
-  function addChanges(changes) {
-    return outbox.addChanges(
-      changes.map((change) => ({ ...change, base: getCachedContent(cache, change) })),
-    );
+  async function addChanges(changes) {
+    try {
+      await outbox.addChanges(
+        changes.map((change) => ({ ...change, base: getCachedContent(cache, change) })),
+      );
+    } catch (cause) {
+      throw Object.assign(new Error(`Outbox write failed: ${cause.message}`, { cause }), {
+        code: 'storage',
+      });
+    }
   }
 
   function findItem(key) {

@@ -26,9 +26,9 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
       unsubscribeByCollection.get(collectionName)();
       currentCollections.delete(collectionName);
       setCursor(collectionName, getCursorBefore(cache.getIndex().verifiedUntil));
-      followCollection(collectionName);
+      subscribeToCollection(collectionName);
     }
-    await cache.flush();
+    await cache.flushChanges();
   }
 
   function handleOverlapError(error) {
@@ -43,7 +43,7 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
       cache.updateIndex({ isDownloaded: true });
       repairOverlap().catch(handleOverlapError);
     }
-    cache.flush().catch(onError);
+    cache.flushChanges().catch(onError);
     onChange();
   }
 
@@ -57,7 +57,7 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
     };
   }
 
-  function followAccountDocument(collectionName, indexField) {
+  function subscribeToAccountDocument(collectionName, indexField) {
     function onRecord(record) {
       cache.updateIndex({ [indexField]: record });
       currentCollections.add(collectionName);
@@ -68,7 +68,7 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
     unsubscribeByCollection.set(collectionName, unsubscribe);
   }
 
-  function followCollection(collectionName) {
+  function subscribeToCollection(collectionName) {
     function onChanges({ records, cursor, isLastPage }) {
       for (const record of records) cache.replica.putRecord(collectionName, record);
       if (cursor) setCursor(collectionName, cursor);
@@ -82,15 +82,15 @@ export function startDownloader({ db, uid, cache, onChange, onError }) {
     unsubscribeByCollection.set(collectionName, unsubscribe);
   }
 
-  function stop() {
+  function stopListeners() {
     isStopped = true;
     currentCollections.clear();
     unsubscribeByCollection.forEach((unsubscribe) => unsubscribe());
   }
 
-  followAccountDocument(USERS, 'user');
-  followAccountDocument(PROFILES, 'profile');
-  SYNCED_COLLECTIONS.forEach(followCollection);
+  subscribeToAccountDocument(USERS, 'user');
+  subscribeToAccountDocument(PROFILES, 'profile');
+  SYNCED_COLLECTIONS.forEach(subscribeToCollection);
 
-  return { stop, isCaughtUp };
+  return { stopListeners, isCaughtUp };
 }

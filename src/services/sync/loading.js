@@ -16,7 +16,7 @@ function listItemMonths({ collection, record, base }) {
 
 /** Loads what the first frame needs, which does not grow with the history. */
 export async function loadRecentData({ cache, outbox }) {
-  await Promise.all([outbox.load(), cache.loadIndex()]);
+  await Promise.all([outbox.loadItems(), cache.loadIndex()]);
   const firstRecentMonth = toMonth(shiftDate(toLocalDate(Date.now()), -RECENT_DAY_COUNT));
   // Belt totals need the cached version of each record that an outbox item replaces.
   const outboxMonths = new Set(outbox.listItems().flatMap(listItemMonths));

@@ -38,7 +38,7 @@ export function createOutbox({ accountStorage, onChange }) {
     onChange([...replacedItems, ...items]);
   }
 
-  function load() {
+  function loadItems() {
     return accountStorage.runExclusive(async () => {
       const names = await accountStorage.listNames();
       const keys = names.filter((name) => name.startsWith(OUTBOX_PREFIX));
@@ -84,7 +84,7 @@ export function createOutbox({ accountStorage, onChange }) {
   }
 
   return {
-    load,
+    loadItems,
     addChanges,
     updateItem,
     removeItem,

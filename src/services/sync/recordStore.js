@@ -13,6 +13,7 @@ const INITIAL_STATE = {
   isLoaded: false,
   isCacheLoaded: false,
   isHistoryComplete: false,
+  isDownloadingHistory: false,
   loadError: null,
   syncError: null,
 };
@@ -35,8 +36,9 @@ export function createRecordStore({ uid, db, storage, network }) {
   function publishState(patch) {
     if (isClosed) return;
     const previous = store.getState();
-    const next = { ...previous, ...view.refresh(previous), ...patch };
+    const next = { ...previous, ...view.refreshState(previous), ...patch };
     next.isHistoryComplete = next.isCacheLoaded && cache.getIndex().isDownloaded;
+    next.isDownloadingHistory = next.isLoaded && !cache.getIndex().isDownloaded;
     if (Object.keys(next).some((field) => next[field] !== previous[field])) setState(next);
   }
 
@@ -58,7 +60,7 @@ export function createRecordStore({ uid, db, storage, network }) {
     syncEngine = startSyncEngine({ db, uid, network, cache, outbox, ...callbacks });
   }
 
-  async function open() {
+  async function openStore() {
     try {
       if (!store.getState().isLoaded) recentDataLoad = loadFirstFrame();
       await recentDataLoad;
@@ -74,28 +76,31 @@ export function createRecordStore({ uid, db, storage, network }) {
     if (isClosed) return;
     const { loadError } = store.getState();
     publishState({ loadError: null, syncError: null });
-    if (loadError) open();
-    else syncEngine?.restart();
+    if (loadError) openStore();
+    else syncEngine?.restartSync();
   }
 
-  function close() {
+  function closeStore() {
     isClosed = true;
-    syncEngine?.stop();
+    syncEngine?.stopSync();
     accountStorage.close();
   }
 
-  function clearCache() {
-    close();
-    return accountStorage.removeMatching((name) => !name.startsWith(OUTBOX_PREFIX));
+  /** Removes the account's keys, except the outbox and `keptNames`. */
+  function clearCache(keptNames = []) {
+    closeStore();
+    return accountStorage.removeMatching(
+      (name) => !name.startsWith(OUTBOX_PREFIX) && !keptNames.includes(name),
+    );
   }
 
   function clearAll() {
-    close();
+    closeStore();
     return accountStorage.removeMatching(() => true);
   }
 
-  open();
+  openStore();
   const waitUntilLoaded = () => recentDataLoad;
   const commands = createCommands({ db, uid, cache, outbox, view, waitUntilLoaded });
-  return { ...store, ...commands, retrySync, close, clearCache, clearAll };
+  return { ...store, ...commands, retrySync, close: closeStore, clearCache, clearAll };
 }

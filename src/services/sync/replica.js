@@ -55,7 +55,6 @@ export function createReplica({ uid, onChange }) {
     getRecord,
     getLastWriteTime,
     putRecord,
-    removeRecord,
     listRecords: (collection) => [...tables[collection].values()],
   };
 }

@@ -7,13 +7,17 @@ import { isDeepEqual } from './isDeepEqual';
  */
 export function mergeSortedRecords(collection, records, changes) {
   if (changes.size === 0) return records;
-  const compare = (record, otherRecord) => compareNewestFirst(collection, record, otherRecord);
-  const insertions = [...changes.values()].filter(Boolean).sort(compare);
+  const compareRecords = (record, otherRecord) =>
+    compareNewestFirst(collection, record, otherRecord);
+  const insertions = [...changes.values()].filter(Boolean).sort(compareRecords);
   const merged = [];
   let insertionIndex = 0;
 
   for (const record of records) {
-    while (insertionIndex < insertions.length && compare(insertions[insertionIndex], record) <= 0) {
+    while (
+      insertionIndex < insertions.length &&
+      compareRecords(insertions[insertionIndex], record) <= 0
+    ) {
       const insertion = insertions[insertionIndex];
       merged.push(isDeepEqual(insertion, record) ? record : insertion);
       insertionIndex += 1;

@@ -30,15 +30,15 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange
 
   function handleError(error) {
     if (isStopped || retryTimer !== null) return;
-    retryTimer = setTimeout(restart, retryDelayMs);
+    retryTimer = setTimeout(restartSync, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     onErrorChange(error);
   }
 
-  function restart() {
+  function restartSync() {
     clearTimeout(retryTimer);
     retryTimer = null;
-    downloader?.stop();
+    downloader?.stopListeners();
     downloader = startDownloader({
       db,
       uid,
@@ -52,16 +52,16 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange
   const unsubscribeFromNetwork = subscribeToReconnect(network, () => {
     retryDelayMs = MIN_RETRY_DELAY_MS;
     if (retryTimer === null) uploader.uploadPendingItems();
-    else restart();
+    else restartSync();
   });
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
     clearTimeout(retryTimer);
     unsubscribeFromNetwork();
-    downloader.stop();
+    downloader.stopListeners();
   }
 
-  restart();
-  return { restart, stop, uploadPendingItems: uploader.uploadPendingItems };
+  restartSync();
+  return { restartSync, stopSync, uploadPendingItems: uploader.uploadPendingItems };
 }

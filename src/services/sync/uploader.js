@@ -22,7 +22,7 @@ export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
   }
 
   async function completeItem(item) {
-    await cache.flush();
+    await cache.flushChanges();
     await outbox.removeItem(item);
   }
 

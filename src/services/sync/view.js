@@ -17,7 +17,7 @@ export const EMPTY_VIEW = {
 const getSyncState = (item) => (item.failure ? 'failed' : 'pending');
 const reuseIfEqual = (previous, next) => (isDeepEqual(previous, next) ? previous : next);
 
-function toVisibleItem({ base, wasSent, ...item }) {
+function toVisibleItem({ wasSent, ...item }) {
   return { ...item, syncState: getSyncState(item) };
 }
 
@@ -50,7 +50,7 @@ export function createView({ cache, outbox }) {
   }
 
   /** Returns the view that follows `previous`, given the records invalidated since. */
-  function refresh(previous) {
+  function refreshState(previous) {
     const lists = mapCollections(RECORD_COLLECTIONS, (name) => refreshList(name, previous[name]));
     const beltTotals = computeBeltTotals({ cache, outbox, lists, getVisibleRecord });
     return {
@@ -62,5 +62,5 @@ export function createView({ cache, outbox }) {
     };
   }
 
-  return { invalidateRecord, getVisibleRecord, refresh };
+  return { invalidateRecord, getVisibleRecord, refreshState };
 }

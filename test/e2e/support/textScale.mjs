@@ -8,8 +8,7 @@ export async function enlargeText(page) {
       ...document.querySelectorAll('[dir="auto"], [dir="auto"] > span, input, textarea'),
     ];
     const isFixedSize = (element) =>
-      element.closest('a[role="tab"], [data-testid="fixed-size-text"]') ||
-      getComputedStyle(element).fontFamily.includes('ionicons');
+      element.closest('a[role="tab"]') || getComputedStyle(element).fontFamily.includes('ionicons');
     const sizes = elements
       .filter((element) => !isFixedSize(element))
       .map((element) => {

@@ -31,7 +31,7 @@ export async function killBetweenWrites(context, step) {
   let isKilled = false;
   phone.disk.failAfterWrites(step.writeCount, () => {
     isKilled = true;
-    phone.proxy.hang();
+    phone.proxy.suspendTraffic();
   });
   await changeRecord(context, step);
   if (!isKilled) await waitForUploads(context);

@@ -75,13 +75,13 @@ export class Phone {
 
   goOffline() {
     this.isOnline = false;
-    this.proxy.hang();
+    this.proxy.suspendTraffic();
     this.network.setState({ isOnline: false });
   }
 
   goOnline() {
     this.isOnline = true;
-    this.proxy.resume();
+    this.proxy.resumeTraffic();
     this.network.setState({ isOnline: true });
   }
 

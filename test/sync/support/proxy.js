@@ -29,12 +29,12 @@ export async function startProxy({ isHanging }) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   /** Cuts the open connections. New ones are accepted and get no response until `resume`. */
-  function hang() {
+  function suspendTraffic() {
     isForwarding = false;
     [...upstreamsByClient.keys()].forEach(closeConnection);
   }
 
-  function resume() {
+  function resumeTraffic() {
     if (isForwarding) return;
     isForwarding = true;
     [...upstreamsByClient.keys()].forEach(forwardConnection);
@@ -46,9 +46,9 @@ export async function startProxy({ isHanging }) {
   }
 
   function close() {
-    hang();
+    suspendTraffic();
     server.close();
   }
 
-  return { port: server.address().port, hang, resume, dropResponses, close };
+  return { port: server.address().port, suspendTraffic, resumeTraffic, dropResponses, close };
 }

@@ -1,0 +1,111 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { launchAthleteApp, pressControl, slideRpe } from './support/phoneApp';
+
+// These three open system UI, which does not exist under Jest.
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+// The first launch compiles the whole app.
+const LAUNCH_TIMEOUT_MS = 240_000;
+
+let app;
+
+function setConnected(isConnected) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  act(() => listener({ isConnected }));
+}
+
+async function finishGymSession() {
+  await pressControl('button', 'Start');
+  await pressControl('button', /^Gym/);
+  await pressControl('checkbox', /Hypertrophy/);
+  await pressControl('checkbox', /Explosivity/);
+  slideRpe(7);
+  await pressControl('button', 'Finish');
+  await pressControl('button', 'Keep');
+}
+
+async function pickInNativePicker(date) {
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  if (Platform.OS === 'ios') await pressControl('button', 'Done');
+}
+
+beforeEach(async () => {
+  app = await launchAthleteApp();
+}, LAUNCH_TIMEOUT_MS);
+
+afterEach(() => app.close());
+
+test('a live gym session reaches the server', async () => {
+  await finishGymSession();
+  await screen.findByText(/^Synced\./);
+
+  expect(await app.readServerSessions()).toMatchObject([
+    { kind: 'gym', gymFocus: ['hypertrophy', 'explosivity'], durationMin: 1, rpe: 7, load: 7 },
+  ]);
+});
+
+test('a session saved offline survives a relaunch and syncs when NetInfo reconnects', async () => {
+  setConnected(false);
+  await finishGymSession();
+  await screen.findByText(/^Pending\./);
+  app.relaunch();
+  fireEvent.press(await screen.findByText('Log'));
+  await screen.findByText('Pending');
+
+  setConnected(true);
+
+  await screen.findByLabelText('Synced');
+  expect(await app.readServerSessions()).toHaveLength(1);
+});
+
+test('a past session takes its start from the native pickers', async () => {
+  await pressControl('button', 'Start');
+  await pressControl('button', 'Log a past session');
+  await pressControl('button', 'Other date');
+  await pickInNativePicker(new Date(2026, 1, 3, 12));
+  await pressControl('button', /^Start time/);
+  await pickInNativePicker(new Date(2024, 0, 10, 18, 30));
+  await pressControl('radio', /Newaza/);
+  slideRpe(6);
+  await pressControl('button', 'Save');
+  await screen.findByText(/^Synced\./);
+
+  const [session] = await app.readServerSessions();
+  expect(session.startedAt.toMillis()).toBe(new Date(2026, 1, 3, 18, 30).getTime());
+});
+
+test('a screen reader toggles dictation, which refuses without the native module', async () => {
+  await pressControl('button', 'Start');
+  await pressControl('button', /^Training/);
+
+  fireEvent(
+    await screen.findByLabelText('Dictate'),
+    Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction',
+  );
+
+  expect(await screen.findByText(/so dictation is off/)).toBeOnTheScreen();
+});
+
+test('the share card goes to the share sheet once, as a file URL', async () => {
+  captureRef.mockResolvedValue(
+    Platform.OS === 'ios' ? '/cache/card.png' : 'file:///cache/card.png',
+  );
+  await pressControl('button', /Share\s+card/);
+  const shareButton = await screen.findByRole('button', { name: 'Share' });
+
+  fireEvent.press(shareButton);
+  fireEvent.press(shareButton);
+
+  await waitFor(() =>
+    expect(shareAsync.mock.calls).toEqual([
+      ['file:///cache/card.png', { mimeType: 'image/png', UTI: 'public.png' }],
+    ]),
+  );
+});
