@@ -2,6 +2,7 @@ import { KIND_LABELS } from '../../functions/domain/labels';
 import Button from '../components/Button';
 import FieldError from '../components/form/FieldError';
 import FormStatus from '../components/form/FormStatus';
+import Deferred from '../components/screen/Deferred';
 import Screen from '../components/screen/Screen';
 import StackHeader from '../components/screen/StackHeader';
 import DictatedNotes from '../components/session/DictatedNotes';
@@ -46,9 +47,11 @@ function LiveSessionForm({ session }) {
           <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
         </>
       )}
-      <KindFields form={form} />
-      <RpeField {...form.bindField('rpe')} />
-      <DictatedNotes {...form.bindField('notes')} />
+      <Deferred>
+        <KindFields form={form} />
+        <RpeField {...form.bindField('rpe')} />
+        <DictatedNotes {...form.bindField('notes')} />
+      </Deferred>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { countSessionPoints } from '../../functions/domain/belts';
 import { formatCount } from '../../functions/domain/formatting';
 import BeltCard from '../components/belt/BeltCard';
 import Button from '../components/Button';
+import Deferred from '../components/screen/Deferred';
 import Screen from '../components/screen/Screen';
 import StackHeader from '../components/screen/StackHeader';
 import DurationEditor from '../components/session/DurationEditor';
@@ -36,15 +37,17 @@ function SavedSession({ session }) {
   return (
     <Screen header={<StackHeader title="Session saved" backIcon={null} />} footer={footer}>
       <SessionLoad session={session} />
-      <SessionTags session={session} />
-      <DurationEditor draft={durationDraft} />
-      <BeltCard
-        headline={
-          earnedPoints > 0 ? `+${formatCount(earnedPoints, 'point')}` : 'Every minute counts'
-        }
-      />
-      <WeekCard />
-      <SyncStatus record={session} />
+      <Deferred>
+        <SessionTags session={session} />
+        <DurationEditor draft={durationDraft} />
+        <BeltCard
+          headline={
+            earnedPoints > 0 ? `+${formatCount(earnedPoints, 'point')}` : 'Every minute counts'
+          }
+        />
+        <WeekCard />
+        <SyncStatus record={session} />
+      </Deferred>
     </Screen>
   );
 }

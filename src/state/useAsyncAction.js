@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { describeError } from '../utils/errorMessages';
 import { useFeedback } from './FeedbackContext';
 
@@ -15,7 +15,8 @@ export function useAsyncAction(action, onError) {
   async function runAction(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsRunning(true);
+    // Low priority: a local save ends before the busy state would be worth rendering.
+    startTransition(() => setIsRunning(true));
     try {
       await action(...args);
     } catch (error) {

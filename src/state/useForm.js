@@ -8,12 +8,12 @@ import { useAsyncAction } from './useAsyncAction';
  */
 export function useForm({ initialValues, validate, onSubmit, onFieldChange, resetsAfterSubmit }) {
   const [changes, setChanges] = useState({});
-  const [failedFields, setFailedFields] = useState([]);
+  const [failedFields, setFailedFields] = useState(null);
   const [submitError, setSubmitError] = useState(null);
   const values = { ...initialValues, ...changes };
 
   // A field that failed at the last submit shows its error for as long as it stays invalid.
-  const currentErrors = failedFields.length > 0 ? (validate(values).errors ?? {}) : {};
+  const currentErrors = failedFields ? (validate(values).errors ?? {}) : {};
   const errors = Object.fromEntries(
     Object.entries(currentErrors).filter(([field]) => failedFields.includes(field)),
   );
@@ -21,7 +21,7 @@ export function useForm({ initialValues, validate, onSubmit, onFieldChange, rese
   const [submit, isSubmitting] = useAsyncAction(async () => {
     const result = validate(values);
     setSubmitError(null);
-    setFailedFields(Object.keys(result.errors ?? {}));
+    setFailedFields(result.errors ? Object.keys(result.errors) : null);
     if (result.errors) return;
     await onSubmit(result.value);
     if (resetsAfterSubmit) setChanges({});

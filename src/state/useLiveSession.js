@@ -1,11 +1,11 @@
-import { useStore } from 'zustand';
 import { startTimer } from '../../functions/domain/timer';
 import { createSessionValues } from '../utils/sessionValues';
 import { useAccount } from './AccountContext';
+import { useScreenStore } from './useScreenStore';
 
 /** Returns `selector(session)`, where `session` is { id, timer, values } or null. */
 export function useLiveSession(selector = (session) => session) {
-  return useStore(useAccount().live, (state) => selector(state.value.session));
+  return useScreenStore(useAccount().live, (state) => selector(state.value.session));
 }
 
 export function useLiveSessionActions() {

@@ -58,8 +58,11 @@ export function useLiveSessionForm(session) {
 
   async function finishSession() {
     if (!live.getSession()) return;
-    live.updateTimer(pauseTimer);
-    if (isTooShort(getElapsedMs(getCurrentTimer())) && !isShortSessionKept) {
+    const finishedAt = Date.now();
+    const stopTimer = () => live.updateTimer((timer) => pauseTimer(timer, finishedAt));
+
+    if (isTooShort(getElapsedMs(getCurrentTimer(), finishedAt)) && !isShortSessionKept) {
+      stopTimer();
       const choice = await showDialog({
         title: 'Under a minute',
         message: 'Keep it as a 1-minute session, or discard it?',
@@ -73,6 +76,8 @@ export function useLiveSessionForm(session) {
       setIsShortSessionKept(true);
     }
     await form.submit();
+    // Has an effect only if the session was not saved.
+    stopTimer();
   }
 
   const needsTypedDuration = isTimerPaused(session.timer) && isTooLong(getElapsedMs(session.timer));

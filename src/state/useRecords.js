@@ -1,12 +1,12 @@
-import { useStore } from 'zustand';
 import { useAccount } from './AccountContext';
+import { useScreenStore } from './useScreenStore';
 
 export function selectFailedItems({ outboxItems }) {
   return outboxItems.filter((item) => item.syncState === 'failed');
 }
 
 export function useRecordState(selector) {
-  return useStore(useAccount().records, selector);
+  return useScreenStore(useAccount().records, selector);
 }
 
 /** Returns the account's records of `collection`, newest first. */

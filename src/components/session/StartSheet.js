@@ -33,8 +33,9 @@ function StartSheet({ onClose }) {
 
   function startKind(kind) {
     playSelectionHaptic();
-    startSession(kind);
+    // In this order, Home has lost focus when the session starts, so it re-renders later.
     openScreen('LiveSession');
+    startSession(kind);
   }
 
   return (

@@ -42,7 +42,8 @@ export async function tapControls(page, ...names) {
 
 /** Sets the RPE with one tap on the slider's track. */
 export async function tapRpe(page, rpe) {
-  const slider = page.getByRole('slider', { name: 'RPE' });
+  // The inner element is the library's track, which has no width until its first layout.
+  const slider = page.getByRole('slider', { name: 'RPE' }).locator('[role="slider"]');
   await expect(slider).toBeVisible();
   const { width, height } = await slider.boundingBox();
   await slider.click({
