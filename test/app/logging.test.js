@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { launchAthleteApp, pressControl, slideRpe } from './support/phoneApp';
 
-// These three open system UI, which does not exist under Jest.
-jest.mock('@react-native-community/datetimepicker', () => () => null);
+// Capturing a view and the share sheet need native code.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 

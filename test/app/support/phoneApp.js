@@ -8,8 +8,12 @@ import { initializeEmulatedFirebase } from '../../../dev/emulatedFirebase';
 import { createServices } from '../../../src/services/createServices';
 import { createDeviceServices } from '../../../src/services/deviceServices';
 import { readTimeZone } from '../../../src/services/timeZone';
+import { reopenStreamsWhileIdle } from '../../support/idleStore';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+const stopFunctions = [];
+afterEach(() => stopFunctions.splice(0).forEach((stopRecovery) => stopRecovery()));
 
 export async function pressControl(role, name) {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
@@ -20,7 +24,22 @@ export async function pressControl(role, name) {
 }
 
 export function slideRpe(rpe) {
-  fireEvent(screen.getByLabelText('RPE'), 'change', { nativeEvent: { value: rpe } });
+  fireEvent(screen.UNSAFE_getByType('RNCSlider'), 'change', { nativeEvent: { value: rpe } });
+}
+
+function addStallRecovery(services) {
+  const { network } = services;
+  function reopenStreams() {
+    const currentState = network.getState();
+    network.setState({ isOnline: false });
+    network.setState(currentState);
+  }
+  function openRecordStore(uid) {
+    const store = services.openRecordStore(uid);
+    stopFunctions.push(reopenStreamsWhileIdle(store, reopenStreams));
+    return store;
+  }
+  return { ...services, openRecordStore };
 }
 
 /** Renders App with the phone's own services, against the emulators, signed in as a new athlete. */
@@ -28,7 +47,7 @@ export async function launchAthleteApp() {
   await AsyncStorage.clear();
   const { authPersistence, ...deviceServices } = createDeviceServices();
   const firebase = initializeEmulatedFirebase(authPersistence);
-  const services = createServices({ firebase, ...deviceServices });
+  const services = addStallRecovery(createServices({ firebase, ...deviceServices }));
   const { user } = await services.auth.signUp({
     email: `${randomUUID()}@matside.test`,
     password: randomUUID(),

@@ -9,3 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The picker has no mock for its import. Tests call the props that it receives.
+jest.mock('@react-native-community/datetimepicker', () => () => null);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { connectAdmin } from '../../../dev/seed/admin.mjs';
-import { seedAccount } from '../../../dev/seed/seedAccount.mjs';
 import { queryByAthlete, toRecord } from '../../../functions/shared/documents.js';
 import { getLaunchOptions } from '../../support/chromium.mjs';
 import { createPhone } from './phone.mjs';
+import { seedAccountWithTriggers } from './seedWithTriggers.mjs';
 
 export { expect };
 
@@ -26,7 +26,7 @@ export const test = baseTest.extend({
   createAccount: async ({ admin }, provide) => {
     await provide((options) => {
       const suffix = randomUUID().slice(0, 8);
-      return seedAccount(admin, {
+      return seedAccountWithTriggers(admin, {
         uid: `e2e-${suffix}`,
         displayName: `Judoka ${suffix}`,
         ...options,

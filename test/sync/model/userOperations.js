@@ -48,7 +48,7 @@ async function isConfirmed(command) {
     await command;
     return true;
   } catch (error) {
-    expect(error.message).toBe('database or disk is full');
+    expect(error.cause.message).toBe('database or disk is full');
     return false;
   }
 }

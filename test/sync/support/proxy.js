@@ -28,7 +28,7 @@ export async function startProxy({ isHanging }) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  /** Cuts the open connections. New ones are accepted and get no response until `resume`. */
+  /** Cuts the open connections. New ones are accepted and get no response until `resumeTraffic`. */
   function suspendTraffic() {
     isForwarding = false;
     [...upstreamsByClient.keys()].forEach(closeConnection);
@@ -45,10 +45,16 @@ export async function startProxy({ isHanging }) {
     upstreamsByClient.forEach((upstream) => upstream?.unpipe().resume());
   }
 
-  function close() {
+  function closeProxy() {
     suspendTraffic();
     server.close();
   }
 
-  return { port: server.address().port, suspendTraffic, resumeTraffic, dropResponses, close };
+  return {
+    port: server.address().port,
+    suspendTraffic,
+    resumeTraffic,
+    dropResponses,
+    close: closeProxy,
+  };
 }
