@@ -21,7 +21,7 @@ const createToneStyles = (palette) =>
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
   // Lets text wrap inside a row instead of overflowing it.
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
 

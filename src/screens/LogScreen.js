@@ -13,6 +13,8 @@ import { toOptions } from '../utils/options';
 import { searchSessions } from '../utils/sessionSearch';
 
 const KIND_OPTIONS = toOptions({ all: 'All', ...KIND_LABELS });
+// A tab opens without a transition, so its first frame must be full.
+const FULL_SCREEN_ROW_COUNT = 10;
 const NO_FILTER = { kind: 'all', searchText: '' };
 
 function LogScreen({ navigation }) {
@@ -72,6 +74,7 @@ function LogScreen({ navigation }) {
   return (
     <Screen header={header} hasList>
       <OwnSessionList
+        initialRowCount={FULL_SCREEN_ROW_COUNT}
         sessions={matchingSessions}
         header={hasSessions && filters}
         emptyState={emptyState}

@@ -41,3 +41,8 @@ export function getMaxFontScale(variant) {
   if (fontSize >= 60) return 1;
   return fontSize >= 20 ? 1.3 : 2;
 }
+
+/** A long header title takes the smaller size, so that more of it fits. */
+export function getTitleVariant(title) {
+  return title.length > 20 ? 'heading' : 'title';
+}

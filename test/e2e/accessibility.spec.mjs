@@ -75,3 +75,20 @@ for (const [loginName, screens] of Object.entries(SCREENS_BY_LOGIN)) {
     });
   });
 }
+
+test('a name of one 60-letter word stays on the screen', async ({ createAccount, openPhone }) => {
+  const displayName = 'W'.repeat(60);
+  const coach = await createAccount({ displayName, teamName: displayName.slice(0, 40) });
+  await createAccount({ displayName, memberOf: coach.team });
+  const { page } = await openPhone(coach, SMALL_PHONE);
+  const screens = {
+    Dashboard: [],
+    Athlete: [/^WWW/],
+    Team: ['Manage team'],
+    Settings: ['Settings'],
+  };
+
+  await visitScreens(page, screens, async (screenName) => {
+    expect.soft(await listClippedText(page), screenName).toEqual([]);
+  });
+});

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BELT_COLORS } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
@@ -13,7 +14,13 @@ function BeltIcon({ belt, width = 44 }) {
   const palette = usePalette();
   const { fill, outline } = BELT_COLORS[belt] ?? { fill: palette.brand, outline: palette.surface };
   return (
-    <Svg aria-hidden width={width} height={(width * 37) / 64} viewBox="0 0 64 37">
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * 37) / 64}
+      viewBox="0 0 64 37"
+      style={styles.icon}
+    >
       {[BAND_PATH, TAILS_PATH, KNOT_PATH].map((path) => (
         <Path
           key={path}
@@ -27,5 +34,9 @@ function BeltIcon({ belt, width = 44 }) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});
 
 export default memo(BeltIcon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
@@ -6,14 +7,33 @@ function Gap() {
   return <View style={styles.separator} />;
 }
 
-/** A virtualized screen body. Each item needs a `key` or an `id`. */
-function List({ items, renderItem, header, footer, emptyState, Separator = Gap, onEndReached }) {
+// Keeps mounted rows from rendering again as the list scrolls.
+const Row = memo(function Row({ item, renderItem }) {
+  return renderItem(item);
+});
+
+/**
+ * A virtualized screen body. Each item needs a `key` or an `id`. Rows after `initialRowCount` mount
+ * during the screen's transition.
+ */
+function List({
+  items,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+  initialRowCount = 4,
+  Separator = Gap,
+  onEndReached,
+}) {
   return (
     <FlatList
       tabIndex={0}
       data={items}
-      renderItem={({ item }) => renderItem(item)}
-      initialNumToRender={10}
+      renderItem={({ item }) => <Row item={item} renderItem={renderItem} />}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.listContent}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { LARGE_TOUCH_TARGET, SPACING, TOUCH_TARGET } from '../../theme/metrics';
+import { getTitleVariant } from '../../theme/typography';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
@@ -11,7 +12,13 @@ function StackHeader({ title, action, backIcon = 'chevron-back' }) {
       <View style={styles.side}>
         {backIcon && <IconButton icon={backIcon} label="Back" onPress={navigation.goBack} />}
       </View>
-      <Text role="heading" variant="title" tone="brand" isCentered numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={getTitleVariant(title)}
+        tone="brand"
+        isCentered
+        numberOfLines={2}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.trailing]}>{action}</View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { GUTTER, LARGE_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { getTitleVariant } from '../../theme/typography';
 import Text from '../Text';
 
 /** `children` are the icon buttons after the title. */
@@ -9,7 +10,7 @@ function TabHeader({ title, leading, children }) {
     <View style={styles.header}>
       <View style={[layout.row, layout.fill]}>
         {leading}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={getTitleVariant(title)} numberOfLines={2}>
           {title}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { useToday } from '../../state/ClockContext';
+import { useIsNarrow } from '../../state/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';
 import { formatStartTime, getSessionTitle } from '../../utils/sessionText';
@@ -15,6 +16,7 @@ import KindIcon from './KindIcon';
 
 function SessionRow({ session, hasCoachNote, onOpen }) {
   const today = useToday();
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const { distanceKm, durationMin, rpe } = session;
   const loadFigure = (
     <View style={styles.load}>
@@ -27,7 +29,7 @@ function SessionRow({ session, hasCoachNote, onOpen }) {
     <ListRow
       leading={<KindIcon kind={session.kind} />}
       title={getSessionTitle(session) + (distanceKm ? ` · ${distanceKm} km` : '')}
-      subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)} · ${durationMin} min · RPE ${rpe}`}
+      subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)}${separator}${durationMin} min · RPE ${rpe}`}
       badge={<SyncBadge syncState={session.syncState} />}
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}

@@ -1,14 +1,15 @@
 import { groupSessionsByWeek, sumLoad } from '../../../functions/domain/load';
 import { formatDate } from '../../utils/dateText';
+import Caption from '../Caption';
 import Card from '../Card';
 import BarChart from './BarChart';
 
 const WEEK_COUNT = 8;
 
 function TrendCard({ sessions, monday }) {
-  const bars = groupSessionsByWeek(sessions, monday, WEEK_COUNT).map((week, index) => ({
-    // A date under every bar would overlap on a narrow screen.
-    label: index % 2 === 1 ? formatDate(week.monday, 'd MMM') : '',
+  const weeks = groupSessionsByWeek(sessions, monday, WEEK_COUNT);
+  const bars = weeks.map((week) => ({
+    label: formatDate(week.monday, 'd'),
     spokenLabel: `week of ${formatDate(week.monday, 'd MMMM')}`,
     value: sumLoad(week.sessions),
     isHighlighted: week.monday === monday,
@@ -16,6 +17,9 @@ function TrendCard({ sessions, monday }) {
   return (
     <Card title={`${WEEK_COUNT}-week trend`}>
       <BarChart title="Load per week" bars={bars} barHeight={88} showsValues />
+      <Caption isCentered>
+        Weeks starting {formatDate(weeks[0].monday, 'd MMM')} to {formatDate(monday, 'd MMM')}
+      </Caption>
     </Card>
   );
 }
