@@ -9,7 +9,9 @@ import SignedInStack from './SignedInStack';
 function selectAccountStatus({ isLoaded, loadError, user, profile }) {
   if (!isLoaded) return loadError ? 'unknown' : 'loading';
   if (user === null) return 'needsSetup';
-  return user === undefined || profile === undefined ? 'unknown' : 'ready';
+  if (user === undefined || profile === undefined) return 'unknown';
+  // During a deletion from another phone, the profile can disappear before the user document.
+  return user.isDeleting && user.isAthlete && profile === null ? 'unknown' : 'ready';
 }
 
 function selectIsLoaded(state) {
