@@ -11,14 +11,12 @@ function formatInputValues(dateTime) {
 }
 
 /**
- * Stand-in for the native picker. The limits disable days in the browser's calendar, but a typed
- * value outside them is passed to `onPick`, so that tests can reach the forms' own date errors.
+ * Stand-in for the native picker. `maximumDate` disables days in the browser's calendar, but a typed
+ * value after it is passed to `onPick`, so that tests can reach the forms' own date errors.
  */
-function BrowserDatePicker({ mode, label, value, minimumDate, maximumDate, onPick, onDismiss }) {
+function BrowserDatePicker({ mode, label, value, maximumDate, onPick, onDismiss }) {
   const palette = usePalette();
   const [inputValues, setInputValues] = useState(() => formatInputValues(value));
-  const formatLimit = (limit) =>
-    limit && mode === 'date' ? formatInputValues(limit).date : undefined;
 
   function submitValue() {
     const pickedValue = parseISO(`${inputValues.date}T${inputValues.time}`);
@@ -35,8 +33,7 @@ function BrowserDatePicker({ mode, label, value, minimumDate, maximumDate, onPic
           aria-label={label}
           data-testid="date-picker-input"
           value={inputValues[mode]}
-          min={formatLimit(minimumDate)}
-          max={formatLimit(maximumDate)}
+          max={maximumDate && formatInputValues(maximumDate).date}
           onChange={(event) => setInputValues({ ...inputValues, [mode]: event.target.value })}
           style={createInputStyle(palette)}
         />

@@ -7,14 +7,13 @@ import { usePalette, useStyles } from '../theme/ThemeContext';
 
 const MONDAY = 1;
 
-function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onPick, onDismiss }) {
+function AndroidDatePicker({ mode, value, maximumDate, onPick, onDismiss }) {
   // The library reopens its dialog, resetting the selection, whenever one of these props changes.
   const [dialogProps] = useState({ value, onDismiss, onValueChange: (_, date) => onPick(date) });
   return (
     <DateTimePicker
       {...dialogProps}
       mode={mode}
-      minimumDate={minimumDate}
       maximumDate={maximumDate}
       firstDayOfWeek={MONDAY}
       is24Hour
@@ -23,7 +22,7 @@ function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onPick, onDi
 }
 
 // The iOS picker is an inline view, so it needs a modal and a toolbar around it.
-function IosDatePicker({ mode, label, value, minimumDate, maximumDate, onPick, onDismiss }) {
+function IosDatePicker({ mode, label, value, maximumDate, onPick, onDismiss }) {
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -42,7 +41,6 @@ function IosDatePicker({ mode, label, value, minimumDate, maximumDate, onPick, o
           display="spinner"
           mode={mode}
           value={selectedDate}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           themeVariant={palette.isDark ? 'dark' : 'light'}
           onValueChange={(_, date) => setSelectedDate(date)}

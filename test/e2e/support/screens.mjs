@@ -63,7 +63,7 @@ export const SCREENS_BY_LOGIN = {
 };
 
 /** Waits until no skeleton is in the viewport and the history has arrived. */
-export async function waitForContent(page) {
+async function waitForContent(page) {
   await expect(page.getByText('Fetching your history')).toHaveCount(0);
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
 }
