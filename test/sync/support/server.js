@@ -33,8 +33,8 @@ export async function commitBatch(batch) {
   try {
     await batch.commit();
   } catch (error) {
-    // The emulator commits, then answers UNKNOWN if it notifies a listener whose connection was cut.
-    if (error.code !== GrpcStatus.UNKNOWN) throw error;
+    // The emulator commits, then answers with one of these if it notifies a disconnected listener.
+    if (![GrpcStatus.UNKNOWN, GrpcStatus.CANCELLED].includes(error.code)) throw error;
   }
 }
 
