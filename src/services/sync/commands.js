@@ -3,22 +3,20 @@ import { isStorableRecord, USERS } from './collections';
 import { toContent } from './documents';
 import { getCachedContent } from './itemCache';
 
+function throwStorageError(cause) {
+  const error = new Error(`Outbox write failed: ${cause.message}`, { cause });
+  throw Object.assign(error, { code: 'storage' });
+}
+
 /** The store's write methods. Each changes only the outbox, so none waits on the network. */
 export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }) {
   function createId() {
     return doc(getCollectionReference(db, 'sessions')).id;
   }
 
-  async function addChanges(changes) {
-    try {
-      await outbox.addChanges(
-        changes.map((change) => ({ ...change, base: getCachedContent(cache, change) })),
-      );
-    } catch (cause) {
-      throw Object.assign(new Error(`Outbox write failed: ${cause.message}`, { cause }), {
-        code: 'storage',
-      });
-    }
+  function addChanges(changes) {
+    const items = changes.map((change) => ({ ...change, base: getCachedContent(cache, change) }));
+    return outbox.addChanges(items).catch(throwStorageError);
   }
 
   function findItem(key) {
@@ -57,12 +55,13 @@ export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }
 
   async function retryItem(key) {
     const item = findItem(key);
-    if (item?.failure) await outbox.updateItem(item, { wasSent: false, failure: null });
+    if (item?.failure)
+      await outbox.updateItem(item, { wasSent: false, failure: null }).catch(throwStorageError);
   }
 
   async function discardItem(key) {
     const item = findItem(key);
-    if (item?.failure) await outbox.removeItem(item);
+    if (item?.failure) await outbox.removeItem(item).catch(throwStorageError);
   }
 
   /** The item keeps its key, so one disk write both adds the copy and removes the original. */
@@ -71,7 +70,9 @@ export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }
     if (item?.failure) {
       const id = createId();
       const record = { ...item.record, id };
-      await outbox.updateItem(item, { id, record, base: null, wasSent: false, failure: null });
+      await outbox
+        .updateItem(item, { id, record, base: null, wasSent: false, failure: null })
+        .catch(throwStorageError);
     }
     return findItem(key)?.id;
   }
