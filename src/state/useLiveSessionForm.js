@@ -27,7 +27,7 @@ export function useLiveSessionForm(session) {
   const { saveRecord } = useRecordActions('sessions');
   const live = useLiveSessionActions();
   const [isShortSessionKept, setIsShortSessionKept] = useState(false);
-  // Finish pauses the timer and validates before the next render, so `session.timer` can be stale.
+  // Finish can pause the timer and await a dialog before validating, leaving `session.timer` stale.
   const getCurrentTimer = () => (live.getSession() ?? session).timer;
 
   const form = useForm({
