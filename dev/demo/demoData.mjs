@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '../../functions/domain/dates.js';
-import { getEndInstant } from '../../functions/domain/sessionTime.js';
+import { getEndInstant } from '../../src/domain/sessionTime.js';
 import { connectAdmin, runWithoutTriggers } from '../seed/admin.mjs';
 import { seedAccount } from '../seed/seedAccount.mjs';
 import { seedCoachNote } from '../seed/seedRecords.mjs';

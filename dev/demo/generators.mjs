@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, mondayOf, shiftDate } from '../../functions/domain/dates.js';
-import { getEndInstant } from '../../functions/domain/sessionTime.js';
+import { getEndInstant } from '../../src/domain/sessionTime.js';
 import { buildStart, getDateDaysAgo } from '../seed/records.mjs';
 
 const SATURDAY_INDEX = 5;

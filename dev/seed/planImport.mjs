@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { LIMITS } from '../../functions/domain/constants.js';
 import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../functions/domain/dates.js';
 import { sumMinutes } from '../../functions/domain/load.js';
-import { createStart, getMinuteOfDay } from '../../functions/domain/sessionTime.js';
+import { createStart, getMinuteOfDay } from '../../src/domain/sessionTime.js';
 
 const DAY_END_MINUTE = 20 * 60;
 

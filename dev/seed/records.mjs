@@ -7,7 +7,7 @@ import {
   shiftDate,
   toLocalDate,
 } from '../../functions/domain/dates.js';
-import { createStartAt, moveStart } from '../../functions/domain/sessionTime.js';
+import { createStartAt, moveStart } from '../../src/domain/sessionTime.js';
 import {
   validateCheckIn,
   validateCompetition,

@@ -1,5 +1,5 @@
 import { createAccount } from '../../functions/accounts/createAccount.js';
-import { createStart } from '../../functions/domain/sessionTime.js';
+import { createStart } from '../../src/domain/sessionTime.js';
 import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
 import { joinTeam } from '../../functions/teams/membership.js';

@@ -1,6 +1,6 @@
 import { createAthleteDocuments } from '../profiles/createAthleteDocuments.js';
 import { addUpdatedAt } from '../shared/documents.js';
-import { requireUser } from './guards.js';
+import { requireUser } from '../shared/guards.js';
 
 /** Idempotent: a role that the user already has is left unchanged. */
 export function addRole(db, { uid, role, startingBelt }) {

@@ -1,6 +1,6 @@
 import { createSchedule } from '../insights/scheduleTimes.js';
 import { addUpdatedAt } from '../shared/documents.js';
-import { readActiveUser } from './guards.js';
+import { readActiveUser } from '../shared/guards.js';
 
 function updateAthleteDocuments(db, uid) {
   return db.runTransaction(async (transaction) => {

@@ -1,6 +1,6 @@
 // `scope` is { db, transaction, athleteId }.
 import { FieldValue } from 'firebase-admin/firestore';
-import { composeInsight, INSIGHT_HISTORY_WEEKS } from '../domain/insights/composeInsight.js';
+import { composeInsight, INSIGHT_HISTORY_WEEKS } from './wording/composeInsight.js';
 import {
   addUpdatedAt,
   deleteWithTombstone,

@@ -1,4 +1,4 @@
-import { readActiveUser } from '../accounts/guards.js';
+import { readActiveUser } from '../shared/guards.js';
 import { deleteWithTombstone, queryByAthlete } from '../shared/documents.js';
 
 async function deleteAthleteNotes(db, athleteId, query) {

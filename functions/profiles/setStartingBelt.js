@@ -1,4 +1,4 @@
-import { requireAthleteProfile } from '../accounts/guards.js';
+import { requireAthleteProfile } from '../shared/guards.js';
 import { readAthleteState, writeAthleteState } from './athleteState.js';
 import { computeBeltFields } from './profileFields.js';
 

@@ -1,7 +1,7 @@
 // firestore.rules grants a coach access by the profile's `coachId`, so one write here grants or
 // revokes all of it.
 import { FieldValue } from 'firebase-admin/firestore';
-import { readActiveUser, requireAthleteProfile, requireCoach } from '../accounts/guards.js';
+import { readActiveUser, requireAthleteProfile, requireCoach } from '../shared/guards.js';
 import { MS_PER_MINUTE } from '../domain/dates.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
-import { requireCoach } from '../accounts/guards.js';
+import { requireCoach } from '../shared/guards.js';
 import { TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from '../domain/constants.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { createStart } from '../../functions/domain/sessionTime';
+import { createStart } from '../domain/sessionTime';
 
 export function readTimeZone() {
   return {

@@ -1,4 +1,4 @@
-import { getElapsedMs } from '../../functions/domain/timer';
+import { getElapsedMs } from '../domain/timer';
 import { useClockValue } from './useClockValue';
 
 const MS_PER_SECOND = 1000;

@@ -1,4 +1,4 @@
-import { startTimer } from '../../functions/domain/timer';
+import { startTimer } from '../domain/timer';
 import { createSessionValues } from '../utils/sessionValues';
 import { useAccount } from './AccountContext';
 import { useScreenStore } from './useScreenStore';

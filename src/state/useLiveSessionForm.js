@@ -7,7 +7,7 @@ import {
   isTooLong,
   isTooShort,
   pauseTimer,
-} from '../../functions/domain/timer';
+} from '../domain/timer';
 import { validateSession } from '../../functions/domain/validation';
 import { useFeedback } from './FeedbackContext';
 import { useForm } from './useForm';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { findUnloggedSlots } from '../../functions/domain/usualSessions';
+import { findUnloggedSlots } from '../domain/usualSessions';
 import { usePreference } from './AccountContext';
 import { useNow } from './ClockContext';
 import { useLiveSession } from './useLiveSession';

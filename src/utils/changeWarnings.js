@@ -1,6 +1,6 @@
 // `state` is the record store's state. `change` is { collection, before, after }.
 import { applyChangeToTotals, beltStanding, isHigherBelt } from '../../functions/domain/belts';
-import { findOverlappingSession } from '../../functions/domain/sessionTime';
+import { findOverlappingSession } from '../domain/sessionTime';
 import { describeSessionSlot } from './sessionText';
 
 export function previewBelts({ profile, beltTotals }, change) {

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
 import { formatCount, formatDecimal, formatMinutes } from '../../functions/domain/formatting';
 import { CARDIO_MODE_LABELS, JUDO_TYPE_LABELS, KIND_LABELS } from '../../functions/domain/labels';
-import { getMinuteOfDay } from '../../functions/domain/sessionTime';
+import { getMinuteOfDay } from '../domain/sessionTime';
 import { formatClockTime, formatElapsed } from './dateText';
 
 // Adapted from the CR-10 scale. The index is the RPE minus 1.

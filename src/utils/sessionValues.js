@@ -1,7 +1,7 @@
 // Builds the form values that validateSession takes.
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
 import { parseDurationMin } from '../../functions/domain/parsing';
-import { createStart, moveStart } from '../../functions/domain/sessionTime';
+import { createStart, moveStart } from '../domain/sessionTime';
 
 const DEFAULT_DURATION_MIN = 60;
 const START_ROUNDING_MS = 5 * MS_PER_MINUTE;

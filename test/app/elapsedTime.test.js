@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { startTimer } from '../../functions/domain/timer';
+import { startTimer } from '../../src/domain/timer';
 import ElapsedTime from '../../src/components/session/ElapsedTime';
 import LiveLoadPreview from '../../src/components/session/LiveLoadPreview';
 

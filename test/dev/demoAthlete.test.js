@@ -2,7 +2,7 @@ import { buildDemoAthlete } from '../../dev/demo/athlete.mjs';
 import { buildSession, getDateDaysAgo } from '../../dev/seed/records.mjs';
 import { beltStanding, countBeltTotals } from '../../functions/domain/belts.js';
 import { listWeekDates } from '../../functions/domain/dates.js';
-import { findUnloggedSlots } from '../../functions/domain/usualSessions.js';
+import { findUnloggedSlots } from '../../src/domain/usualSessions.js';
 
 const SEED_TIMES = [
   ...listWeekDates('2026-03-02').map((date) => `${date}T00:01`),

@@ -1,5 +1,5 @@
 import { listMondays, listWeekDates } from '../../functions/domain/dates';
-import { composeInsight } from '../../functions/domain/insights/composeInsight';
+import { composeInsight } from '../../functions/insights/wording/composeInsight';
 import {
   createCheckIn,
   createCompetition,

@@ -4,7 +4,7 @@ import { listMondays, shiftDate } from '../../functions/domain/dates';
 import {
   composeInsight,
   INSIGHT_HISTORY_WEEKS,
-} from '../../functions/domain/insights/composeInsight';
+} from '../../functions/insights/wording/composeInsight';
 import { filterSessionsBetween, summarizeWeek } from '../../functions/domain/load';
 import { compareValues } from '../../functions/domain/math';
 import { assertProperty, createDateArbitrary, createSessionsArbitrary } from './support/properties';

@@ -5,7 +5,7 @@ import {
   findOverlappingSession,
   getMinuteOfDay,
   moveStart,
-} from '../../functions/domain/sessionTime';
+} from '../../src/domain/sessionTime';
 import { setTimeZone, TIME_ZONES } from './support/timeZones';
 
 const TOKYO_START = {

@@ -1,4 +1,4 @@
-import { buildSquadRow, sortSquadRows } from '../../functions/domain/squad';
+import { buildSquadRow, sortSquadRows } from '../../src/domain/squad';
 
 describe('buildSquadRow', () => {
   const TOKYO_PROFILE = {

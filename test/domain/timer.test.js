@@ -9,7 +9,7 @@ import {
   resumeTimer,
   startTimer,
   toDurationMin,
-} from '../../functions/domain/timer';
+} from '../../src/domain/timer';
 import { assertProperty } from './support/properties';
 import { setTimeZone } from './support/timeZones';
 

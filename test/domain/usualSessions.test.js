@@ -1,6 +1,6 @@
 /** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
-import { createStart } from '../../functions/domain/sessionTime';
-import { findUnloggedSlots } from '../../functions/domain/usualSessions';
+import { createStart } from '../../src/domain/sessionTime';
+import { findUnloggedSlots } from '../../src/domain/usualSessions';
 import { createSession } from './support/records';
 import { setTimeZone, TIME_ZONES } from './support/timeZones';
 

@@ -1,18 +1,18 @@
 import * as logger from 'firebase-functions/logger';
-import { composeInsight } from '../../functions/domain/insights/composeInsight.js';
+import { composeInsight } from '../../functions/insights/wording/composeInsight.js';
 import { buildSession } from './support/documents.mjs';
 import { setUpInsightProject } from './support/insightFixtures';
 import { writeAndTrigger } from './support/seeding.mjs';
 
 jest.mock('firebase-functions/logger');
-jest.mock('../../functions/domain/insights/composeInsight.js');
+jest.mock('../../functions/insights/wording/composeInsight.js');
 
 const { db, seedAthlete, runScheduleAt, readInsight } = setUpInsightProject();
 const failingAthleteIds = new Set();
 
 composeInsight.mockImplementation((records) => {
   if (failingAthleteIds.has(records.sessions[0].athleteId)) throw new Error('Injected failure.');
-  const actual = jest.requireActual('../../functions/domain/insights/composeInsight.js');
+  const actual = jest.requireActual('../../functions/insights/wording/composeInsight.js');
   return actual.composeInsight(records);
 });
 

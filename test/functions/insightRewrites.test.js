@@ -1,5 +1,5 @@
 import { shiftDate } from '../../functions/domain/dates.js';
-import { composeInsight } from '../../functions/domain/insights/composeInsight.js';
+import { composeInsight } from '../../functions/insights/wording/composeInsight.js';
 import { buildCompetition, buildSession } from './support/documents.mjs';
 import { setUpInsightProject, WEEK_START } from './support/insightFixtures';
 import { createId } from './support/project.mjs';

@@ -1,4 +1,4 @@
-import { buildSquadRow } from '../../functions/domain/squad.js';
+import { buildSquadRow } from '../../src/domain/squad.js';
 import { handleRecordWrite } from '../../functions/profiles/handleRecordWrite.js';
 import { MIN_PREFIX_LENGTH } from '../../functions/profiles/journeyLedger.js';
 import { setStartingBelt } from '../../functions/profiles/setStartingBelt.js';

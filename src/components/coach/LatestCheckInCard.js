@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { WELLNESS_ITEMS } from '../../../functions/domain/constants';
 import { WELLNESS_LABELS } from '../../../functions/domain/labels';
-import { buildSquadRow } from '../../../functions/domain/squad';
+import { buildSquadRow } from '../../domain/squad';
 import { normalizeScores } from '../../../functions/domain/wellness';
 import { useNow } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';

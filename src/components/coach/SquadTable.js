@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildSquadRow, sortSquadRows } from '../../../functions/domain/squad';
+import { buildSquadRow, sortSquadRows } from '../../domain/squad';
 import { useNow } from '../../state/ClockContext';
 import { useIsNarrow } from '../../state/useIsNarrow';
 import { layout } from '../../theme/layout';

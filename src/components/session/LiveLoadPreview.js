@@ -1,4 +1,4 @@
-import { getDurationText } from '../../../functions/domain/timer';
+import { getDurationText } from '../../domain/timer';
 import { useElapsedMs } from '../../state/useElapsedMs';
 import LoadPreview from './LoadPreview';
 

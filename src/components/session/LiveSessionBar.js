@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { KIND_LABELS } from '../../../functions/domain/labels';
-import { isTimerPaused } from '../../../functions/domain/timer';
+import { isTimerPaused } from '../../domain/timer';
 import { useLiveSession } from '../../state/useLiveSession';
 import { layout } from '../../theme/layout';
 import { GUTTER, SPACING } from '../../theme/metrics';

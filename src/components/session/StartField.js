@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { shiftDate } from '../../../functions/domain/dates';
-import { getMinuteOfDay, moveStart } from '../../../functions/domain/sessionTime';
+import { getMinuteOfDay, moveStart } from '../../domain/sessionTime';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';

@@ -1,12 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMinuteOfDay } from '../../../functions/domain/sessionTime';
-import {
-  correctTimerStart,
-  isTimerPaused,
-  pauseTimer,
-  resumeTimer,
-} from '../../../functions/domain/timer';
+import { getMinuteOfDay } from '../../domain/sessionTime';
+import { correctTimerStart, isTimerPaused, pauseTimer, resumeTimer } from '../../domain/timer';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useToday } from '../../state/ClockContext';
 import { useFeedback } from '../../state/FeedbackContext';

@@ -1,6 +1,6 @@
 // A timer is { start, pausedMs, pausedAt }: a session start, the total of finished pauses, and the
 // instant of the current pause or null. Elapsed time is derived, so it survives process death.
-import { MS_PER_MINUTE, shiftDate, toLocalDate } from './dates.js';
+import { MS_PER_MINUTE, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
 import { createStart, createStartAt } from './sessionTime.js';
 
 const MAX_PLAUSIBLE_MS = 4 * 60 * MS_PER_MINUTE;

@@ -1,10 +1,10 @@
-import { GYM_FOCUSES, JUDO_TYPES } from '../constants.js';
-import { computeFocusShares } from '../focus.js';
-import { formatMinutes } from '../formatting.js';
-import { FOCUS_LABELS, JUDO_TYPE_LABELS } from '../labels.js';
-import { sumMinutes } from '../load.js';
+import { GYM_FOCUSES, JUDO_TYPES } from '../../domain/constants.js';
+import { computeFocusShares } from '../../domain/focus.js';
+import { formatMinutes } from '../../domain/formatting.js';
+import { FOCUS_LABELS, JUDO_TYPE_LABELS } from '../../domain/labels.js';
+import { sumMinutes } from '../../domain/load.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant } from './wording.js';
+import { formatList, pickVariant } from './phrases.js';
 
 // A judo type or gym focus is a habit if it was trained in 3 of the 4 previous weeks.
 const HABIT_WINDOW_WEEKS = 4;

@@ -1,6 +1,6 @@
 // Infers an athlete's timetable from the same weekday of recent weeks.
-import { DAYS_PER_WEEK, shiftDate, toLocalDate } from './dates.js';
-import { filterSessionsBetween } from './load.js';
+import { DAYS_PER_WEEK, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
+import { filterSessionsBetween } from '../../functions/domain/load.js';
 import {
   createStartAt,
   findOverlappingSession,

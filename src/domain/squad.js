@@ -1,6 +1,6 @@
-import { toDateAtOffset } from './dates.js';
-import { sumRollingLoad } from './load.js';
-import { compareValues } from './math.js';
+import { toDateAtOffset } from '../../functions/domain/dates.js';
+import { sumRollingLoad } from '../../functions/domain/load.js';
+import { compareValues } from '../../functions/domain/math.js';
 
 const FLAG_PRIORITY = { watch: 0, ok: 1, none: 2 };
 

@@ -1,8 +1,8 @@
-import { DAYS_PER_WEEK } from '../dates.js';
-import { formatCount, formatInteger } from '../formatting.js';
-import { WEEKDAY_NAMES } from '../labels.js';
+import { DAYS_PER_WEEK } from '../../domain/dates.js';
+import { formatCount, formatInteger } from '../../domain/formatting.js';
+import { WEEKDAY_NAMES } from '../../domain/labels.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant } from './wording.js';
+import { formatList, pickVariant } from './phrases.js';
 
 const MAX_LISTED_DAYS = 3;
 

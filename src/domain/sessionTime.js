@@ -1,7 +1,7 @@
 // A session start is { startedAt, localDate, utcOffsetMin }. The stored offset fixes its date and
 // clock time for every viewer, in every time zone.
 import { parseISO } from 'date-fns/parseISO';
-import { MS_PER_MINUTE, toLocalDate } from './dates.js';
+import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
 
 /** Returns the session start for `instant` in the time zone of this process. */
 export function createStart(instant) {

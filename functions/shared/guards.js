@@ -1,5 +1,5 @@
 // Guards read inside the caller's transaction, so no write can commit after a deletion has begun.
-import { createCallableError } from '../shared/errors.js';
+import { createCallableError } from './errors.js';
 
 /** Returns the user document's data, or null if it is absent or its deletion has begun. */
 export async function readActiveUser(db, transaction, uid) {

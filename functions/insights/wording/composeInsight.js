@@ -1,5 +1,10 @@
 // Writes the weekly insight from computed findings. No language model is involved.
-import { formatCount, formatDecimal, formatInteger, formatMinutes } from '../formatting.js';
+import {
+  formatCount,
+  formatDecimal,
+  formatInteger,
+  formatMinutes,
+} from '../../domain/formatting.js';
 import { describeCompetitions, describeInjuries } from './eventFindings.js';
 import { describeEffort, describeRecord, describeStreak } from './historyFindings.js';
 import { describeLoad } from './loadFindings.js';
@@ -8,7 +13,7 @@ import { PRIORITY } from './priorities.js';
 import { describePeakDay, describeRestDays } from './scheduleFindings.js';
 import { buildWeekContext } from './weekContext.js';
 import { describeWellness } from './wellnessFindings.js';
-import { pickVariant } from './wording.js';
+import { pickVariant } from './phrases.js';
 
 /** Weeks read before `weekStart`. With the week itself, they match the 8-week trend in Stats. */
 export const INSIGHT_HISTORY_WEEKS = 7;

@@ -1,10 +1,10 @@
-import { LIMITS, WELLNESS_ITEMS } from '../constants.js';
-import { formatDecimal } from '../formatting.js';
-import { WELLNESS_LABELS } from '../labels.js';
-import { sumBy } from '../math.js';
-import { normalizeScores } from '../wellness.js';
+import { LIMITS, WELLNESS_ITEMS } from '../../domain/constants.js';
+import { formatDecimal } from '../../domain/formatting.js';
+import { WELLNESS_LABELS } from '../../domain/labels.js';
+import { sumBy } from '../../domain/math.js';
+import { normalizeScores } from '../../domain/wellness.js';
 import { PRIORITY } from './priorities.js';
-import { pickVariant } from './wording.js';
+import { pickVariant } from './phrases.js';
 
 const MIN_WEEK_CHECK_INS = 3;
 const MIN_EARLIER_CHECK_INS = 7;

@@ -1,9 +1,9 @@
-import { countDaysBetween } from '../dates.js';
-import { formatDecimal, formatInteger } from '../formatting.js';
-import { isSimilarLoad } from '../load.js';
+import { countDaysBetween } from '../../domain/dates.js';
+import { formatDecimal, formatInteger } from '../../domain/formatting.js';
+import { isSimilarLoad } from '../../domain/load.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
-import { pickVariant } from './wording.js';
+import { pickVariant } from './phrases.js';
 
 // summarizeWeek's ratio covers the week itself and this many weeks before it.
 const RATIO_EARLIER_WEEKS = 3;

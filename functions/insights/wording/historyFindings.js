@@ -1,9 +1,9 @@
-import { formatDecimal, formatInteger, formatMinutes } from '../formatting.js';
-import { sumLoad } from '../load.js';
-import { sumBy } from '../math.js';
+import { formatDecimal, formatInteger, formatMinutes } from '../../domain/formatting.js';
+import { sumLoad } from '../../domain/load.js';
+import { sumBy } from '../../domain/math.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
-import { pickVariant } from './wording.js';
+import { pickVariant } from './phrases.js';
 
 const MIN_TRAINED_WEEKS = 4;
 const MIN_STREAK_WEEKS = 3;

@@ -1,11 +1,11 @@
-import { hasMedal } from '../belts.js';
-import { BODY_PARTS } from '../constants.js';
-import { formatCount, formatInjurySite } from '../formatting.js';
-import { isInjuryActive, wasInjuredBetween } from '../injuries.js';
-import { MEDAL_LABELS, PLACING_LABELS } from '../labels.js';
-import { compareValues, sumBy } from '../math.js';
+import { hasMedal } from '../../domain/belts.js';
+import { BODY_PARTS } from '../../domain/constants.js';
+import { formatCount, formatInjurySite } from '../../domain/formatting.js';
+import { isInjuryActive, wasInjuredBetween } from '../../domain/injuries.js';
+import { MEDAL_LABELS, PLACING_LABELS } from '../../domain/labels.js';
+import { compareValues, sumBy } from '../../domain/math.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant } from './wording.js';
+import { formatList, pickVariant } from './phrases.js';
 
 const NAMED_BODY_PARTS = BODY_PARTS.filter((bodyPart) => bodyPart !== 'other');
 

@@ -1,5 +1,5 @@
-import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../dates.js';
-import { compareWithPreviousWeek, groupSessionsByWeek, summarizeWeek } from '../load.js';
+import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../domain/dates.js';
+import { compareWithPreviousWeek, groupSessionsByWeek, summarizeWeek } from '../../domain/load.js';
 
 // Any Monday before the first insight works as the origin of week numbers.
 const EPOCH_MONDAY = '1970-01-05';
