@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './App';
 import AppShell from './src/components/AppShell';
-import MissingConfigScreen from './src/screens/MissingConfigScreen';
+import MissingConfigScreen from './src/screens/account/MissingConfigScreen';
 import { createServices } from './src/services/createServices';
 import { createDeviceServices } from './src/services/deviceServices';
 import { initializeFirebase } from './src/services/firebase';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../state/useAnnouncement';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { layout } from '../theme/layout';
 import IconButton from './IconButton';
 import Text from './Text';

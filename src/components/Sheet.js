@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Animated, Easing, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntranceAnimation } from '../state/useEntranceAnimation';
+import { useEntranceAnimation } from '../hooks/ui/useEntranceAnimation';
 import { layout } from '../theme/layout';
 import { GUTTER, RADIUS, SPACING } from '../theme/metrics';
 import { useStyles } from '../theme/ThemeContext';

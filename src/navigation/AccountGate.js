@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import AccountLoadingScreen from '../screens/AccountLoadingScreen';
-import RoleSetupScreen from '../screens/RoleSetupScreen';
+import AccountLoadingScreen from '../screens/account/AccountLoadingScreen';
+import RoleSetupScreen from '../screens/account/RoleSetupScreen';
 import { useAccount } from '../state/AccountContext';
 import { useRecordState } from '../state/useRecords';
 import SignedInStack from './SignedInStack';

@@ -2,11 +2,11 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import LiveSessionBar from '../components/session/LiveSessionBar';
-import CalendarScreen from '../screens/CalendarScreen';
-import HomeScreen from '../screens/HomeScreen';
-import LogScreen from '../screens/LogScreen';
-import SquadScreen from '../screens/SquadScreen';
-import WeeklyStatsScreen from '../screens/WeeklyStatsScreen';
+import CalendarScreen from '../screens/progress/CalendarScreen';
+import HomeScreen from '../screens/session/HomeScreen';
+import LogScreen from '../screens/session/LogScreen';
+import SquadScreen from '../screens/coach/SquadScreen';
+import WeeklyStatsScreen from '../screens/progress/WeeklyStatsScreen';
 import { useRoles } from '../state/useRecords';
 import { usePalette } from '../theme/ThemeContext';
 import { TEXT_VARIANTS } from '../theme/typography';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import DeletingAccountScreen from '../screens/DeletingAccountScreen';
+import DeletingAccountScreen from '../screens/account/DeletingAccountScreen';
 import { AccountContext, useAccountManager } from '../state/AccountContext';
 import AccountGate from './AccountGate';
 import SignedOutStack from './SignedOutStack';

@@ -1,8 +1,8 @@
-import CreateAccountScreen from '../screens/CreateAccountScreen';
-import OpenLinkScreen from '../screens/OpenLinkScreen';
-import RequestLinkScreen from '../screens/RequestLinkScreen';
-import ResetPasswordScreen from '../screens/ResetPasswordScreen';
-import SignInScreen from '../screens/SignInScreen';
+import CreateAccountScreen from '../screens/account/CreateAccountScreen';
+import OpenLinkScreen from '../screens/account/OpenLinkScreen';
+import RequestLinkScreen from '../screens/account/RequestLinkScreen';
+import ResetPasswordScreen from '../screens/account/ResetPasswordScreen';
+import SignInScreen from '../screens/account/SignInScreen';
 import StackNavigator from './StackNavigator';
 
 const SCREENS = {

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useState } from 'react';
 import { ServicesContext } from '../../src/state/ServicesContext';
-import { useDictation } from '../../src/state/useDictation';
+import { useDictation } from '../../src/hooks/session/useDictation';
 
 const speech = { startDictation: jest.fn(() => ({ stop: jest.fn() })) };
 

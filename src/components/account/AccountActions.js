@@ -2,8 +2,8 @@ import { formatCount } from '../../../functions/domain/formatting';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
-import { useAsyncAction } from '../../state/useAsyncAction';
-import { useServerAction } from '../../state/useServerAction';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useServerAction } from '../../hooks/ui/useServerAction';
 import Button from '../Button';
 
 const DELETE_CONFIRMATION = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { validateEmailForm } from '../../../functions/domain/validation';
-import { useForm } from '../../state/useForm';
+import { useForm } from '../../hooks/form/useForm';
 import EmptyState from '../feedback/EmptyState';
 import FormFooter from '../form/FormFooter';
 import Screen from '../screen/Screen';

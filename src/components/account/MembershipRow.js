@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../state/ServicesContext';
-import { useServerAction } from '../../state/useServerAction';
+import { useServerAction } from '../../hooks/ui/useServerAction';
 import ActionRow from '../ActionRow';
 import Button from '../Button';
 import Icon from '../Icon';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../state/useRecords';
-import { useSaveSettings } from '../../state/useSaveSettings';
+import { useSaveSettings } from '../../hooks/form/useSaveSettings';
 import { RADIUS } from '../../theme/metrics';
 import { PALETTES } from '../../theme/palettes';
 import TileField from '../form/TileField';

@@ -5,7 +5,7 @@ import { formatInteger } from '../../../functions/domain/formatting';
 import { BELT_LABELS } from '../../../functions/domain/labels';
 import { playPromotionHaptic } from '../../services/haptics';
 import { usePreference } from '../../state/AccountContext';
-import { useEntranceAnimation } from '../../state/useEntranceAnimation';
+import { useEntranceAnimation } from '../../hooks/ui/useEntranceAnimation';
 import { layout } from '../../theme/layout';
 import Dialog from '../feedback/Dialog';
 import BeltRing from './BeltRing';

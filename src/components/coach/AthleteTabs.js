@@ -4,7 +4,7 @@ import { toMonth } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
 import { useServices } from '../../state/ServicesContext';
 import { useLiveQuery } from '../../state/useLiveQuery';
-import { useAuthoredNotes } from '../../state/useSquad';
+import { useAuthoredNotes } from '../../hooks/coach/useSquad';
 import TrainingCalendar from '../calendar/TrainingCalendar';
 import EmptyState from '../feedback/EmptyState';
 import LoadingState from '../feedback/LoadingState';

@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../../functions/domain/dates';
 import { useServices } from '../../state/ServicesContext';
-import { useServerAction } from '../../state/useServerAction';
+import { useServerAction } from '../../hooks/ui/useServerAction';
 import { formatDate } from '../../utils/dateText';
 import BeltIcon from '../belt/BeltIcon';
 import ActionRow from '../ActionRow';

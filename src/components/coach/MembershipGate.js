@@ -1,4 +1,4 @@
-import { useRosterQuery } from '../../state/useSquad';
+import { useRosterQuery } from '../../hooks/coach/useSquad';
 import EmptyState from '../feedback/EmptyState';
 import LoadingState from '../feedback/LoadingState';
 import Screen from '../screen/Screen';

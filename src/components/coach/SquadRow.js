@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { BELT_LABELS } from '../../../functions/domain/labels';
-import { useIsNarrow } from '../../state/useIsNarrow';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatDaysAgo } from '../../utils/dateText';

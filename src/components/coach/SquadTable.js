@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildSquadRow, sortSquadRows } from '../../domain/squad';
 import { useNow } from '../../state/ClockContext';
-import { useIsNarrow } from '../../state/useIsNarrow';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import Caption from '../Caption';

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
-import { useAsyncAction } from '../../state/useAsyncAction';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { layout } from '../../theme/layout';
 import Button from '../Button';
 import Card from '../Card';

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FeedbackContext } from '../../state/FeedbackContext';
-import { useAnnouncement } from '../../state/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import Dialog from './Dialog';
 import Toast from './Toast';
 

@@ -1,9 +1,9 @@
 import { LIMITS } from '../../../functions/domain/constants';
 import { formatCount } from '../../../functions/domain/formatting';
-import { useAnnouncement } from '../../state/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFocusStatuses } from '../../state/useFocusStatuses';
 import { useUser } from '../../state/useRecords';
-import { useSaveSettings } from '../../state/useSaveSettings';
+import { useSaveSettings } from '../../hooks/form/useSaveSettings';
 import { layout } from '../../theme/layout';
 import Caption from '../Caption';
 import Card from '../Card';

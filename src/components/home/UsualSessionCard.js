@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUsualSession } from '../../state/useUsualSession';
+import { useUsualSession } from '../../hooks/session/useUsualSession';
 import { formatDate } from '../../utils/dateText';
 import { describeSessionSlot } from '../../utils/sessionText';
 import ActionRow from '../ActionRow';

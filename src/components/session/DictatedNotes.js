@@ -1,9 +1,9 @@
 import { Linking, StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
-import { useAnnouncement } from '../../state/useAnnouncement';
-import { useAsyncAction } from '../../state/useAsyncAction';
-import { useDictation } from '../../state/useDictation';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useDictation } from '../../hooks/session/useDictation';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import Button from '../Button';

@@ -1,4 +1,4 @@
-import { useElapsedMs } from '../../state/useElapsedMs';
+import { useElapsedMs } from '../../hooks/session/useElapsedMs';
 import { formatElapsed } from '../../utils/dateText';
 import Text from '../Text';
 

@@ -1,5 +1,5 @@
 import { getDurationText } from '../../domain/timer';
-import { useElapsedMs } from '../../state/useElapsedMs';
+import { useElapsedMs } from '../../hooks/session/useElapsedMs';
 import LoadPreview from './LoadPreview';
 
 function LiveLoadPreview({ timer, values }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import { isTimerPaused } from '../../domain/timer';
-import { useLiveSession } from '../../state/useLiveSession';
+import { useLiveSession } from '../../hooks/session/useLiveSession';
 import { layout } from '../../theme/layout';
 import { GUTTER, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../functions/domain/constants';
 import { playSelectionHaptic } from '../../services/haptics';
-import { useAnnouncement } from '../../state/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { useToday } from '../../state/ClockContext';
-import { useIsNarrow } from '../../state/useIsNarrow';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';
 import { formatStartTime, getSessionTitle } from '../../utils/sessionText';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLiveSession } from '../../state/useLiveSession';
+import { useLiveSession } from '../../hooks/session/useLiveSession';
 import Button from '../Button';
 import StartSheet from './StartSheet';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SESSION_KINDS } from '../../../functions/domain/constants';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import { playSelectionHaptic } from '../../services/haptics';
-import { useLiveSessionActions } from '../../state/useLiveSession';
+import { useLiveSessionActions } from '../../hooks/session/useLiveSession';
 import { layout } from '../../theme/layout';
 import { LARGE_TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';

@@ -5,7 +5,7 @@ import { correctTimerStart, isTimerPaused, pauseTimer, resumeTimer } from '../..
 import { playSelectionHaptic } from '../../services/haptics';
 import { useToday } from '../../state/ClockContext';
 import { useFeedback } from '../../state/FeedbackContext';
-import { useLiveSessionActions } from '../../state/useLiveSession';
+import { useLiveSessionActions } from '../../hooks/session/useLiveSession';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatDaysAgo } from '../../utils/dateText';

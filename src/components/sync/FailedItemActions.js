@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
-import { useAsyncAction } from '../../state/useAsyncAction';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useUser } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { describeDemotion, joinSentences } from '../../utils/changeWarnings';

@@ -1,0 +1,59 @@
+import { isHigherBelt } from '../../../functions/domain/belts';
+import { playSuccessHaptic } from '../../services/haptics';
+import {
+  describeDemotion,
+  describeNewOverlap,
+  joinSentences,
+  previewBelts,
+} from '../../utils/changeWarnings';
+import { RECORD_NAMES } from '../../utils/recordText';
+import { useAccount } from '../../state/AccountContext';
+import { useFeedback } from '../../state/FeedbackContext';
+
+/** Saves and deletes an athlete's records. Both resolve to false if the user cancels at a warning. */
+export function useRecordActions(collection) {
+  const { records, preferences } = useAccount();
+  const { confirmAction } = useFeedback();
+
+  function recordPromotion(belt, recordId) {
+    const { promotion } = preferences.getValue();
+    if (promotion?.belt === belt && promotion.recordId === recordId) return;
+    preferences.updateValue({ promotion: { belt, recordId, isAcknowledged: false } });
+  }
+
+  async function saveRecord(record) {
+    const state = records.getState();
+    const before = state[collection].find(({ id }) => id === record.id) ?? null;
+    const change = { collection, before, after: record };
+    const belts = previewBelts(state, change);
+    const message = joinSentences([
+      describeNewOverlap(state, change),
+      describeDemotion(state, change),
+    ]);
+    const confirmation = {
+      title: 'Save anyway?',
+      message,
+      confirmLabel: 'Save anyway',
+      variant: 'primary',
+    };
+    if (message && !(await confirmAction(confirmation))) return false;
+
+    await records.saveRecord(collection, record);
+    if (!before) playSuccessHaptic();
+    if (isHigherBelt(belts.nextBelt, belts.currentBelt)) recordPromotion(belts.nextBelt, record.id);
+    return true;
+  }
+
+  async function deleteRecord(record) {
+    const change = { collection, before: record, after: null };
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${RECORD_NAMES[collection]}?`,
+      message: joinSentences([describeDemotion(records.getState(), change), 'You can’t undo it.']),
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) await records.deleteRecord(collection, record.id);
+    return isConfirmed;
+  }
+
+  return { saveRecord, deleteRecord };
+}

@@ -1,0 +1,52 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { computeLoad } from '../../../functions/domain/load';
+import { parseDurationMin } from '../../../functions/domain/parsing';
+import { describeError } from '../../utils/errorMessages';
+import { useRecordActions } from '../form/useRecordActions';
+
+/**
+ * Edits the duration of a saved session in place, and saves typed text before the screen closes.
+ * `saveText` and `saveDuration` resolve to true on success.
+ */
+export function useDurationDraft(session) {
+  const navigation = useNavigation();
+  const { saveRecord } = useRecordActions('sessions');
+  const [typedText, setTypedText] = useState(null);
+  const [error, setError] = useState(null);
+  const pendingSaveRef = useRef(null);
+  const text = typedText ?? String(session.durationMin);
+  const parsed = parseDurationMin(text);
+  const isDirty = parsed.value !== session.durationMin;
+
+  async function saveDuration(durationMin) {
+    const edited = { ...session, durationMin };
+    try {
+      const isSaved = await saveRecord({ ...edited, load: computeLoad(edited) });
+      setTypedText(null);
+      setError(null);
+      return isSaved;
+    } catch (saveError) {
+      setError(describeError(saveError));
+      return false;
+    }
+  }
+
+  // One tap can both blur the input and close the screen, so concurrent calls share one save.
+  async function saveText() {
+    setError(parsed.error);
+    if (parsed.error) return false;
+    if (!isDirty) return true;
+    pendingSaveRef.current ??= saveDuration(parsed.value);
+    const isSaved = await pendingSaveRef.current;
+    pendingSaveRef.current = null;
+    return isSaved;
+  }
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (await saveText()) navigation.dispatch(data.action);
+  });
+
+  const durationMin = parsed.value ?? session.durationMin;
+  return { text, error, durationMin, setText: setTypedText, saveText, saveDuration };
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { formatCount } from '../../../functions/domain/formatting';
+import { DeleteAccountButton, SignOutButton } from '../../components/account/AccountActions';
+import MembershipRow from '../../components/account/MembershipRow';
+import ThemePicker from '../../components/account/ThemePicker';
+import ListRow from '../../components/ListRow';
+import Overline from '../../components/Overline';
+import Screen from '../../components/screen/Screen';
+import { useProfile, useRecordState, useUser } from '../../state/useRecords';
+import { layout } from '../../theme/layout';
+
+function AccountSettingsScreen({ navigation }) {
+  const user = useUser();
+  const profile = useProfile();
+  const unsyncedCount = useRecordState((state) => state.outboxItems.length);
+  const syncSummary =
+    unsyncedCount === 0
+      ? 'Everything is synced'
+      : `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`;
+
+  return (
+    <Screen title="Settings">
+      <ListRow
+        icon="person-circle-outline"
+        title={user.displayName}
+        subtitle={user.email}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ThemePicker />
+      <View style={layout.stack}>
+        <Overline role="heading">Teams and roles</Overline>
+        {profile ? (
+          <MembershipRow profile={profile} />
+        ) : (
+          <ListRow
+            icon="fitness-outline"
+            title="Become an athlete"
+            subtitle="Log your own training too"
+            onPress={() => navigation.navigate('StartingBelt')}
+          />
+        )}
+        <ListRow
+          icon="clipboard-outline"
+          title={user.isCoach ? 'Create a team' : 'Become a coach'}
+          subtitle="Get a code for your athletes to join with"
+          onPress={() => navigation.navigate('TeamForm')}
+        />
+      </View>
+      <View style={layout.stack}>
+        <Overline role="heading">Your data</Overline>
+        <ListRow
+          icon="cloud-outline"
+          title="Sync"
+          subtitle={syncSummary}
+          onPress={() => navigation.navigate('Outbox')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          title="Privacy"
+          subtitle="What is stored, and who sees it"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+      <SignOutButton />
+      <DeleteAccountButton />
+    </Screen>
+  );
+}
+
+export default AccountSettingsScreen;

@@ -1,0 +1,40 @@
+import { parseTeamCode } from '../../../functions/domain/parsing';
+import { combineResults } from '../../../functions/domain/validation';
+import TeamCodeField from '../../components/account/TeamCodeField';
+import Button from '../../components/Button';
+import Screen from '../../components/screen/Screen';
+import { useFeedback } from '../../state/FeedbackContext';
+import { useServices } from '../../state/ServicesContext';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useScreenForm } from '../../hooks/form/useScreenForm';
+
+function JoinTeamScreen() {
+  const { api } = useServices();
+  const { showToast } = useFeedback();
+  const form = useScreenForm({
+    initialValues: { code: '' },
+    validate: ({ code }) => combineResults({ code: parseTeamCode(code) }),
+    async onSubmit({ code }) {
+      const { teamName } = await api.joinTeam({ code });
+      showToast({ message: `You joined ${teamName}`, tone: 'good' });
+    },
+  });
+  const error = form.errors.code ?? form.submitError;
+  useAnnouncement(error);
+
+  return (
+    <Screen
+      title="Join a team"
+      footer={<Button label="Join team" isBusy={form.isSubmitting} onPress={form.submit} />}
+    >
+      <TeamCodeField
+        {...form.bindField('code')}
+        error={error}
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  );
+}
+
+export default JoinTeamScreen;

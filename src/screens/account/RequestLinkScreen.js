@@ -1,0 +1,25 @@
+import EmailRequestForm from '../../components/account/EmailRequestForm';
+import { useAccountManager } from '../../state/AccountContext';
+import { useServices } from '../../state/ServicesContext';
+
+function RequestLinkScreen({ route }) {
+  const { auth } = useServices();
+  const { device } = useAccountManager();
+
+  async function sendSignInLink(email) {
+    await auth.sendSignInLink(email);
+    await device.updateValue({ linkEmail: email });
+  }
+
+  return (
+    <EmailRequestForm
+      title="Sign in by email"
+      hint="You get a one-time link, with no password to remember."
+      initialEmail={route.params.email}
+      sendEmail={sendSignInLink}
+      describeSent={(email) => `We sent a sign-in link to ${email}. Open it on this phone.`}
+    />
+  );
+}
+
+export default RequestLinkScreen;

@@ -1,0 +1,74 @@
+import { formatCount } from '../../../functions/domain/formatting';
+import Button from '../../components/Button';
+import MemberRow from '../../components/coach/MemberRow';
+import TeamCodeCard from '../../components/coach/TeamCodeCard';
+import LoadingState from '../../components/feedback/LoadingState';
+import IconButton from '../../components/IconButton';
+import Overline from '../../components/Overline';
+import List from '../../components/screen/List';
+import Screen from '../../components/screen/Screen';
+import Text from '../../components/Text';
+import { useServices } from '../../state/ServicesContext';
+import { useServerAction } from '../../hooks/ui/useServerAction';
+import { useSquadQuery } from '../../hooks/coach/useSquad';
+
+const REGENERATE_CONFIRMATION = {
+  title: 'Regenerate the code?',
+  message: 'The current code stops working at once. Athletes who have joined stay in the team.',
+  confirmLabel: 'Regenerate',
+  variant: 'primary',
+};
+
+function TeamScreen({ navigation, route }) {
+  const { teamId } = route.params;
+  const { api } = useServices();
+  const { data, error, retry } = useSquadQuery(teamId);
+  const [regenerateCode, isRegenerating] = useServerAction(REGENERATE_CONFIRMATION, () =>
+    api.regenerateTeamCode({ teamId }),
+  );
+
+  if (data?.team?.id !== teamId) {
+    return (
+      <Screen title="Team">
+        <LoadingState error={error} onRetry={retry} />
+      </Screen>
+    );
+  }
+
+  const { team, members } = data;
+  const renameButton = (
+    <IconButton
+      icon="pencil"
+      tone="subtle"
+      label="Rename team"
+      onPress={() => navigation.navigate('TeamForm', { teamId, name: team.name })}
+    />
+  );
+  return (
+    <Screen title={team.name} headerAction={renameButton} hasList>
+      <List
+        items={[...members].sort((first, second) =>
+          first.displayName.localeCompare(second.displayName),
+        )}
+        renderItem={(member) => <MemberRow member={member} />}
+        header={
+          <>
+            <TeamCodeCard team={team}>
+              <Button
+                variant="link"
+                icon="refresh"
+                label="Regenerate"
+                isBusy={isRegenerating}
+                onPress={regenerateCode}
+              />
+            </TeamCodeCard>
+            <Overline role="heading">{formatCount(members.length, 'member')}</Overline>
+          </>
+        }
+        emptyState={<Text tone="subtle">Share the code to add your first athlete.</Text>}
+      />
+    </Screen>
+  );
+}
+
+export default TeamScreen;

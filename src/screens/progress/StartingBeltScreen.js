@@ -1,0 +1,39 @@
+import { beltStanding } from '../../../functions/domain/belts';
+import { formatCount } from '../../../functions/domain/formatting';
+import StartingBeltField from '../../components/belt/StartingBeltField';
+import FormFooter from '../../components/form/FormFooter';
+import Screen from '../../components/screen/Screen';
+import Text from '../../components/Text';
+import { useServices } from '../../state/ServicesContext';
+import { useProfile, useRecordState } from '../../state/useRecords';
+import { useScreenForm } from '../../hooks/form/useScreenForm';
+
+/** Corrects an athlete's starting belt. For a coach without that role, it adds the role. */
+function StartingBeltScreen() {
+  const { api } = useServices();
+  const profile = useProfile();
+  const totals = useRecordState((state) => state.beltTotals);
+  const form = useScreenForm({
+    initialValues: { startingBelt: profile?.startingBelt ?? 'white' },
+    validate: (values) => ({ value: values }),
+    onSubmit: (values) =>
+      profile ? api.setStartingBelt(values) : api.addRole({ role: 'athlete', ...values }),
+  });
+  const { belt, points } = beltStanding({ ...form.values, ...totals });
+
+  return (
+    <Screen
+      title={profile ? 'Correct your belt' : 'Become an athlete'}
+      footer={<FormFooter form={form} />}
+    >
+      <StartingBeltField {...form.bindField('startingBelt')} />
+      <Text tone="subtle">
+        {profile
+          ? `You keep every point you’ve earned. This puts you at ${belt} belt, with ${formatCount(points, 'point')}.`
+          : 'Pick the belt you wear today. Your points start from there.'}
+      </Text>
+    </Screen>
+  );
+}
+
+export default StartingBeltScreen;

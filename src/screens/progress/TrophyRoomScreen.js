@@ -1,0 +1,52 @@
+import { hasMedal } from '../../../functions/domain/belts';
+import { MEDAL_LABELS } from '../../../functions/domain/labels';
+import AddButton from '../../components/AddButton';
+import JourneyRow from '../../components/records/JourneyRow';
+import PlacingIcon from '../../components/records/PlacingIcon';
+import List from '../../components/screen/List';
+import Screen from '../../components/screen/Screen';
+import StatTiles from '../../components/StatTiles';
+import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
+import { useJourneyEvents } from '../../state/useJourneyEvents';
+import { useRecords } from '../../state/useRecords';
+
+function TrophyRoomScreen({ navigation }) {
+  const medals = useRecords('competitions').filter(hasMedal);
+  const events = useJourneyEvents() ?? [];
+  const medalIds = new Set(medals.map(({ id }) => id));
+  const trophyEvents = [
+    ...events.filter(({ type, refId }) => type === 'competition' && medalIds.has(refId)),
+    ...events.filter(({ type }) => type === 'promotion'),
+  ];
+  const medalCounts = Object.entries(MEDAL_LABELS).map(([placing, label]) => ({
+    label,
+    value: medals.filter((medal) => medal.placing === placing).length,
+    icon: <PlacingIcon placing={placing} size={40} />,
+  }));
+  const addCompetition = () => navigation.navigate('CompetitionForm');
+
+  return (
+    <Screen
+      title="Trophy room"
+      headerAction={<AddButton label="Add competition" onPress={addCompetition} />}
+      hasList
+    >
+      <List
+        items={trophyEvents}
+        renderItem={(event) => <JourneyRow event={event} />}
+        header={trophyEvents.length > 0 && <StatTiles stats={medalCounts} />}
+        emptyState={
+          <HistoryEmptyState
+            icon="trophy-outline"
+            title="Room for your first medal"
+            message="Podium finishes and the belts you earn are kept here."
+            actionLabel="Add first competition"
+            onAction={addCompetition}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default TrophyRoomScreen;

@@ -1,0 +1,65 @@
+import { KIND_LABELS } from '../../../functions/domain/labels';
+import Button from '../../components/Button';
+import FieldError from '../../components/form/FieldError';
+import FormStatus from '../../components/form/FormStatus';
+import Deferred from '../../components/screen/Deferred';
+import Screen from '../../components/screen/Screen';
+import StackHeader from '../../components/screen/StackHeader';
+import DictatedNotes from '../../components/session/DictatedNotes';
+import DurationField from '../../components/session/DurationField';
+import KindFields from '../../components/session/KindFields';
+import LiveLoadPreview from '../../components/session/LiveLoadPreview';
+import RpeField from '../../components/session/RpeField';
+import TimerCard from '../../components/session/TimerCard';
+import StatusLabel from '../../components/StatusLabel';
+import { useLiveSession } from '../../hooks/session/useLiveSession';
+import { useLiveSessionForm } from '../../hooks/session/useLiveSessionForm';
+
+function LiveSessionForm({ session }) {
+  const { timer } = session;
+  const form = useLiveSessionForm(session);
+
+  const header = (
+    <StackHeader
+      title={KIND_LABELS[form.values.kind]}
+      backIcon="chevron-down"
+      action={<Button variant="quiet" label="Discard" onPress={form.confirmDiscard} />}
+    />
+  );
+  const footer = (
+    <>
+      <FormStatus form={form}>
+        <LiveLoadPreview timer={timer} values={form.values} />
+      </FormStatus>
+      <Button variant="pill" icon="stop" label="Finish" onPress={form.finishSession} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <TimerCard timer={timer} />
+      <FieldError message={form.errors.start} />
+      {form.needsTypedDuration && (
+        <>
+          <StatusLabel icon="time" tone="caution">
+            The timer ran for over 4 hours. How long did you really train?
+          </StatusLabel>
+          <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
+        </>
+      )}
+      <Deferred>
+        <KindFields form={form} />
+        <RpeField {...form.bindField('rpe')} />
+        <DictatedNotes {...form.bindField('notes')} />
+      </Deferred>
+    </Screen>
+  );
+}
+
+/** The live Training, Gym or Cardio screen. It is empty while it closes after Finish or Discard. */
+function LiveSessionScreen() {
+  const session = useLiveSession();
+  return session && <LiveSessionForm key={session.id} session={session} />;
+}
+
+export default LiveSessionScreen;

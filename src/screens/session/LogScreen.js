@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { KIND_LABELS } from '../../../functions/domain/labels';
+import ChipGroup from '../../components/ChipGroup';
+import Input from '../../components/form/Input';
+import AddButton from '../../components/AddButton';
+import Screen from '../../components/screen/Screen';
+import TabHeader from '../../components/screen/TabHeader';
+import OwnSessionList from '../../components/session/OwnSessionList';
+import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
+import SyncNotice from '../../components/sync/SyncNotice';
+import { useRecords } from '../../state/useRecords';
+import { toOptions } from '../../utils/options';
+import { searchSessions } from '../../utils/sessionSearch';
+
+const KIND_OPTIONS = toOptions({ all: 'All', ...KIND_LABELS });
+// A tab opens without a transition, so its first frame must be full.
+const FULL_SCREEN_ROW_COUNT = 10;
+const NO_FILTER = { kind: 'all', searchText: '' };
+
+function LogScreen({ navigation }) {
+  const sessions = useRecords('sessions');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const matchingSessions = useMemo(
+    () => searchSessions(sessions, deferredFilter),
+    [sessions, deferredFilter],
+  );
+  const logSession = () => navigation.navigate('SessionForm');
+  const hasSessions = sessions.length > 0;
+
+  const header = (
+    <TabHeader title="Log">
+      <AddButton label="Log a past session" onPress={logSession} />
+    </TabHeader>
+  );
+  const filters = (
+    <>
+      <SyncNotice />
+      <Input
+        label="Search notes"
+        placeholder="Search notes"
+        returnKeyType="search"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        value={filter.searchText}
+        onChange={(searchText) => setFilter({ ...filter, searchText })}
+      />
+      <ChipGroup
+        label="Kind"
+        options={KIND_OPTIONS}
+        value={filter.kind}
+        onChange={(kind) => setFilter({ ...filter, kind })}
+      />
+    </>
+  );
+  const emptyState = hasSessions ? (
+    <HistoryEmptyState
+      icon="search"
+      title="No matches"
+      message="No session fits this search and kind."
+      actionLabel="Show all"
+      onAction={() => setFilter(NO_FILTER)}
+    />
+  ) : (
+    <HistoryEmptyState
+      icon="list"
+      title="No sessions yet"
+      message="Start a timer from Home, or log a session you’ve already done."
+      actionLabel="Add first session"
+      onAction={logSession}
+    />
+  );
+
+  return (
+    <Screen header={header} hasList>
+      <OwnSessionList
+        initialRowCount={FULL_SCREEN_ROW_COUNT}
+        sessions={matchingSessions}
+        header={hasSessions && filters}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}
+
+export default LogScreen;

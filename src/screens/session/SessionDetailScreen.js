@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { KIND_LABELS } from '../../../functions/domain/labels';
+import Button from '../../components/Button';
+import DeleteButton from '../../components/DeleteButton';
+import Screen from '../../components/screen/Screen';
+import CoachNoteThread from '../../components/session/CoachNoteThread';
+import MissingSession from '../../components/session/MissingSession';
+import SessionSummary from '../../components/session/SessionSummary';
+import SyncStatus from '../../components/sync/SyncStatus';
+import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useRecordActions } from '../../hooks/form/useRecordActions';
+import { useRecord, useRecords } from '../../state/useRecords';
+import { layout } from '../../theme/layout';
+import { toSessionTemplate } from '../../utils/sessionValues';
+
+function SessionDetailScreen({ navigation, route }) {
+  const { sessionId } = route.params;
+  const session = useRecord('sessions', sessionId);
+  const coachNotes = useRecords('coachNotes');
+  const { deleteRecord } = useRecordActions('sessions');
+  const [deleteSession] = useAsyncAction(async () => {
+    if (await deleteRecord(session)) navigation.goBack();
+  });
+  if (!session) return <MissingSession />;
+
+  const footer = (
+    <View style={layout.wrappingRow}>
+      <Button
+        variant="outline"
+        label="Edit"
+        style={layout.grow}
+        onPress={() => navigation.navigate('SessionForm', { recordId: sessionId })}
+      />
+      <Button
+        icon="repeat"
+        label="Log again"
+        style={layout.grow}
+        onPress={() => navigation.navigate('SessionForm', { template: toSessionTemplate(session) })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={KIND_LABELS[session.kind]}
+      headerAction={<DeleteButton onPress={deleteSession} />}
+      footer={footer}
+    >
+      <SessionSummary
+        session={session}
+        onOpenFocusBalance={() => navigation.navigate('FocusBalance')}
+      />
+      <CoachNoteThread notes={coachNotes} sessionId={sessionId} />
+      <SyncStatus record={session} />
+    </Screen>
+  );
+}
+
+export default SessionDetailScreen;
