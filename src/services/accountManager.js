@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_THEME } from '../../functions/domain/constants';
 import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
-import { LIVE_SESSION_NAME } from './sync/storageKeys';
+import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
 
 /**
  * Opens and wipes an account's stores as the signed-in user changes. In the state, `account` is

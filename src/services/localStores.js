@@ -1,7 +1,7 @@
 // Small values that live on this phone only. Each is one AsyncStorage row: { version, value }.
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_THEME } from '../../functions/domain/constants';
-import { getAccountKey, LIVE_SESSION_NAME } from './sync/storageKeys';
+import { getAccountKey, LIVE_SESSION_NAME } from './sync/storage/storageKeys';
 
 const FORMAT_VERSION = 1;
 

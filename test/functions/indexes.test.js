@@ -9,7 +9,7 @@ import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
 import { renameTeam } from '../../functions/teams/teams.js';
 import { createQueries } from '../../src/services/queries';
-import * as syncQueries from '../../src/services/sync/serverQueries';
+import * as syncQueries from '../../src/services/sync/download/serverQueries';
 import { SYNCED_COLLECTIONS } from '../../src/services/sync/collections';
 import { buildSession } from './support/documents.mjs';
 import { openProject } from './support/project.mjs';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken, signOut } from 'firebase/auth';
-import { getAccountKey } from '../../src/services/sync/storageKeys';
+import { getAccountKey } from '../../src/services/sync/storage/storageKeys';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildCheckIn, buildSession } from './support/records';
 import { createAccount, readRecords } from './support/server';

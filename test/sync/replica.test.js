@@ -1,4 +1,4 @@
-import { createReplica } from '../../src/services/sync/replica';
+import { createReplica } from '../../src/services/sync/storage/replica';
 
 describe.each(['record', 'tombstone'])('when the %s arrives first', (firstArrival) => {
   test.each([

@@ -1,5 +1,5 @@
 import { toMonth } from '../../functions/domain/dates';
-import { getAccountKey } from '../../src/services/sync/storageKeys';
+import { getAccountKey } from '../../src/services/sync/storage/storageKeys';
 import { launchSyncedPhone } from './support/phone';
 import { buildSession, getPastDate } from './support/records';
 import { createAccount, readRecord, setProfileMinutes, writeRecords } from './support/server';

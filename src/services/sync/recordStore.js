@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { createAccountStorage } from './accountStorage';
-import { createCache } from './cache';
+import { createAccountStorage } from './storage/accountStorage';
+import { createCache } from './storage/cache';
 import { createCommands } from './commands';
-import { loadOlderMonths, loadRecentData } from './loading';
-import { createOutbox } from './outbox';
-import { OUTBOX_PREFIX } from './storageKeys';
+import { loadOlderMonths, loadRecentData } from './storage/loading';
+import { createOutbox } from './storage/outbox';
+import { OUTBOX_PREFIX } from './storage/storageKeys';
 import { startSyncEngine } from './syncEngine';
 import { createView, EMPTY_VIEW } from './view';
 

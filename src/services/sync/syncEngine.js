@@ -1,6 +1,6 @@
-import { startDownloader } from './downloader';
+import { startDownloader } from './download/downloader';
 import { subscribeToReconnect } from './reconnect';
-import { createUploader } from './uploader';
+import { createUploader } from './upload/uploader';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;

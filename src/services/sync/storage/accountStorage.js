@@ -1,5 +1,5 @@
 import { getAccountKey } from './storageKeys';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../taskQueue';
 
 const FORMAT_VERSION = 1;
 

@@ -1,4 +1,4 @@
-import { countBeltTotals } from '../../../functions/domain/belts';
+import { countBeltTotals } from '../../../../functions/domain/belts';
 import {
   buildMonthEntries,
   EMPTY_INDEX,
@@ -6,8 +6,8 @@ import {
   isValidIndex,
   isValidMonthEntry,
 } from './cacheFormat';
-import { getRecordMonth, SYNCED_COLLECTIONS } from './collections';
-import { isDeepEqual } from './isDeepEqual';
+import { getRecordMonth, SYNCED_COLLECTIONS } from '../collections';
+import { isDeepEqual } from '../isDeepEqual';
 import { createReplica } from './replica';
 import { CACHE_INDEX_NAME, getCacheMonthName } from './storageKeys';
 

@@ -1,7 +1,7 @@
 import { doc, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
-import { DELETIONS, getTombstoneId, isDeletionFinal, USERS } from './collections';
-import { toDocument } from './documents';
-import { hasTombstoneOnServer } from './serverQueries';
+import { DELETIONS, getTombstoneId, isDeletionFinal, USERS } from '../collections';
+import { toDocument } from '../documents';
+import { hasTombstoneOnServer } from '../download/serverQueries';
 
 function commitItem({ db, uid }, { collection, id, operation, record }) {
   if (collection === USERS) return updateDoc(doc(db, USERS, uid), toDocument(record));

@@ -1,7 +1,7 @@
 // Both listeners report only what the server has confirmed. A `fromCache` snapshot can lack
 // documents that exist, and one with pending writes shows content that may yet be rejected.
 import { doc, onSnapshot } from 'firebase/firestore';
-import { toRecord } from './documents';
+import { toRecord } from '../documents';
 import { buildPageQuery, getDocumentCursor } from './serverQueries';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };

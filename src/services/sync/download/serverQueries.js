@@ -10,7 +10,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { DELETIONS, getTombstoneId } from './collections';
+import { DELETIONS, getTombstoneId } from '../collections';
 
 function buildOwnerQuery({ db, uid, collectionName }, ...constraints) {
   return query(collection(db, collectionName), where('athleteId', '==', uid), ...constraints);

@@ -4,8 +4,8 @@ import {
   isDeletionFinal,
   mapCollections,
   SYNCED_COLLECTIONS,
-} from './collections';
-import { isDeepEqual } from './isDeepEqual';
+} from '../collections';
+import { isDeepEqual } from '../isDeepEqual';
 
 /**
  * The server's records and tombstones as last seen, in memory.

@@ -1,4 +1,4 @@
-import { SYNCED_COLLECTIONS, USERS } from './collections';
+import { SYNCED_COLLECTIONS, USERS } from '../collections';
 import { listenToAccountDocument, listenToChanges } from './listeners';
 import { checkOverlap } from './overlap';
 import { getCursorBefore } from './serverQueries';

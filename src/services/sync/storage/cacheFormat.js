@@ -3,7 +3,7 @@ import {
   isStorableRecord,
   mapCollections,
   SYNCED_COLLECTIONS,
-} from './collections';
+} from '../collections';
 
 /** The sync progress of a phone that has to download the whole history. */
 export const INITIAL_PROGRESS = { cursors: {}, verifiedUntil: 0, isDownloaded: false };

@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, shiftDate, toLocalDate, toMonth } from '../../../functions/domain/dates';
-import { getRecordMonth, USERS } from './collections';
+import { DAYS_PER_WEEK, shiftDate, toLocalDate, toMonth } from '../../../../functions/domain/dates';
+import { getRecordMonth, USERS } from '../collections';
 
 const RECENT_DAY_COUNT = 10 * DAYS_PER_WEEK;
 const FIRST_PAINT_DELAY_MS = 200;

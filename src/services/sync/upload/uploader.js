@@ -1,5 +1,5 @@
-import { USERS } from './collections';
-import { getCachedContent, getCachedWriteTime, inferSendOutcome } from './itemCache';
+import { USERS } from '../collections';
+import { getCachedContent, getCachedWriteTime, inferSendOutcome } from '../itemCache';
 import { writeItemToServer } from './serverWrites';
 
 const MAX_CONCURRENT_UPLOADS = 20;

@@ -1,4 +1,4 @@
-import { getRecordPath, isStorableRecord, USERS } from './collections';
+import { getRecordPath, isStorableRecord, USERS } from '../collections';
 import { OUTBOX_PREFIX } from './storageKeys';
 
 function isReadableItem(item) {

@@ -1,6 +1,6 @@
 // Writes can commit out of timestamp order, so a document can appear behind a cursor. Reading an
 // overlap again would download a whole import at each launch; comparing counts costs a few reads.
-import { MS_PER_MINUTE } from '../../../functions/domain/dates';
+import { MS_PER_MINUTE } from '../../../../functions/domain/dates';
 import { countUpdatedBetween, getCursorTime } from './serverQueries';
 
 const OVERLAP_MS = 5 * MS_PER_MINUTE;
