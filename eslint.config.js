@@ -2,13 +2,14 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-// Imports run one way: navigation → screens → components → state → services → domain.
-const LAYERS = ['navigation', 'screens', 'components', 'state', 'services'].map(
+// Imports run one way: navigation → screens → components → hooks → state → services → domain.
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'state', 'services'].map(
   (layer) => `./src/${layer}`,
 );
 const IMPORT_ZONES = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
   { target: ['./src/theme', './src/utils'], from: LAYERS },
+  { target: './src/domain', from: './src', except: ['./domain'] },
   { target: './src', from: './functions', except: ['./domain'] },
   { target: './functions', from: './src' },
   { target: './functions/domain', from: './functions', except: ['./domain'] },

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, mondayOf, shiftDate } from '../../functions/domain/dates.js';
+import { DAYS_PER_WEEK, getMonday, shiftDate } from '../../functions/domain/dates.js';
 import { getEndInstant } from '../../src/domain/sessionTime.js';
 import { buildStart, getDateDaysAgo } from '../seed/records.mjs';
 
@@ -14,7 +14,7 @@ export function createPicker(seed) {
 }
 
 export function getSaturdayWeeksAgo(weekCount) {
-  return shiftDate(mondayOf(getDateDaysAgo(weekCount * DAYS_PER_WEEK)), SATURDAY_INDEX);
+  return shiftDate(getMonday(getDateDaysAgo(weekCount * DAYS_PER_WEEK)), SATURDAY_INDEX);
 }
 
 /**

@@ -3,7 +3,7 @@
 import {
   DAYS_PER_WEEK,
   listMondays,
-  mondayOf,
+  getMonday,
   shiftDate,
   toLocalDate,
 } from '../../functions/domain/dates.js';
@@ -22,7 +22,7 @@ export function getDateDaysAgo(dayCount) {
 
 /** Returns the Mondays of the `weekCount` weeks before this one, oldest first. */
 export function listCompletedWeeks(weekCount) {
-  return listMondays(mondayOf(getDateDaysAgo(DAYS_PER_WEEK)), weekCount);
+  return listMondays(getMonday(getDateDaysAgo(DAYS_PER_WEEK)), weekCount);
 }
 
 function unwrapResult({ value, errors }, fields) {

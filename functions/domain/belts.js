@@ -29,22 +29,31 @@ export function hasMedal(competition) {
   return MEDAL_PLACINGS.includes(String(competition.placing));
 }
 
-/** Returns the { minutes, competitions, medals } totals that beltStanding takes. */
+/** Returns the totals that computeBeltStanding takes. */
 export function countBeltTotals({ sessions, competitions }) {
   return {
     minutes: sumMinutes(sessions),
-    competitions: competitions.length,
-    medals: competitions.filter(hasMedal).length,
+    competitionCount: competitions.length,
+    medalCount: competitions.filter(hasMedal).length,
   };
 }
 
+/** Converts totals to the shape that profiles and the phone's cache store. */
+export function toStoredTotals({ minutes, competitionCount, medalCount }) {
+  return { minutes, competitions: competitionCount, medals: medalCount };
+}
+
+export function fromStoredTotals({ minutes, competitions, medals }) {
+  return { minutes, competitionCount: competitions, medalCount: medals };
+}
+
 /** `progress` runs from 0 to 1 within the current belt. At black, `nextBelt` is null. */
-export function beltStanding({ startingBelt, minutes, competitions, medals }) {
+export function computeBeltStanding({ startingBelt, minutes, competitionCount, medalCount }) {
   const sources = {
     start: BELT_FLOORS[startingBelt],
     training: countTrainingPoints(minutes),
-    competitions: competitions * POINTS_PER_COMPETITION,
-    medals: medals * POINTS_PER_MEDAL,
+    competitions: competitionCount * POINTS_PER_COMPETITION,
+    medals: medalCount * POINTS_PER_MEDAL,
   };
   const points = sources.start + sources.training + sources.competitions + sources.medals;
   const reachedCount = BELTS.filter((belt) => BELT_FLOORS[belt] <= points).length;
@@ -79,12 +88,12 @@ export function applyChangeToTotals(totals, { collection, before, after }) {
   const added = countRecord(after);
   return {
     minutes: totals.minutes - removed.minutes + added.minutes,
-    competitions: totals.competitions - removed.competitions + added.competitions,
-    medals: totals.medals - removed.medals + added.medals,
+    competitionCount: totals.competitionCount - removed.competitionCount + added.competitionCount,
+    medalCount: totals.medalCount - removed.medalCount + added.medalCount,
   };
 }
 
-/** Returns the weeks that `points` take at the pace of the last 8 weeks, or null on thin history. */
+/** Returns the weeks that `points` take at the pace of the last 8 weeks, or null if too few sessions. */
 export function estimateWeeksToEarn(points, sessions, today) {
   const windowStart = shiftDate(today, 1 - PACE_WINDOW_DAYS);
   const recentSessions = filterSessionsBetween(sessions, windowStart, today);

@@ -28,7 +28,7 @@ export function countDaysBetween(earlierDate, laterDate) {
   return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
 }
 
-export function mondayOf(date) {
+export function getMonday(date) {
   return toLocalDate(startOfISOWeek(parseISO(date)));
 }
 
@@ -55,7 +55,7 @@ export function shiftMonth(month, monthCount) {
 /** Returns the dates of each Monday-to-Sunday week that has a day in the YYYY-MM `month`. */
 export function listMonthWeeks(month) {
   const weeks = [];
-  let monday = mondayOf(`${month}-01`);
+  let monday = getMonday(`${month}-01`);
   while (toMonth(monday) <= month) {
     weeks.push(listWeekDates(monday));
     monday = shiftDate(monday, DAYS_PER_WEEK);

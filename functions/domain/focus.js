@@ -1,5 +1,5 @@
 import { GYM_FOCUSES } from './constants.js';
-import { mondayOf } from './dates.js';
+import { getMonday } from './dates.js';
 import { computeLoad, groupSessionsByWeek, sumLoad, sumMinutes } from './load.js';
 import { apportionTotal, compareValues, sumBy } from './math.js';
 
@@ -20,7 +20,7 @@ function sumShares(gymSessions, getValue) {
 }
 
 /** Splits each gym session's minutes and load evenly among its focuses. Results are unrounded. */
-export function focusTotals(sessions) {
+export function sumFocusTotals(sessions) {
   const gymSessions = filterGymSessions(sessions);
   const focuses = new Set([...GYM_FOCUSES, ...gymSessions.flatMap((session) => session.gymFocus)]);
   const totals = {};
@@ -29,7 +29,7 @@ export function focusTotals(sessions) {
     totals[focus] = {
       minutes: sumShares(focusSessions, (session) => session.durationMin),
       load: sumShares(focusSessions, computeLoad),
-      sessions: focusSessions.length,
+      sessionCount: focusSessions.length,
     };
   }
   return totals;
@@ -57,7 +57,7 @@ export function findLeastRecentFocus(sessions) {
 /** Returns the gym totals with integer shares by focus that sum to them exactly. */
 export function computeFocusShares(sessions) {
   const gymSessions = filterGymSessions(sessions);
-  const totals = focusTotals(gymSessions);
+  const totals = sumFocusTotals(gymSessions);
   const minutes = sumMinutes(gymSessions);
   const load = sumLoad(gymSessions);
   const minuteWeights = GYM_FOCUSES.map((focus) => totals[focus].minutes);
@@ -68,18 +68,18 @@ export function computeFocusShares(sessions) {
   const loadPercents = apportionTotal(100, loadWeights);
 
   const byFocus = mapFocuses((focus, index) => ({
-    sessions: totals[focus].sessions,
+    sessionCount: totals[focus].sessionCount,
     minutes: minuteParts[index],
     load: loadParts[index],
     minutesPercent: minutePercents[index],
     loadPercent: loadPercents[index],
   }));
-  return { sessions: gymSessions.length, minutes, load, byFocus };
+  return { sessionCount: gymSessions.length, minutes, load, byFocus };
 }
 
 /** Returns the focus shares of the last `weekCount` weeks, in total and for each week. */
 export function summarizeFocusBalance(sessions, today, weekCount) {
-  const weeks = groupSessionsByWeek(sessions, mondayOf(today), weekCount);
+  const weeks = groupSessionsByWeek(sessions, getMonday(today), weekCount);
   return {
     ...computeFocusShares(weeks.flatMap((week) => week.sessions)),
     weeks: weeks.map((week) => ({ monday: week.monday, ...computeFocusShares(week.sessions) })),

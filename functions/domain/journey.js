@@ -1,11 +1,17 @@
-import { applyChangeToTotals, BELT_FLOORS, BELTS, beltStanding, isHigherBelt } from './belts.js';
+import {
+  applyChangeToTotals,
+  BELT_FLOORS,
+  BELTS,
+  computeBeltStanding,
+  isHigherBelt,
+} from './belts.js';
 import { SESSION_KINDS } from './constants.js';
 import { isInjuryActive } from './injuries.js';
 import { compareValues } from './math.js';
 
 // Order of events that share a date, earliest first.
 const EVENT_TYPES = ['injury_healed', 'first_session', 'competition', 'promotion'];
-const ZERO_TOTALS = { minutes: 0, competitions: 0, medals: 0 };
+const ZERO_TOTALS = { minutes: 0, competitionCount: 0, medalCount: 0 };
 
 /** Sort comparator, oldest first. */
 export function compareSessions(first, second) {
@@ -51,7 +57,7 @@ function findPromotions({ startingBelt, sessions, competitions }) {
   for (const { collection, record, date } of iterateEarningRecords(sessions, competitions)) {
     if (remainingBelts.length === 0) break;
     totals = applyChangeToTotals(totals, { collection, before: null, after: record });
-    const { points } = beltStanding({ startingBelt, ...totals });
+    const { points } = computeBeltStanding({ startingBelt, ...totals });
     while (remainingBelts.length > 0 && points >= BELT_FLOORS[remainingBelts[0]]) {
       const belt = remainingBelts.shift();
       promotions.push({

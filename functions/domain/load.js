@@ -70,7 +70,7 @@ export function summarizeWeek(sessions, monday) {
   return {
     load,
     minutes: sumMinutes(weekSessions),
-    sessions: sessionCount,
+    sessionCount,
     avgRpe: sessionCount === 0 ? null : sumBy(weekSessions, ({ rpe }) => rpe) / sessionCount,
     monotony,
     strain: monotony === null ? null : load * monotony,

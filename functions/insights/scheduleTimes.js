@@ -2,7 +2,7 @@
 // written next, and when. Storing the week keeps a missed run or a zone change from skipping it.
 import { Timestamp } from 'firebase-admin/firestore';
 import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
-import { DAYS_PER_WEEK, mondayOf, shiftDate } from '../domain/dates.js';
+import { DAYS_PER_WEEK, getMonday, shiftDate } from '../domain/dates.js';
 
 const DUE_TIME = '18:00';
 
@@ -28,7 +28,7 @@ function getDueInstant(zoneSettings, weekStart) {
 /** Returns the Monday of the first week that is not yet due at `now`. */
 export function getUpcomingWeekStart(zoneSettings, now) {
   const today = DateTime.fromMillis(now, { zone: resolveZone(zoneSettings) }).toISODate();
-  const weekStart = mondayOf(today);
+  const weekStart = getMonday(today);
   return now < getDueInstant(zoneSettings, weekStart) ? weekStart : shiftWeek(weekStart, 1);
 }
 

@@ -1,6 +1,6 @@
 // Recomputes the derived fields of a profile. `scope` is { db, transaction, athleteId }.
 import { AggregateField } from 'firebase-admin/firestore';
-import { beltStanding } from '../domain/belts.js';
+import { computeBeltStanding, toStoredTotals } from '../domain/belts.js';
 import { MEDAL_PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
 import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
 import { computeCheckInFlag } from '../domain/wellness.js';
@@ -12,20 +12,20 @@ async function readAggregate(transaction, query, aggregateField) {
 }
 
 export function computeBeltFields(startingBelt, beltTotals) {
-  const { belt, points } = beltStanding({ startingBelt, ...beltTotals });
-  return { startingBelt, belt, beltPoints: points, beltTotals };
+  const { belt, points } = computeBeltStanding({ startingBelt, ...beltTotals });
+  return { startingBelt, belt, beltPoints: points, beltTotals: toStoredTotals(beltTotals) };
 }
 
 export async function readBeltTotals({ db, transaction, athleteId }) {
   const sessionQuery = queryByAthlete(db, 'sessions', athleteId);
   const competitionQuery = queryByAthlete(db, 'competitions', athleteId);
   const medalQuery = competitionQuery.where('placing', 'in', MEDAL_PLACINGS);
-  const [minutes, competitions, medals] = await Promise.all([
+  const [minutes, competitionCount, medalCount] = await Promise.all([
     readAggregate(transaction, sessionQuery, AggregateField.sum('durationMin')),
     readAggregate(transaction, competitionQuery, AggregateField.count()),
     readAggregate(transaction, medalQuery, AggregateField.count()),
   ]);
-  return { minutes, competitions, medals };
+  return { minutes, competitionCount, medalCount };
 }
 
 /** Returns every date that a rolling 7-day load can include at `now`, in any time zone. */

@@ -1,3 +1,4 @@
+import { fromStoredTotals } from '../domain/belts.js';
 import { requireAthleteProfile } from '../shared/guards.js';
 import { readAthleteState, writeAthleteState } from './athleteState.js';
 import { computeBeltFields } from './profileFields.js';
@@ -8,7 +9,7 @@ export function setStartingBelt(db, { athleteId, startingBelt }) {
     const scope = { db, transaction, athleteId };
     await requireAthleteProfile(db, transaction, athleteId);
     const state = await readAthleteState(scope);
-    const profile = computeBeltFields(startingBelt, state.profile.beltTotals);
+    const profile = computeBeltFields(startingBelt, fromStoredTotals(state.profile.beltTotals));
     writeAthleteState(scope, state, { profile });
   });
 }

@@ -1,9 +1,9 @@
-import { beltStanding } from '../../functions/domain/belts';
+import { computeBeltStanding } from '../../functions/domain/belts';
 import { useRecordState } from './useRecords';
 
 /** Returns the domain's belt standing, with the `startingBelt` and `totals` behind it. */
 export function useBeltStanding() {
   const startingBelt = useRecordState((state) => state.profile.startingBelt);
   const totals = useRecordState((state) => state.beltTotals);
-  return { ...beltStanding({ startingBelt, ...totals }), startingBelt, totals };
+  return { ...computeBeltStanding({ startingBelt, ...totals }), startingBelt, totals };
 }

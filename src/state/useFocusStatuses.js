@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { GYM_FOCUSES } from '../../functions/domain/constants';
-import { mondayOf, shiftDate } from '../../functions/domain/dates';
-import { findLastTrainedDates, focusTotals } from '../../functions/domain/focus';
+import { getMonday, shiftDate } from '../../functions/domain/dates';
+import { findLastTrainedDates, sumFocusTotals } from '../../functions/domain/focus';
 import { filterSessionsBetween } from '../../functions/domain/load';
 import { describeFocusStatus } from '../utils/focusText';
 import { useToday } from './ClockContext';
@@ -16,14 +16,16 @@ export function useFocusStatuses() {
 
   return useMemo(() => {
     if (isDownloadingHistory) return {};
-    const monday = mondayOf(today);
-    const weekTotals = focusTotals(filterSessionsBetween(sessions, monday, shiftDate(monday, 6)));
+    const monday = getMonday(today);
+    const weekTotals = sumFocusTotals(
+      filterSessionsBetween(sessions, monday, shiftDate(monday, 6)),
+    );
     const lastDates = findLastTrainedDates(sessions);
     return Object.fromEntries(
       GYM_FOCUSES.map((focus) => {
         const status = {
           target: focusTargets[focus],
-          weekCount: weekTotals[focus].sessions,
+          weekCount: weekTotals[focus].sessionCount,
           lastDate: lastDates[focus],
         };
         return [focus, describeFocusStatus(status, today)];

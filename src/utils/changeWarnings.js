@@ -1,10 +1,15 @@
 // `state` is the record store's state. `change` is { collection, before, after }.
-import { applyChangeToTotals, beltStanding, isHigherBelt } from '../../functions/domain/belts';
+import {
+  applyChangeToTotals,
+  computeBeltStanding,
+  isHigherBelt,
+} from '../../functions/domain/belts';
 import { findOverlappingSession } from '../domain/sessionTime';
 import { describeSessionSlot } from './sessionText';
 
 export function previewBelts({ profile, beltTotals }, change) {
-  const getBelt = (totals) => beltStanding({ startingBelt: profile.startingBelt, ...totals }).belt;
+  const getBelt = (totals) =>
+    computeBeltStanding({ startingBelt: profile.startingBelt, ...totals }).belt;
   return {
     currentBelt: getBelt(beltTotals),
     nextBelt: getBelt(applyChangeToTotals(beltTotals, change)),

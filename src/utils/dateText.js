@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, mondayOf, shiftDate } from '../../functions/domain/dates';
+import { countDaysBetween, getMonday, shiftDate } from '../../functions/domain/dates';
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
@@ -41,7 +41,7 @@ export function formatWeekRange(monday, today) {
 
 /** 'This week', 'Last week' or the date range */
 export function formatWeek(monday, today) {
-  const weeksAgo = countDaysBetween(monday, mondayOf(today)) / 7;
+  const weeksAgo = countDaysBetween(monday, getMonday(today)) / 7;
   return ['This week', 'Last week'][weeksAgo] ?? formatWeekRange(monday, today);
 }
 

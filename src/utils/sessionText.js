@@ -51,8 +51,8 @@ export function formatLoadFactors({ durationMin, rpe }) {
 }
 
 /** '3 sessions · 4 h' */
-export function formatVolume({ sessions, minutes }) {
-  return `${formatCount(sessions, 'session')} · ${formatMinutes(minutes)}`;
+export function formatVolume({ sessionCount, minutes }) {
+  return `${formatCount(sessionCount, 'session')} · ${formatMinutes(minutes)}`;
 }
 
 /** '5:00 /km' or '27.5 km/h' */

@@ -1,6 +1,6 @@
 import { buildDemoAthlete } from '../../dev/demo/athlete.mjs';
 import { buildSession, getDateDaysAgo } from '../../dev/seed/records.mjs';
-import { beltStanding, countBeltTotals } from '../../functions/domain/belts.js';
+import { computeBeltStanding, countBeltTotals } from '../../functions/domain/belts.js';
 import { listWeekDates } from '../../functions/domain/dates.js';
 import { findUnloggedSlots } from '../../src/domain/usualSessions.js';
 
@@ -15,7 +15,7 @@ describe.each(SEED_TIMES)('the demo athlete seeded at %s', (seedTime) => {
 
   test('is in the middle of green belt', () => {
     const athlete = buildDemoAthlete();
-    const { belt, progress } = beltStanding({ ...athlete, ...countBeltTotals(athlete) });
+    const { belt, progress } = computeBeltStanding({ ...athlete, ...countBeltTotals(athlete) });
     expect(belt).toBe('green');
     expect(progress).toBeGreaterThan(0.3);
     expect(progress).toBeLessThan(0.7);

@@ -1,6 +1,6 @@
 import {
   applyChangeToTotals,
-  beltStanding,
+  computeBeltStanding,
   countBeltTotals,
   countSessionPoints,
   estimateWeeksToEarn,
@@ -8,10 +8,10 @@ import {
 import { assertProperty, createSessionsArbitrary } from './support/properties';
 import { createSession } from './support/records';
 
-const ZERO_TOTALS = { minutes: 0, competitions: 0, medals: 0 };
+const ZERO_TOTALS = { minutes: 0, competitionCount: 0, medalCount: 0 };
 
 function getStanding(fields) {
-  return beltStanding({ startingBelt: 'white', ...ZERO_TOTALS, ...fields });
+  return computeBeltStanding({ startingBelt: 'white', ...ZERO_TOTALS, ...fields });
 }
 
 describe.each([
@@ -33,7 +33,7 @@ describe.each([
 });
 
 test('a competition adds 20 points and a medal 30', () => {
-  expect(getStanding({ competitions: 3, medals: 1 }).points).toBe(90);
+  expect(getStanding({ competitionCount: 3, medalCount: 1 }).points).toBe(90);
 });
 
 test('progress is measured within the current belt', () => {
@@ -62,8 +62,8 @@ test('only placings 1 to 3 are medals', () => {
   const competitions = ['1', '2', '3', '5', '7', 'dnp'].map((placing) => ({ placing }));
   expect(countBeltTotals({ sessions: [], competitions })).toEqual({
     minutes: 0,
-    competitions: 6,
-    medals: 3,
+    competitionCount: 6,
+    medalCount: 3,
   });
 });
 
@@ -86,11 +86,13 @@ describe('applyChangeToTotals', () => {
       before: { placing: '3' },
       after: { placing: '5' },
     };
-    expect(applyChangeToTotals({ minutes: 0, competitions: 1, medals: 1 }, change)).toEqual({
-      minutes: 0,
-      competitions: 1,
-      medals: 0,
-    });
+    expect(applyChangeToTotals({ minutes: 0, competitionCount: 1, medalCount: 1 }, change)).toEqual(
+      {
+        minutes: 0,
+        competitionCount: 1,
+        medalCount: 0,
+      },
+    );
   });
 
   test('ignores a collection that earns no points', () => {

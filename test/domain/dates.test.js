@@ -4,7 +4,7 @@ import {
   listMondays,
   listMonthWeeks,
   listWeekDates,
-  mondayOf,
+  getMonday,
   shiftDate,
   toDateAtOffset,
   toLocalDate,
@@ -21,7 +21,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
     ['2026-01-01', '2025-12-29'],
     ['2025-09-07', '2025-09-01'],
   ])('the week of %s starts on %s', (date, expected) => {
-    expect(mondayOf(date)).toBe(expected);
+    expect(getMonday(date)).toBe(expected);
   });
 
   test('the days around a clock change each appear once', () => {

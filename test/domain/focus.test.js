@@ -2,7 +2,7 @@ import {
   computeFocusShares,
   findLastTrainedDates,
   findLeastRecentFocus,
-  focusTotals,
+  sumFocusTotals,
   summarizeFocusBalance,
 } from '../../functions/domain/focus';
 import { sumBy } from '../../functions/domain/math';
@@ -16,15 +16,17 @@ test('a session is split evenly and counts once for each focus', () => {
     durationMin: 60,
     rpe: 7,
   });
-  expect(focusTotals([session])).toMatchObject({
-    hypertrophy: { minutes: 30, load: 210, sessions: 1 },
-    explosivity: { minutes: 30, load: 210, sessions: 1 },
-    mobility: { minutes: 0, load: 0, sessions: 0 },
+  expect(sumFocusTotals([session])).toMatchObject({
+    hypertrophy: { minutes: 30, load: 210, sessionCount: 1 },
+    explosivity: { minutes: 30, load: 210, sessionCount: 1 },
+    mobility: { minutes: 0, load: 0, sessionCount: 0 },
   });
 });
 
 test('a cardio session does not count as the cardio focus', () => {
-  expect(focusTotals([createSession('2026-03-02', { kind: 'cardio' })]).cardio.sessions).toBe(0);
+  expect(
+    sumFocusTotals([createSession('2026-03-02', { kind: 'cardio' })]).cardio.sessionCount,
+  ).toBe(0);
 });
 
 test('rounded shares add up to the gym totals', () => {

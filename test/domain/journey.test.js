@@ -1,4 +1,4 @@
-import { BELTS, beltStanding, countBeltTotals } from '../../functions/domain/belts';
+import { BELTS, computeBeltStanding, countBeltTotals } from '../../functions/domain/belts';
 import { buildJourneyEvents } from '../../functions/domain/journey';
 import { assertProperty, createSessionsArbitrary } from './support/properties';
 import {
@@ -53,7 +53,7 @@ describe('promotions', () => {
 
   test('there is exactly one for each belt up to the current belt', () => {
     assertProperty(sessionsArbitrary, (sessions) => {
-      const { belt } = beltStanding({
+      const { belt } = computeBeltStanding({
         startingBelt: 'white',
         ...countBeltTotals({ sessions, competitions: [] }),
       });

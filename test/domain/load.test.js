@@ -22,7 +22,7 @@ describe('summarizeWeek', () => {
     expect(summarizeWeek(sessions, MONDAY)).toMatchObject({
       load: 612,
       minutes: 152,
-      sessions: 3,
+      sessionCount: 3,
       avgRpe: 5,
     });
   });

@@ -1,4 +1,4 @@
-import { beltStanding } from '../../functions/domain/belts';
+import { computeBeltStanding } from '../../functions/domain/belts';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildCompetition, buildHistory, buildSession, getPastDate } from './support/records';
 import { createAccount, setProfileMinutes, writeRecords } from './support/server';
@@ -26,7 +26,8 @@ function listPublishedMinutes(phone) {
 
 test('at 95 points, logging 60 min, editing to 30 and deleting give 101, 98 and 95', async () => {
   const phone = await launchSyncedPhone(uid);
-  const getStanding = () => beltStanding({ startingBelt: 'white', ...phone.state.beltTotals });
+  const getStanding = () =>
+    computeBeltStanding({ startingBelt: 'white', ...phone.state.beltTotals });
   const id = phone.store.createId();
 
   await phone.store.saveRecord('sessions', buildSession(uid, { id, durationMin: 60 }));
@@ -54,7 +55,7 @@ test('a competition and its medal count offline', async () => {
   const phone = await launchSyncedPhone(uid);
   phone.goOffline();
   await phone.store.saveRecord('competitions', buildCompetition(uid, { placing: '1' }));
-  expect(phone.state.beltTotals).toEqual({ minutes: 950, competitions: 1, medals: 1 });
+  expect(phone.state.beltTotals).toEqual({ minutes: 950, competitionCount: 1, medalCount: 1 });
 });
 
 test('the first frame counts unloaded months and a pending edit of an old session', async () => {

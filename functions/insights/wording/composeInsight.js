@@ -45,12 +45,12 @@ const GENERAL_SUGGESTIONS = [
 
 function describeFigures(context) {
   const { summary } = context;
-  const sessions = formatCount(summary.sessions, 'session');
-  if (summary.sessions === 0) return `${sessions} this week.`;
+  const sessions = formatCount(summary.sessionCount, 'session');
+  if (summary.sessionCount === 0) return `${sessions} this week.`;
 
   const time = formatMinutes(summary.minutes);
   const load = formatInteger(summary.load);
-  const rpe = `${summary.sessions === 1 ? 'an' : 'an average'} RPE of ${formatDecimal(summary.avgRpe)}`;
+  const rpe = `${summary.sessionCount === 1 ? 'an' : 'an average'} RPE of ${formatDecimal(summary.avgRpe)}`;
   return pickVariant(context, [
     `${sessions}, ${time} and a load of ${load} this week, at ${rpe}.`,
     `${sessions} and ${time} of training gave you a load of ${load}, with ${rpe}.`,
@@ -98,7 +98,7 @@ export function composeInsight({ weekStart, sessions, checkIns, injuries, compet
       .join(' '),
     selectSuggestion(context, topFindings),
   ];
-  const { minutes, load, sessions: sessionCount, avgRpe } = context.summary;
+  const { minutes, load, sessionCount, avgRpe } = context.summary;
   return {
     body: paragraphs.join('\n\n'),
     metrics: { minutes, load, sessions: sessionCount, avgRpe },

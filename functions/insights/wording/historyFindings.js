@@ -67,7 +67,7 @@ export function describeStreak(context) {
 
 export function describeEffort(context) {
   const { summary, earlierWeeks } = context;
-  if (!hasEnoughHistory(context) || summary.sessions < MIN_EFFORT_SESSIONS) return null;
+  if (!hasEnoughHistory(context) || summary.sessionCount < MIN_EFFORT_SESSIONS) return null;
 
   const earlierSessions = earlierWeeks.flat();
   const usualRpe = sumBy(earlierSessions, (session) => session.rpe) / earlierSessions.length;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { mondayOf } from '../../../functions/domain/dates';
+import { getMonday } from '../../../functions/domain/dates';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { sumLoad, sumMinutes } from '../../../functions/domain/load';
 import { useToday } from '../../state/ClockContext';
@@ -20,7 +20,7 @@ function insertWeekItems(sessions) {
   let week = null;
   for (const session of sessions) {
     if (!week || session.localDate < week.monday) {
-      const monday = mondayOf(session.localDate);
+      const monday = getMonday(session.localDate);
       week = { key: monday, monday, sessions: [] };
       items.push(week);
     }
@@ -32,7 +32,7 @@ function insertWeekItems(sessions) {
 
 function WeekHeader({ week: { monday, sessions }, isPartial }) {
   const today = useToday();
-  const volume = formatVolume({ sessions: sessions.length, minutes: sumMinutes(sessions) });
+  const volume = formatVolume({ sessionCount: sessions.length, minutes: sumMinutes(sessions) });
   return (
     <View accessible role="heading" style={[layout.spacedRow, styles.weekHeader]}>
       <Overline>{formatWeek(monday, today)}</Overline>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { mondayOf } from '../../../functions/domain/dates';
+import { getMonday } from '../../../functions/domain/dates';
 import { summarizeWeek } from '../../../functions/domain/load';
 import { useToday } from '../../state/ClockContext';
 import { useIsDownloadingHistory, useRecords } from '../../state/useRecords';
@@ -12,7 +12,7 @@ import LoadFigure from './LoadFigure';
 
 function WeekCard(cardProps) {
   const sessions = useRecords('sessions');
-  const monday = mondayOf(useToday());
+  const monday = getMonday(useToday());
   const summary = useMemo(() => summarizeWeek(sessions, monday), [sessions, monday]);
   if (useIsDownloadingHistory()) return <Skeleton rowCount={1} />;
 

@@ -48,10 +48,10 @@ function WeekReport({ monday }) {
             label: 'Average RPE',
             value: summary.avgRpe === null ? '–' : formatDecimal(summary.avgRpe),
           },
-          { label: 'Sessions', value: summary.sessions },
+          { label: 'Sessions', value: summary.sessionCount },
         ]}
       />
-      {summary.sessions > 0 && (
+      {summary.sessionCount > 0 && (
         <SessionTypesCard sessions={filterSessionsBetween(sessions, monday, sunday)} />
       )}
       <TrendCard sessions={sessions} monday={monday} />

@@ -60,10 +60,10 @@ function BeltScreen({ navigation }) {
           { label: 'Start', value: formatInteger(sources.start) },
           { label: 'Training', value: formatInteger(sources.training) },
           {
-            label: formatCount(totals.competitions, 'event'),
+            label: formatCount(totals.competitionCount, 'event'),
             value: formatInteger(sources.competitions),
           },
-          { label: formatCount(totals.medals, 'medal'), value: formatInteger(sources.medals) },
+          { label: formatCount(totals.medalCount, 'medal'), value: formatInteger(sources.medals) },
         ]}
       />
       <BeltLadder standing={standing} />

@@ -48,14 +48,14 @@ function FocusBalanceScreen({ navigation }) {
         value={weekCount}
         onChange={setWeekCount}
       />
-      {balance.sessions > 0 ? (
+      {balance.sessionCount > 0 ? (
         <>
           <Card>
             <View style={[layout.spacedRow, layout.stack]}>
               <View accessible>
                 <Overline>Gym total</Overline>
                 <Text variant="figure">{formatInteger(balance.minutes)} min</Text>
-                <Caption>{`${formatInteger(balance.load)} load · ${formatCount(balance.sessions, 'session')}`}</Caption>
+                <Caption>{`${formatInteger(balance.load)} load · ${formatCount(balance.sessionCount, 'session')}`}</Caption>
               </View>
               <ChipGroup
                 label="Measure"

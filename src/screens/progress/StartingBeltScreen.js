@@ -1,4 +1,4 @@
-import { beltStanding } from '../../../functions/domain/belts';
+import { computeBeltStanding } from '../../../functions/domain/belts';
 import { formatCount } from '../../../functions/domain/formatting';
 import StartingBeltField from '../../components/belt/StartingBeltField';
 import FormFooter from '../../components/form/FormFooter';
@@ -19,7 +19,7 @@ function StartingBeltScreen() {
     onSubmit: (values) =>
       profile ? api.setStartingBelt(values) : api.addRole({ role: 'athlete', ...values }),
   });
-  const { belt, points } = beltStanding({ ...form.values, ...totals });
+  const { belt, points } = computeBeltStanding({ ...form.values, ...totals });
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DAYS_PER_WEEK, mondayOf, shiftDate } from '../../../functions/domain/dates';
+import { DAYS_PER_WEEK, getMonday, shiftDate } from '../../../functions/domain/dates';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import PeriodPager from '../../components/PeriodPager';
@@ -16,7 +16,7 @@ function WeeklyStatsScreen({ navigation }) {
   const today = useToday();
   const hasSessions = useRecords('sessions').length > 0;
   const [weekOffset, setWeekOffset] = useState(0);
-  const monday = shiftDate(mondayOf(today), weekOffset * DAYS_PER_WEEK);
+  const monday = shiftDate(getMonday(today), weekOffset * DAYS_PER_WEEK);
 
   const header = (
     <TabHeader title="Stats">

@@ -1,10 +1,14 @@
-import { applyChangeToTotals, countBeltTotals } from '../../../functions/domain/belts';
+import {
+  applyChangeToTotals,
+  countBeltTotals,
+  fromStoredTotals,
+} from '../../../functions/domain/belts';
 
 function addTotals(totals, otherTotals) {
   return {
     minutes: totals.minutes + otherTotals.minutes,
-    competitions: totals.competitions + otherTotals.competitions,
-    medals: totals.medals + otherTotals.medals,
+    competitionCount: totals.competitionCount + otherTotals.competitionCount,
+    medalCount: totals.medalCount + otherTotals.medalCount,
   };
 }
 
@@ -16,7 +20,9 @@ function addTotals(totals, otherTotals) {
 export function computeBeltTotals({ cache, outbox, lists, getVisibleRecord }) {
   const { isDownloaded, profile, totalsByMonth } = cache.getIndex();
   if (isDownloaded || !profile) {
-    const unloadedTotals = cache.listUnloadedMonths().map((month) => totalsByMonth[month]);
+    const unloadedTotals = cache
+      .listUnloadedMonths()
+      .map((month) => fromStoredTotals(totalsByMonth[month]));
     return unloadedTotals.reduce(addTotals, countBeltTotals(lists));
   }
   const changes = outbox.listItems().map(({ collection, id, base }) => ({
@@ -24,5 +30,5 @@ export function computeBeltTotals({ cache, outbox, lists, getVisibleRecord }) {
     before: cache.replica.getRecord(collection, id) ?? base,
     after: getVisibleRecord(collection, id),
   }));
-  return changes.reduce(applyChangeToTotals, profile.beltTotals);
+  return changes.reduce(applyChangeToTotals, fromStoredTotals(profile.beltTotals));
 }

@@ -1,4 +1,8 @@
-import { beltStanding, countBeltTotals } from '../../../functions/domain/belts.js';
+import {
+  computeBeltStanding,
+  countBeltTotals,
+  fromStoredTotals,
+} from '../../../functions/domain/belts.js';
 import { isInjuryActive } from '../../../functions/domain/injuries.js';
 import { buildJourneyEvents, compareJourneyEvents } from '../../../functions/domain/journey.js';
 import { sumLoadByDate, sumRollingLoad } from '../../../functions/domain/load.js';
@@ -11,7 +15,7 @@ export async function readStoredState(db, athleteId, today) {
   return {
     belt: profile.belt,
     points: profile.beltPoints,
-    beltTotals: profile.beltTotals,
+    beltTotals: fromStoredTotals(profile.beltTotals),
     rollingLoad: sumRollingLoad(profile.loadByDate, today),
     lastSessionDate: profile.lastSessionDate,
     activeInjuryCount: profile.activeInjuryCount,
@@ -26,7 +30,7 @@ export async function computeExpectedState(db, athleteId, today) {
     ['sessions', 'competitions', 'injuries'].map((name) => listRecords(db, name, athleteId)),
   );
   const beltTotals = countBeltTotals({ sessions, competitions });
-  const { belt, points } = beltStanding({ startingBelt, ...beltTotals });
+  const { belt, points } = computeBeltStanding({ startingBelt, ...beltTotals });
   const events = buildJourneyEvents({ startingBelt, sessions, competitions, injuries });
   const sessionDates = sessions.map((session) => session.localDate).sort();
   return {

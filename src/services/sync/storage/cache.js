@@ -1,4 +1,4 @@
-import { countBeltTotals } from '../../../../functions/domain/belts';
+import { countBeltTotals, toStoredTotals } from '../../../../functions/domain/belts';
 import {
   buildMonthEntries,
   EMPTY_INDEX,
@@ -79,7 +79,7 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
 
   async function writeMonthsAndIndex(months) {
     const entries = buildMonthEntries(replica, months);
-    const totals = entries.map(([month, entry]) => [month, countBeltTotals(entry)]);
+    const totals = entries.map(([month, entry]) => [month, toStoredTotals(countBeltTotals(entry))]);
     updateIndex({ totalsByMonth: { ...index.totalsByMonth, ...Object.fromEntries(totals) } });
     // Captured together with the entries and written after them: no cursor gets ahead of its rows.
     const nextIndex = index;
