@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // A request that no rule allows is denied. Cloud Functions bypass these rules.
-// Enum values and limits repeat functions/domain/constants.js; test/rules asserts that both agree.
+// Fields and limits repeat functions/domain/records/; test/rules asserts that both agree.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -36,8 +36,24 @@ service cloud.firestore {
 
     // Values
 
-    function hasExactFields(data, fields) {
-      return data.keys().toSet() == fields.toSet();
+    // An update keeps every stored field, and cannot change one that these rules do not list.
+    function changesOnly(fields) {
+      let changes = request.resource.data.diff(resource == null ? {} : resource.data);
+      return changes.removedKeys().size() == 0
+        && changes.affectedKeys().hasOnly(fields.concat(['updatedAt', 'writeIds']))
+        && request.resource.data.updatedAt == request.time
+        && areWriteIds(request.resource.data.get('writeIds', []));
+    }
+
+    // Read an optional field with get(field, default): documents of an earlier release lack it.
+    function hasFields(requiredFields, optionalFields) {
+      return request.resource.data.keys().hasAll(requiredFields)
+        && changesOnly(requiredFields.concat(optionalFields));
+    }
+
+    // The ids of a document's latest uploads, by which a phone recognizes one that it has sent.
+    function areWriteIds(value) {
+      return value is list && value.size() <= 20 && value.join('').matches('[A-Za-z0-9]{0,400}');
     }
 
     function isIntegerBetween(value, min, max) {
@@ -92,10 +108,14 @@ service cloud.firestore {
       return isCaller(resource.data.athleteId) || isCoachOf(resource.data.athleteId);
     }
 
+    // An upload reads its document first. Ids are random, so absence reveals nothing about anyone.
+    function isMissing() {
+      return request.auth != null && resource == null;
+    }
+
     function canSaveRecord() {
       return isAthlete(request.resource.data.athleteId)
-        && (resource == null || isCaller(resource.data.athleteId))
-        && request.resource.data.updatedAt == request.time;
+        && (resource == null || isCaller(resource.data.athleteId));
     }
 
     // A stale offline edit must fail instead of recreating a record that another phone deleted.
@@ -104,7 +124,7 @@ service cloud.firestore {
         || (isRecordId(recordId) && !exists(getTombstonePath(collection, recordId)));
     }
 
-    // The record may be absent: it never reached the server, or the batch is a replay.
+    // The record may be absent: it never reached the server, or another phone deleted it.
     function canDeleteRecord(collection, recordId) {
       return request.auth != null
         && (resource == null || isCaller(resource.data.athleteId))
@@ -152,10 +172,10 @@ service cloud.firestore {
       }
 
       function isValidSession(session) {
-        return hasExactFields(session, [
+        return hasFields([
             'athleteId', 'kind', 'judoType', 'gymFocus', 'cardioMode', 'distanceKm', 'startedAt',
-            'localDate', 'utcOffsetMin', 'durationMin', 'rpe', 'load', 'notes', 'updatedAt'
-          ])
+            'localDate', 'utcOffsetMin', 'durationMin', 'rpe', 'load', 'notes'
+          ], [])
           && hasValidChoices(session)
           && hasValidDistance(session)
           && hasValidStart(session)
@@ -165,8 +185,7 @@ service cloud.firestore {
           && isText(session.notes, 2000);
       }
 
-      // An open listener on a deleted session reports it as missing instead of as denied.
-      allow get: if request.auth != null && resource == null;
+      allow get: if isMissing();
       allow read: if canReadRecord();
       allow create, update: if canSaveRecord()
         && isValidSession(request.resource.data)
@@ -185,10 +204,10 @@ service cloud.firestore {
       }
 
       function isValidInjury(injury) {
-        return hasExactFields(injury, [
+        return hasFields([
             'athleteId', 'bodyPart', 'side', 'severity', 'status', 'onsetDate', 'expectedReturn',
-            'healedDate', 'notes', 'updatedAt'
-          ])
+            'healedDate', 'notes'
+          ], [])
           && hasValidSite(injury)
           && injury.severity in ['minor', 'moderate', 'severe']
           && injury.status in ['active', 'recovering', 'healed']
@@ -201,6 +220,7 @@ service cloud.firestore {
           && isText(injury.notes, 2000);
       }
 
+      allow get: if isMissing();
       allow read: if canReadRecord();
       allow create, update: if canSaveRecord()
         && isValidInjury(request.resource.data)
@@ -210,10 +230,10 @@ service cloud.firestore {
 
     match /competitions/{competitionId} {
       function isValidCompetition(competition) {
-        return hasExactFields(competition, [
+        return hasFields([
             'athleteId', 'name', 'date', 'level', 'weightClass', 'wins', 'losses', 'placing',
-            'notes', 'updatedAt'
-          ])
+            'notes'
+          ], [])
           && isRequiredText(competition.name, 100)
           && isPastDate(competition.date)
           && competition.level in ['club', 'regional', 'national', 'international']
@@ -224,6 +244,7 @@ service cloud.firestore {
           && isText(competition.notes, 2000);
       }
 
+      allow get: if isMissing();
       allow read: if canReadRecord();
       allow create, update: if canSaveRecord()
         && isValidCompetition(request.resource.data)
@@ -233,9 +254,7 @@ service cloud.firestore {
 
     match /checkIns/{checkInId} {
       function isValidCheckIn(checkIn) {
-        return hasExactFields(checkIn, [
-            'athleteId', 'date', 'sleep', 'energy', 'soreness', 'mood', 'stress', 'updatedAt'
-          ])
+        return hasFields(['athleteId', 'date', 'sleep', 'energy', 'soreness', 'mood', 'stress'], [])
           && isPastDate(checkIn.date)
           && checkInId == checkIn.athleteId + '_' + checkIn.date
           && isIntegerBetween(checkIn.sleep, 1, 5)
@@ -245,6 +264,7 @@ service cloud.firestore {
           && isIntegerBetween(checkIn.stress, 1, 5);
       }
 
+      allow get: if isMissing() && isOwnCheckInId(checkInId);
       allow read: if canReadRecord();
       allow create, update: if canSaveRecord() && isValidCheckIn(request.resource.data);
       allow delete: if canDeleteRecord('checkIns', checkInId);
@@ -252,7 +272,7 @@ service cloud.firestore {
 
     match /deletions/{tombstoneId} {
       function isValidTombstone(tombstone) {
-        return hasExactFields(tombstone, ['athleteId', 'collection', 'recordId', 'updatedAt'])
+        return hasFields(['athleteId', 'collection', 'recordId'], [])
           && tombstone.collection in ['sessions', 'injuries', 'competitions', 'checkIns']
           && isRecordId(tombstone.recordId)
           && (tombstone.collection != 'checkIns' || isOwnCheckInId(tombstone.recordId))
@@ -260,6 +280,7 @@ service cloud.firestore {
           && !existsAfter(getPath(tombstone.collection, tombstone.recordId));
       }
 
+      allow get: if isMissing() && tombstoneId[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
       allow read: if isCaller(resource.data.athleteId);
       allow create, update: if canSaveRecord() && isValidTombstone(request.resource.data);
     }
@@ -274,45 +295,50 @@ service cloud.firestore {
       function canSaveNote(note) {
         return isCurrentAuthor(note)
           && hasRole('isCoach')
-          && hasExactFields(note, [
-            'sessionId', 'athleteId', 'coachId', 'coachName', 'body', 'createdAt', 'updatedAt'
-          ])
+          && hasFields([
+            'sessionId', 'athleteId', 'coachId', 'coachName', 'body', 'createdAt'
+          ], [])
           && isRecordId(noteId)
           && isRecordId(note.sessionId)
           && get(getPath('sessions', note.sessionId)).data.athleteId == note.athleteId
           && isRequiredText(note.coachName, 60)
           && isRequiredText(note.body, 1000)
-          && isPastInstant(note.createdAt)
-          && note.updatedAt == request.time;
+          && isPastInstant(note.createdAt);
       }
 
+      allow get: if isMissing();
       allow read: if isCaller(resource.data.athleteId) || isCurrentAuthor(resource.data);
       allow create: if canSaveNote(request.resource.data);
-      // The outbox replays a write whose acknowledgement was lost.
-      allow update: if canSaveNote(request.resource.data)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['body', 'updatedAt']);
+      allow update: if canSaveNote(request.resource.data) && changesOnly(['body']);
     }
 
     // Accounts
 
     match /users/{uid} {
+      function isUnchanged(field) {
+        return request.resource.data.get(field, null) == resource.data.get(field, null);
+      }
+
+      // A cleared target is null.
+      function areFocusTargets(value) {
+        return value is map
+          && value.keys().hasOnly(listGymFocuses())
+          && value.values().hasOnly([null, 1, 2, 3, 4, 5, 6, 7]);
+      }
+
+      // Only changed settings are checked, so a value of a later release blocks no other setting.
       function hasValidSettings(user) {
-        return isRequiredText(user.displayName, 60)
-          && user.theme in ['navy', 'dark', 'light', 'forest', 'classic']
-          && (user.timeZone == null || isText(user.timeZone, 64))
-          && isUtcOffset(user.utcOffsetMin)
-          && user.focusTargets is map
-          && user.focusTargets.keys().hasOnly(listGymFocuses())
-          && user.focusTargets.values().hasOnly([1, 2, 3, 4, 5, 6, 7])
-          && user.updatedAt == request.time;
+        return (isUnchanged('displayName') || isRequiredText(user.displayName, 60))
+          && (isUnchanged('theme') || user.theme in ['navy', 'dark', 'light', 'forest', 'classic'])
+          && (user.get('timeZone', null) == null || isText(user.timeZone, 64))
+          && (isUnchanged('utcOffsetMin') || isUtcOffset(user.utcOffsetMin))
+          && (isUnchanged('focusTargets') || areFocusTargets(user.focusTargets));
       }
 
       allow get: if isCaller(uid);
       allow update: if isCaller(uid)
         && !isDeleting(resource.data)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly([
-          'displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets', 'updatedAt'
-        ])
+        && changesOnly(['displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets'])
         && hasValidSettings(request.resource.data);
     }
 

@@ -8,12 +8,10 @@ import {
   toLocalDate,
 } from '../../functions/domain/dates.js';
 import { createStartAt, moveStart } from '../../src/domain/sessionTime.js';
-import {
-  validateCheckIn,
-  validateCompetition,
-  validateInjury,
-  validateSession,
-} from '../../functions/domain/validation.js';
+import { validateCheckIn } from '../../functions/domain/records/checkIn.js';
+import { validateCompetition } from '../../functions/domain/records/competition.js';
+import { validateInjury } from '../../functions/domain/records/injury.js';
+import { validateSession } from '../../functions/domain/records/session.js';
 
 /** Returns the date `dayCount` days before today, in the time zone of this process. */
 export function getDateDaysAgo(dayCount) {
@@ -90,6 +88,7 @@ export function buildCompetition(fields) {
 }
 
 export function buildCheckIn(fields) {
-  const form = { sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2, ...fields };
-  return { date: fields.date ?? getDateDaysAgo(0), ...unwrapResult(validateCheckIn(form), fields) };
+  const today = getDateDaysAgo(0);
+  const form = { date: today, sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2, ...fields };
+  return unwrapResult(validateCheckIn(form, form.date), fields);
 }

@@ -1,15 +1,15 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { isInstantField } from '../../functions/domain/records/recordTypes.js';
 import { getCheckInId } from '../../functions/domain/wellness.js';
 import { addUpdatedAt } from '../../functions/shared/documents.js';
 import { buildCheckIn, buildCompetition, buildInjury, buildSession } from './records.mjs';
 
 const BATCH_SIZE = 500;
-const INSTANT_FIELDS = ['startedAt', 'createdAt'];
 
-function toDocument({ id, ...fields }) {
+function toDocument(collection, { id, ...fields }) {
   const document = addUpdatedAt(fields);
-  for (const field of INSTANT_FIELDS) {
-    if (field in fields) document[field] = Timestamp.fromMillis(fields[field]);
+  for (const field of Object.keys(fields)) {
+    if (isInstantField(collection, field)) document[field] = Timestamp.fromMillis(fields[field]);
   }
   return document;
 }
@@ -19,7 +19,7 @@ export async function writeRecords(db, collection, records) {
   for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
     const batch = db.batch();
     for (const record of records.slice(offset, offset + BATCH_SIZE)) {
-      batch.set(db.collection(collection).doc(record.id), toDocument(record));
+      batch.set(db.collection(collection).doc(record.id), toDocument(collection, record));
     }
     await batch.commit();
   }

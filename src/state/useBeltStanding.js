@@ -1,9 +1,10 @@
 import { computeBeltStanding } from '../../functions/domain/belts';
+import { selectBeltTotals } from './beltTotals';
 import { useRecordState } from './useRecords';
 
 /** Returns the domain's belt standing, with the `startingBelt` and `totals` behind it. */
 export function useBeltStanding() {
   const startingBelt = useRecordState((state) => state.profile.startingBelt);
-  const totals = useRecordState((state) => state.beltTotals);
+  const totals = useRecordState(selectBeltTotals);
   return { ...computeBeltStanding({ startingBelt, ...totals }), startingBelt, totals };
 }

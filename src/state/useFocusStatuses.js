@@ -5,11 +5,11 @@ import { findLastTrainedDates, sumFocusTotals } from '../../functions/domain/foc
 import { filterSessionsBetween } from '../../functions/domain/load';
 import { describeFocusStatus } from '../utils/focusText';
 import { useToday } from './ClockContext';
-import { useIsDownloadingHistory, useRecords, useUser } from './useRecords';
+import { useIsDownloadingHistory, useSessions, useUser } from './useRecords';
 
 /** Returns { [focus]: status text }, which is empty until the history has been downloaded. */
 export function useFocusStatuses() {
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const { focusTargets } = useUser();
   const isDownloadingHistory = useIsDownloadingHistory();
   const today = useToday();

@@ -8,6 +8,7 @@ import {
   useIsHistoryComplete,
   useProfile,
   useRecords,
+  useSessions,
 } from './useRecords';
 
 /**
@@ -18,7 +19,7 @@ export function useJourneyEvents() {
   const { queries } = useServices();
   const { uid } = useAccount();
   const { startingBelt } = useProfile();
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const competitions = useRecords('competitions');
   const injuries = useRecords('injuries');
   const isHistoryComplete = useIsHistoryComplete();

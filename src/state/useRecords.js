@@ -14,6 +14,10 @@ export function useRecords(collection) {
   return useRecordState((state) => state[collection]);
 }
 
+export function useSessions() {
+  return useRecords('sessions');
+}
+
 export function useRecord(collection, id) {
   return useRecordState((state) => state[collection].find((record) => record.id === id));
 }

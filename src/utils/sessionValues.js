@@ -1,6 +1,7 @@
 // Builds the form values that validateSession takes.
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
 import { parseDurationMin } from '../../functions/domain/parsing';
+import { getStart } from '../../functions/domain/records/session';
 import { createStart, moveStart } from '../domain/sessionTime';
 
 const DEFAULT_DURATION_MIN = 60;
@@ -21,10 +22,6 @@ export function createSessionValues(kind, recordState) {
     rpe: null,
     notes: '',
   };
-}
-
-function getStart({ startedAt, localDate, utcOffsetMin }) {
-  return { startedAt, localDate, utcOffsetMin };
 }
 
 /** Returns the fields that "Log again" copies from `session`. */
@@ -50,15 +47,4 @@ export function fillDefaultStart(values, { now, date }) {
   const startedAt = now - durationMin * MS_PER_MINUTE;
   const start = createStart(startedAt - (startedAt % START_ROUNDING_MS));
   return { ...values, start: date ? moveStart(start, { localDate: date }) : start };
-}
-
-export function toSessionValues(session) {
-  return {
-    ...toSessionTemplate(session),
-    start: getStart(session),
-    durationMin: String(session.durationMin),
-    distanceKm: String(session.distanceKm ?? ''),
-    rpe: session.rpe,
-    notes: session.notes,
-  };
 }

@@ -1,9 +1,7 @@
-import {
-  validateCheckIn,
-  validateCompetition,
-  validateInjury,
-  validateSession,
-} from '../../functions/domain/validation';
+import { validateCheckIn } from '../../functions/domain/records/checkIn';
+import { validateCompetition } from '../../functions/domain/records/competition';
+import { validateInjury } from '../../functions/domain/records/injury';
+import { validateSession } from '../../functions/domain/records/session';
 
 const TODAY = '2026-06-12';
 const NOW = Date.parse('2026-06-12T18:00Z');
@@ -141,13 +139,13 @@ describe('validateCompetition', () => {
 });
 
 describe('validateCheckIn', () => {
-  const FORM = { sleep: 1, energy: 2, soreness: 3, mood: 4, stress: 5 };
+  const FORM = { date: TODAY, sleep: 1, energy: 2, soreness: 3, mood: 4, stress: 5 };
 
   test('accepts scores from 1 to 5', () => {
-    expect(validateCheckIn(FORM)).toStrictEqual({ value: FORM });
+    expect(validateCheckIn(FORM, TODAY)).toStrictEqual({ value: FORM });
   });
 
   test.each([null, 0, 6, 2.5])('refuses the score %j', (mood) => {
-    expect(listInvalidFields(validateCheckIn({ ...FORM, mood }))).toEqual(['mood']);
+    expect(listInvalidFields(validateCheckIn({ ...FORM, mood }, TODAY))).toEqual(['mood']);
   });
 });

@@ -2,25 +2,13 @@
 import { deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { MS_PER_MINUTE, shiftDate, toDateAtOffset } from '../../functions/domain/dates.js';
 import { getCheckInId } from '../../functions/domain/wellness.js';
-import {
-  buildCheckIn,
-  buildCompetition,
-  buildInjury,
-  buildSession,
-  DEFAULT_DATE,
-} from '../functions/support/documents.mjs';
+import { buildCheckIn, BUILDERS, DEFAULT_DATE } from '../functions/support/documents.mjs';
 import { createId } from '../functions/support/project.mjs';
 import { seedUser } from '../functions/support/seeding.mjs';
 import { isAllowed, saveDocument, setUpRulesProject } from './support/rulesProject';
 
 const { adminDb, getClient } = setUpRulesProject();
 
-const BUILDERS = {
-  sessions: buildSession,
-  injuries: buildInjury,
-  competitions: buildCompetition,
-  checkIns: buildCheckIn,
-};
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 function createPath(collection, date) {

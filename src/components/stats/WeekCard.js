@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMonday } from '../../../functions/domain/dates';
 import { summarizeWeek } from '../../../functions/domain/load';
 import { useToday } from '../../state/ClockContext';
-import { useIsDownloadingHistory, useRecords } from '../../state/useRecords';
+import { useIsDownloadingHistory, useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import Card from '../Card';
 import Skeleton from '../feedback/Skeleton';
@@ -11,7 +11,7 @@ import DailyLoadChart from './DailyLoadChart';
 import LoadFigure from './LoadFigure';
 
 function WeekCard(cardProps) {
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const monday = getMonday(useToday());
   const summary = useMemo(() => summarizeWeek(sessions, monday), [sessions, monday]);
   if (useIsDownloadingHistory()) return <Skeleton rowCount={1} />;

@@ -7,7 +7,7 @@ import {
   summarizeWeek,
 } from '../../../functions/domain/load';
 import { useToday } from '../../state/ClockContext';
-import { useRecords } from '../../state/useRecords';
+import { useRecords, useSessions } from '../../state/useRecords';
 import { formatWeek } from '../../utils/dateText';
 import { describeComparison } from '../../utils/weekText';
 import Card from '../Card';
@@ -21,7 +21,7 @@ import TrendCard from './TrendCard';
 
 function WeekReport({ monday }) {
   const today = useToday();
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const injuries = useRecords('injuries');
   const sunday = shiftDate(monday, 6);
   const isWeekInProgress = today <= sunday;

@@ -4,7 +4,7 @@ import { useFeedback } from '../../state/FeedbackContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useUser } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
-import { describeDemotion, joinSentences } from '../../utils/changeWarnings';
+import { describeDemotion, joinSentences } from '../../state/changeWarnings';
 import { PARTLY_DELETED_MESSAGE } from '../../utils/errorMessages';
 import Button from '../Button';
 import Caption from '../Caption';

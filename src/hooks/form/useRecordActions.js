@@ -5,7 +5,7 @@ import {
   describeNewOverlap,
   joinSentences,
   previewBelts,
-} from '../../utils/changeWarnings';
+} from '../../state/changeWarnings';
 import { RECORD_NAMES } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
@@ -21,7 +21,8 @@ export function useRecordActions(collection) {
     preferences.updateValue({ promotion: { belt, recordId, isAcknowledged: false } });
   }
 
-  async function saveRecord(record) {
+  /** `viewedRecord` is the version that the edit started from, by default the current one. */
+  async function saveRecord(record, viewedRecord) {
     const state = records.getState();
     const before = state[collection].find(({ id }) => id === record.id) ?? null;
     const change = { collection, before, after: record };
@@ -38,7 +39,7 @@ export function useRecordActions(collection) {
     };
     if (message && !(await confirmAction(confirmation))) return false;
 
-    await records.saveRecord(collection, record);
+    await records.saveRecord(collection, record, viewedRecord);
     if (!before) playSuccessHaptic();
     if (isHigherBelt(belts.nextBelt, belts.currentBelt)) recordPromotion(belts.nextBelt, record.id);
     return true;
@@ -51,7 +52,7 @@ export function useRecordActions(collection) {
       message: joinSentences([describeDemotion(records.getState(), change), 'You can’t undo it.']),
       confirmLabel: 'Delete',
     });
-    if (isConfirmed) await records.deleteRecord(collection, record.id);
+    if (isConfirmed) await records.deleteRecord(collection, record.id, record);
     return isConfirmed;
   }
 

@@ -7,27 +7,26 @@ import { useScreenForm } from './useScreenForm';
 
 /**
  * A useScreenForm that adds or edits one record. Without `recordId`, it generates an id.
- * `toValues(record)` receives undefined for a new record. `onSaved(id)` defaults to going back.
+ * `toValues(record)` receives null for a new record. `onSaved(id)` defaults to going back.
  */
 export function useRecordForm({ collection, recordId, toValues, validate, onSaved }) {
   const { records } = useAccount();
   const actions = useRecordActions(collection);
   const [id] = useState(() => recordId ?? records.createId());
-  const currentRecord = useRecord(collection, id);
-  // Keeps the form filled if another phone deletes the record during the edit.
-  const [openedRecord] = useState(currentRecord);
-  const record = currentRecord ?? openedRecord;
+  const storedRecord = useRecord(collection, id);
+  // Fixed at mount: a change that another phone makes during the edit was never in view.
+  const [viewedRecord] = useState(storedRecord ?? null);
 
   const form = useScreenForm({
-    initialValues: toValues(record),
+    initialValues: toValues(viewedRecord),
     validate,
-    onSubmit: (fields) => actions.saveRecord({ ...fields, id }),
+    onSubmit: (fields) => actions.saveRecord({ ...fields, id }, viewedRecord),
     onDone: onSaved && (() => onSaved(id)),
   });
 
   const [deleteRecord] = useAsyncAction(async () => {
-    if (await actions.deleteRecord(record)) form.leaveScreen();
+    if (await actions.deleteRecord(viewedRecord)) form.leaveScreen();
   });
 
-  return { ...form, openedRecord: openedRecord && record, deleteRecord };
+  return { ...form, storedRecord, deleteRecord };
 }

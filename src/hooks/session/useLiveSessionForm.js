@@ -8,7 +8,7 @@ import {
   isTooShort,
   pauseTimer,
 } from '../../domain/timer';
-import { validateSession } from '../../../functions/domain/validation';
+import { validateSession } from '../../../functions/domain/records/session';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useForm } from '../form/useForm';
 import { useLiveSessionActions } from './useLiveSession';

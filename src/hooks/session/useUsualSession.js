@@ -3,13 +3,13 @@ import { findUnloggedSlots } from '../../domain/usualSessions';
 import { usePreference } from '../../state/AccountContext';
 import { useNow } from '../../state/ClockContext';
 import { useLiveSession } from './useLiveSession';
-import { useIsDownloadingHistory, useRecords } from '../../state/useRecords';
+import { useIsDownloadingHistory, useSessions } from '../../state/useRecords';
 
 const MAX_DISMISSED_KEYS = 20;
 
 /** Returns the latest usual `slot` that has passed unlogged, or undefined. */
 export function useUsualSession() {
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const now = useNow();
   const [dismissedKeys, setDismissedKeys] = usePreference('dismissedSlotKeys');
   const hasLiveSession = useLiveSession(Boolean);

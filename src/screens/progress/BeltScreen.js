@@ -16,12 +16,12 @@ import StatTiles from '../../components/StatTiles';
 import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
 import { useBeltStanding } from '../../state/useBeltStanding';
-import { useIsHistoryComplete, useRecords } from '../../state/useRecords';
+import { useIsHistoryComplete, useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 
 function Outlook({ standing: { nextBelt, pointsToNext } }) {
   const today = useToday();
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const isHistoryComplete = useIsHistoryComplete();
   if (!nextBelt)
     return (

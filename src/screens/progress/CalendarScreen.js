@@ -8,7 +8,7 @@ import TabHeader from '../../components/screen/TabHeader';
 import SyncNotice from '../../components/sync/SyncNotice';
 import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
-import { useIsHistoryComplete, useRecords } from '../../state/useRecords';
+import { useIsHistoryComplete, useRecords, useSessions } from '../../state/useRecords';
 
 function EmptyDay({ isFuture, onLogSession }) {
   if (!useIsHistoryComplete()) return <Skeleton rowCount={1} />;
@@ -29,7 +29,7 @@ function CalendarScreen({ navigation }) {
   const [pickedDate, setPickedDate] = useState(null);
   const selectedDate = pickedDate ?? today;
   const records = {
-    sessions: useRecords('sessions'),
+    sessions: useSessions(),
     competitions: useRecords('competitions'),
     injuries: useRecords('injuries'),
   };

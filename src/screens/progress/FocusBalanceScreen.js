@@ -17,7 +17,7 @@ import SyncNotice from '../../components/sync/SyncNotice';
 import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
 import { useFocusStatuses } from '../../state/useFocusStatuses';
-import { useRecords } from '../../state/useRecords';
+import { useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { describeLeastRecentFocus } from '../../utils/focusText';
 import { toOptions } from '../../utils/options';
@@ -30,7 +30,7 @@ const METRIC_OPTIONS = toOptions({ minutes: 'Minutes', load: 'Load' });
 
 function FocusBalanceScreen({ navigation }) {
   const today = useToday();
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const statuses = useFocusStatuses();
   const [weekCount, setWeekCount] = useState(8);
   const [metric, setMetric] = useState('minutes');

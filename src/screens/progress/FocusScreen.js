@@ -9,13 +9,13 @@ import Screen from '../../components/screen/Screen';
 import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import Text from '../../components/Text';
-import { useRecords } from '../../state/useRecords';
+import { useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { FOCUS_GUIDES } from '../../utils/focusText';
 
 function FocusScreen({ navigation, route }) {
   const { focus } = route.params;
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const focusSessions = useMemo(
     () => sessions.filter((session) => session.gymFocus.includes(focus)),
     [sessions, focus],

@@ -4,7 +4,7 @@ import Screen from '../../components/screen/Screen';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
-import { useRecords } from '../../state/useRecords';
+import { useRecords, useSessions } from '../../state/useRecords';
 import { formatWeekRange } from '../../utils/dateText';
 
 function InsightCard({ insight }) {
@@ -27,7 +27,7 @@ function InsightCard({ insight }) {
 }
 
 function InsightsScreen({ navigation }) {
-  const hasSessions = useRecords('sessions').length > 0;
+  const hasSessions = useSessions().length > 0;
   return (
     <Screen title="Insights" hasList>
       <List

@@ -13,16 +13,14 @@ import { useToday } from '../../state/ClockContext';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useBeltStanding } from '../../state/useBeltStanding';
-import { useIsHistoryComplete, useRecords, useUser } from '../../state/useRecords';
+import { useIsHistoryComplete, useRecords, useSessions, useUser } from '../../state/useRecords';
 
 function ShareCardScreen() {
   const { sharing } = useServices();
   const { displayName } = useUser();
   const standing = useBeltStanding();
   const month = toMonth(useToday());
-  const monthSessions = useRecords('sessions').filter(({ localDate }) =>
-    localDate.startsWith(month),
-  );
+  const monthSessions = useSessions().filter(({ localDate }) => localDate.startsWith(month));
   const latestMedal = useRecords('competitions').find(hasMedal);
   const cardRef = useRef(null);
   const [shareCard, isSharing] = useAsyncAction(() =>

@@ -4,6 +4,7 @@ import StartingBeltField from '../../components/belt/StartingBeltField';
 import FormFooter from '../../components/form/FormFooter';
 import Screen from '../../components/screen/Screen';
 import Text from '../../components/Text';
+import { selectBeltTotals } from '../../state/beltTotals';
 import { useServices } from '../../state/ServicesContext';
 import { useProfile, useRecordState } from '../../state/useRecords';
 import { useScreenForm } from '../../hooks/form/useScreenForm';
@@ -12,7 +13,7 @@ import { useScreenForm } from '../../hooks/form/useScreenForm';
 function StartingBeltScreen() {
   const { api } = useServices();
   const profile = useProfile();
-  const totals = useRecordState((state) => state.beltTotals);
+  const totals = useRecordState(selectBeltTotals);
   const form = useScreenForm({
     initialValues: { startingBelt: profile?.startingBelt ?? 'white' },
     validate: (values) => ({ value: values }),

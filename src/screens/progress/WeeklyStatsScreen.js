@@ -9,12 +9,12 @@ import WeekReport from '../../components/stats/WeekReport';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useToday } from '../../state/ClockContext';
-import { useRecords } from '../../state/useRecords';
+import { useSessions } from '../../state/useRecords';
 import { formatWeekRange } from '../../utils/dateText';
 
 function WeeklyStatsScreen({ navigation }) {
   const today = useToday();
-  const hasSessions = useRecords('sessions').length > 0;
+  const hasSessions = useSessions().length > 0;
   const [weekOffset, setWeekOffset] = useState(0);
   const monday = shiftDate(getMonday(today), weekOffset * DAYS_PER_WEEK);
 

@@ -1,6 +1,6 @@
 import { WELLNESS_ITEMS } from '../../../functions/domain/constants';
 import { WELLNESS_LABELS } from '../../../functions/domain/labels';
-import { validateCheckIn } from '../../../functions/domain/validation';
+import { validateCheckIn } from '../../../functions/domain/records/checkIn';
 import { getCheckInId } from '../../../functions/domain/wellness';
 import FormFooter from '../../components/form/FormFooter';
 import ScoreField from '../../components/records/ScoreField';
@@ -29,10 +29,7 @@ function CheckInScreen({ route }) {
     collection: 'checkIns',
     recordId: getCheckInId(useAccount().uid, date),
     toValues,
-    validate(values) {
-      const { value, errors } = validateCheckIn(values);
-      return errors ? { errors } : { value: { ...value, date } };
-    },
+    validate: (values) => validateCheckIn({ ...values, date }, date),
   });
 
   return (
@@ -48,7 +45,7 @@ function CheckInScreen({ route }) {
           {...form.bindField(item)}
         />
       ))}
-      {form.openedRecord && <SyncStatus record={form.openedRecord} />}
+      {form.storedRecord && <SyncStatus record={form.storedRecord} />}
     </Screen>
   );
 }

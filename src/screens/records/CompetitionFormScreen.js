@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LEVEL_LABELS, PLACING_LABELS } from '../../../functions/domain/labels';
-import { validateCompetition } from '../../../functions/domain/validation';
+import {
+  toCompetitionValues,
+  validateCompetition,
+} from '../../../functions/domain/records/competition';
 import ChipGroup from '../../components/ChipGroup';
 import DeleteButton from '../../components/DeleteButton';
 import ChoiceField from '../../components/form/ChoiceField';
@@ -54,9 +57,7 @@ function CompetitionFormScreen({ route }) {
     collection: 'competitions',
     recordId,
     toValues: (competition) =>
-      competition
-        ? { ...competition, wins: String(competition.wins), losses: String(competition.losses) }
-        : { ...NEW_COMPETITION, date: openedDate },
+      competition ? toCompetitionValues(competition) : { ...NEW_COMPETITION, date: openedDate },
     validate: (values) => validateCompetition(values, today),
   });
 

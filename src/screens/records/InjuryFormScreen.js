@@ -6,7 +6,7 @@ import {
   INJURY_STATUS_LABELS,
   SEVERITY_LABELS,
 } from '../../../functions/domain/labels';
-import { validateInjury } from '../../../functions/domain/validation';
+import { validateInjury } from '../../../functions/domain/records/injury';
 import DeleteButton from '../../components/DeleteButton';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';

@@ -8,7 +8,7 @@ import TabHeader from '../../components/screen/TabHeader';
 import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
-import { useRecords } from '../../state/useRecords';
+import { useSessions } from '../../state/useRecords';
 import { toOptions } from '../../utils/options';
 import { searchSessions } from '../../utils/sessionSearch';
 
@@ -18,7 +18,7 @@ const FULL_SCREEN_ROW_COUNT = 10;
 const NO_FILTER = { kind: 'all', searchText: '' };
 
 function LogScreen({ navigation }) {
-  const sessions = useRecords('sessions');
+  const sessions = useSessions();
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const matchingSessions = useMemo(

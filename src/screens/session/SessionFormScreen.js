@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { KIND_LABELS } from '../../../functions/domain/labels';
-import { validateSession } from '../../../functions/domain/validation';
+import { toSessionValues, validateSession } from '../../../functions/domain/records/session';
 import FormFooter from '../../components/form/FormFooter';
 import Screen from '../../components/screen/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -13,11 +13,7 @@ import StartField from '../../components/session/StartField';
 import { useAccount } from '../../state/AccountContext';
 import { useRecordForm } from '../../hooks/form/useRecordForm';
 import { toOptions } from '../../utils/options';
-import {
-  createPastSessionValues,
-  fillDefaultStart,
-  toSessionValues,
-} from '../../utils/sessionValues';
+import { createPastSessionValues, fillDefaultStart } from '../../utils/sessionValues';
 
 const KIND_OPTIONS = toOptions(KIND_LABELS);
 

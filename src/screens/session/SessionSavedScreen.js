@@ -14,12 +14,15 @@ import SessionTags from '../../components/session/SessionTags';
 import WeekCard from '../../components/stats/WeekCard';
 import SyncStatus from '../../components/sync/SyncStatus';
 import { useDurationDraft } from '../../hooks/session/useDurationDraft';
+import { selectBeltTotals } from '../../state/beltTotals';
 import { useRecord, useRecordState } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 
 function SavedSession({ session }) {
   const navigation = useNavigation();
-  const earnedPoints = useRecordState((state) => countSessionPoints(session, state.beltTotals));
+  const earnedPoints = useRecordState((state) =>
+    countSessionPoints(session, selectBeltTotals(state)),
+  );
   const durationDraft = useDurationDraft(session);
 
   async function openEditor() {

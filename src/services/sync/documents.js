@@ -1,4 +1,5 @@
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes';
 
 const INSTANT_FIELDS = ['startedAt', 'createdAt'];
 
@@ -10,9 +11,10 @@ function mapValues(object, mapValue) {
 
 /** Returns the plain record of a document snapshot: with `id`, and instants in epoch ms. */
 export function toRecord(snapshot) {
-  return mapValues({ ...snapshot.data(), id: snapshot.id }, (value) =>
+  const record = mapValues({ ...snapshot.data(), id: snapshot.id }, (value) =>
     value instanceof Timestamp ? Math.floor(value.toMillis()) : value,
   );
+  return applyRecordDefaults(snapshot.ref.parent.id, record);
 }
 
 /** Returns a record without its sync metadata, and with null for undefined, which Firestore refuses. */

@@ -1,45 +1,41 @@
 // Builders of valid documents, without `updatedAt`. Both Firestore SDKs store a Date as a Timestamp.
 import { computeLoad } from '../../../functions/domain/load.js';
+import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes.js';
 
 export const DEFAULT_DATE = '2025-06-04';
 
 export function buildSession(athleteId, overrides = {}) {
   const { kind = 'training', localDate = DEFAULT_DATE, durationMin = 60, rpe = 6 } = overrides;
-  return {
+  return applyRecordDefaults('sessions', {
     athleteId,
     kind,
     judoType: kind === 'training' ? 'randori' : null,
     gymFocus: kind === 'gym' ? ['hypertrophy'] : [],
     cardioMode: kind === 'cardio' ? 'run' : null,
-    distanceKm: null,
     startedAt: new Date(localDate),
     localDate,
     utcOffsetMin: 0,
     durationMin,
     rpe,
     load: computeLoad({ durationMin, rpe }),
-    notes: '',
     ...overrides,
-  };
+  });
 }
 
 export function buildInjury(athleteId, overrides = {}) {
-  return {
+  return applyRecordDefaults('injuries', {
     athleteId,
     bodyPart: 'knee',
-    side: null,
     severity: 'minor',
     status: 'active',
     onsetDate: DEFAULT_DATE,
-    expectedReturn: null,
     healedDate: overrides.status === 'healed' ? DEFAULT_DATE : null,
-    notes: '',
     ...overrides,
-  };
+  });
 }
 
 export function buildCompetition(athleteId, overrides = {}) {
-  return {
+  return applyRecordDefaults('competitions', {
     athleteId,
     name: 'Regional Open',
     date: DEFAULT_DATE,
@@ -48,17 +44,33 @@ export function buildCompetition(athleteId, overrides = {}) {
     wins: 1,
     losses: 2,
     placing: 'dnp',
-    notes: '',
     ...overrides,
-  };
+  });
 }
 
 export function buildCheckIn(athleteId, overrides = {}) {
   const scores = { sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2 };
-  return { athleteId, date: DEFAULT_DATE, ...scores, ...overrides };
+  return applyRecordDefaults('checkIns', {
+    athleteId,
+    date: DEFAULT_DATE,
+    ...scores,
+    ...overrides,
+  });
 }
 
 /** `fields` must include sessionId, athleteId and coachId. */
 export function buildCoachNote(fields) {
-  return { coachName: 'Sensei', body: 'Good grips.', createdAt: new Date(DEFAULT_DATE), ...fields };
+  return applyRecordDefaults('coachNotes', {
+    coachName: 'Sensei',
+    body: 'Good grips.',
+    createdAt: new Date(DEFAULT_DATE),
+    ...fields,
+  });
 }
+
+export const BUILDERS = {
+  sessions: buildSession,
+  injuries: buildInjury,
+  competitions: buildCompetition,
+  checkIns: buildCheckIn,
+};

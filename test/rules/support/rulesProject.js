@@ -6,6 +6,10 @@ import { openProject } from '../../functions/support/project.mjs';
 
 const RULES_PATH = join(__dirname, '../../../firestore.rules');
 
+export function readRules() {
+  return readFileSync(RULES_PATH, 'utf8');
+}
+
 /** Opens an isolated project with firestore.rules for the duration of a test file. */
 export function setUpRulesProject() {
   const { projectId, db, close } = openProject();
@@ -15,7 +19,7 @@ export function setUpRulesProject() {
   beforeAll(async () => {
     // The SDK logs a warning for each denied write.
     setLogLevel('error');
-    const firestore = { rules: readFileSync(RULES_PATH, 'utf8') };
+    const firestore = { rules: readRules() };
     environment = await initializeTestEnvironment({ projectId, firestore });
   });
   afterAll(() => Promise.all([environment.cleanup(), close()]));

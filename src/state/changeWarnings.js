@@ -5,9 +5,12 @@ import {
   isHigherBelt,
 } from '../../functions/domain/belts';
 import { findOverlappingSession } from '../domain/sessionTime';
-import { describeSessionSlot } from './sessionText';
+import { describeSessionSlot } from '../utils/sessionText';
+import { selectBeltTotals } from './beltTotals';
 
-export function previewBelts({ profile, beltTotals }, change) {
+export function previewBelts(state, change) {
+  const { profile } = state;
+  const beltTotals = selectBeltTotals(state);
   const getBelt = (totals) =>
     computeBeltStanding({ startingBelt: profile.startingBelt, ...totals }).belt;
   return {

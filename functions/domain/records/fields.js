@@ -1,0 +1,19 @@
+// A field definition has any of these properties:
+// - default: the value of an absent field, or a function that computes it from the record
+// - options, itemOptions, range, length: the allowed values, list items, integers or text length
+// - isInstant: epoch milliseconds in a record, and a Timestamp in Firestore
+// - derive(record): computes the value from other fields, so it never conflicts
+// - isJoinable: text of which a conflict can keep both versions
+import { LIMITS } from '../constants.js';
+
+export const NOTES_FIELD = { length: LIMITS.notes, default: '', isJoinable: true };
+
+/** Fills in absent fields in the order of `fields`. Fields that `fields` lacks are kept. */
+export function applyFieldDefaults(fields, storedRecord) {
+  const record = { ...storedRecord };
+  for (const [field, { default: defaultValue }] of Object.entries(fields)) {
+    if (record[field] !== undefined || defaultValue === undefined) continue;
+    record[field] = typeof defaultValue === 'function' ? defaultValue(record) : defaultValue;
+  }
+  return record;
+}

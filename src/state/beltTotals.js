@@ -1,0 +1,4 @@
+/** Returns the belt totals of the record store's `state`. */
+export function selectBeltTotals(state) {
+  return state.beltTotals;
+}
