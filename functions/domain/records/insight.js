@@ -5,8 +5,11 @@ export const INSIGHT = {
   isDeletionFinal: false,
   fields: {
     weekStart: {},
+    headline: { default: null },
     body: { default: '' },
     metrics: { default: null },
+    // True if the log has changed and the insight is too old to be rewritten.
+    isOutdated: { default: false },
     status: {},
     attemptCount: {},
     createdAt: { isInstant: true },
