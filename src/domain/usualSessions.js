@@ -87,7 +87,8 @@ function fillsSlot(session, slot, slots) {
   );
 }
 
-function listUnloggedSlots(sessions, date) {
+/** Returns the usual slots of `date`, past or future, that no session fills. */
+export function listUnloggedSlots(sessions, date) {
   const slots = listSlots(sessions, date);
   const loggedSessions = filterSessionsBetween(sessions, date, date);
   return slots.filter(
