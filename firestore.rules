@@ -140,15 +140,45 @@ service cloud.firestore {
       return ['hypertrophy', 'explosivity', 'maxStrength', 'cardio', 'mobility'];
     }
 
+    function listSports() {
+      return [
+        'judo', 'bjj', 'wrestling', 'sambo', 'mma', 'boxing', 'kickboxing', 'karate', 'taekwondo',
+        'other'
+      ];
+    }
+
+    function isDistinctList(value, options) {
+      return value is list && value.hasOnly(options) && value.size() == value.toSet().size();
+    }
+
     match /sessions/{sessionId} {
+      function listTrainingTypes(sport) {
+        return sport in ['boxing', 'kickboxing', 'karate', 'taekwondo']
+          ? ['randori', 'uchikomi', 'technique', 'other']
+          : ['randori', 'uchikomi', 'newaza', 'technique', 'other'];
+      }
+
+      function hasValidTrainingFields(session) {
+        let sport = session.get('sport', 'judo');
+        let types = [session.judoType].concat(session.get('extraTypes', []));
+        return sport in listSports()
+          && isDistinctList(types, listTrainingTypes(sport))
+          && (session.get('rounds', null) == null || isIntegerBetween(session.rounds, 1, 50));
+      }
+
+      function hasNoTrainingFields(session) {
+        return session.get('sport', null) == null
+          && session.judoType == null
+          && session.get('extraTypes', []) == []
+          && session.get('rounds', null) == null;
+      }
+
       function hasValidChoices(session) {
         return session.kind in ['training', 'gym', 'cardio']
           && (session.kind == 'training'
-            ? session.judoType in ['randori', 'uchikomi', 'newaza', 'technique', 'other']
-            : session.judoType == null)
-          && session.gymFocus is list
-          && session.gymFocus.hasOnly(listGymFocuses())
-          && session.gymFocus.size() == session.gymFocus.toSet().size()
+            ? hasValidTrainingFields(session)
+            : hasNoTrainingFields(session))
+          && isDistinctList(session.gymFocus, listGymFocuses())
           && (session.kind == 'gym') == (session.gymFocus.size() > 0)
           && (session.kind == 'cardio'
             ? session.cardioMode in ['run', 'bike', 'row', 'swim', 'other']
@@ -163,6 +193,14 @@ service cloud.firestore {
             && session.distanceKm <= 1000);
       }
 
+      // The seconds round to the minutes. Any time under 90 seconds counts as 1 minute.
+      function hasValidSeconds(session) {
+        let minSeconds = session.durationMin == 1 ? 1 : session.durationMin * 60 - 30;
+        return session.get('durationSec', null) == null
+          || (session.kind == 'cardio'
+            && isIntegerBetween(session.durationSec, minSeconds, session.durationMin * 60 + 29));
+      }
+
       function hasValidStart(session) {
         return isPastInstant(session.startedAt)
           && isUtcOffset(session.utcOffsetMin)
@@ -175,11 +213,12 @@ service cloud.firestore {
         return hasFields([
             'athleteId', 'kind', 'judoType', 'gymFocus', 'cardioMode', 'distanceKm', 'startedAt',
             'localDate', 'utcOffsetMin', 'durationMin', 'rpe', 'load', 'notes'
-          ], [])
+          ], ['sport', 'extraTypes', 'rounds', 'durationSec'])
           && hasValidChoices(session)
           && hasValidDistance(session)
           && hasValidStart(session)
           && isIntegerBetween(session.durationMin, 1, 600)
+          && hasValidSeconds(session)
           && isIntegerBetween(session.rpe, 1, 10)
           && session.load == session.durationMin * session.rpe
           && isText(session.notes, 2000);
@@ -332,13 +371,18 @@ service cloud.firestore {
           && (isUnchanged('theme') || user.theme in ['navy', 'dark', 'light', 'forest', 'classic'])
           && (user.get('timeZone', null) == null || isText(user.timeZone, 64))
           && (isUnchanged('utcOffsetMin') || isUtcOffset(user.utcOffsetMin))
-          && (isUnchanged('focusTargets') || areFocusTargets(user.focusTargets));
+          && (isUnchanged('focusTargets') || areFocusTargets(user.focusTargets))
+          && (isUnchanged('sports')
+            || (isDistinctList(user.sports, listSports()) && user.sports.size() > 0))
+          && (isUnchanged('units') || user.units in ['metric', 'imperial']);
       }
 
       allow get: if isCaller(uid);
       allow update: if isCaller(uid)
         && !isDeleting(resource.data)
-        && changesOnly(['displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets'])
+        && changesOnly([
+          'displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets', 'sports', 'units'
+        ])
         && hasValidSettings(request.resource.data);
     }
 

@@ -3,6 +3,22 @@
 export const THEMES = ['navy', 'dark', 'light', 'forest', 'classic'];
 export const DEFAULT_THEME = 'navy';
 
+export const UNIT_SYSTEMS = ['metric', 'imperial'];
+
+export const SPORTS = [
+  'judo',
+  'bjj',
+  'wrestling',
+  'sambo',
+  'mma',
+  'boxing',
+  'kickboxing',
+  'karate',
+  'taekwondo',
+  'other',
+];
+export const DEFAULT_SPORT = 'judo';
+
 export const SESSION_KINDS = ['training', 'gym', 'cardio'];
 export const JUDO_TYPES = ['randori', 'uchikomi', 'newaza', 'technique', 'other'];
 export const GYM_FOCUSES = ['hypertrophy', 'explosivity', 'maxStrength', 'cardio', 'mobility'];
@@ -44,6 +60,7 @@ export const TEAM_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 export const LIMITS = {
   durationMin: { min: 1, max: 600 },
   rpe: { min: 1, max: 10 },
+  rounds: { min: 1, max: 50 },
   distanceKm: { max: 1000 },
   bouts: { min: 0, max: 30 },
   wellnessScore: { min: 1, max: 5 },

@@ -2,6 +2,19 @@
 
 export const KIND_LABELS = { training: 'Training', gym: 'Gym', cardio: 'Cardio' };
 
+export const SPORT_LABELS = {
+  judo: 'Judo',
+  bjj: 'BJJ',
+  wrestling: 'Wrestling',
+  sambo: 'Sambo',
+  mma: 'MMA',
+  boxing: 'Boxing',
+  kickboxing: 'Kickboxing / Muay Thai',
+  karate: 'Karate',
+  taekwondo: 'Taekwondo',
+  other: 'Other sport',
+};
+
 export const JUDO_TYPE_LABELS = {
   randori: 'Randori',
   uchikomi: 'Uchi-komi',

@@ -1,8 +1,11 @@
 // Each parser takes text as typed and returns { value } or { error }. `error` is shown to the user.
 import { LIMITS, TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from './constants.js';
+import { formatInteger } from './formatting.js';
+import { convertFromKm, convertToKm, DISTANCE_UNITS } from './units.js';
 
 // Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali keypads.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 /** Converts full-width characters and non-Latin digits to ASCII, and trims. */
@@ -22,21 +25,35 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
-/** Empty text gives { value: null }. */
-export function parseDistanceKm(text) {
+function findDistanceUnit(unitText) {
+  return Object.keys(DISTANCE_UNITS).find((unit) => DISTANCE_UNITS[unit].pattern.test(unitText));
+}
+
+/**
+ * Returns kilometres. A number typed with no unit is in `defaultUnit`, a key of DISTANCE_UNITS.
+ * Empty text gives { value: null }.
+ */
+export function parseDistanceKm(text, defaultUnit = 'km') {
   const input = normalizeInput(text);
   if (input === '') return { value: null };
 
-  const digits = input.replace(/\s*km$/i, '');
-  if (!/^[-−]?[\d.,]+$/.test(digits) || !/\d/.test(digits)) {
-    return { error: 'Enter the distance as a number of kilometres, like 4.3.' };
+  const [, numberText = '', unitText] = input.match(/^([-−]?[\d.,]+)\s*([a-z]*)$/i) ?? [];
+  const unit = unitText ? findDistanceUnit(unitText) : defaultUnit;
+  if (!unit || !/\d/.test(numberText)) {
+    const { name, example } = DISTANCE_UNITS[defaultUnit];
+    return { error: `Enter the distance as a number of ${name}, like ${example}.` };
   }
+  const isGrouped = DISTANCE_UNITS[unit].isShort && GROUPED_INTEGER_PATTERN.test(numberText);
+  const digits = isGrouped ? numberText.replace(/[.,]/g, '') : numberText;
   if (/[.,].*[.,]/.test(digits)) {
     return { error: 'Use only one decimal separator, like 4.3 or 4,3.' };
   }
-  const value = Number(digits.replace(',', '.').replace('−', '-'));
-  if (value <= 0) return { error: 'The distance must be more than 0 km.' };
-  if (value > LIMITS.distanceKm.max) return { error: 'The distance can be 1,000 km at most.' };
+  const value = convertToKm(Number(digits.replace(',', '.').replace('−', '-')), unit);
+  if (value <= 0) return { error: `The distance must be more than 0 ${unit}.` };
+  if (value > LIMITS.distanceKm.max) {
+    const maxDistance = Math.floor(convertFromKm(LIMITS.distanceKm.max, unit));
+    return { error: `The distance can be ${formatInteger(maxDistance)} ${unit} at most.` };
+  }
   return { value };
 }
 
@@ -56,6 +73,14 @@ export function parseBoutCount(text) {
   const { min, max } = LIMITS.bouts;
   const error = `Enter a whole number, from ${min} to ${max}.`;
   return parseInteger(normalizeInput(text) || '0', LIMITS.bouts, error);
+}
+
+/** Empty text and 0 give { value: null }. */
+export function parseRoundCount(text) {
+  const input = normalizeInput(text);
+  if (/^0*$/.test(input)) return { value: null };
+  const { min, max } = LIMITS.rounds;
+  return parseInteger(input, LIMITS.rounds, `Enter whole rounds, from ${min} to ${max}.`);
 }
 
 export function parseTeamCode(text) {

@@ -1,40 +1,77 @@
 // Builds the form values that validateSession takes.
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
 import { parseDurationMin } from '../../functions/domain/parsing';
-import { getStart } from '../../functions/domain/records/session';
+import { getChoices, getStart, toSessionValues } from '../../functions/domain/records/session';
+import { applySettingDefaults } from '../../functions/domain/records/settings';
+import { getSport, listTrainingTypes, toTypeFields } from '../../functions/domain/sports';
 import { createStart, moveStart } from '../domain/sessionTime';
 
 const DEFAULT_DURATION_MIN = 60;
 const START_ROUNDING_MS = 5 * MS_PER_MINUTE;
 
-/** The choices start as they were last time. `recordState` is the record store's state. */
-export function createSessionValues(kind, recordState) {
-  // A download delivers old sessions first, so "last time" is unknown until it ends.
-  const sessions = recordState.isDownloadingHistory ? [] : recordState.sessions;
-  const findLatest = (latestKind) => sessions.find((session) => session.kind === latestKind);
+/** Returns `sport` with the types of its latest session. `sessions` are newest first. */
+export function findLastTrainingChoices(sessions, sport) {
+  const latestSession = sessions.find((session) => getSport(session) === sport);
+  return { sport, ...toTypeFields(latestSession ? listTrainingTypes(latestSession) : []) };
+}
+
+/** Returns the choices of the latest session of each kind. Training is in one of `sports`. */
+function findLastChoices(sessions, sports) {
+  const findLatest = (kind) => sessions.find((session) => session.kind === kind);
+  const latestTraining = sessions.find((session) => sports.includes(getSport(session)));
   return {
-    kind,
-    judoType: findLatest('training')?.judoType ?? null,
+    ...findLastTrainingChoices(sessions, latestTraining ? getSport(latestTraining) : sports[0]),
     gymFocus: findLatest('gym')?.gymFocus ?? [],
     cardioMode: findLatest('cardio')?.cardioMode ?? null,
+  };
+}
+
+/** Returns the choices of `session` for its own kind only, or none if it has none yet. */
+function pickKindChoices(session) {
+  const { sport, judoType, extraTypes, gymFocus, cardioMode } = getChoices(session);
+  if (judoType) return { sport, judoType, extraTypes };
+  if (gymFocus.length > 0) return { gymFocus };
+  return cardioMode ? { cardioMode } : {};
+}
+
+/** The choices start as they were last time. `recordState` is the record store's state. */
+export function createSessionValues(kind, recordState) {
+  return {
+    kind,
+    ...createChoiceValues({}, recordState),
+    rounds: '',
     distanceKm: '',
     durationMin: '',
+    durationSec: null,
     rpe: null,
     notes: '',
   };
 }
 
-/** Returns the fields that "Log again" copies from `session`. */
-export function toSessionTemplate({ kind, judoType, gymFocus, cardioMode, durationMin }) {
-  return { kind, judoType, gymFocus, cardioMode, durationMin };
+/** Returns the choices of `session` for its kind, and last time's for the other kinds. */
+function createChoiceValues(session, { sessions, user, isDownloadingHistory }) {
+  const { sports } = applySettingDefaults(user);
+  // A download delivers old sessions first, so "last time" is unknown until it ends.
+  const lastChoices = findLastChoices(isDownloadingHistory ? [] : sessions, sports);
+  return { ...lastChoices, ...pickKindChoices(session) };
 }
 
-/** `template` holds any fields of a session, such as a usual slot or a toSessionTemplate result. */
+/** Returns the values for editing `session`, in which a change of kind finds last time's choices. */
+export function createEditedSessionValues(session, recordState) {
+  return { ...toSessionValues(session), ...createChoiceValues(session, recordState) };
+}
+
+/** Returns the fields that "Log again" copies from `session`. */
+export function toSessionTemplate(session) {
+  return { ...getChoices(session), durationMin: session.durationMin };
+}
+
+/** `template` may hold a kind, its choices, a duration and a start, as a usual slot does. */
 export function createPastSessionValues(template, recordState) {
   const kind = template.kind ?? recordState.sessions[0]?.kind ?? 'training';
   return {
     ...createSessionValues(kind, recordState),
-    ...template,
+    ...pickKindChoices(template),
     durationMin: String(template.durationMin ?? DEFAULT_DURATION_MIN),
     start: template.startedAt ? getStart(template) : null,
   };

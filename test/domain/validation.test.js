@@ -29,7 +29,11 @@ describe('validateSession', () => {
     expect(validateForm().value).toStrictEqual({
       kind: 'gym',
       ...start,
+      sport: null,
       judoType: null,
+      extraTypes: [],
+      rounds: null,
+      durationSec: null,
       gymFocus: ['hypertrophy', 'explosivity'],
       cardioMode: null,
       distanceKm: null,

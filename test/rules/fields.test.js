@@ -59,6 +59,11 @@ describe.each(Object.keys(BUILDERS))('every record of %s', (collection) => {
 
 describe('sessions', () => {
   const createGymFields = (gymFocus) => ({ kind: 'gym', gymFocus });
+  const createTimedFields = (durationMin, durationSec) => ({
+    kind: 'cardio',
+    durationMin,
+    durationSec,
+  });
 
   test.each([
     ['a forged load', { load: 360 }, { load: 361 }],
@@ -71,6 +76,25 @@ describe('sessions', () => {
       createGymFields(['mobility', 'cardio']),
       createGymFields(['mobility', 'mobility']),
     ],
+    ['a sport on gym work', { kind: 'gym', sport: null }, { kind: 'gym', sport: 'judo' }],
+    [
+      'extra types on gym work',
+      { kind: 'gym', extraTypes: [] },
+      { kind: 'gym', extraTypes: ['other'] },
+    ],
+    ['rounds on gym work', { kind: 'gym', rounds: null }, { kind: 'gym', rounds: 3 }],
+    ['a repeated type', { extraTypes: ['newaza'] }, { extraTypes: ['randori'] }],
+    ['extra types that are not a list', { extraTypes: [] }, { extraTypes: 'newaza' }],
+    [
+      'groundwork in a striking sport',
+      { sport: 'mma', judoType: 'newaza' },
+      { sport: 'boxing', judoType: 'newaza' },
+    ],
+    ['seconds on training', createTimedFields(7, 445), { durationMin: 7, durationSec: 445 }],
+    ['seconds that round to more minutes', createTimedFields(7, 449), createTimedFields(7, 450)],
+    ['seconds that round to fewer minutes', createTimedFields(7, 390), createTimedFields(7, 389)],
+    ['zero seconds', createTimedFields(1, 1), createTimedFields(1, 0)],
+    ['fractional seconds', createTimedFields(7, 445), createTimedFields(7, 445.5)],
     ['a cardio mode on training', { kind: 'cardio', cardioMode: 'row' }, { cardioMode: 'row' }],
     ['a distance on training', { kind: 'cardio', distanceKm: 5 }, { distanceKm: 5 }],
     ['a localDate that is not the day it started', { utcOffsetMin: 0 }, { utcOffsetMin: -1 }],
@@ -152,6 +176,7 @@ describe('users', () => {
     ['a removed setting', { timeZone: null }, { timeZone: deleteField() }],
     ['an oversized timeZone', { timeZone: 'x'.repeat(64) }, { timeZone: 'x'.repeat(65) }],
     ['an offset beyond UTC−12', { utcOffsetMin: -720 }, { utcOffsetMin: -721 }],
+    ['a repeated sport', { sports: ['bjj', 'boxing'] }, { sports: ['bjj', 'bjj'] }],
     ['a fractional focus target', { 'focusTargets.cardio': 2 }, { 'focusTargets.cardio': 2.5 }],
   ])('refuses %s', async (_, allowedFields, refusedFields) => {
     expect(await canUpdate('users/owner', allowedFields)).toBe(true);

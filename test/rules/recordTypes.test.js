@@ -33,6 +33,10 @@ const CUSTOM_CASES = {
     valid: [null, 0.001, LIMITS.distanceKm.max],
     invalid: [0, -1, LIMITS.distanceKm.max + 0.001, NaN],
   },
+  extraTypes: {
+    valid: [[], ['newaza'], ['uchikomi', 'newaza', 'technique', 'other']],
+    invalid: [['unknown']],
+  },
   expectedReturn: FROM_ONSET_DATE,
   healedDate: FROM_ONSET_DATE,
 };

@@ -1,6 +1,14 @@
-import { CARDIO_MODES, GYM_FOCUSES, JUDO_TYPES, LIMITS, SESSION_KINDS } from '../constants.js';
+import {
+  CARDIO_MODES,
+  GYM_FOCUSES,
+  JUDO_TYPES,
+  LIMITS,
+  SESSION_KINDS,
+  SPORTS,
+} from '../constants.js';
 import { computeLoad } from '../load.js';
-import { parseDistanceKm, parseDurationMin, parseNotes } from '../parsing.js';
+import { parseDistanceKm, parseDurationMin, parseNotes, parseRoundCount } from '../parsing.js';
+import { getSport, isTypeOffered, listTrainingTypes, toTypeFields } from '../sports.js';
 import { combineResults, NULL_RESULT, requireChoice, requireRating } from '../validation.js';
 import { applyFieldDefaults, NOTES_FIELD } from './fields.js';
 
@@ -11,7 +19,11 @@ export const SESSION = {
   isDeletionFinal: true,
   fields: {
     kind: { options: SESSION_KINDS },
+    sport: { options: SPORTS, default: getSport },
+    // The first type of a class in any sport, and then its other types.
     judoType: { options: JUDO_TYPES, default: null },
+    extraTypes: { itemOptions: JUDO_TYPES, default: [] },
+    rounds: { range: LIMITS.rounds, default: null },
     gymFocus: { itemOptions: GYM_FOCUSES, default: [] },
     cardioMode: { options: CARDIO_MODES, default: null },
     distanceKm: { default: null },
@@ -19,13 +31,16 @@ export const SESSION = {
     localDate: {},
     utcOffsetMin: {},
     durationMin: { range: LIMITS.durationMin },
+    // A cardio session's exact time, used only for its pace. It rounds to `durationMin`.
+    durationSec: { default: null },
     rpe: { range: LIMITS.rpe },
     load: { derive: computeLoad },
     notes: NOTES_FIELD,
   },
   mergeGroups: {
     start: ['startedAt', 'localDate', 'utcOffsetMin'],
-    activity: ['kind', 'judoType', 'gymFocus', 'cardioMode'],
+    activity: ['kind', 'sport', 'judoType', 'extraTypes', 'gymFocus', 'cardioMode'],
+    duration: ['durationMin', 'durationSec'],
   },
   sortFields: ['localDate', 'startedAt'],
   validateRecord: (session, { now }) => validateSession(toSessionValues(session), now),
@@ -39,12 +54,26 @@ export function getStart({ startedAt, localDate, utcOffsetMin }) {
   return { startedAt, localDate, utcOffsetMin };
 }
 
+/** Returns the kind and its choices, which are both session fields and form values. */
+export function getChoices(session) {
+  const completeSession = applySessionDefaults(session);
+  return Object.fromEntries(
+    SESSION.mergeGroups.activity.map((field) => [field, completeSession[field]]),
+  );
+}
+
+/** Returns the nearest whole minutes, and at least 1. */
+export function roundToMinutes(durationSec) {
+  return Math.max(LIMITS.durationMin.min, Math.round(durationSec / 60));
+}
+
 /** Returns the form values that validateSession turns back into `session`. */
 export function toSessionValues(session) {
   return {
     ...session,
     start: getStart(session),
     durationMin: String(session.durationMin),
+    rounds: String(session.rounds ?? ''),
     distanceKm: String(session.distanceKm ?? ''),
   };
 }
@@ -54,31 +83,57 @@ function requireFocuses(selectedFocuses) {
   return value.length > 0 ? { value } : { error: 'Choose at least one focus.' };
 }
 
-/** `form.durationMin` and `form.distanceKm` are text as typed. `now` is an instant. */
-export function validateSession(form, now) {
+function requireTrainingTypes(form) {
+  const types = [...new Set(listTrainingTypes(form))];
+  return types.length > 0 && types.every((type) => isTypeOffered(form.sport, type))
+    ? { value: types }
+    : { error: 'Choose the type of training.' };
+}
+
+/** Returns `form.durationSec`, or null unless it is a cardio time that rounds to the form's minutes. */
+export function getValidDurationSec({ kind, durationSec, durationMin }) {
+  if (kind !== 'cardio' || !Number.isInteger(durationSec) || durationSec < 1) return null;
+  return roundToMinutes(durationSec) === parseDurationMin(durationMin).value ? durationSec : null;
+}
+
+/**
+ * `durationMin`, `rounds` and `distanceKm` of `values` are text as typed. A distance typed with no
+ * unit is in `values.distanceUnit`, by default km. `now` is an instant.
+ */
+export function validateSession(values, now) {
+  const form = applySessionDefaults(values);
   const { kind } = form;
+  const isTraining = kind === 'training';
   const { value, errors } = combineResults({
     kind: requireChoice(kind, SESSION_KINDS, 'Choose Training, Gym or Cardio.'),
     start:
       form.start.startedAt > now
         ? { error: 'This start is in the future. Choose an earlier date or time.' }
         : { value: form.start },
-    judoType:
-      kind === 'training'
-        ? requireChoice(form.judoType, JUDO_TYPES, 'Choose the type of training.')
-        : NULL_RESULT,
+    sport: isTraining ? requireChoice(form.sport, SPORTS, 'Choose a sport.') : NULL_RESULT,
+    judoType: isTraining ? requireTrainingTypes(form) : { value: [] },
+    rounds: isTraining ? parseRoundCount(form.rounds) : NULL_RESULT,
     gymFocus: kind === 'gym' ? requireFocuses(form.gymFocus) : { value: [] },
     cardioMode:
       kind === 'cardio'
         ? requireChoice(form.cardioMode, CARDIO_MODES, 'Choose the type of cardio.')
         : NULL_RESULT,
-    distanceKm: kind === 'cardio' ? parseDistanceKm(form.distanceKm) : NULL_RESULT,
+    distanceKm:
+      kind === 'cardio' ? parseDistanceKm(form.distanceKm, form.distanceUnit) : NULL_RESULT,
     durationMin: parseDurationMin(form.durationMin),
     rpe: requireRating(form.rpe, LIMITS.rpe, 'Rate how hard it was, from 1 to 10.'),
     notes: parseNotes(form.notes),
   });
   if (errors) return { errors };
 
-  const { start, ...fields } = value;
-  return { value: { ...start, ...fields, load: computeLoad(fields) } };
+  const { start, judoType: trainingTypes, ...fields } = value;
+  return {
+    value: {
+      ...start,
+      ...fields,
+      ...toTypeFields(trainingTypes),
+      durationSec: getValidDurationSec(form),
+      load: computeLoad(fields),
+    },
+  };
 }

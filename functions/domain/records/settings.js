@@ -1,4 +1,11 @@
-import { DEFAULT_THEME, LIMITS, THEMES } from '../constants.js';
+import {
+  DEFAULT_SPORT,
+  DEFAULT_THEME,
+  LIMITS,
+  SPORTS,
+  THEMES,
+  UNIT_SYSTEMS,
+} from '../constants.js';
 import { applyFieldDefaults } from './fields.js';
 
 /** The fields of a user document that its owner writes. */
@@ -9,6 +16,8 @@ export const SETTING_FIELDS = {
   utcOffsetMin: {},
   // { [focus]: sessions a week }, with null for a cleared target.
   focusTargets: { default: {} },
+  sports: { itemOptions: SPORTS, default: [DEFAULT_SPORT] },
+  units: { options: UNIT_SYSTEMS, default: 'metric' },
 };
 
 export function applySettingDefaults(user) {

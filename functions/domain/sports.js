@@ -1,0 +1,85 @@
+// The server reads sessions as stored, so these functions accept one with no `sport` or `extraTypes`.
+import { DEFAULT_SPORT } from './constants.js';
+import { SPORT_LABELS } from './labels.js';
+import { compareValues } from './math.js';
+
+// Divisible by every type count, so shares sum as integers and session order cannot change rounding.
+const SHARE_UNITS = 60;
+
+const SHARED_LABELS = { technique: 'Technique', other: 'Other' };
+const GRAPPLING_LABELS = {
+  randori: 'Sparring',
+  uchikomi: 'Drilling',
+  newaza: 'Groundwork',
+  ...SHARED_LABELS,
+};
+const STRIKING_LABELS = { randori: 'Sparring', uchikomi: 'Pads and bag', ...SHARED_LABELS };
+
+const TYPE_LABELS_BY_SPORT = {
+  judo: { randori: 'Randori', uchikomi: 'Uchi-komi', newaza: 'Newaza', ...SHARED_LABELS },
+  bjj: { ...GRAPPLING_LABELS, randori: 'Rolling', newaza: 'Positional' },
+  wrestling: { ...GRAPPLING_LABELS, randori: 'Live wrestling' },
+  sambo: GRAPPLING_LABELS,
+  mma: GRAPPLING_LABELS,
+  boxing: STRIKING_LABELS,
+  kickboxing: STRIKING_LABELS,
+  karate: { ...STRIKING_LABELS, uchikomi: 'Drilling' },
+  taekwondo: STRIKING_LABELS,
+  other: GRAPPLING_LABELS,
+};
+
+/** Returns { [type]: label } for the types that `sport` offers. An unknown sport reads as 'other'. */
+export function getTrainingTypeLabels(sport) {
+  return TYPE_LABELS_BY_SPORT[sport ?? DEFAULT_SPORT] ?? TYPE_LABELS_BY_SPORT.other;
+}
+
+export function getTrainingTypeLabel(sport, type) {
+  return getTrainingTypeLabels(sport)[type] ?? SHARED_LABELS.other;
+}
+
+export function isTypeOffered(sport, type) {
+  return Object.keys(getTrainingTypeLabels(sport)).includes(type);
+}
+
+export function getSportLabel(sport) {
+  return SPORT_LABELS[sport] ?? SPORT_LABELS.other;
+}
+
+/** Returns null for a gym or cardio session. */
+export function getSport({ kind, sport }) {
+  return kind === 'training' ? (sport ?? DEFAULT_SPORT) : null;
+}
+
+/** Returns `judoType` and then `extraTypes`. A gym or cardio session has none. */
+export function listTrainingTypes({ judoType, extraTypes = [] }) {
+  return judoType ? [judoType, ...extraTypes] : [];
+}
+
+/** The inverse of listTrainingTypes. */
+export function toTypeFields([judoType = null, ...extraTypes]) {
+  return { judoType, extraTypes };
+}
+
+/**
+ * Returns [{ sport, type, minutes, sessionCount }], most minutes first. A session's minutes are
+ * split evenly among its types, and are unrounded.
+ */
+export function sumTrainingTypeTotals(sessions) {
+  const totalsByKey = new Map();
+  for (const session of sessions.filter(({ kind }) => kind === 'training')) {
+    const sport = getSport(session);
+    const types = listTrainingTypes(session);
+    for (const type of types) {
+      const key = `${sport} ${type}`;
+      const total = totalsByKey.get(key) ?? { key, sport, type, shareUnits: 0, sessionCount: 0 };
+      total.shareUnits += (session.durationMin * SHARE_UNITS) / types.length;
+      total.sessionCount += 1;
+      totalsByKey.set(key, total);
+    }
+  }
+  return [...totalsByKey.values()]
+    .map(({ shareUnits, ...total }) => ({ ...total, minutes: shareUnits / SHARE_UNITS }))
+    .sort(
+      (first, second) => second.minutes - first.minutes || compareValues(first.key, second.key),
+    );
+}
