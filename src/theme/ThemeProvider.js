@@ -1,11 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { DEFAULT_THEME } from '../../functions/domain/constants';
 import { PALETTES } from './palettes';
 import { ThemeContext } from './ThemeContext';
 
 function ThemeProvider({ theme, setColorScheme, children }) {
-  const palette = PALETTES[theme];
+  // A later release on another phone can store a theme that this one lacks.
+  const palette = PALETTES[theme] ?? PALETTES[DEFAULT_THEME];
 
   useEffect(() => {
     setBackgroundColorAsync(palette.page);

@@ -1,4 +1,5 @@
 import { countBeltTotals } from '../../../functions/domain/belts';
+import { applySettingDefaults } from '../../../functions/domain/records/settings';
 import { computeBeltTotals } from './beltTotals';
 import { mapCollections, RECORD_COLLECTIONS, USERS } from './collections';
 import { isDeepEqual } from './isDeepEqual';
@@ -40,7 +41,9 @@ export function createView({ cache, outbox }) {
   function getVisibleUser() {
     const { user } = cache.getIndex();
     const settingItems = outbox.listItems().filter((item) => item.collection === USERS);
-    return user && Object.assign({}, user, ...settingItems.map((item) => item.record));
+    return (
+      user && Object.assign(applySettingDefaults(user), ...settingItems.map((item) => item.record))
+    );
   }
 
   function refreshList(collection, records) {
