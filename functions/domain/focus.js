@@ -1,5 +1,5 @@
 import { GYM_FOCUSES } from './constants.js';
-import { getMonday } from './dates.js';
+import { countDaysBetween, DAYS_PER_WEEK, getMonday } from './dates.js';
 import { computeLoad, groupSessionsByWeek, sumLoad, sumMinutes } from './load.js';
 import { apportionTotal, compareValues, sumBy } from './math.js';
 
@@ -36,7 +36,7 @@ export function sumFocusTotals(sessions) {
 }
 
 /** Returns { [focus]: date }, with null for a focus that was never trained. */
-export function findLastTrainedDates(sessions) {
+function findLastTrainedDates(sessions) {
   const lastDates = mapFocuses(() => null);
   for (const { gymFocus, localDate } of filterGymSessions(sessions)) {
     for (const focus of gymFocus) {
@@ -46,12 +46,32 @@ export function findLastTrainedDates(sessions) {
   return lastDates;
 }
 
-/** Returns { focus, lastDate } for the least recently trained focus. Never trained comes first. */
-export function findLeastRecentFocus(sessions) {
+/**
+ * Returns [{ focus, target, sessionCount, lastDate }] for every focus. `sessionCount` covers the
+ * week of `today`. `target` and `lastDate` are null for a focus that has none.
+ */
+export function listFocusProgress({ sessions, focusTargets, today }) {
+  const [week] = groupSessionsByWeek(sessions, getMonday(today), 1);
+  const weekTotals = sumFocusTotals(week.sessions);
   const lastDates = findLastTrainedDates(sessions);
-  return GYM_FOCUSES.map((focus) => ({ focus, lastDate: lastDates[focus] })).sort((first, second) =>
-    compareValues(first.lastDate ?? '', second.lastDate ?? ''),
-  )[0];
+  return GYM_FOCUSES.map((focus) => ({
+    focus,
+    target: focusTargets[focus] ?? null,
+    sessionCount: weekTotals[focus].sessionCount,
+    lastDate: lastDates[focus],
+  }));
+}
+
+function isOverdue({ target, lastDate }, today) {
+  if (lastDate === null) return target !== null;
+  return countDaysBetween(lastDate, today) >= DAYS_PER_WEEK;
+}
+
+/** Returns the overdue item of listFocusProgress with the longest gap, or undefined. */
+export function findOverdueFocus(progressItems, today) {
+  return progressItems
+    .filter((progress) => isOverdue(progress, today))
+    .sort((first, second) => compareValues(first.lastDate ?? '', second.lastDate ?? ''))[0];
 }
 
 /** Returns the gym totals with integer shares by focus that sum to them exactly. */

@@ -1,11 +1,13 @@
+import { GYM_FOCUSES } from '../../functions/domain/constants';
 import {
   computeFocusShares,
-  findLastTrainedDates,
-  findLeastRecentFocus,
+  findOverdueFocus,
+  listFocusProgress,
   sumFocusTotals,
   summarizeFocusBalance,
 } from '../../functions/domain/focus';
 import { sumBy } from '../../functions/domain/math';
+import { getFocusGuide } from '../../src/utils/focusGuides';
 import { assertProperty, createSessionsArbitrary } from './support/properties';
 import { createGymSession, createSession } from './support/records';
 
@@ -49,29 +51,49 @@ test('rounded shares do not depend on the order of the sessions', () => {
   });
 });
 
-describe('recency', () => {
-  const sessions = [
-    createGymSession('2026-03-04', ['hypertrophy', 'explosivity', 'cardio']),
-    createGymSession('2026-02-01', ['hypertrophy', 'maxStrength']),
-  ];
+describe('progress', () => {
+  const TODAY = '2026-03-05';
+  const recentSession = createGymSession('2026-03-04', ['explosivity', 'cardio']);
+  const oldSession = createGymSession('2026-02-01', ['explosivity', 'maxStrength']);
 
-  test('each focus has its latest date, or null', () => {
-    expect(findLastTrainedDates(sessions)).toMatchObject({
-      hypertrophy: '2026-03-04',
-      maxStrength: '2026-02-01',
-      mobility: null,
+  function listProgress(sessions, focusTargets = {}) {
+    return listFocusProgress({ sessions, focusTargets, today: TODAY });
+  }
+
+  test('a focus has its target, its sessions of this week and its latest date', () => {
+    expect(listProgress([recentSession, oldSession], { explosivity: 2 })).toContainEqual({
+      focus: 'explosivity',
+      target: 2,
+      sessionCount: 1,
+      lastDate: '2026-03-04',
     });
   });
 
-  test('a focus that was never trained is the least recent', () => {
-    expect(findLeastRecentFocus(sessions)).toEqual({ focus: 'mobility', lastDate: null });
+  test('the trained focus with the longest gap is overdue', () => {
+    const progressItems = listProgress([recentSession, oldSession]);
+    expect(findOverdueFocus(progressItems, TODAY).focus).toBe('maxStrength');
   });
 
-  test('the oldest date is the least recent once all were trained', () => {
-    expect(
-      findLeastRecentFocus([...sessions, createGymSession('2026-03-01', ['mobility'])]),
-    ).toEqual({ focus: 'maxStrength', lastDate: '2026-02-01' });
+  test('an untrained focus with a target is overdue', () => {
+    const progressItems = listProgress([recentSession, oldSession], { mobility: 1 });
+    expect(findOverdueFocus(progressItems, TODAY).focus).toBe('mobility');
   });
+
+  test.each([{}, { hypertrophy: null }])(
+    'no untrained or recent focus is overdue with the targets %j',
+    (focusTargets) => {
+      expect(findOverdueFocus(listProgress([recentSession], focusTargets), TODAY)).toBeUndefined();
+    },
+  );
+});
+
+describe.each(GYM_FOCUSES)('the guide to %s', (focus) => {
+  test.each(['boxing', 'kickboxing', 'karate', 'taekwondo', 'other'])(
+    'has no grappling word for %s',
+    (sport) => {
+      expect(getFocusGuide(focus, [sport]).purpose).not.toMatch(/grip|throw|ground|holding|entr/);
+    },
+  );
 });
 
 test('a 4-week balance covers the current week and the three before it', () => {

@@ -13,22 +13,23 @@ import Caption from '../Caption';
 const CHART_HEIGHT = 140;
 const BAR_WIDTH_RATIO = 0.72;
 const SWATCH_SIZE = 16;
+const TEXTURE_SIZE = 6;
 
-// One 8×8 texture for each focus, so that the chart reads without colour.
+// One texture tile for each focus, so that the chart reads without colour.
 const TEXTURE_PATHS = {
   hypertrophy: 'M0 0',
-  explosivity: 'M-2 2l4-4M0 8l8-8M6 10l4-4',
-  maxStrength: 'M4 0v8',
-  cardio: 'M3.5 3.5h1v1h-1z',
-  mobility: 'M0 0l8 8M8 0l-8 8',
+  explosivity: 'M-1 1l2-2M0 6l6-6M5 7l2-2',
+  maxStrength: 'M2.5 0v6',
+  cardio: 'M2.5 2.5h1v1h-1z',
+  mobility: 'M-1 5l2 2M0 0l6 6M5-1l2 2',
 };
 
 function FocusPattern({ id, focus }) {
   const palette = usePalette();
   return (
-    <Pattern id={id} width={8} height={8} patternUnits="userSpaceOnUse">
-      <Rect width={8} height={8} fill={palette.focus[focus]} />
-      <Path d={TEXTURE_PATHS[focus]} stroke={palette.surface} strokeWidth={1.2} />
+    <Pattern id={id} width={TEXTURE_SIZE} height={TEXTURE_SIZE} patternUnits="userSpaceOnUse">
+      <Rect width={TEXTURE_SIZE} height={TEXTURE_SIZE} fill={palette.focus[focus]} />
+      <Path d={TEXTURE_PATHS[focus]} stroke={palette.surface} strokeOpacity={0.35} fill="none" />
     </Pattern>
   );
 }

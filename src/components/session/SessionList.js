@@ -30,19 +30,34 @@ function insertWeekItems(sessions) {
   return items;
 }
 
-function WeekHeader({ week: { monday, sessions }, isPartial }) {
+function sumWholeSessions({ sessions }) {
+  return { sessionCount: sessions.length, minutes: sumMinutes(sessions), load: sumLoad(sessions) };
+}
+
+function WeekHeader({ monday, total, isPartial }) {
   const today = useToday();
-  const volume = formatVolume({ sessionCount: sessions.length, minutes: sumMinutes(sessions) });
   return (
     <View accessible role="heading" style={[layout.spacedRow, styles.weekHeader]}>
       <Overline>{formatWeek(monday, today)}</Overline>
-      {!isPartial && <Caption>{`${volume} · ${formatInteger(sumLoad(sessions))} load`}</Caption>}
+      {!isPartial && (
+        <Caption>{`${formatVolume(total)} · ${formatInteger(total.load)} load`}</Caption>
+      )}
     </View>
   );
 }
 
-/** Sessions grouped by week. With `onLoadMore`, the last week may be incomplete and has no totals. */
-function SessionList({ sessions, coachNotes, onOpen, onLoadMore, ...listProps }) {
+/**
+ * Sessions grouped by week. With `onLoadMore`, the last week may be incomplete and has no totals.
+ * `sumWeek({ monday, sessions })` returns the { sessionCount, minutes, load } of a week's header.
+ */
+function SessionList({
+  sessions,
+  coachNotes,
+  onOpen,
+  onLoadMore,
+  sumWeek = sumWholeSessions,
+  ...listProps
+}) {
   const items = useMemo(() => insertWeekItems(sessions), [sessions]);
   const notedSessionIds = useMemo(
     () => new Set(coachNotes.map((note) => note.sessionId)),
@@ -56,7 +71,8 @@ function SessionList({ sessions, coachNotes, onOpen, onLoadMore, ...listProps })
       );
     return (
       <WeekHeader
-        week={item}
+        monday={item.monday}
+        total={sumWeek(item)}
         isPartial={Boolean(onLoadMore) && item.sessions.includes(sessions.at(-1))}
       />
     );

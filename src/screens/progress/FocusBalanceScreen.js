@@ -1,25 +1,25 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GYM_FOCUSES } from '../../../functions/domain/constants';
-import { findLeastRecentFocus, summarizeFocusBalance } from '../../../functions/domain/focus';
-import { formatCount, formatInteger } from '../../../functions/domain/formatting';
+import { findOverdueFocus, summarizeFocusBalance } from '../../../functions/domain/focus';
 import Caption from '../../components/Caption';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import FocusChart from '../../components/focus/FocusChart';
 import FocusShareRow from '../../components/focus/FocusShareRow';
-import Overline from '../../components/Overline';
+import FocusTotal from '../../components/focus/FocusTotal';
+import WeekTargets from '../../components/focus/WeekTargets';
 import Screen from '../../components/screen/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import StatusLabel from '../../components/StatusLabel';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
-import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
+import { useFocusProgress } from '../../state/useFocusProgress';
 import { useFocusStatuses } from '../../state/useFocusStatuses';
 import { useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
-import { describeLeastRecentFocus } from '../../utils/focusText';
+import { describeOverdueFocus } from '../../utils/focusText';
 import { toOptions } from '../../utils/options';
 
 const PERIOD_OPTIONS = [4, 8, 12].map((weekCount) => ({
@@ -32,6 +32,8 @@ function FocusBalanceScreen({ navigation }) {
   const today = useToday();
   const sessions = useSessions();
   const statuses = useFocusStatuses();
+  const overdueFocus = findOverdueFocus(useFocusProgress(), today);
+  const hasGymSessions = sessions.some(({ kind }) => kind === 'gym');
   const [weekCount, setWeekCount] = useState(8);
   const [metric, setMetric] = useState('minutes');
   const balance = useMemo(
@@ -42,6 +44,7 @@ function FocusBalanceScreen({ navigation }) {
   return (
     <Screen title="Focus balance">
       <SyncNotice />
+      <WeekTargets />
       <SegmentedControl
         label="Period"
         options={PERIOD_OPTIONS}
@@ -52,11 +55,7 @@ function FocusBalanceScreen({ navigation }) {
         <>
           <Card>
             <View style={[layout.spacedRow, layout.stack]}>
-              <View accessible>
-                <Overline>Gym total</Overline>
-                <Text variant="figure">{formatInteger(balance.minutes)} min</Text>
-                <Caption>{`${formatInteger(balance.load)} load · ${formatCount(balance.sessionCount, 'session')}`}</Caption>
-              </View>
+              <FocusTotal title="Gym total" total={balance} />
               <ChipGroup
                 label="Measure"
                 options={METRIC_OPTIONS}
@@ -66,16 +65,18 @@ function FocusBalanceScreen({ navigation }) {
             </View>
             <FocusChart weeks={balance.weeks} metric={metric} />
           </Card>
-          <StatusLabel icon="time-outline">
-            {describeLeastRecentFocus(findLeastRecentFocus(sessions), today)}
-          </StatusLabel>
+          {overdueFocus && (
+            <StatusLabel icon="time-outline">
+              {describeOverdueFocus(overdueFocus, today)}
+            </StatusLabel>
+          )}
         </>
       ) : (
         <HistoryEmptyState
           icon="barbell-outline"
           title="No gym work in this period"
           message="Log a gym session to see how your time divides among the five focuses."
-          actionLabel="Add first gym session"
+          actionLabel={hasGymSessions ? 'Add a gym session' : 'Add first gym session'}
           onAction={() => navigation.navigate('SessionForm', { template: { kind: 'gym' } })}
         />
       )}
@@ -87,10 +88,11 @@ function FocusBalanceScreen({ navigation }) {
             share={balance.byFocus[focus]}
             metric={metric}
             status={statuses[focus]}
-            onPress={() => navigation.navigate('Focus', { focus })}
+            onPress={() => navigation.navigate('Focus', { focus, weekCount })}
           />
         ))}
       </View>
+      <Caption isCentered>Tap a focus for its sessions and its weekly target.</Caption>
     </Screen>
   );
 }

@@ -1,33 +1,55 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { computeFocusShares, summarizeFocusBalance } from '../../../functions/domain/focus';
 import { FOCUS_LABELS } from '../../../functions/domain/labels';
+import { groupSessionsByWeek } from '../../../functions/domain/load';
 import Caption from '../../components/Caption';
 import Card from '../../components/Card';
 import FocusIcon from '../../components/focus/FocusIcon';
 import FocusTargetCard from '../../components/focus/FocusTargetCard';
+import FocusTotal from '../../components/focus/FocusTotal';
 import Screen from '../../components/screen/Screen';
 import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import Text from '../../components/Text';
-import { useSessions } from '../../state/useRecords';
+import { useToday } from '../../state/ClockContext';
+import { useSessions, useUser } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
-import { FOCUS_GUIDES } from '../../utils/focusText';
+import { getFocusGuide } from '../../utils/focusGuides';
 
 function FocusScreen({ navigation, route }) {
-  const { focus } = route.params;
+  const { focus, weekCount } = route.params;
+  const today = useToday();
+  const guide = getFocusGuide(focus, useUser().sports);
   const sessions = useSessions();
   const focusSessions = useMemo(
     () => sessions.filter((session) => session.gymFocus.includes(focus)),
     [sessions, focus],
   );
+  const balance = useMemo(
+    () => summarizeFocusBalance(sessions, today, weekCount),
+    [sessions, today, weekCount],
+  );
+
+  // Shares are rounded across all of a week's gym sessions, as in the chart of Focus balance.
+  function sumWeekShare({ monday }) {
+    const [week] = groupSessionsByWeek(sessions, monday, 1);
+    return computeFocusShares(week.sessions).byFocus[focus];
+  }
 
   const header = (
     <>
+      {focusSessions.length > 0 && (
+        <Card>
+          <FocusTotal title={`Last ${weekCount} weeks`} total={balance.byFocus[focus]} />
+          <Caption>Totals count only this focus’s share of a session with several focuses.</Caption>
+        </Card>
+      )}
       <Card style={layout.row}>
         <FocusIcon focus={focus} size={36} />
         <View style={[layout.fill, layout.tightStack]}>
-          <Text>{FOCUS_GUIDES[focus].purpose}</Text>
-          <Caption>{FOCUS_GUIDES[focus].typicalWork}</Caption>
+          <Text>{guide.purpose}</Text>
+          <Caption>{guide.typicalWork}</Caption>
         </View>
       </Card>
       <FocusTargetCard focus={focus} />
@@ -38,7 +60,7 @@ function FocusScreen({ navigation, route }) {
       icon="barbell-outline"
       title="Not trained yet"
       message="Gym sessions with this focus are listed here."
-      actionLabel="Add first session"
+      actionLabel={sessions.length > 0 ? 'Add a session' : 'Add first session'}
       onAction={() =>
         navigation.navigate('SessionForm', { template: { kind: 'gym', gymFocus: [focus] } })
       }
@@ -47,7 +69,12 @@ function FocusScreen({ navigation, route }) {
 
   return (
     <Screen title={FOCUS_LABELS[focus]} hasList>
-      <OwnSessionList sessions={focusSessions} header={header} emptyState={emptyState} />
+      <OwnSessionList
+        sessions={focusSessions}
+        sumWeek={sumWeekShare}
+        header={header}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }
