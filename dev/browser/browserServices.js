@@ -9,6 +9,10 @@ function setColorScheme(colorScheme) {
   document.documentElement.style.colorScheme = colorScheme;
 }
 
+function readUses24HourClock() {
+  return !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 /** The browser's counterpart of createDeviceServices. */
 export function createBrowserServices() {
   return {
@@ -17,6 +21,7 @@ export function createBrowserServices() {
     speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
     sharing: downloadSharing,
     setColorScheme,
+    readUses24HourClock,
     DatePicker: BrowserDatePicker,
     authPersistence: browserLocalPersistence,
   };

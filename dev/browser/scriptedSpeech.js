@@ -1,5 +1,5 @@
 const DEFAULT_SCRIPT = {
-  transcript: 'Good grip fighting today, but my uchi-mata entry was late',
+  transcript: 'Good footwork today, but my timing was late in the last round',
   failure: null,
 };
 const WORD_INTERVAL_MS = 150;

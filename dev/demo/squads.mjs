@@ -7,7 +7,12 @@ import {
   getSaturdayWeeksAgo,
 } from './generators.mjs';
 import { DEMO_LOGINS } from './logins.mjs';
-import { BEGINNER_TIMETABLE, CLUB_TIMETABLE, COMPETITOR_TIMETABLE } from './timetables.mjs';
+import {
+  BEGINNER_TIMETABLE,
+  CLUB_TIMETABLE,
+  COMPETITOR_TIMETABLE,
+  MULTI_SPORT_TIMETABLE,
+} from './timetables.mjs';
 
 /** One athlete for each state of a dashboard row: loaded, flagged, injured, absent and new. */
 export function buildSeniorSquad() {
@@ -94,7 +99,8 @@ export function buildDualRoleAccount() {
     isAthlete: true,
     teamName: 'Riverside Juniors',
     startingBelt: 'brown',
-    sessions: generateSessions({ timetable: CLUB_TIMETABLE, firstDaysAgo: 41, pick }),
+    sports: ['judo', 'bjj', 'boxing'],
+    sessions: generateSessions({ timetable: MULTI_SPORT_TIMETABLE, firstDaysAgo: 41, pick }),
     checkIns: generateCheckIns({ dayCount: 7, pick }),
     insightWeeks: listCompletedWeeks(2),
   };

@@ -52,6 +52,7 @@ export function buildSession(fields) {
     ...fields,
     start: buildStart({ localDate, time, utcOffsetMin }),
     durationMin: String(durationMin),
+    rounds: String(fields.rounds ?? ''),
     distanceKm: String(distanceKm ?? ''),
   };
   return unwrapResult(validateSession(form, Date.now()), fields);

@@ -41,6 +41,8 @@ export async function seedAccount({ auth, db }, options) {
     startingBelt = isAthlete ? 'white' : null,
     theme,
     focusTargets,
+    sports,
+    units,
     timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
     utcOffsetMin = createStart(Date.now()).utcOffsetMin,
     insightWeeks = [],
@@ -59,8 +61,9 @@ export async function seedAccount({ auth, db }, options) {
     utcOffsetMin,
   });
   const userRef = db.collection('users').doc(uid);
-  if (theme) await userRef.update({ theme });
-  if (focusTargets) await userRef.update({ focusTargets });
+  for (const [setting, value] of Object.entries({ theme, focusTargets, sports, units })) {
+    if (value) await userRef.update({ [setting]: value });
+  }
 
   const team = teamName ? await ensureTeam(db, { coachId: uid, name: teamName }) : null;
   if (memberOf) await ensureMembership(db, { athleteId: uid, code: memberOf.code });

@@ -5,11 +5,12 @@ import { convertFromKm, convertToKm, DISTANCE_UNITS } from './units.js';
 
 // Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali keypads.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+const DISTANCE_PATTERN = /^([-−]?[\d.,]+)\s*([a-z]*)$/i;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 /** Converts full-width characters and non-Latin digits to ASCII, and trims. */
-function normalizeInput(text) {
+export function normalizeInput(text) {
   return [...(text ?? '').normalize('NFKC').replace('\u066b', '.')]
     .map((character) => {
       const codePoint = character.codePointAt(0);
@@ -25,8 +26,13 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
-function findDistanceUnit(unitText) {
-  return Object.keys(DISTANCE_UNITS).find((unit) => DISTANCE_UNITS[unit].pattern.test(unitText));
+/** '800 m' → { numberText: '800', unit: 'm' }. `unit` is undefined if the typed unit is unknown. */
+export function splitDistanceText(text, defaultUnit) {
+  const [, numberText = '', unitText] = normalizeInput(text).match(DISTANCE_PATTERN) ?? [];
+  const typedUnit = Object.keys(DISTANCE_UNITS).find((unit) =>
+    DISTANCE_UNITS[unit].pattern.test(unitText),
+  );
+  return { numberText, unit: unitText ? typedUnit : defaultUnit };
 }
 
 /**
@@ -37,8 +43,7 @@ export function parseDistanceKm(text, defaultUnit = 'km') {
   const input = normalizeInput(text);
   if (input === '') return { value: null };
 
-  const [, numberText = '', unitText] = input.match(/^([-−]?[\d.,]+)\s*([a-z]*)$/i) ?? [];
-  const unit = unitText ? findDistanceUnit(unitText) : defaultUnit;
+  const { numberText, unit } = splitDistanceText(input, defaultUnit);
   if (!unit || !/\d/.test(numberText)) {
     const { name, example } = DISTANCE_UNITS[defaultUnit];
     return { error: `Enter the distance as a number of ${name}, like ${example}.` };
@@ -75,10 +80,10 @@ export function parseBoutCount(text) {
   return parseInteger(normalizeInput(text) || '0', LIMITS.bouts, error);
 }
 
-/** Empty text and 0 give { value: null }. */
+/** Empty text gives { value: null }. */
 export function parseRoundCount(text) {
   const input = normalizeInput(text);
-  if (/^0*$/.test(input)) return { value: null };
+  if (input === '') return { value: null };
   const { min, max } = LIMITS.rounds;
   return parseInteger(input, LIMITS.rounds, `Enter whole rounds, from ${min} to ${max}.`);
 }

@@ -45,6 +45,10 @@ export function getSportLabel(sport) {
   return SPORT_LABELS[sport] ?? SPORT_LABELS.other;
 }
 
+export function requireSports(sports) {
+  return sports.length > 0 ? { value: sports } : { error: 'Choose at least one sport.' };
+}
+
 /** Returns null for a gym or cardio session. */
 export function getSport({ kind, sport }) {
   return kind === 'training' ? (sport ?? DEFAULT_SPORT) : null;

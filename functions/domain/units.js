@@ -2,8 +2,8 @@
 
 /** The unit of each quantity, for each value of the `units` setting. */
 export const UNITS_BY_SYSTEM = {
-  metric: { distance: 'km', shortDistance: 'm' },
-  imperial: { distance: 'mi', shortDistance: 'yd' },
+  metric: { distance: 'km', shortDistance: 'm', speed: 'km/h' },
+  imperial: { distance: 'mi', shortDistance: 'yd', speed: 'mph' },
 };
 
 // In a short unit, '1,500' is 1500 rather than 1.5.

@@ -16,7 +16,6 @@ function AndroidDatePicker({ mode, value, maximumDate, onPick, onDismiss }) {
       mode={mode}
       maximumDate={maximumDate}
       firstDayOfWeek={MONDAY}
-      is24Hour
     />
   );
 }

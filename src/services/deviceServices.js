@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCalendars } from 'expo-localization';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Appearance } from 'react-native';
 import NativeDatePicker from './NativeDatePicker';
@@ -14,6 +15,7 @@ export function createDeviceServices() {
     speech: createSpeechService(),
     sharing: { shareText, shareView },
     setColorScheme: Appearance.setColorScheme,
+    readUses24HourClock: () => getCalendars()[0].uses24hourClock,
     DatePicker: NativeDatePicker,
   };
 }

@@ -13,7 +13,7 @@ function createRefusal(failure) {
   return { transcript: '', failure };
 }
 
-async function runDictation(recognizer, { onText, stopSignal }) {
+async function runDictation(recognizer, { vocabulary, onText, stopSignal }) {
   if (!isDictationSupported(recognizer)) return createRefusal('unsupported');
   if (!(await obtainPermission(recognizer))) return createRefusal('permission-denied');
 
@@ -22,7 +22,7 @@ async function runDictation(recognizer, { onText, stopSignal }) {
   if (stopSignal.aborted || AppState.currentState === 'background') {
     return createRefusal('released-early');
   }
-  return recognizeSpeech(recognizer, { locale, onText, stopSignal });
+  return recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSignal });
 }
 
 /** Dictation that runs on the phone or not at all. No audio is stored or uploaded. */
@@ -35,12 +35,15 @@ export function createSpeechService() {
    * `onText(transcript)` receives the whole transcript so far. `onEnd({ transcript, failure })` is
    * called once, asynchronously. `failure` is null, 'permission-denied', 'unsupported',
    * 'language-missing' (iOS), 'model-missing' (Android), 'released-early', 'no-speech' or 'failed'.
+   * `vocabulary` lists unusual words for the recognizer to expect.
    */
-  function startDictation({ onText, onEnd }) {
+  function startDictation({ vocabulary, onText, onEnd }) {
     const stopController = new AbortController();
     // Recognizer events carry no session id, so a dictation waits for the previous one to end.
     latestDictation = latestDictation
-      .then(() => runDictation(recognizer, { onText, stopSignal: stopController.signal }))
+      .then(() =>
+        runDictation(recognizer, { vocabulary, onText, stopSignal: stopController.signal }),
+      )
       .catch((error) => {
         console.warn('Dictation failed to start.', error);
         return createRefusal('failed');

@@ -1,15 +1,23 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates';
+import { setClockFormat } from '../utils/dateText';
+import { useServices } from './ServicesContext';
 import { useClockValue } from './useClockValue';
 
 const NowContext = createContext(null);
-const TodayContext = createContext(null);
+const CalendarContext = createContext(null);
 
 export function ClockProvider({ children }) {
   const now = useClockValue((instant) => instant - (instant % MS_PER_MINUTE), MS_PER_MINUTE);
+  const uses24HourClock = useClockValue(useServices().readUses24HourClock, MS_PER_MINUTE);
+  // Not in an effect, which would run after the children have formatted their times.
+  setClockFormat({ uses24HourClock });
+
+  const today = toLocalDate(now);
+  const calendar = useMemo(() => ({ today, uses24HourClock }), [today, uses24HourClock]);
   return (
     <NowContext value={now}>
-      <TodayContext value={toLocalDate(now)}>{children}</TodayContext>
+      <CalendarContext value={calendar}>{children}</CalendarContext>
     </NowContext>
   );
 }
@@ -19,6 +27,7 @@ export function useNow() {
   return useContext(NowContext);
 }
 
+/** The caller also re-renders when the phone switches between the 12- and 24-hour clock. */
 export function useToday() {
-  return useContext(TodayContext);
+  return useContext(CalendarContext).today;
 }

@@ -32,6 +32,15 @@ export function useUser() {
   return useRecordState((state) => state.user);
 }
 
+/** Returns the `units` setting. A coach reads an athlete's distances in the coach's own units. */
+export function useUnits() {
+  return useRecordState((state) => state.user.units);
+}
+
+export function useSports() {
+  return useRecordState((state) => state.user.sports);
+}
+
 export function useProfile() {
   return useRecordState((state) => state.profile);
 }

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, getMonday, shiftDate } from '../../functions/domain/dates';
 
+let is24HourClock = true;
+
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }
@@ -22,6 +24,14 @@ export function formatDay(date, today) {
     ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
     formatNearDate(date, today, 'EEE d MMM')
   );
+}
+
+/** Like formatDay, but 'Last Thursday' for 2 to 7 days ago. */
+export function formatRecentDay(date, today) {
+  const dayCount = countDaysBetween(date, today);
+  return dayCount >= 2 && dayCount <= 7
+    ? `Last ${formatDate(date, 'EEEE')}`
+    : formatDay(date, today);
 }
 
 /** 'Today', 'Yesterday' or '9 days ago' */
@@ -45,9 +55,17 @@ export function formatWeek(monday, today) {
   return ['This week', 'Last week'][weeksAgo] ?? formatWeekRange(monday, today);
 }
 
-/** 1110 → '18:30' */
+/** Sets the format of every later formatClockTime call. ClockProvider passes the phone's setting. */
+export function setClockFormat({ uses24HourClock }) {
+  is24HourClock = uses24HourClock;
+}
+
+/** 1110 → '18:30' or '6:30 PM' */
 export function formatClockTime(minuteOfDay) {
-  return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
+  const hour = Math.floor(minuteOfDay / 60);
+  const minuteText = padTwoDigits(minuteOfDay % 60);
+  if (is24HourClock) return `${padTwoDigits(hour)}:${minuteText}`;
+  return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** '59:48' or '1:30:00' */
@@ -56,4 +74,9 @@ export function formatElapsed(elapsedMs) {
   const hours = Math.floor(totalSeconds / 3600);
   const minutesAndSeconds = `${padTwoDigits(Math.floor(totalSeconds / 60) % 60)}:${padTwoDigits(totalSeconds % 60)}`;
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+/** 445 → '7:25' */
+export function formatSeconds(seconds) {
+  return formatElapsed(Math.round(seconds) * 1000).replace(/^0/, '');
 }

@@ -1,4 +1,6 @@
+import { formatDecimal } from '../../functions/domain/formatting';
 import { convertFromKm, DISTANCE_UNITS, UNITS_BY_SYSTEM } from '../../functions/domain/units';
+import { formatSeconds } from './dateText';
 
 const DISTANCE_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 const DECIMAL_COUNTS = { km: 3, mi: 2, m: 0, yd: 0 };
@@ -15,9 +17,38 @@ export function formatDistanceInUnit(distanceKm, unit) {
   return `${DISTANCE_UNITS[unit].isShort ? DISTANCE_FORMAT.format(distance) : distance} ${unit}`;
 }
 
-/** '4.3 km' or '2.67 mi'. A swim, or a metric distance under 1 km, is in metres or yards. */
-export function formatDistance({ cardioMode, distanceKm }, units) {
+/** A swim, or a metric distance under 1 km, is shown in metres or yards. */
+export function getDisplayUnit({ cardioMode, distanceKm }, units) {
   const { distance, shortDistance } = UNITS_BY_SYSTEM[units];
   const isShort = cardioMode === 'swim' || (units === 'metric' && distanceKm < 1);
-  return formatDistanceInUnit(distanceKm, isShort ? shortDistance : distance);
+  return isShort ? shortDistance : distance;
+}
+
+/** '4.3 km', '2.67 mi' or '800 m'. `units` is the setting. */
+export function formatDistance(session, units) {
+  return formatDistanceInUnit(session.distanceKm, getDisplayUnit(session, units));
+}
+
+/** Returns the distance that a pace is timed over, or undefined for a mode that shows speed. */
+function getPaceInterval(cardioMode, units) {
+  const { distance, shortDistance } = UNITS_BY_SYSTEM[units];
+  return {
+    run: { length: 1, unit: distance },
+    // Rowing machines show a 500 m split in every country.
+    row: { length: 500, unit: 'm' },
+    swim: { length: 100, unit: shortDistance },
+  }[cardioMode];
+}
+
+/** '5:00 /km', '1:51 /500 m' or '17.1 mph' */
+export function formatPace({ cardioMode, distanceKm, durationMin, durationSec }, units) {
+  const seconds = durationSec ?? durationMin * 60;
+  const interval = getPaceInterval(cardioMode, units);
+  if (!interval) {
+    const { distance, speed } = UNITS_BY_SYSTEM[units];
+    return `${formatDecimal((convertFromKm(distanceKm, distance) * 3600) / seconds)} ${speed}`;
+  }
+  const { length, unit } = interval;
+  const paceSec = (seconds * length) / convertFromKm(distanceKm, unit);
+  return `${formatSeconds(paceSec)} /${length === 1 ? unit : `${length} ${unit}`}`;
 }

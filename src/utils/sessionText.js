@@ -1,8 +1,13 @@
-import { MS_PER_MINUTE } from '../../functions/domain/dates';
-import { formatCount, formatDecimal, formatMinutes } from '../../functions/domain/formatting';
-import { CARDIO_MODE_LABELS, JUDO_TYPE_LABELS, KIND_LABELS } from '../../functions/domain/labels';
+import { formatCount, formatMinutes } from '../../functions/domain/formatting';
+import { CARDIO_MODE_LABELS, KIND_LABELS } from '../../functions/domain/labels';
+import {
+  getSport,
+  getSportLabel,
+  getTrainingTypeLabel,
+  listTrainingTypes,
+} from '../../functions/domain/sports';
 import { getMinuteOfDay } from '../domain/sessionTime';
-import { formatClockTime, formatElapsed } from './dateText';
+import { formatClockTime } from './dateText';
 
 // Adapted from the CR-10 scale. The index is the RPE minus 1.
 const RPE_WORDS = [
@@ -18,12 +23,8 @@ const RPE_WORDS = [
   'Maximal',
 ];
 
-// Modes without an entry show speed in km/h.
-const PACE_UNITS = {
-  run: { distanceKm: 1, label: '/km' },
-  row: { distanceKm: 0.5, label: '/500 m' },
-  swim: { distanceKm: 0.1, label: '/100 m' },
-};
+// Judo's types name the sport by themselves, and 'other' has no name.
+const UNNAMED_SPORTS = ['judo', 'other'];
 
 export function formatRpe(rpe) {
   return `${rpe} · ${RPE_WORDS[rpe - 1]}`;
@@ -33,9 +34,26 @@ export function formatStartTime(start) {
   return formatClockTime(getMinuteOfDay(start));
 }
 
-/** 'Randori', 'Gym' or 'Run'. Type 'other' gives the name of the kind. */
-export function getSessionTitle({ kind, judoType, cardioMode }) {
-  if (kind === 'training' && judoType !== 'other') return JUDO_TYPE_LABELS[judoType];
+/** 'Rolling, drilling' */
+export function formatTrainingTypes(sport, types) {
+  return types
+    .map((type) => getTrainingTypeLabel(sport, type))
+    .map((label, index) => (index === 0 ? label : label.toLowerCase()))
+    .join(', ');
+}
+
+/** 'Randori, newaza' or 'BJJ · Rolling'. Type 'other' is left out. */
+export function getTrainingTitle(sport, types) {
+  const namedTypes = types.filter((type) => type !== 'other');
+  const sportLabel = UNNAMED_SPORTS.includes(sport) ? '' : getSportLabel(sport);
+  const title = [sportLabel, formatTrainingTypes(sport, namedTypes)].filter(Boolean).join(' · ');
+  return title || KIND_LABELS.training;
+}
+
+/** 'Randori, newaza', 'Boxing · Sparring', 'Gym' or 'Run' */
+export function getSessionTitle(session) {
+  const { kind, cardioMode } = session;
+  if (kind === 'training') return getTrainingTitle(getSport(session), listTrainingTypes(session));
   if (kind === 'cardio' && cardioMode !== 'other') return CARDIO_MODE_LABELS[cardioMode];
   return KIND_LABELS[kind];
 }
@@ -53,13 +71,4 @@ export function formatLoadFactors({ durationMin, rpe }) {
 /** '3 sessions · 4 h' */
 export function formatVolume({ sessionCount, minutes }) {
   return `${formatCount(sessionCount, 'session')} · ${formatMinutes(minutes)}`;
-}
-
-/** '5:00 /km' or '27.5 km/h' */
-export function formatPace({ cardioMode, distanceKm, durationMin }) {
-  const unit = PACE_UNITS[cardioMode];
-  if (!unit) return `${formatDecimal((distanceKm * 60) / durationMin)} km/h`;
-  const paceMs = (durationMin * MS_PER_MINUTE * unit.distanceKm) / distanceKm;
-  const pace = formatElapsed(Math.round(paceMs / 1000) * 1000).replace(/^0/, '');
-  return `${pace} ${unit.label}`;
 }

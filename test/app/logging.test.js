@@ -71,7 +71,7 @@ test('a past session takes its start from the native pickers', async () => {
   await pickInNativePicker(new Date(2026, 1, 3, 12));
   await pressControl('button', /^Start time/);
   await pickInNativePicker(new Date(2024, 0, 10, 18, 30));
-  await pressControl('radio', /Newaza/);
+  await pressControl('checkbox', /Newaza/);
   slideRpe(6);
   await pressControl('button', 'Save');
   await screen.findByText(/^Synced\./);

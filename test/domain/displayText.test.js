@@ -1,17 +1,33 @@
-import { formatDay, formatElapsed, formatWeek } from '../../src/utils/dateText';
-import { formatPace } from '../../src/utils/sessionText';
+import {
+  formatClockTime,
+  formatDay,
+  formatElapsed,
+  formatRecentDay,
+  formatWeek,
+  setClockFormat,
+} from '../../src/utils/dateText';
 import { describeComparison } from '../../src/utils/weekText';
 
 const TODAY = '2026-03-05';
 
 test.each([
-  ['run', 5, 25, '5:00 /km'],
-  ['run', 10.01, 60, '6:00 /km'],
-  ['row', 2, 8, '2:00 /500 m'],
-  ['swim', 1.5, 33, '2:12 /100 m'],
-  ['bike', 41.25, 90, '27.5 km/h'],
-])('%s of %d km in %d min is %s', (cardioMode, distanceKm, durationMin, expected) => {
-  expect(formatPace({ cardioMode, distanceKm, durationMin })).toBe(expected);
+  [0, '00:00', '12:00 AM'],
+  [425, '07:05', '7:05 AM'],
+  [720, '12:00', '12:00 PM'],
+  [1110, '18:30', '6:30 PM'],
+])('minute %d of the day is %s or %s', (minuteOfDay, expected24Hour, expected12Hour) => {
+  setClockFormat({ uses24HourClock: false });
+  expect(formatClockTime(minuteOfDay)).toBe(expected12Hour);
+  setClockFormat({ uses24HourClock: true });
+  expect(formatClockTime(minuteOfDay)).toBe(expected24Hour);
+});
+
+test.each([
+  ['2026-03-04', 'Yesterday'],
+  ['2026-02-26', 'Last Thursday'],
+  ['2026-02-25', 'Wed 25 Feb'],
+])('the recent day %s is %s', (date, expected) => {
+  expect(formatRecentDay(date, TODAY)).toBe(expected);
 });
 
 test.each([

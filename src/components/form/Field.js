@@ -8,7 +8,7 @@ import FieldError from './FieldError';
 function Field({ label, hint, error, style, children }) {
   return (
     <View style={[styles.field, style]}>
-      <Overline>{label}</Overline>
+      {label && <Overline>{label}</Overline>}
       {children}
       <FieldError message={error} />
       {hint && !error ? <Caption>{hint}</Caption> : null}

@@ -4,14 +4,14 @@ import { layout } from '../../theme/layout';
 import IconButton from '../IconButton';
 
 /** Minus and plus buttons around `children`. `name` completes their accessible labels. */
-function Stepper({ name, value, min, max, onChange, children }) {
+function Stepper({ name, value, min, max, style, onChange, children }) {
   function stepValue(step) {
     playSelectionHaptic();
     onChange(value + step);
   }
 
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, style]}>
       <IconButton
         icon="remove"
         variant="raised"

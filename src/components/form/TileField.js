@@ -1,20 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
+import { toggleValue } from '../../utils/options';
 import Field from './Field';
 import OptionTile from './OptionTile';
 
-/** `options` is [{ value, label, description?, leading? }]. With `isMultiple`, `value` is an array. */
-function TileField({ label, hint, options, isMultiple, value, error, onChange }) {
+/**
+ * `options` is [{ value, label, description?, leading? }]. With `isMultiple`, `value` is an array.
+ * `children` fill one more cell after the tiles.
+ */
+function TileField({
+  label,
+  isLabelHidden,
+  hint,
+  options,
+  isMultiple,
+  value,
+  error,
+  onChange,
+  children,
+}) {
   const selectedValues = isMultiple ? value : [value];
 
   function selectValue(optionValue) {
-    if (!isMultiple) onChange(optionValue);
-    else if (value.includes(optionValue)) onChange(value.filter((other) => other !== optionValue));
-    else onChange([...value, optionValue]);
+    onChange(isMultiple ? toggleValue(value, optionValue) : optionValue);
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={isLabelHidden ? null : label} hint={hint} error={error}>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.grid}>
         {options.map(({ value: optionValue, ...content }) => (
           <View key={optionValue} style={styles.cell}>
@@ -26,6 +38,7 @@ function TileField({ label, hint, options, isMultiple, value, error, onChange })
             />
           </View>
         ))}
+        {children && <View style={styles.cell}>{children}</View>}
       </View>
     </Field>
   );

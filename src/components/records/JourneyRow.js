@@ -1,25 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 import { formatInjurySite } from '../../../functions/domain/formatting';
-import { BELT_LABELS } from '../../../functions/domain/labels';
+import { BELT_LABELS, KIND_LABELS } from '../../../functions/domain/labels';
 import { useRecord } from '../../state/useRecords';
 import { formatDate } from '../../utils/dateText';
 import { describeResult } from '../../utils/recordText';
+import { getSessionTitle } from '../../utils/sessionText';
 import BeltIcon from '../belt/BeltIcon';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import KindIcon from '../session/KindIcon';
 import PlacingIcon from './PlacingIcon';
 
-// `competition` and `injury` are undefined until a new phone has downloaded them.
+/** Returns null if the title would only repeat the kind. */
+function describeFirstSession(session) {
+  const title = getSessionTitle(session);
+  return title === KIND_LABELS[session.kind] ? null : title;
+}
+
+// `session`, `competition` and `injury` are undefined until a new phone has downloaded them.
 const PRESENTERS = {
   promotion: ({ event }) => ({
     icon: <BeltIcon belt={event.belt} />,
     title: `${BELT_LABELS[event.belt]} belt earned`,
     detail: 'Promotion',
   }),
-  first_session: ({ event }) => ({
+  first_session: ({ event, session }) => ({
     icon: <KindIcon kind={event.kind} />,
     title: `First ${event.kind} session`,
+    detail: session && describeFirstSession(session),
   }),
   competition: ({ competition }) => ({
     icon: <PlacingIcon placing={competition?.placing} />,
@@ -34,9 +42,10 @@ const PRESENTERS = {
 };
 
 function JourneyRow({ event }) {
+  const session = useRecord('sessions', event.refId);
   const competition = useRecord('competitions', event.refId);
   const injury = useRecord('injuries', event.refId);
-  const { icon, title, detail } = PRESENTERS[event.type]({ event, competition, injury });
+  const { icon, title, detail } = PRESENTERS[event.type]({ event, session, competition, injury });
   return (
     <ListRow
       accessible

@@ -1,11 +1,13 @@
 import { Linking, StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
+import { useSports } from '../../state/useRecords';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useDictation } from '../../hooks/session/useDictation';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { listDictationVocabulary } from '../../utils/sportText';
 import Button from '../Button';
 import NotesInput from '../form/NotesInput';
 import IconButton from '../IconButton';
@@ -59,7 +61,12 @@ function DictationFailure({ failure }) {
 }
 
 function DictatedNotes({ value, error, onChange }) {
-  const { isListening, failure, startListening, stopListening } = useDictation(value, onChange);
+  const vocabulary = listDictationVocabulary(useSports());
+  const { isListening, failure, startListening, stopListening } = useDictation(
+    value,
+    onChange,
+    vocabulary,
+  );
   useAnnouncement(FAILURE_MESSAGES[failure]);
 
   // A screen reader cannot hold a button, so its activation toggles instead.

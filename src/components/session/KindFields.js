@@ -1,39 +1,28 @@
-import { CARDIO_MODE_LABELS, JUDO_TYPE_LABELS } from '../../../functions/domain/labels';
-import { toOptions } from '../../utils/options';
+import { useState } from 'react';
+import { CARDIO_MODE_LABELS } from '../../../functions/domain/labels';
+import { getSport } from '../../../functions/domain/sports';
+import { useSports } from '../../state/useRecords';
 import FocusField from '../focus/FocusField';
 import ChoiceField from '../form/ChoiceField';
-import TextField from '../form/TextField';
-import TileField from '../form/TileField';
+import DistanceField from './DistanceField';
+import ExactTimeField from './ExactTimeField';
+import TrainingFields from './TrainingFields';
 
-const JUDO_TYPE_MEANINGS = {
-  randori: 'Free sparring',
-  uchikomi: 'Throw-entry reps',
-  newaza: 'Groundwork',
-  technique: 'Learning and drilling',
-  other: 'A mix, or another sport',
-};
-
-const JUDO_TYPE_OPTIONS = toOptions(JUDO_TYPE_LABELS).map((option) => ({
-  ...option,
-  description: JUDO_TYPE_MEANINGS[option.value],
-}));
-
-/** The fields that differ between Training, Gym and Cardio. */
-function KindFields({ form }) {
+/** The fields that differ between Training, Gym and Cardio. `hasExactTime` asks for cardio's seconds. */
+function KindFields({ form, hasExactTime }) {
   const { kind } = form.values;
-  if (kind === 'training')
-    return <TileField label="Type" options={JUDO_TYPE_OPTIONS} {...form.bindField('judoType')} />;
+  const sport = getSport(form.values);
+  // The session's own sport stays on offer even if the athlete has dropped it from their settings.
+  const [initialSport] = useState(sport);
+  const sports = [...new Set([...useSports(), initialSport, sport])].filter(Boolean);
+
+  if (kind === 'training') return <TrainingFields form={form} sports={sports} />;
   if (kind === 'gym') return <FocusField {...form.bindField('gymFocus')} />;
   return (
     <>
       <ChoiceField label="Type" labels={CARDIO_MODE_LABELS} {...form.bindField('cardioMode')} />
-      <TextField
-        label="Distance in km"
-        placeholder="Optional"
-        inputMode="decimal"
-        returnKeyType="done"
-        {...form.bindField('distanceKm')}
-      />
+      <DistanceField form={form} />
+      {hasExactTime && <ExactTimeField form={form} />}
     </>
   );
 }

@@ -34,14 +34,21 @@ function sumWholeSessions({ sessions }) {
   return { sessionCount: sessions.length, minutes: sumMinutes(sessions), load: sumLoad(sessions) };
 }
 
-function WeekHeader({ monday, total, isPartial }) {
+function groupBySessionId(coachNotes) {
+  const notesBySessionId = new Map();
+  for (const note of coachNotes) {
+    notesBySessionId.set(note.sessionId, [...(notesBySessionId.get(note.sessionId) ?? []), note]);
+  }
+  return notesBySessionId;
+}
+
+function WeekHeader({ monday, total, isPartial, isFiltered }) {
   const today = useToday();
+  const totalText = `${formatVolume(total)} · ${formatInteger(total.load)} load`;
   return (
     <View accessible role="heading" style={[layout.spacedRow, styles.weekHeader]}>
       <Overline>{formatWeek(monday, today)}</Overline>
-      {!isPartial && (
-        <Caption>{`${formatVolume(total)} · ${formatInteger(total.load)} load`}</Caption>
-      )}
+      {!isPartial && <Caption>{isFiltered ? `Filtered: ${totalText}` : totalText}</Caption>}
     </View>
   );
 }
@@ -49,30 +56,36 @@ function WeekHeader({ monday, total, isPartial }) {
 /**
  * Sessions grouped by week. With `onLoadMore`, the last week may be incomplete and has no totals.
  * `sumWeek({ monday, sessions })` returns the { sessionCount, minutes, load } of a week's header.
+ * `isFiltered` labels those totals as filtered. Rows show where `searchText` matches a note.
  */
 function SessionList({
   sessions,
   coachNotes,
+  searchText,
+  isFiltered,
   onOpen,
   onLoadMore,
   sumWeek = sumWholeSessions,
   ...listProps
 }) {
   const items = useMemo(() => insertWeekItems(sessions), [sessions]);
-  const notedSessionIds = useMemo(
-    () => new Set(coachNotes.map((note) => note.sessionId)),
-    [coachNotes],
-  );
+  const notesBySessionId = useMemo(() => groupBySessionId(coachNotes), [coachNotes]);
 
   function renderItem(item) {
     if (!item.monday)
       return (
-        <SessionRow session={item} hasCoachNote={notedSessionIds.has(item.id)} onOpen={onOpen} />
+        <SessionRow
+          session={item}
+          coachNotes={notesBySessionId.get(item.id)}
+          searchText={searchText}
+          onOpen={onOpen}
+        />
       );
     return (
       <WeekHeader
         monday={item.monday}
         total={sumWeek(item)}
+        isFiltered={isFiltered}
         isPartial={Boolean(onLoadMore) && item.sessions.includes(sessions.at(-1))}
       />
     );

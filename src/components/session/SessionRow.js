@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatInteger } from '../../../functions/domain/formatting';
+import { formatCount, formatInteger } from '../../../functions/domain/formatting';
 import { useToday } from '../../state/ClockContext';
+import { useUnits } from '../../state/useRecords';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';
+import { formatDistance } from '../../utils/distanceText';
 import { formatStartTime, getSessionTitle } from '../../utils/sessionText';
 import Caption from '../Caption';
 import FocusLabels from '../focus/FocusLabels';
@@ -13,11 +15,20 @@ import StatusLabel from '../StatusLabel';
 import SyncBadge from '../sync/SyncBadge';
 import Text from '../Text';
 import KindIcon from './KindIcon';
+import NotePreview from './NotePreview';
 
-function SessionRow({ session, hasCoachNote, onOpen }) {
+/** 'Randori · 6 rounds' or 'Run · 5 km' */
+function formatRowTitle(session, units) {
+  const title = getSessionTitle(session);
+  if (session.rounds) return `${title} · ${formatCount(session.rounds, 'round')}`;
+  return session.distanceKm ? `${title} · ${formatDistance(session, units)}` : title;
+}
+
+function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
+  const units = useUnits();
   const today = useToday();
   const separator = useIsNarrow() ? '\n' : ' · ';
-  const { distanceKm, durationMin, rpe } = session;
+  const { durationMin, rpe } = session;
   const loadFigure = (
     <View style={styles.load}>
       <Text variant="figure">{formatInteger(session.load)}</Text>
@@ -28,7 +39,7 @@ function SessionRow({ session, hasCoachNote, onOpen }) {
   return (
     <ListRow
       leading={<KindIcon kind={session.kind} />}
-      title={getSessionTitle(session) + (distanceKm ? ` · ${distanceKm} km` : '')}
+      title={formatRowTitle(session, units)}
       subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)}${separator}${durationMin} min · RPE ${rpe}`}
       badge={<SyncBadge syncState={session.syncState} />}
       trailing={loadFigure}
@@ -36,12 +47,13 @@ function SessionRow({ session, hasCoachNote, onOpen }) {
     >
       <View style={layout.legend}>
         <FocusLabels focuses={session.gymFocus} />
-        {hasCoachNote && (
+        {coachNotes.length > 0 && (
           <StatusLabel icon="chatbubble-ellipses" tone="brand">
             Coach note
           </StatusLabel>
         )}
       </View>
+      <NotePreview notes={session.notes} coachNotes={coachNotes} searchText={searchText} />
     </ListRow>
   );
 }

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { SESSION_KINDS } from '../../../functions/domain/constants';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import { playSelectionHaptic } from '../../services/haptics';
+import { useSports } from '../../state/useRecords';
 import { useLiveSessionActions } from '../../hooks/session/useLiveSession';
 import { layout } from '../../theme/layout';
 import { LARGE_TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
+import { describeTraining } from '../../utils/sportText';
 import Button from '../Button';
 import Caption from '../Caption';
 import Card from '../Card';
@@ -16,7 +18,6 @@ import Text from '../Text';
 import KindIcon from './KindIcon';
 
 const KIND_DESCRIPTIONS = {
-  training: 'Randori, uchi-komi, newaza',
   gym: 'Strength, power, mobility',
   cardio: 'Run, bike, row, swim',
 };
@@ -25,6 +26,7 @@ function StartSheet({ onClose }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { startSession } = useLiveSessionActions();
+  const descriptions = { ...KIND_DESCRIPTIONS, training: describeTraining(useSports()) };
 
   function openScreen(screenName) {
     onClose();
@@ -45,7 +47,7 @@ function StartSheet({ onClose }) {
           <KindIcon kind={kind} width={44} />
           <View style={layout.fill}>
             <Text variant="heading">{KIND_LABELS[kind]}</Text>
-            <Caption>{KIND_DESCRIPTIONS[kind]}</Caption>
+            <Caption>{descriptions[kind]}</Caption>
           </View>
           <Icon name="play-circle" size={32} />
         </Card>

@@ -1,26 +1,26 @@
 import { View } from 'react-native';
+import { sumMinutes } from '../../../functions/domain/load';
 import { layout } from '../../theme/layout';
-import { getSessionTitle } from '../../utils/sessionText';
+import { formatVolume } from '../../utils/sessionText';
+import { listSessionTypeRows } from '../../utils/sessionTypeRows';
+import Caption from '../Caption';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
 import ProgressBar from '../ProgressBar';
 
-function countByTitle(sessions) {
-  const counts = new Map();
-  for (const title of sessions.map(getSessionTitle))
-    counts.set(title, (counts.get(title) ?? 0) + 1);
-  return [...counts].sort(([, firstCount], [, secondCount]) => secondCount - firstCount);
-}
-
 function SessionTypesCard({ sessions }) {
+  const totalMinutes = sumMinutes(sessions);
   return (
     <Card title="Sessions by type">
-      {countByTitle(sessions).map(([title, count]) => (
-        <View key={title} style={layout.tightStack}>
-          <DetailRow label={title} value={count} />
-          <ProgressBar progress={count / sessions.length} />
+      {listSessionTypeRows(sessions).map((row) => (
+        <View key={row.title} style={layout.tightStack}>
+          <DetailRow label={row.title} value={formatVolume(row)} />
+          <ProgressBar progress={row.minutes / totalMinutes} />
         </View>
       ))}
+      {sessions.some(({ extraTypes }) => extraTypes.length > 0) && (
+        <Caption>A class counts under each of its types, with its time split evenly.</Caption>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
+import { DEFAULT_SPORT } from '../../../functions/domain/constants';
 import { parseDisplayName, parseTeamCode } from '../../../functions/domain/parsing';
+import { requireSports } from '../../../functions/domain/sports';
 import { combineResults } from '../../../functions/domain/validation';
 import { readTimeZone } from '../../services/timeZone';
 import { describeError } from '../../utils/errorMessages';
@@ -7,12 +9,14 @@ import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { useForm } from './useForm';
+import { useSaveSettings } from './useSaveSettings';
 
-function validateRoleSetup({ displayName, roles, startingBelt, code }) {
+function validateRoleSetup({ displayName, roles, sports, startingBelt, code }) {
   const isAthlete = roles.includes('athlete');
   return combineResults({
     displayName: parseDisplayName(displayName),
     roles: roles.length > 0 ? { value: roles } : { error: 'Choose Athlete, Coach or both.' },
+    sports: isAthlete ? requireSports(sports) : { value: null },
     startingBelt: { value: isAthlete ? startingBelt : null },
     code: isAthlete && code.trim() !== '' ? parseTeamCode(code) : { value: null },
   });
@@ -23,6 +27,7 @@ export function useRoleSetupForm(onRolesChosen) {
   const { api } = useServices();
   const { email } = useAccount();
   const { showDialog } = useFeedback();
+  const saveSettings = useSaveSettings();
   const signUpDetails = useStore(useAccountManager().device, (state) => state.value.signUpDetails);
   const signUpName = signUpDetails?.email === email ? signUpDetails.displayName : '';
 
@@ -35,7 +40,7 @@ export function useRoleSetupForm(onRolesChosen) {
     });
   }
 
-  async function setUpAccount({ displayName, roles, startingBelt, code }) {
+  async function setUpAccount({ displayName, roles, sports, startingBelt, code }) {
     const isCoach = roles.includes('coach');
     onRolesChosen({ isCoach });
     await api.setUpAccount({
@@ -45,11 +50,18 @@ export function useRoleSetupForm(onRolesChosen) {
       startingBelt,
       ...readTimeZone(),
     });
+    if (sports) await saveSettings({ sports });
     if (code) await api.joinTeam({ code }).catch(reportJoinFailure);
   }
 
   const form = useForm({
-    initialValues: { displayName: signUpName, roles: [], startingBelt: 'white', code: '' },
+    initialValues: {
+      displayName: signUpName,
+      roles: [],
+      sports: [DEFAULT_SPORT],
+      startingBelt: 'white',
+      code: '',
+    },
     validate: validateRoleSetup,
     onSubmit: setUpAccount,
   });

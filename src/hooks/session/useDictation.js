@@ -12,7 +12,7 @@ function mergeTranscript(text, previousTranscript, transcript) {
 }
 
 /** Appends dictated words to `text` as they arrive. `failure` is a code of services/speech.js. */
-export function useDictation(text, onChangeText) {
+export function useDictation(text, onChangeText, vocabulary) {
   const { speech } = useServices();
   const [isListening, setIsListening] = useState(false);
   const [failure, setFailure] = useState(null);
@@ -38,6 +38,7 @@ export function useDictation(text, onChangeText) {
     setFailure(null);
     setIsListening(true);
     const dictation = speech.startDictation({
+      vocabulary,
       onText: insertTranscript,
       onEnd(result) {
         insertTranscript(result.transcript);

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { formatCount } from '../../../functions/domain/formatting';
 import { DeleteAccountButton, SignOutButton } from '../../components/account/AccountActions';
 import MembershipRow from '../../components/account/MembershipRow';
+import SportsPicker from '../../components/account/SportsPicker';
 import ThemePicker from '../../components/account/ThemePicker';
+import UnitsPicker from '../../components/account/UnitsPicker';
 import ListRow from '../../components/ListRow';
 import Overline from '../../components/Overline';
 import Screen from '../../components/screen/Screen';
@@ -26,6 +28,8 @@ function AccountSettingsScreen({ navigation }) {
         subtitle={user.email}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      {profile && <SportsPicker />}
+      <UnitsPicker />
       <ThemePicker />
       <View style={layout.stack}>
         <Overline role="heading">Teams and roles</Overline>

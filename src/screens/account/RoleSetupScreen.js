@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { DeleteAccountButton, SignOutButton } from '../../components/account/AccountActions';
 import NameField from '../../components/account/NameField';
+import SportsField from '../../components/account/SportsField';
 import TeamCodeField from '../../components/account/TeamCodeField';
 import StartingBeltField from '../../components/belt/StartingBeltField';
 import FormFooter from '../../components/form/FormFooter';
@@ -43,6 +44,7 @@ function RoleSetupScreen({ onRolesChosen }) {
       />
       {form.values.roles.includes('athlete') && (
         <>
+          <SportsField {...form.bindField('sports')} />
           <StartingBeltField {...form.bindField('startingBelt')} />
           <TeamCodeField label="Team code (optional)" {...form.bindField('code')} />
         </>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import ChipGroup from '../../components/ChipGroup';
 import Input from '../../components/form/Input';
@@ -8,22 +8,23 @@ import TabHeader from '../../components/screen/TabHeader';
 import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
-import { useSessions } from '../../state/useRecords';
+import { useLogFilter } from '../../hooks/session/useLogFilter';
+import { useRecords, useSessions } from '../../state/useRecords';
 import { toOptions } from '../../utils/options';
 import { searchSessions } from '../../utils/sessionSearch';
 
 const KIND_OPTIONS = toOptions({ all: 'All', ...KIND_LABELS });
 // A tab opens without a transition, so its first frame must be full.
 const FULL_SCREEN_ROW_COUNT = 10;
-const NO_FILTER = { kind: 'all', searchText: '' };
 
 function LogScreen({ navigation }) {
   const sessions = useSessions();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const coachNotes = useRecords('coachNotes');
+  const { filter, updateFilter, clearFilter } = useLogFilter();
   const deferredFilter = useDeferredValue(filter);
   const matchingSessions = useMemo(
-    () => searchSessions(sessions, deferredFilter),
-    [sessions, deferredFilter],
+    () => searchSessions({ sessions, coachNotes }, deferredFilter),
+    [sessions, coachNotes, deferredFilter],
   );
   const logSession = () => navigation.navigate('SessionForm');
   const hasSessions = sessions.length > 0;
@@ -38,18 +39,18 @@ function LogScreen({ navigation }) {
       <SyncNotice />
       <Input
         label="Search notes"
-        placeholder="Search notes"
+        placeholder="Search notes, sport, type or focus"
         returnKeyType="search"
         autoCorrect={false}
         clearButtonMode="while-editing"
         value={filter.searchText}
-        onChange={(searchText) => setFilter({ ...filter, searchText })}
+        onChange={(searchText) => updateFilter({ searchText })}
       />
       <ChipGroup
         label="Kind"
         options={KIND_OPTIONS}
         value={filter.kind}
-        onChange={(kind) => setFilter({ ...filter, kind })}
+        onChange={(kind) => updateFilter({ kind })}
       />
     </>
   );
@@ -59,7 +60,7 @@ function LogScreen({ navigation }) {
       title="No matches"
       message="No session fits this search and kind."
       actionLabel="Show all"
-      onAction={() => setFilter(NO_FILTER)}
+      onAction={clearFilter}
     />
   ) : (
     <HistoryEmptyState
@@ -76,6 +77,8 @@ function LogScreen({ navigation }) {
       <OwnSessionList
         initialRowCount={FULL_SCREEN_ROW_COUNT}
         sessions={matchingSessions}
+        searchText={deferredFilter.searchText}
+        isFiltered={matchingSessions.length < sessions.length}
         header={hasSessions && filters}
         emptyState={emptyState}
       />

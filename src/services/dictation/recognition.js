@@ -11,7 +11,6 @@ const RECOGNITION_OPTIONS = {
   addsPunctuation: true,
   maxAlternatives: 1,
   iosTaskHint: 'dictation',
-  contextualStrings: ['randori', 'uchi-komi', 'newaza', 'ippon', 'waza-ari', 'shido', 'kuzushi'],
 };
 
 const FAILURES_BY_ERROR_CODE = {
@@ -53,7 +52,7 @@ function releaseAudioSession(recognizer) {
  * Listens until `stopSignal` aborts, the app enters the background or the recognizer ends.
  * Resolves to { transcript, failure }.
  */
-export function recognizeSpeech(recognizer, { locale, onText, stopSignal }) {
+export function recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSignal }) {
   return new Promise((resolve) => {
     const outcome = { transcript: '', errorCode: null, wasReleasedEarly: false };
     let finalizedText = '';
@@ -113,7 +112,7 @@ export function recognizeSpeech(recognizer, { locale, onText, stopSignal }) {
     }
 
     // Events are asynchronous. Starting first leaves no subscription behind if start() throws.
-    recognizer.start({ ...RECOGNITION_OPTIONS, lang: locale });
+    recognizer.start({ ...RECOGNITION_OPTIONS, lang: locale, contextualStrings: vocabulary });
     const subscriptions = [
       recognizer.addListener('start', handleStart),
       recognizer.addListener('result', handleResult),
