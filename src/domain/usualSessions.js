@@ -1,112 +1,71 @@
-// Infers an athlete's timetable from the same weekday of recent weeks.
-import { DAYS_PER_WEEK, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
+// Decides which slots of the timetable are still to be logged.
+import { MS_PER_MINUTE, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
 import { filterSessionsBetween } from '../../functions/domain/load.js';
-import {
-  createStartAt,
-  findOverlappingSession,
-  getEndInstant,
-  getMinuteOfDay,
-} from './sessionTime.js';
+import { countDaysApart, matchNearest } from './sessionSimilarity.js';
+import { getEndInstant } from './sessionTime.js';
+import { listSlots } from './timetable.js';
 
-const LOOKBACK_WEEKS = 4;
-// With 2 of 4 weeks required, a slot expires after three missed weeks.
-const MIN_WEEK_COUNT = 2;
-const START_TOLERANCE_MIN = 60;
-const ROUNDING_MIN = 5;
-// Rounding 23:58 up would move the slot to the next date.
-const MAX_START_MINUTE = 24 * 60 - ROUNDING_MIN;
+const HISTORY_DAY_COUNT = 84;
+// A break is this many usual training days in a row with no session, or this many days of any sort.
+const BREAK_TRAINING_DAY_COUNT = 4;
+const BREAK_DAY_COUNT = 21;
 
-function computeRoundedMedian(values) {
-  const median = [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
-  return median < ROUNDING_MIN ? median : Math.round(median / ROUNDING_MIN) * ROUNDING_MIN;
+/** Includes the day after `date`, because a session just past midnight can fill a late slot. */
+function filterRelevantSessions(sessions, date) {
+  return filterSessionsBetween(sessions, shiftDate(date, -HISTORY_DAY_COUNT), shiftDate(date, 1));
 }
 
-function isSameSlot(first, second) {
-  return (
-    first.kind === second.kind &&
-    Math.abs(getMinuteOfDay(first) - getMinuteOfDay(second)) < START_TOLERANCE_MIN
+function isOnBreak(sessions, date) {
+  const earlierDates = sessions.map(({ localDate }) => localDate).filter((other) => other < date);
+  const lastLoggedDate = earlierDates.sort().at(-1);
+  if (!lastLoggedDate) return true;
+
+  const emptyDayCount = countDaysApart(lastLoggedDate, date) - 1;
+  if (emptyDayCount >= BREAK_DAY_COUNT) return true;
+  const emptyDates = Array.from({ length: emptyDayCount }, (_, index) =>
+    shiftDate(lastLoggedDate, index + 1),
   );
+  const missedDates = emptyDates.filter((emptyDate) => listSlots(sessions, emptyDate).length > 0);
+  return missedDates.length >= BREAK_TRAINING_DAY_COUNT;
 }
 
-/** Groups sessions by kind and start time. A group holds at most one session for each date. */
-function groupBySlot(sessions) {
-  const groups = [];
-  for (const session of sessions) {
-    const group = groups.find((candidate) => isSameSlot(candidate[0], session));
-    if (!group) groups.push([session]);
-    else if (!group.some(({ localDate }) => localDate === session.localDate)) group.push(session);
-  }
-  return groups;
+/** Tests the middle of `slot`, so that a class that overran does not hide the next one. */
+function occupiesSlot(session, slot) {
+  const middleInstant = slot.startedAt + (slot.durationMin / 2) * MS_PER_MINUTE;
+  return session.startedAt <= middleInstant && middleInstant < getEndInstant(session);
 }
 
-/** Returns the session with the most frequent choices. The first in `sessions` wins a tie. */
-function findTypicalSession(sessions) {
-  const toChoiceKey = ({ judoType, gymFocus, cardioMode }) =>
-    `${judoType} ${gymFocus} ${cardioMode}`;
-  const countMatches = (session) =>
-    sessions.filter((other) => toChoiceKey(other) === toChoiceKey(session)).length;
-  return sessions.reduce((typical, session) =>
-    countMatches(session) > countMatches(typical) ? session : typical,
-  );
-}
-
-function listSlots(sessions, date) {
-  const earlierDates = Array.from({ length: LOOKBACK_WEEKS }, (_, index) =>
-    shiftDate(date, -(index + 1) * DAYS_PER_WEEK),
-  );
-  const sameWeekdaySessions = sessions
-    .filter((session) => earlierDates.includes(session.localDate))
-    .sort((first, second) => second.startedAt - first.startedAt);
-
-  return groupBySlot(sameWeekdaySessions)
-    .filter((group) => group.length >= MIN_WEEK_COUNT)
-    .map((group) => {
-      const { kind, judoType, gymFocus, cardioMode } = findTypicalSession(group);
-      const minuteOfDay = Math.min(
-        computeRoundedMedian(group.map(getMinuteOfDay)),
-        MAX_START_MINUTE,
-      );
-      return {
-        key: `${date}_${kind}_${minuteOfDay}`,
-        kind,
-        judoType,
-        gymFocus,
-        cardioMode,
-        durationMin: computeRoundedMedian(group.map((session) => session.durationMin)),
-        ...createStartAt(date, minuteOfDay),
-      };
-    });
-}
-
-/** A session logged afterwards often keeps a late default start, so it counts if it fits no slot. */
-function fillsSlot(session, slot, slots) {
-  const isLaterOfSameKind = session.kind === slot.kind && session.startedAt > slot.startedAt;
-  return (
-    isSameSlot(session, slot) ||
-    (isLaterOfSameKind && !slots.some((other) => isSameSlot(session, other)))
-  );
-}
-
-/** Returns the usual slots of `date`, past or future, that no session fills. */
-export function listUnloggedSlots(sessions, date) {
+function listUnfilledSlots(sessions, date) {
   const slots = listSlots(sessions, date);
-  const loggedSessions = filterSessionsBetween(sessions, date, date);
-  return slots.filter(
-    (slot) =>
-      !loggedSessions.some((session) => fillsSlot(session, slot, slots)) &&
-      !findOverlappingSession(loggedSessions, slot),
-  );
+  const nearbySessions = filterSessionsBetween(sessions, shiftDate(date, -1), shiftDate(date, 1));
+  const filledSlots = new Set(matchNearest(nearbySessions, slots).values());
+  return slots
+    .filter((slot) => !filledSlots.has(slot))
+    .filter((slot) => !nearbySessions.some((session) => occupiesSlot(session, slot)))
+    .sort((first, second) => second.startedAt - first.startedAt);
 }
 
-/** Returns the usual slots of today and yesterday that ended before `now` unlogged, latest first. */
+function filterEndedSlots(slots, now) {
+  return slots.filter((slot) => getEndInstant(slot) <= now);
+}
+
+/**
+ * Returns the slots to offer on `date`, past or future, latest first: those that no session fills.
+ * There are none during a break, which lasts until the athlete logs a session again.
+ */
+export function listUnloggedSlots(sessions, date) {
+  const relevantSessions = filterRelevantSessions(sessions, date);
+  return isOnBreak(relevantSessions, date) ? [] : listUnfilledSlots(relevantSessions, date);
+}
+
+/** Returns the slots to offer at `now`, latest first: today's and yesterday's that have ended. */
 export function findUnloggedSlots(sessions, now) {
   const today = toLocalDate(now);
-  const yesterday = shiftDate(today, -1);
-  const firstDate = shiftDate(yesterday, -LOOKBACK_WEEKS * DAYS_PER_WEEK);
-  const recentSessions = filterSessionsBetween(sessions, firstDate, today);
+  const slots = [today, shiftDate(today, -1)].flatMap((date) => listUnloggedSlots(sessions, date));
+  return filterEndedSlots(slots, now);
+}
 
-  return [today, yesterday]
-    .flatMap((date) => listUnloggedSlots(recentSessions, date))
-    .filter((slot) => getEndInstant(slot) <= now)
-    .sort((first, second) => second.startedAt - first.startedAt);
+/** Returns the slots of `date` that ended unlogged before `now`, latest first, also in a break. */
+export function listMissedSlots(sessions, date, now) {
+  return filterEndedSlots(listUnfilledSlots(filterRelevantSessions(sessions, date), date), now);
 }

@@ -1,20 +1,18 @@
 /** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
-import { createStart } from '../../src/domain/sessionTime';
-import { findUnloggedSlots } from '../../src/domain/usualSessions';
-import { createSession } from './support/records';
+import { getMinuteOfDay } from '../../src/domain/sessionTime';
+import {
+  findUnloggedSlots,
+  listMissedSlots,
+  listUnloggedSlots,
+} from '../../src/domain/usualSessions';
+import {
+  createHabit,
+  createSessionAt,
+  EARLIER_THURSDAYS,
+  shiftDates,
+  THURSDAY,
+} from './support/timetables';
 import { setTimeZone, TIME_ZONES } from './support/timeZones';
-
-const THURSDAY = '2026-04-02';
-const EARLIER_THURSDAYS = ['2026-03-05', '2026-03-12', '2026-03-19', '2026-03-26'];
-
-function createSessionAt(date, time, fields) {
-  const start = createStart(Date.parse(`${date}T${time}`));
-  return createSession(date, { id: `${date} ${time}`, durationMin: 90, ...start, ...fields });
-}
-
-function createHabit(time, dates = EARLIER_THURSDAYS) {
-  return dates.map((date) => createSessionAt(date, time));
-}
 
 function findSlotsAt(sessions, localTime = `${THURSDAY}T21:00`) {
   return findUnloggedSlots(sessions, Date.parse(localTime));
@@ -98,4 +96,83 @@ test('logging the evening slot leaves the morning slot on offer', () => {
     createSessionAt(THURSDAY, '18:30'),
   ];
   expect(findSlotsAt(sessions)).toMatchObject([{ startedAt: Date.parse(`${THURSDAY}T07:00`) }]);
+});
+
+test('a session fills no slot that is over 3 hours away', () => {
+  const sessions = [...createHabit('07:00'), createSessionAt(THURSDAY, '10:05')];
+  expect(findSlotsAt(sessions)).toHaveLength(1);
+});
+
+test('a session just past midnight fills the late slot of the day before', () => {
+  const sessions = [...createHabit('22:30'), createSessionAt('2026-04-03', '00:10')];
+  expect(findSlotsAt(sessions, '2026-04-03T09:00')).toEqual([]);
+});
+
+test('a session logged abroad fills the slot of its clock time', () => {
+  const sessions = [...createHabit('18:30'), createSessionAt(THURSDAY, '18:30')];
+  setTimeZone('America/Los_Angeles');
+  expect(findSlotsAt(sessions)).toEqual([]);
+});
+
+describe('classes at 18:00 and 18:45', () => {
+  const BJJ = { sport: 'bjj', judoType: 'technique', extraTypes: ['randori'], durationMin: 45 };
+  const BOXING = { sport: 'boxing', judoType: 'uchikomi', extraTypes: [], durationMin: 60 };
+  const createClasses = () => [
+    ...createHabit('18:00', EARLIER_THURSDAYS, BJJ),
+    ...createHabit('18:45', EARLIER_THURSDAYS, BOXING),
+  ];
+
+  test('are both offered, each with its sport and types', () => {
+    expect(findSlotsAt(createClasses())).toMatchObject([BOXING, BJJ]);
+  });
+
+  test.each([
+    ['18:00', 45, BOXING],
+    ['18:00', 55, BOXING],
+    ['18:45', 60, BJJ],
+  ])('a session at %s of %i minutes leaves the other on offer', (time, durationMin, expected) => {
+    const sessions = [...createClasses(), createSessionAt(THURSDAY, time, { durationMin })];
+    expect(findSlotsAt(sessions)).toMatchObject([expected]);
+  });
+});
+
+test('a class that moved two weeks ago is offered once, at its new time', () => {
+  const sessions = [
+    ...createHabit('17:00', EARLIER_THURSDAYS.slice(0, 2)),
+    ...createHabit('18:30', EARLIER_THURSDAYS.slice(2)),
+  ];
+  expect(findSlotsAt(sessions).map(getMinuteOfDay)).toEqual([18 * 60 + 30]);
+});
+
+test('a class expires after three weeks of training without it', () => {
+  const sessions = [
+    ...createHabit('18:30', ['2026-02-26', '2026-03-05']),
+    ...createHabit('18:30', ['2026-03-16', '2026-03-23', '2026-03-30']),
+  ];
+  expect(findSlotsAt(sessions)).toEqual([]);
+});
+
+test('the timetable returns with the first session after a holiday', () => {
+  const sessions = [
+    ...createHabit('18:30', ['2026-02-12', '2026-02-19']),
+    createSessionAt('2026-03-31', '18:30'),
+  ];
+  expect(findSlotsAt(sessions)).toHaveLength(1);
+});
+
+describe('after four usual days in a row with no session', () => {
+  const createTimetable = () =>
+    [-4, -3, -2, -1, 0].flatMap((dayCount) =>
+      createHabit('18:30', shiftDates(EARLIER_THURSDAYS, dayCount)),
+    );
+
+  test('nothing is offered', () => {
+    expect(listUnloggedSlots(createTimetable(), '2026-04-01')).toHaveLength(1);
+    expect(listUnloggedSlots(createTimetable(), THURSDAY)).toEqual([]);
+  });
+
+  test('the slot is still known to the form', () => {
+    const now = Date.parse(`${THURSDAY}T21:00`);
+    expect(listMissedSlots(createTimetable(), THURSDAY, now)).toHaveLength(1);
+  });
 });

@@ -1,0 +1,80 @@
+// Infers an athlete's timetable from the same weekday of recent weeks. A slot is a usual session on
+// one date: { key, durationMin }, a kind with its choices, and a session start.
+import { DAYS_PER_WEEK } from '../../functions/domain/dates.js';
+import { getChoices } from '../../functions/domain/records/session.js';
+import { countDaysApart, matchNearest, toChoiceKey } from './sessionSimilarity.js';
+import { createStartAt, getMinuteOfDay } from './sessionTime.js';
+
+// A slot occurred on 2 of the last 3 dates of its weekday on which the athlete trained. One exception
+// therefore changes nothing, and a lasting change applies after its second week.
+const MIN_OCCURRENCE_COUNT = 2;
+const LOOKBACK_DATE_COUNT = 3;
+// A slot expires after this many weeks without it. An empty week, as on holiday, does not count.
+const EXPIRY_WEEK_COUNT = 3;
+const ROUNDING_MIN = 5;
+// Rounding 23:58 up would move the slot to the next date.
+const MAX_START_MINUTE = 24 * 60 - ROUNDING_MIN;
+
+function computeRoundedMedian(values) {
+  const median = [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+  return median < ROUNDING_MIN ? median : Math.round(median / ROUNDING_MIN) * ROUNDING_MIN;
+}
+
+/** Returns the sessions on the weekday of `date`, for each earlier week with a session, latest first. */
+function listWeekdaySessions(sessions, date) {
+  const sessionsByWeek = [];
+  for (const session of sessions.filter(({ localDate }) => localDate < date)) {
+    const weeksAgo = countDaysApart(session.localDate, date) / DAYS_PER_WEEK;
+    const weekIndex = Math.ceil(weeksAgo) - 1;
+    sessionsByWeek[weekIndex] ??= [];
+    if (Number.isInteger(weeksAgo)) sessionsByWeek[weekIndex].push(session);
+  }
+  return sessionsByWeek.filter(Boolean);
+}
+
+/** Returns the occurrences of each slot, latest first. A slot has at most one in each week. */
+function groupBySlot(sessionsByWeek) {
+  const groupsByLatestSession = new Map();
+  for (const sessions of sessionsByWeek) {
+    const matches = matchNearest(sessions, [...groupsByLatestSession.keys()]);
+    for (const session of sessions) {
+      if (matches.has(session)) groupsByLatestSession.get(matches.get(session)).push(session);
+      else groupsByLatestSession.set(session, [session]);
+    }
+  }
+  return [...groupsByLatestSession.values()];
+}
+
+/** Returns the session with the most frequent choices. The first in `sessions` wins a tie. */
+function findTypicalSession(sessions) {
+  const countMatches = (session) =>
+    sessions.filter((other) => toChoiceKey(other) === toChoiceKey(session)).length;
+  return sessions.reduce((typical, session) =>
+    countMatches(session) > countMatches(typical) ? session : typical,
+  );
+}
+
+function createSlot(occurrences, date) {
+  const choices = getChoices(findTypicalSession(occurrences));
+  const minuteOfDay = Math.min(
+    computeRoundedMedian(occurrences.map(getMinuteOfDay)),
+    MAX_START_MINUTE,
+  );
+  return {
+    key: `${date}_${choices.kind}_${minuteOfDay}`,
+    ...choices,
+    durationMin: computeRoundedMedian(occurrences.map((session) => session.durationMin)),
+    ...createStartAt(date, minuteOfDay),
+  };
+}
+
+/** Returns the slots of `date` in the time zone of this process, logged or not. */
+export function listSlots(sessions, date) {
+  const sessionsByWeek = listWeekdaySessions(sessions, date);
+  const unexpiredSessions = sessionsByWeek.slice(0, EXPIRY_WEEK_COUNT).flat();
+  const trainedWeeks = sessionsByWeek.filter((weekdaySessions) => weekdaySessions.length > 0);
+  return groupBySlot(trainedWeeks.slice(0, LOOKBACK_DATE_COUNT))
+    .filter((occurrences) => unexpiredSessions.includes(occurrences[0]))
+    .filter((occurrences) => occurrences.length >= MIN_OCCURRENCE_COUNT)
+    .map((occurrences) => createSlot(occurrences, date));
+}
