@@ -2,6 +2,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '../theme/layout';
 import { useStyles } from '../theme/ThemeContext';
+import TouchGuard from './TouchGuard';
 
 /** A modal layer over a scrim. An Android modal is a separate window, with its own gesture root. */
 function Overlay({ label, style, onClose, children }) {
@@ -26,6 +27,7 @@ function Overlay({ label, style, onClose, children }) {
           onPress={() => onClose()}
         />
         {children}
+        <TouchGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FeedbackContext } from '../../state/FeedbackContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -8,14 +8,20 @@ import Toast from './Toast';
 function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   // A queue, so that no caller is left waiting on a dialog that another one replaced.
-  const [[dialog], setDialogs] = useState([]);
+  const [dialogQueue, setDialogQueue] = useState([]);
+  const dialog = dialogQueue[0];
+  const dialogCountRef = useRef(0);
   const closeToast = useCallback(() => setToast(null), []);
   useAnnouncement(toast?.message);
 
   const feedback = useMemo(() => {
     function showDialog(content) {
       Keyboard.dismiss();
-      return new Promise((resolve) => setDialogs((dialogs) => [...dialogs, { content, resolve }]));
+      dialogCountRef.current += 1;
+      const id = dialogCountRef.current;
+      return new Promise((resolve) =>
+        setDialogQueue((queue) => [...queue, { id, content, resolve }]),
+      );
     }
 
     async function confirmAction({
@@ -35,7 +41,7 @@ function FeedbackProvider({ children }) {
   }, []);
 
   function closeDialog(value) {
-    setDialogs((dialogs) => dialogs.slice(1));
+    setDialogQueue((queue) => queue.filter(({ id }) => id !== dialog.id));
     dialog.resolve(value);
   }
 
@@ -43,7 +49,7 @@ function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {toast && <Toast toast={toast} onClose={closeToast} />}
-      {dialog && <Dialog key={dialog.content.title} {...dialog.content} onClose={closeDialog} />}
+      {dialog && <Dialog key={dialog.id} {...dialog.content} onClose={closeDialog} />}
     </FeedbackContext>
   );
 }
