@@ -53,7 +53,8 @@ export async function tapRpe(page, rpe) {
 
 /** From any tab, saves a past randori session through the form, and stays on the saved screen. */
 export async function logPastSession(page, { durationMin, rpe }) {
-  await tapControls(page, 'Log', 'Log a past session', 'Training', /^Randori/);
+  await tapControls(page, 'Log', 'Log a past session', 'Training');
+  await page.getByRole('checkbox', { name: /^Randori/ }).check();
   await findInput(page, 'Duration in minutes').fill(String(durationMin));
   await tapRpe(page, rpe);
   await tapControls(page, 'Save');
