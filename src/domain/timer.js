@@ -1,9 +1,15 @@
 // A timer is { start, pausedMs, pausedAt }: a session start, the total of finished pauses, and the
 // instant of the current pause or null. Elapsed time is derived, so it survives process death.
-import { MS_PER_MINUTE, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
-import { createStart, createStartAt } from './sessionTime.js';
+// applyClockReading adds the optional `lastReading` and `wasClockSetBack`.
+import { MS_PER_MINUTE, shiftDate } from '../../functions/domain/dates.js';
+import { parseDurationMin } from '../../functions/domain/parsing.js';
+import { roundToMinutes } from '../../functions/domain/records/session.js';
+import { createStart, moveStart } from './sessionTime.js';
 
-const MAX_PLAUSIBLE_MS = 4 * 60 * MS_PER_MINUTE;
+export const MAX_PLAUSIBLE_HOURS = 3;
+const MAX_PLAUSIBLE_MS = MAX_PLAUSIBLE_HOURS * 60 * MS_PER_MINUTE;
+// Network time corrections are smaller than this.
+const CLOCK_TOLERANCE_MS = 30_000;
 
 export function startTimer(now) {
   return { start: createStart(now), pausedMs: 0, pausedAt: null };
@@ -22,42 +28,95 @@ export function resumeTimer(timer, now) {
   return { ...timer, pausedMs: timer.pausedMs + now - timer.pausedAt, pausedAt: null };
 }
 
+/** Returns the instant from which the elapsed time of `timer` is counted. */
+export function getOriginInstant(timer) {
+  return timer.start.startedAt + timer.pausedMs;
+}
+
+/** Returns the instant after which a running `timer` was probably forgotten. */
+export function getOverrunInstant(timer) {
+  return getOriginInstant(timer) + MAX_PLAUSIBLE_MS;
+}
+
 /** Never negative, also if the system clock moved back. */
 export function getElapsedMs(timer, now) {
-  return Math.max(0, (timer.pausedAt ?? now) - timer.start.startedAt - timer.pausedMs);
+  return Math.max(0, (timer.pausedAt ?? now) - getOriginInstant(timer));
 }
 
-export function toDurationMin(elapsedMs) {
-  return Math.max(1, Math.round(elapsedMs / MS_PER_MINUTE));
-}
-
-export function isTooShort(elapsedMs) {
-  return elapsedMs < MS_PER_MINUTE;
-}
-
-/** Over 4 hours, the timer was probably left running. */
-export function isTooLong(elapsedMs) {
-  return elapsedMs > MAX_PLAUSIBLE_MS;
+function shiftTimer(timer, offsetMs) {
+  return {
+    ...timer,
+    start: createStart(timer.start.startedAt + offsetMs),
+    pausedAt: isTimerPaused(timer) ? timer.pausedAt + offsetMs : null,
+  };
 }
 
 /**
- * Moves the start to the clock time `minuteOfDay`. The date stays, unless the session spans
- * midnight. Returns { value: timer } or { error }.
+ * Records `reading`, which is { now, monotonicMs }, and detects whether the system clock was set
+ * back since the last one. The monotonic clock stops in deep sleep and restarts with the phone, so
+ * it gives only a lower bound of the interval, and a clock set forward cannot be detected.
  */
-export function correctTimerStart(timer, minuteOfDay, now) {
-  const latestStart = (timer.pausedAt ?? now) - timer.pausedMs;
-  const latestDate = toLocalDate(latestStart);
-  const plausibleStart = [latestDate, shiftDate(latestDate, -1)]
-    .map((date) => createStartAt(date, minuteOfDay))
-    .find(({ startedAt }) => startedAt <= latestStart && !isTooLong(latestStart - startedAt));
-  const start = plausibleStart ?? createStartAt(timer.start.localDate, minuteOfDay);
-  if (start.startedAt > latestStart) {
-    return { error: 'That start is too late for this session. Choose an earlier time.' };
-  }
-  return { value: { ...timer, start } };
+export function applyClockReading(timer, reading) {
+  const lastEventAt = timer.pausedAt ?? getOriginInstant(timer);
+  const lastReading = timer.lastReading ?? { ...reading, now: lastEventAt };
+  const minIntervalMs = Math.max(0, reading.monotonicMs - lastReading.monotonicMs);
+  const setBackMs = lastReading.now + minIntervalMs - reading.now;
+  if (setBackMs <= CLOCK_TOLERANCE_MS) return { ...timer, lastReading: reading };
+
+  return {
+    ...(lastEventAt > reading.now ? shiftTimer(timer, -setBackMs) : timer),
+    lastReading: reading,
+    // The elapsed time of a paused timer does not depend on the clock, so it stays exact.
+    wasClockSetBack: timer.wasClockSetBack || !isTimerPaused(timer),
+  };
 }
 
-/** Returns the duration that Finish submits, as text. After 4 hours only `typedText` counts. */
-export function getDurationText(elapsedMs, typedText) {
-  return isTooLong(elapsedMs) ? typedText : String(toDurationMin(elapsedMs));
+/**
+ * Moves the start to the occurrence of the clock time `minuteOfDay` that is nearest to it.
+ * Returns { value: timer } or { error }.
+ */
+export function correctTimerStart(timer, minuteOfDay, now) {
+  const getDistanceMs = ({ startedAt }) => Math.abs(startedAt - timer.start.startedAt);
+  const [start] = [0, -1, 1]
+    .map((dayCount) => shiftDate(timer.start.localDate, dayCount))
+    .map((localDate) => moveStart(timer.start, { localDate, minuteOfDay }))
+    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+  const value = { ...timer, start };
+  if (getOriginInstant(value) > (timer.pausedAt ?? now)) {
+    return { error: 'That start is too late for this session. Choose an earlier time.' };
+  }
+  return { value };
+}
+
+/**
+ * Returns why the duration of a live session must be entered instead of timed: 'clockSetBack',
+ * 'overrun' or 'alreadyEntered'. Returns null if the timer gives the duration.
+ */
+export function getManualDurationReason({ timer, values }, now) {
+  if (timer.wasClockSetBack) return 'clockSetBack';
+  if (getElapsedMs(timer, now) > MAX_PLAUSIBLE_MS) return 'overrun';
+  return values.durationMin === '' ? null : 'alreadyEntered';
+}
+
+export function isUnderOneMinute(liveSession, now) {
+  return (
+    !getManualDurationReason(liveSession, now) &&
+    getElapsedMs(liveSession.timer, now) < MS_PER_MINUTE
+  );
+}
+
+/** Returns the values for validateSession of a live session that finishes at `now`. */
+export function getFinishedValues(liveSession, now) {
+  const { timer, values } = liveSession;
+  if (!getManualDurationReason(liveSession, now)) {
+    const durationSec = Math.floor(getElapsedMs(timer, now) / 1000);
+    const durationMin = String(roundToMinutes(durationSec));
+    return { ...values, start: timer.start, durationMin, durationSec };
+  }
+
+  // The clock may have moved back further than the timer did, which leaves the start too late.
+  const latestStartedAt = now - (parseDurationMin(values.durationMin).value ?? 0) * MS_PER_MINUTE;
+  const isStartTooLate = timer.wasClockSetBack && timer.start.startedAt > latestStartedAt;
+  const start = isStartTooLate ? createStart(latestStartedAt) : timer.start;
+  return { ...values, start, durationSec: null };
 }

@@ -25,6 +25,7 @@ import StartingBeltScreen from '../screens/progress/StartingBeltScreen';
 import TeamFormScreen from '../screens/coach/TeamFormScreen';
 import TeamScreen from '../screens/coach/TeamScreen';
 import TrophyRoomScreen from '../screens/progress/TrophyRoomScreen';
+import { useLiveSessionMonitor } from '../hooks/session/useLiveSessionMonitor';
 import { useFailureToasts } from '../hooks/ui/useFailureToasts';
 import { useTimeZoneRefresh } from '../hooks/ui/useTimeZoneRefresh';
 import MainTabs from './MainTabs';
@@ -63,6 +64,7 @@ const SCREENS = {
 function SignedInStack({ isNewCoach }) {
   useFailureToasts();
   useTimeZoneRefresh();
+  useLiveSessionMonitor();
   return (
     <>
       <StackNavigator screens={SCREENS} pushedRoute={isNewCoach && { name: 'TeamForm' }} />

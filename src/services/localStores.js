@@ -44,8 +44,12 @@ export function createDeviceStore(storage) {
 }
 
 export function createLiveSessionStore(storage, uid) {
-  // `session` is { id, timer, values }: the future record id, a domain timer and the form values.
-  return createLocalStore(storage, getAccountKey(uid, LIVE_SESSION_NAME), { session: null });
+  return createLocalStore(storage, getAccountKey(uid, LIVE_SESSION_NAME), {
+    // { id, timer, values }: the future record id, a domain timer and the form values.
+    session: null,
+    // The saved session that `session` replaces, until that record has been deleted.
+    reopenedRecordId: null,
+  });
 }
 
 export function createPreferenceStore(storage, uid) {
@@ -55,5 +59,8 @@ export function createPreferenceStore(storage, uid) {
     dismissedSlotKeys: [],
     // { belt, recordId, isAcknowledged } of the last promotion earned on this phone.
     promotion: null,
+    enabledReminderTypes: [],
+    checkInReminderMinute: 8 * 60,
+    isReminderOfferAnswered: false,
   });
 }

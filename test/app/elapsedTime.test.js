@@ -33,7 +33,9 @@ test('the load preview re-renders only when the rounded minute changes', () => {
   const handleRender = jest.fn();
   render(
     <Profiler id="preview" onRender={handleRender}>
-      <LiveLoadPreview timer={TIMER} values={{ kind: 'gym', rpe: 7 }} />
+      <LiveLoadPreview
+        session={{ timer: TIMER, values: { kind: 'gym', rpe: 7, durationMin: '' } }}
+      />
     </Profiler>,
   );
   advanceSeconds(120);

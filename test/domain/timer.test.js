@@ -1,20 +1,22 @@
 /** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
 import * as fc from 'fast-check';
 import {
+  applyClockReading,
   correctTimerStart,
   getElapsedMs,
-  isTooLong,
-  isTooShort,
+  getFinishedValues,
+  getManualDurationReason,
+  isUnderOneMinute,
   pauseTimer,
   resumeTimer,
   startTimer,
-  toDurationMin,
 } from '../../src/domain/timer';
 import { assertProperty } from './support/properties';
 import { setTimeZone } from './support/timeZones';
 
 const toSundayInstant = (time) => Date.parse(`2026-03-08T${time}+01:00`);
 const toMondayInstant = (time) => Date.parse(`2026-03-09T${time}+01:00`);
+const toLiveSession = (timer, durationMin = '') => ({ timer, values: { durationMin } });
 
 beforeEach(() => setTimeZone('Europe/Berlin'));
 
@@ -52,21 +54,92 @@ test('elapsed time is the sum of the unpaused intervals', () => {
 });
 
 test.each([
-  [0, 1],
-  [89_999, 1],
-  [90_000, 2],
-  [120_000, 2],
-  [50_400_000, 840],
-])('%i ms rounds to %i min', (elapsedMs, expected) => {
-  expect(toDurationMin(elapsedMs)).toBe(expected);
+  [0, '1'],
+  [89_999, '1'],
+  [90_000, '2'],
+  [10_800_000, '180'],
+])('%i ms finishes as %s min', (elapsedMs, expected) => {
+  expect(getFinishedValues(toLiveSession(startTimer(0)), elapsedMs).durationMin).toBe(expected);
 });
 
-test('under 60 seconds is too short', () => {
-  expect([59_999, 60_000].map(isTooShort)).toEqual([true, false]);
+test('a timed session finishes with its whole seconds', () => {
+  expect(getFinishedValues(toLiveSession(startTimer(0)), 445_900).durationSec).toBe(445);
 });
 
-test('over 4 hours is too long', () => {
-  expect([14_400_000, 14_400_001].map(isTooLong)).toEqual([false, true]);
+test('59.999 seconds is under one minute, and 60 is not', () => {
+  const session = toLiveSession(startTimer(0));
+  expect([59_999, 60_000].map((now) => isUnderOneMinute(session, now))).toEqual([true, false]);
+});
+
+test('past 3 hours the duration must be entered', () => {
+  const session = toLiveSession(startTimer(0));
+  const reasons = [10_800_000, 10_800_001].map((now) => getManualDurationReason(session, now));
+  expect(reasons).toEqual([null, 'overrun']);
+});
+
+test('an entered duration outlasts a start correction to under 3 hours', () => {
+  const now = toSundayInstant('21:10');
+  const { value: timer } = correctTimerStart(startTimer(toSundayInstant('18:00')), 1110, now);
+  expect(getFinishedValues(toLiveSession(timer, '90'), now)).toMatchObject({
+    durationMin: '90',
+    durationSec: null,
+  });
+});
+
+describe('a change of the system clock', () => {
+  const readAt = (timer, time, monotonicMin) =>
+    applyClockReading(timer, { now: toSundayInstant(time), monotonicMs: monotonicMin * 60_000 });
+  const startAtSix = () => readAt(startTimer(toSundayInstant('18:00')), '18:00', 0);
+
+  test.each([
+    ['to before the start', '17:45', 45],
+    ['by less than the elapsed time', '18:25', 45],
+    ['while the monotonic clock was stopped', '17:45', 0],
+  ])('is detected when set back %s', (_, time, monotonicMin) => {
+    const session = toLiveSession(readAt(startAtSix(), time, monotonicMin));
+    expect(getManualDurationReason(session, toSundayInstant(time))).toBe('clockSetBack');
+  });
+
+  test('is detected across a restart of the phone', () => {
+    const timer = readAt(readAt(startAtSix(), '18:40', 40), '18:25', 1);
+    expect(timer.wasClockSetBack).toBe(true);
+  });
+
+  test('is detected on a timer with no earlier reading', () => {
+    expect(readAt(startTimer(toSundayInstant('18:00')), '17:45', 0).wasClockSetBack).toBe(true);
+  });
+
+  test('is not inferred from deep sleep', () => {
+    const session = toLiveSession(readAt(startAtSix(), '19:30', 2));
+    expect(getFinishedValues(session, toSundayInstant('19:30')).durationMin).toBe('90');
+  });
+
+  test('keeps the elapsed time when set back to before the start', () => {
+    const timer = readAt(startAtSix(), '17:45', 45);
+    expect(getElapsedMs(timer, toSundayInstant('17:45'))).toBe(45 * 60_000);
+  });
+
+  test('moves the start so that the entered duration has ended', () => {
+    const session = toLiveSession(readAt(startAtSix(), '17:45', 0), '45');
+    const { start } = getFinishedValues(session, toSundayInstant('17:45'));
+    expect(start.startedAt).toBe(toSundayInstant('17:00'));
+  });
+
+  test.each([
+    ['back an hour', '17:30', '18:10'],
+    ['back 5 minutes', '18:25', '19:05'],
+    ['forward 4 hours', '22:30', '23:10'],
+  ])('leaves the duration exact when set %s during a pause', (_, resumeTime, finishTime) => {
+    const pausedTimer = pauseTimer(readAt(startAtSix(), '18:20', 20), toSundayInstant('18:20'));
+    const timer = resumeTimer(readAt(pausedTimer, resumeTime, 30), toSundayInstant(resumeTime));
+    const values = getFinishedValues(toLiveSession(timer), toSundayInstant(finishTime));
+    expect(values.durationMin).toBe('60');
+  });
+
+  test('keeps the start when set forward and then corrected', () => {
+    const timer = readAt(readAt(startAtSix(), '23:10', 10), '18:20', 20);
+    expect(timer.start.startedAt).toBe(toSundayInstant('18:00'));
+  });
 });
 
 describe('correctTimerStart', () => {
@@ -91,11 +164,11 @@ describe('correctTimerStart', () => {
     });
   });
 
-  test('keeps the date of a timer left running overnight', () => {
+  test.each(['08:00', '20:30'])('keeps the date of a timer left until %s next day', (time) => {
     const { value } = correctTimerStart(
       startTimer(toSundayInstant('18:20')),
       1080,
-      toMondayInstant('08:00'),
+      toMondayInstant(time),
     );
     expect(value.start.startedAt).toBe(toSundayInstant('18:00'));
   });

@@ -1,12 +1,13 @@
-import { useElapsedMs } from '../../hooks/session/useElapsedMs';
+import { getElapsedMs } from '../../domain/timer';
+import { useTimerValue } from '../../hooks/session/useTimerValue';
 import { formatElapsed } from '../../utils/dateText';
 import Text from '../Text';
 
-/** The only component that re-renders every second. */
+/** Re-renders every second, without its parent. */
 function ElapsedTime({ timer, ...textProps }) {
   return (
     <Text role="timer" {...textProps}>
-      {useElapsedMs(timer, formatElapsed)}
+      {useTimerValue(timer, (now) => formatElapsed(getElapsedMs(timer, now)))}
     </Text>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { KIND_LABELS } from '../../../functions/domain/labels';
-import { isTimerPaused } from '../../domain/timer';
-import { useLiveSession } from '../../hooks/session/useLiveSession';
+import { isTimerPaused, resumeTimer } from '../../domain/timer';
+import { useLiveSession, useLiveSessionActions } from '../../hooks/session/useLiveSession';
 import { layout } from '../../theme/layout';
 import { GUTTER, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
@@ -14,7 +14,13 @@ function LiveSessionBar({ onResume }) {
   const styles = useStyles(createStyles);
   const timer = useLiveSession((session) => session?.timer);
   const kind = useLiveSession((session) => session?.values.kind);
+  const { updateTimer } = useLiveSessionActions();
   if (!timer) return null;
+
+  function resumeSession() {
+    updateTimer(resumeTimer);
+    onResume();
+  }
 
   return (
     <View style={[layout.row, styles.bar]}>
@@ -23,7 +29,7 @@ function LiveSessionBar({ onResume }) {
         <ElapsedTime timer={timer} variant="figure" style={styles.time} />
         <Caption>{`${KIND_LABELS[kind]} ${isTimerPaused(timer) ? 'paused' : 'running'}`}</Caption>
       </View>
-      <Button variant="compact" label="Resume" onPress={onResume} />
+      <Button variant="compact" label="Resume" onPress={resumeSession} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { computeLoad } from '../../../functions/domain/load';
 import { parseDurationMin } from '../../../functions/domain/parsing';
+import { getValidDurationSec } from '../../../functions/domain/records/session';
 import { describeError } from '../../utils/errorMessages';
 import { useRecordActions } from '../form/useRecordActions';
 
@@ -14,13 +15,20 @@ export function useDurationDraft(session) {
   const { saveRecord } = useRecordActions('sessions');
   const [typedText, setTypedText] = useState(null);
   const [error, setError] = useState(null);
+  const [timedSec] = useState(session.durationSec);
   const pendingSaveRef = useRef(null);
   const text = typedText ?? String(session.durationMin);
   const parsed = parseDurationMin(text);
   const isDirty = parsed.value !== session.durationMin;
 
   async function saveDuration(durationMin) {
-    const edited = { ...session, durationMin };
+    // The seconds apply only to the minutes that they round to, and come back with those minutes.
+    const durationSec = getValidDurationSec({
+      kind: session.kind,
+      durationMin: String(durationMin),
+      durationSec: session.durationSec ?? timedSec,
+    });
+    const edited = { ...session, durationMin, durationSec };
     try {
       const isSaved = await saveRecord({ ...edited, load: computeLoad(edited) });
       setTypedText(null);

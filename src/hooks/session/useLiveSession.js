@@ -1,7 +1,11 @@
-import { startTimer } from '../../domain/timer';
+import { applyClockReading, startTimer } from '../../domain/timer';
 import { createSessionValues } from '../../utils/sessionValues';
 import { useAccount } from '../../state/AccountContext';
 import { useScreenStore } from '../../state/useScreenStore';
+
+function readClocks() {
+  return { now: Date.now(), monotonicMs: Math.round(performance.now()) };
+}
 
 /** Returns `selector(session)`, where `session` is { id, timer, values } or null. */
 export function useLiveSession(selector = (session) => session) {
@@ -18,19 +22,26 @@ export function useLiveSessionActions() {
     if (session) live.updateValue({ session: { ...session, ...createPatch(session) } });
   }
 
+  /** `transformTimer` receives (timer, now) and returns the next timer. */
+  function updateTimer(transformTimer) {
+    const reading = readClocks();
+    updateSession(({ timer }) => ({
+      timer: transformTimer(applyClockReading(timer, reading), reading.now),
+    }));
+  }
+
   return {
     getSession,
     /** Does nothing while another session is live. */
     startSession(kind) {
       if (getSession()) return;
+      const reading = readClocks();
+      const timer = applyClockReading(startTimer(reading.now), reading);
       const values = createSessionValues(kind, records.getState());
-      live.updateValue({
-        session: { id: records.createId(), timer: startTimer(Date.now()), values },
-      });
+      live.updateValue({ session: { id: records.createId(), timer, values } });
     },
-    /** `transformTimer` receives (timer, now) and returns the next timer. */
-    updateTimer: (transformTimer) =>
-      updateSession(({ timer }) => ({ timer: transformTimer(timer, Date.now()) })),
+    updateTimer,
+    recordClockReading: () => updateTimer((timer) => timer),
     setField: (field, value) =>
       updateSession(({ values }) => ({ values: { ...values, [field]: value } })),
     clearSession: () => live.updateValue({ session: null }),

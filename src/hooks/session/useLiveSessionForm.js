@@ -1,24 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import {
-  getDurationText,
-  getElapsedMs,
-  isTimerPaused,
-  isTooLong,
-  isTooShort,
-  pauseTimer,
-} from '../../domain/timer';
+import { useRef, useState } from 'react';
+import { getFinishedValues, isUnderOneMinute } from '../../domain/timer';
 import { validateSession } from '../../../functions/domain/records/session';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useForm } from '../form/useForm';
 import { useLiveSessionActions } from './useLiveSession';
 import { useRecordActions } from '../form/useRecordActions';
-
-function validateLiveSession(values, timer) {
-  const now = Date.now();
-  const durationMin = getDurationText(getElapsedMs(timer, now), values.durationMin);
-  return validateSession({ ...values, start: timer.start, durationMin }, now);
-}
 
 /** The form of the live `session`. Every change is written to disk. */
 export function useLiveSessionForm(session) {
@@ -27,16 +14,22 @@ export function useLiveSessionForm(session) {
   const { saveRecord } = useRecordActions('sessions');
   const live = useLiveSessionActions();
   const [isShortSessionKept, setIsShortSessionKept] = useState(false);
-  // Finish can pause the timer and await a dialog before validating, leaving `session.timer` stale.
-  const getCurrentTimer = () => (live.getSession() ?? session).timer;
+  // The timer runs on while Finish awaits a dialog, so the instant of the tap is kept until it ends.
+  const finishedAtRef = useRef(null);
 
   const form = useForm({
     initialValues: session.values,
     onFieldChange: live.setField,
-    validate: (values) => validateLiveSession(values, getCurrentTimer()),
+    validate(values) {
+      // Finish records a clock reading first, which leaves `session.timer` stale.
+      const { timer } = live.getSession() ?? session;
+      const now = finishedAtRef.current ?? Date.now();
+      return validateSession(getFinishedValues({ timer, values }, now), now);
+    },
     async onSubmit(fields) {
+      const { timer } = live.getSession();
       if (!(await saveRecord({ ...fields, id: session.id }))) return;
-      navigation.replace('SessionSaved', { sessionId: session.id });
+      navigation.replace('SessionSaved', { sessionId: session.id, timer });
       live.clearSession();
     },
   });
@@ -56,30 +49,30 @@ export function useLiveSessionForm(session) {
     if (isConfirmed) discardSession();
   }
 
-  async function finishSession() {
-    if (!live.getSession()) return;
-    const finishedAt = Date.now();
-    const stopTimer = () => live.updateTimer((timer) => pauseTimer(timer, finishedAt));
-
-    if (isTooShort(getElapsedMs(getCurrentTimer(), finishedAt)) && !isShortSessionKept) {
-      stopTimer();
-      const choice = await showDialog({
-        title: 'Under a minute',
-        message: 'Keep it as a 1-minute session, or discard it?',
-        actions: [
-          { label: 'Discard', value: 'discard', variant: 'danger' },
-          { label: 'Keep', value: 'keep', variant: 'primary' },
-        ],
-      });
-      if (choice === 'discard') discardSession();
-      if (choice !== 'keep') return;
-      setIsShortSessionKept(true);
-    }
-    await form.submit();
-    // Has an effect only if the session was not saved.
-    stopTimer();
+  /** Resolves to true if the athlete keeps the session. */
+  async function confirmShortSession() {
+    const choice = await showDialog({
+      title: 'Under a minute',
+      message: 'Keep it as a 1-minute session, or discard it?',
+      actions: [
+        { label: 'Discard', value: 'discard', variant: 'danger' },
+        { label: 'Keep', value: 'keep', variant: 'primary' },
+      ],
+    });
+    if (choice === 'discard') discardSession();
+    setIsShortSessionKept(choice === 'keep');
+    return choice === 'keep';
   }
 
-  const needsTypedDuration = isTimerPaused(session.timer) && isTooLong(getElapsedMs(session.timer));
-  return { ...form, needsTypedDuration, finishSession, confirmDiscard };
+  async function finishSession() {
+    if (!live.getSession() || finishedAtRef.current !== null) return;
+    live.recordClockReading();
+    finishedAtRef.current = Date.now();
+    const needsConfirmation =
+      !isShortSessionKept && isUnderOneMinute(live.getSession(), finishedAtRef.current);
+    if (!needsConfirmation || (await confirmShortSession())) await form.submit();
+    finishedAtRef.current = null;
+  }
+
+  return { ...form, finishSession, confirmDiscard };
 }

@@ -6,17 +6,16 @@ import Deferred from '../../components/screen/Deferred';
 import Screen from '../../components/screen/Screen';
 import StackHeader from '../../components/screen/StackHeader';
 import DictatedNotes from '../../components/session/DictatedNotes';
-import DurationField from '../../components/session/DurationField';
 import KindFields from '../../components/session/KindFields';
+import LastNote from '../../components/session/LastNote';
 import LiveLoadPreview from '../../components/session/LiveLoadPreview';
+import ManualDuration from '../../components/session/ManualDuration';
 import RpeField from '../../components/session/RpeField';
 import TimerCard from '../../components/session/TimerCard';
-import StatusLabel from '../../components/StatusLabel';
 import { useLiveSession } from '../../hooks/session/useLiveSession';
 import { useLiveSessionForm } from '../../hooks/session/useLiveSessionForm';
 
 function LiveSessionForm({ session }) {
-  const { timer } = session;
   const form = useLiveSessionForm(session);
 
   const header = (
@@ -29,7 +28,7 @@ function LiveSessionForm({ session }) {
   const footer = (
     <>
       <FormStatus form={form}>
-        <LiveLoadPreview timer={timer} values={form.values} />
+        <LiveLoadPreview session={session} />
       </FormStatus>
       <Button variant="pill" icon="stop" label="Finish" onPress={form.finishSession} />
     </>
@@ -37,20 +36,14 @@ function LiveSessionForm({ session }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <TimerCard timer={timer} />
+      <TimerCard timer={session.timer} />
       <FieldError message={form.errors.start} />
-      {form.needsTypedDuration && (
-        <>
-          <StatusLabel icon="time" tone="caution">
-            The timer ran for over 4 hours. How long did you really train?
-          </StatusLabel>
-          <DurationField kind={form.values.kind} {...form.bindField('durationMin')} />
-        </>
-      )}
+      <ManualDuration session={session} {...form.bindField('durationMin')} />
       <Deferred>
         <KindFields form={form} />
         <RpeField {...form.bindField('rpe')} />
         <DictatedNotes {...form.bindField('notes')} />
+        <LastNote form={form} sessionId={session.id} />
       </Deferred>
     </Screen>
   );
