@@ -1,11 +1,9 @@
 import { DAYS_PER_WEEK, listMondays, listWeekDates, shiftDate } from './dates.js';
-import { wasInjuredBetween } from './injuries.js';
-import { sumBy, sumValues } from './math.js';
+import { computeMedian, sumBy, sumValues } from './math.js';
 
-const BASELINE_WEEKS = 4;
-const BASELINE_DAYS = BASELINE_WEEKS * DAYS_PER_WEEK;
-const LIGHTER_WEEK_DROP_PERCENT = 30;
-const SIMILAR_LOAD_PERCENT = 5;
+/** The usual week comes from this many 7-day blocks before the 7 days being judged. */
+export const BASELINE_WEEKS = 4;
+export const MIN_BASELINE_WEEKS = 3;
 
 export function computeLoad({ durationMin, rpe }) {
   return durationMin * rpe;
@@ -33,48 +31,82 @@ export function sumLoadByDate(sessions) {
   return loadByDate;
 }
 
+/** Returns the loads of the 7 days that end on `lastDate`, oldest first. */
+function listDailyLoads(loadByDate, lastDate) {
+  return listWeekDates(shiftDate(lastDate, 1 - DAYS_PER_WEEK)).map((date) => loadByDate[date] ?? 0);
+}
+
+/** Returns the first date of the baseline of the 7 days that end on `lastDate`. */
+export function getBaselineStart(lastDate) {
+  return shiftDate(lastDate, 1 - (BASELINE_WEEKS + 1) * DAYS_PER_WEEK);
+}
+
+/** Returns the daily loads of each baseline block of the 7 days that end on `lastDate`. */
+function listBaselineBlocks(loadByDate, lastDate) {
+  return Array.from({ length: BASELINE_WEEKS }, (_, index) =>
+    listDailyLoads(loadByDate, shiftDate(lastDate, (index - BASELINE_WEEKS) * DAYS_PER_WEEK)),
+  );
+}
+
 /** Returns the load of the 7 days that end on `lastDate`. */
 export function sumRollingLoad(loadByDate, lastDate) {
-  const dates = listWeekDates(shiftDate(lastDate, 1 - DAYS_PER_WEEK));
-  return sumBy(dates, (date) => loadByDate[date] ?? 0);
+  return sumValues(listDailyLoads(loadByDate, lastDate));
 }
 
-/** Returns the 7-day load over the weekly mean of 28 days, or null until the log spans 28 days. */
-export function computeLoadRatio(sessions, lastDate) {
-  const firstDate = shiftDate(lastDate, 1 - BASELINE_DAYS);
-  if (!sessions.some((session) => session.localDate <= firstDate)) return null;
-
-  const baselineSessions = filterSessionsBetween(sessions, firstDate, lastDate);
-  const weeklyMean = sumLoad(baselineSessions) / BASELINE_WEEKS;
-  if (weeklyMean === 0) return null;
-  return sumRollingLoad(sumLoadByDate(baselineSessions), lastDate) / weeklyMean;
+/**
+ * Returns the usual value of a weekly figure, or null if the baseline has too few weeks.
+ * `earlierValues` has one value for each preceding week, oldest first: 0 or null for an empty week.
+ */
+export function computeUsualValue(earlierValues) {
+  const values = earlierValues.slice(-BASELINE_WEEKS).filter((value) => value > 0);
+  return values.length < MIN_BASELINE_WEEKS ? null : computeMedian(values);
 }
 
-function computeMonotony(dailyLoads) {
-  const mean = sumValues(dailyLoads) / DAYS_PER_WEEK;
-  const variance = sumBy(dailyLoads, (load) => (load - mean) ** 2) / DAYS_PER_WEEK;
-  return variance === 0 ? null : mean / Math.sqrt(variance);
+/**
+ * Returns { load, usualLoad, ratio } for the 7 days that end on `lastDate`. It reads 35 dates of
+ * `loadByDate`. `usualLoad` and `ratio` are null without a usual week.
+ */
+export function compareWithUsualWeek(loadByDate, lastDate) {
+  const load = sumRollingLoad(loadByDate, lastDate);
+  const usualLoad = computeUsualValue(listBaselineBlocks(loadByDate, lastDate).map(sumValues));
+  return { load, usualLoad, ratio: usualLoad === null ? null : load / usualLoad };
+}
+
+/** Returns { monotony, strain }. Both are null if all seven loads are equal. */
+function computeLoadPattern(dailyLoads) {
+  const load = sumValues(dailyLoads);
+  const mean = load / DAYS_PER_WEEK;
+  const variance = sumBy(dailyLoads, (dailyLoad) => (dailyLoad - mean) ** 2) / DAYS_PER_WEEK;
+  if (variance === 0) return { monotony: null, strain: null };
+
+  const monotony = mean / Math.sqrt(variance);
+  return { monotony, strain: load * monotony };
+}
+
+/** Returns the usual { monotony, strain } for the 7 days that end on `lastDate`. */
+export function computeUsualPattern(loadByDate, lastDate) {
+  const patterns = listBaselineBlocks(loadByDate, lastDate).map(computeLoadPattern);
+  return {
+    monotony: computeUsualValue(patterns.map(({ monotony }) => monotony)),
+    strain: computeUsualValue(patterns.map(({ strain }) => strain)),
+  };
 }
 
 /** Summarizes the week that starts on `monday`, given all of an athlete's sessions in any order. */
 export function summarizeWeek(sessions, monday) {
-  const dates = listWeekDates(monday);
-  const sunday = dates[DAYS_PER_WEEK - 1];
-  const weekSessions = filterSessionsBetween(sessions, monday, sunday);
-  const loadByDate = sumLoadByDate(weekSessions);
-  const dailyLoads = dates.map((date) => loadByDate[date] ?? 0);
-  const load = sumValues(dailyLoads);
-  const monotony = computeMonotony(dailyLoads);
+  const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
+  const recentSessions = filterSessionsBetween(sessions, getBaselineStart(sunday), sunday);
+  const weekSessions = filterSessionsBetween(recentSessions, monday, sunday);
+  const loadByDate = sumLoadByDate(recentSessions);
+  const dailyLoads = listDailyLoads(loadByDate, sunday);
   const sessionCount = weekSessions.length;
 
   return {
-    load,
+    ...compareWithUsualWeek(loadByDate, sunday),
+    ...computeLoadPattern(dailyLoads),
     minutes: sumMinutes(weekSessions),
     sessionCount,
     avgRpe: sessionCount === 0 ? null : sumBy(weekSessions, ({ rpe }) => rpe) / sessionCount,
-    monotony,
-    strain: monotony === null ? null : load * monotony,
-    ratio: computeLoadRatio(sessions, sunday),
     dailyLoads,
   };
 }
@@ -87,31 +119,4 @@ export function groupSessionsByWeek(sessions, lastMonday, weekCount) {
     monday,
     sessions: filterSessionsBetween(periodSessions, monday, shiftDate(monday, 6)),
   }));
-}
-
-/**
- * Compares the days from `monday` to `lastDate` with the same days of the week before.
- * Returns null if either load is 0. `trend` is 'taper' or 'lighter' for a drop over 30%, else null.
- */
-export function compareWithPreviousWeek({ sessions, injuries, monday, lastDate }) {
-  const load = sumLoad(filterSessionsBetween(sessions, monday, lastDate));
-  const previousLoad = sumLoad(
-    filterSessionsBetween(
-      sessions,
-      shiftDate(monday, -DAYS_PER_WEEK),
-      shiftDate(lastDate, -DAYS_PER_WEEK),
-    ),
-  );
-  if (load === 0 || previousLoad === 0) return null;
-
-  const changePercent = ((load - previousLoad) * 100) / previousLoad;
-  let trend = null;
-  if (changePercent < -LIGHTER_WEEK_DROP_PERCENT) {
-    trend = wasInjuredBetween(injuries, monday, lastDate) ? 'lighter' : 'taper';
-  }
-  return { previousLoad, changePercent, trend };
-}
-
-export function isSimilarLoad(changePercent) {
-  return Math.abs(changePercent) < SIMILAR_LOAD_PERCENT;
 }

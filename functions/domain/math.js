@@ -6,6 +6,13 @@ export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** An even count gives the mean of the two middle values. `values` must not be empty. */
+export function computeMedian(values) {
+  const sortedValues = [...values].sort(compareValues);
+  const middleIndex = (values.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
+}
+
 /** Splits the integer `total` in proportion to `weights` by the largest remainder method. */
 export function apportionTotal(total, weights) {
   const weightSum = sumValues(weights);

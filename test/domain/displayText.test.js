@@ -6,7 +6,6 @@ import {
   formatWeek,
   setClockFormat,
 } from '../../src/utils/dateText';
-import { describeComparison } from '../../src/utils/weekText';
 
 const TODAY = '2026-03-05';
 
@@ -52,13 +51,4 @@ test.each([
   ['2025-12-01', '1–7 Dec 2025'],
 ])('the week of %s is %s', (monday, expected) => {
   expect(formatWeek(monday, TODAY)).toBe(expected);
-});
-
-test.each([
-  [{ changePercent: -40, trend: 'taper' }, 'A lighter week: a taper after 2,000 the week before.'],
-  [{ changePercent: -40, trend: 'lighter' }, 'A lighter week, after 2,000 the week before.'],
-  [{ changePercent: -20, trend: null }, 'That compares with 2,000 the week before.'],
-  [{ changePercent: 4, trend: null }, 'In line with 2,000 the week before.'],
-])('the comparison %j reads "%s"', (comparison, expected) => {
-  expect(describeComparison({ ...comparison, previousLoad: 2000 }, false)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { listMondays, listWeekDates } from '../../functions/domain/dates';
+import { listMondays, listWeekDates, shiftDate } from '../../functions/domain/dates';
 import { composeInsight } from '../../functions/insights/wording/composeInsight';
 import {
   createCheckIn,
@@ -6,17 +6,11 @@ import {
   createGymSession,
   createInjury,
   createSession,
-  createSessionWithLoad,
 } from './support/records';
+import { createWeeklySessions, MONDAY } from './support/weeks';
 
-const MONDAY = '2026-03-02';
-
-/** Returns one Monday session for each non-zero load. The last load is that of the insight's week. */
-function createWeeklySessions(loads) {
-  return listMondays(MONDAY, loads.length)
-    .map((monday, index) => createSessionWithLoad(monday, loads[index]))
-    .filter((session) => session.durationMin > 0);
-}
+const STEADY_LOADS = Array(7).fill(1000);
+const SATURDAY = '2026-03-07';
 
 function composeWeek(records) {
   return composeInsight({
@@ -77,8 +71,22 @@ describe('load', () => {
     expect(body).not.toContain('taper');
   });
 
-  test('a high week is compared with the 28-day baseline', () => {
-    expect(composeBody([1000, 1000, 1000, 2000])).toContain('1.6 times');
+  test('a doubled week is 2.0 times the usual week', () => {
+    expect(composeBody([...STEADY_LOADS, 2000])).toContain('2.0 times your usual 1,000');
+  });
+
+  test('a drop that stays above the usual week says so', () => {
+    expect(composeBody([...STEADY_LOADS, 2000, 1300])).toContain(
+      'a lighter week than the 2,000 before it, and still above your usual 1,000',
+    );
+  });
+
+  test('a drop that stays above the usual week is no taper', () => {
+    expect(composeBody([...STEADY_LOADS, 2000, 1300])).not.toMatch(/taper|fresh/);
+  });
+
+  test('a return from a long break has no ratio', () => {
+    expect(composeBody([...STEADY_LOADS, 0, 0, 0, 0, 0, 60])).not.toMatch(/times|usual/);
   });
 
   test('a return names the days without a session, beyond the window too', () => {
@@ -87,7 +95,7 @@ describe('load', () => {
   });
 });
 
-describe('thin history', () => {
+describe('a short history', () => {
   test.each([[[2000]], [[500, 2000]], [[500, 500, 2000]], [[500, 0, 0, 500, 2000]]])(
     'weekly loads %j support no baseline or record',
     (loads) => {
@@ -126,12 +134,37 @@ describe('rest and mix', () => {
     expect(composeWeek({ sessions }).body).toContain('no rest day');
   });
 
-  test('judo types are listed by minutes', () => {
+  test('training types are listed by minutes', () => {
     const sessions = [
       createSession(MONDAY),
       createSession(MONDAY, { judoType: 'uchikomi', durationMin: 90 }),
     ];
     expect(composeWeek({ sessions }).body).toContain('1 h 30 min of uchi-komi and 1 h of randori');
+  });
+
+  test('a competition day without a session is not a rest day', () => {
+    const sessions = listWeekDates(MONDAY)
+      .slice(0, 5)
+      .map((date) => createSession(date, { judoType: 'other' }));
+    expect(composeWeek({ sessions, competitions: [createCompetition(SATURDAY)] }).body).toContain(
+      'You trained on 5 days, competed on Saturday, and rested on Sunday.',
+    );
+  });
+
+  test('six training days and a competition leave no rest day', () => {
+    const sessions = listWeekDates(MONDAY)
+      .filter((date) => date !== SATURDAY)
+      .map((date) => createSession(date));
+    expect(composeWeek({ sessions, competitions: [createCompetition(SATURDAY)] }).body).toContain(
+      'no rest day',
+    );
+  });
+
+  test('a mixed class is split among its types, in the words of its sport', () => {
+    const sessions = [createSession(MONDAY, { sport: 'boxing', extraTypes: ['uchikomi'] })];
+    expect(composeWeek({ sessions }).body).toContain(
+      '30 min of sparring and 30 min of pads and bag',
+    );
   });
 
   test('gym minutes are split among the focuses', () => {
@@ -170,11 +203,24 @@ describe('competitions and injuries', () => {
   test.each([
     [{ placing: '2' }, 'You took silver at City Open, winning 3 of 4 bouts.'],
     [{ placing: 5 }, 'You placed 5th at City Open, winning 3 of 4 bouts.'],
+    [{ placing: '1', wins: null, losses: null }, 'You took gold at City Open.'],
+    [{ placing: '1', losses: null }, 'You took gold at City Open, winning 3 bouts.'],
     [{ placing: 'dnp', wins: 0 }, 'You competed at City Open.'],
   ])('the result %j reads "%s"', (fields, expected) => {
-    expect(composeWeek({ competitions: [createCompetition('2026-03-07', fields)] }).body).toContain(
+    expect(composeWeek({ competitions: [createCompetition(SATURDAY, fields)] }).body).toContain(
       expected,
     );
+  });
+
+  test('a standing injury is mentioned only in the week of its onset', () => {
+    const mondays = listMondays(MONDAY, 6);
+    const records = {
+      sessions: createWeeklySessions(STEADY_LOADS),
+      injuries: [createInjury(shiftDate(mondays[0], 1))],
+    };
+    const mentionsInjury = (weekStart) =>
+      composeWeek({ ...records, weekStart }).body.includes('injury');
+    expect(mondays.filter(mentionsInjury)).toEqual([mondays[0]]);
   });
 
   test('an injury that healed in the week is a return', () => {
@@ -195,6 +241,26 @@ describe('competitions and injuries', () => {
     expect(composeWeek({ injuries: [createInjury('2026-01-10', { status: 'healed' })] })).toEqual(
       composeWeek(),
     );
+  });
+});
+
+describe('the headline', () => {
+  test('comes from the top finding', () => {
+    const sessions = createWeeklySessions([...STEADY_LOADS, 2000]);
+    expect(composeWeek({ sessions }).headline).toContain('2.0 times your usual');
+  });
+
+  test('names the best result of the week', () => {
+    const competitions = [
+      createCompetition(SATURDAY, { placing: '3', name: 'Absolute' }),
+      createCompetition(SATURDAY, { placing: '1' }),
+    ];
+    expect(composeWeek({ competitions }).headline).toBe('Gold at City Open');
+  });
+
+  test('skips a top finding that is a decline', () => {
+    const sessions = createWeeklySessions([1000, 1000, 1000, 800]);
+    expect(composeWeek({ sessions }).headline).toBe('4 weeks in a row');
   });
 });
 

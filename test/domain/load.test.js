@@ -1,11 +1,6 @@
-import {
-  compareWithPreviousWeek,
-  groupSessionsByWeek,
-  summarizeWeek,
-  sumRollingLoad,
-} from '../../functions/domain/load';
+import { groupSessionsByWeek, summarizeWeek, sumRollingLoad } from '../../functions/domain/load';
 import { assertProperty, createSessionsArbitrary } from './support/properties';
-import { createInjury, createSession, createSessionWithLoad } from './support/records';
+import { createSession, createSessionWithLoad } from './support/records';
 
 const MONDAY = '2026-03-02';
 const SUNDAY = '2026-03-08';
@@ -56,19 +51,6 @@ describe('summarizeWeek', () => {
     const sessions = [2, 3, 4, 5, 6, 7, 8].map((day) => createSession(`2026-03-0${day}`));
     expect(summarizeWeek(sessions, MONDAY)).toMatchObject({ monotony: null, strain: null });
   });
-
-  test.each([
-    { firstDate: '2026-02-10', dayCount: 27, ratio: null },
-    { firstDate: '2026-02-09', dayCount: 28, ratio: 1 },
-    { firstDate: '2026-02-08', dayCount: 29, ratio: 4 },
-  ])('gives ratio $ratio when the log spans $dayCount days', ({ firstDate, ratio }) => {
-    const sessions = [createSessionWithLoad(firstDate, 900), createSessionWithLoad(MONDAY, 300)];
-    expect(summarizeWeek(sessions, MONDAY).ratio).toBe(ratio);
-  });
-
-  test('gives a null ratio after 28 days without load', () => {
-    expect(summarizeWeek([createSession('2025-01-01')], MONDAY).ratio).toBeNull();
-  });
 });
 
 test('the rolling load covers the 7 days that end on the given date', () => {
@@ -83,51 +65,5 @@ test('every session of a period is in exactly one week', () => {
     );
     expect(groupedSessions).toHaveLength(sessions.length);
     expect(new Set(groupedSessions).size).toBe(sessions.length);
-  });
-});
-
-describe('compareWithPreviousWeek', () => {
-  function compareSessions(sessions, options) {
-    return compareWithPreviousWeek({
-      sessions,
-      injuries: [],
-      monday: MONDAY,
-      lastDate: SUNDAY,
-      ...options,
-    });
-  }
-
-  function compareWith1000(load, injuries = []) {
-    return compareSessions(
-      [createSessionWithLoad('2026-02-23', 1000), createSessionWithLoad(MONDAY, load)],
-      { injuries },
-    );
-  }
-
-  test.each([
-    [1200, 20, null],
-    [700, -30, null],
-    [695, -30.5, 'taper'],
-  ])('%i after 1,000 is %d percent, with trend %s', (load, changePercent, trend) => {
-    expect(compareWith1000(load)).toEqual({ previousLoad: 1000, changePercent, trend });
-  });
-
-  test.each([
-    [{ status: 'active' }, 'lighter'],
-    [{ status: 'recovering' }, 'lighter'],
-    [{ status: 'healed', healedDate: MONDAY }, 'lighter'],
-    [{ status: 'healed', healedDate: '2026-03-01' }, 'taper'],
-    [{ onsetDate: '2026-03-09' }, 'taper'],
-  ])('a drop with injury %j has trend %s', (fields, expected) => {
-    expect(compareWith1000(500, [createInjury('2026-02-01', fields)]).trend).toBe(expected);
-  });
-
-  test('compares a week in progress with the same days', () => {
-    const sessions = ['2026-02-23', '2026-02-27', MONDAY].map((date) => createSession(date));
-    expect(compareSessions(sessions, { lastDate: '2026-03-03' }).changePercent).toBe(0);
-  });
-
-  test.each([MONDAY, '2026-02-23'])('never compares with zero: one session on %s', (date) => {
-    expect(compareSessions([createSession(date)])).toBeNull();
   });
 });

@@ -5,41 +5,25 @@ import {
   formatInteger,
   formatMinutes,
 } from '../../domain/formatting.js';
-import { describeCompetitions, describeInjuries } from './eventFindings.js';
-import { describeEffort, describeRecord, describeStreak } from './historyFindings.js';
-import { describeLoad } from './loadFindings.js';
-import { describeGymMix, describeJudoMix } from './mixFindings.js';
-import { PRIORITY } from './priorities.js';
-import { describePeakDay, describeRestDays } from './scheduleFindings.js';
-import { buildWeekContext } from './weekContext.js';
-import { describeWellness } from './wellnessFindings.js';
+import {
+  listFindings,
+  rankFindings,
+  removeRepeatedFindings,
+  REPEAT_CHECK_WEEKS,
+} from './findings.js';
 import { pickVariant } from './phrases.js';
+import { buildWeekContext, COMPARED_WEEKS } from './weekContext.js';
 
-/** Weeks read before `weekStart`. With the week itself, they match the 8-week trend in Stats. */
-export const INSIGHT_HISTORY_WEEKS = 7;
+/** The number of weeks before `weekStart` whose records affect an insight. */
+export const INSIGHT_HISTORY_WEEKS = COMPARED_WEEKS + REPEAT_CHECK_WEEKS;
 
 const MAX_FINDINGS = 3;
 
-// Each takes the week context and returns one finding or null. The text keeps this order.
-const FINDING_RULES = [
-  describeCompetitions,
-  describeInjuries,
-  describeLoad,
-  describeRecord,
-  describeEffort,
-  describeJudoMix,
-  describeRestDays,
-  describeWellness,
-  describeGymMix,
-  describePeakDay,
-  describeStreak,
-];
-
 const GENERAL_SUGGESTIONS = [
   'Pick one technique to sharpen next week, and note how it goes after each session.',
-  'Set one goal for next week’s first session before you step on the mat.',
+  'Set one goal for next week’s first session before you warm up.',
   'Ask your coach or a partner for one thing to work on next week.',
-  'Give one practice next week a theme, such as grips or transitions.',
+  'Give one practice next week a theme, such as timing or defence.',
   'After each session next week, note one thing that worked.',
 ];
 
@@ -59,48 +43,46 @@ function describeFigures(context) {
   ]);
 }
 
-function rotateItems(items, offset) {
-  return items.map((_, index) => items[(index + offset) % items.length]);
+function listHeadlines({ summary }, topFindings) {
+  const sessions = formatCount(summary.sessionCount, 'session');
+  const source = topFindings.find(({ headlines }) => headlines);
+  return source?.headlines ?? [`${sessions} logged`, `${sessions} in the log`];
 }
 
-/** Returns the findings to write up, highest priority first. */
-function selectTopFindings(context, findings) {
-  const notableFindings = findings
-    .filter((finding) => finding.priority > PRIORITY.routine)
-    .sort((first, second) => second.priority - first.priority);
-  const routineFindings = findings.filter((finding) => finding.priority === PRIORITY.routine);
-  const rankedFindings = [...notableFindings, ...rotateItems(routineFindings, context.weekNumber)];
-  return rankedFindings.slice(0, MAX_FINDINGS);
-}
-
-function selectSuggestion(context, findings) {
+function listSuggestions(topFindings, needsCaution) {
   const source =
-    findings.find((finding) => finding.isCaution) ?? findings.find((finding) => finding.suggestion);
-  return source?.suggestion ?? pickVariant(context, GENERAL_SUGGESTIONS);
+    topFindings.find(({ isCaution }) => isCaution) ??
+    topFindings.find(
+      ({ suggestions, addsTraining }) => suggestions && !(addsTraining && needsCaution),
+    );
+  return source?.suggestions ?? GENERAL_SUGGESTIONS;
 }
 
 /**
- * Returns { body, metrics } for the week that starts on the Monday `weekStart`, ignoring later
- * records. `body` has three paragraphs: the figures, the top findings and one suggestion.
+ * `records` is { weekStart, sessions, checkIns, injuries, competitions }. Returns
+ * { headline, body, metrics } for the week that starts on the Monday `weekStart`, ignoring later
+ * records. The paragraphs of `body` are the figures, the top findings if any, and one suggestion.
  */
-export function composeInsight({ weekStart, sessions, checkIns, injuries, competitions }) {
-  const context = buildWeekContext(
-    { weekStart, sessions, checkIns, injuries, competitions },
-    INSIGHT_HISTORY_WEEKS,
-  );
-  const findings = FINDING_RULES.map((applyRule) => applyRule(context)).filter(Boolean);
-  const topFindings = selectTopFindings(context, findings);
+export function composeInsight(records) {
+  const context = buildWeekContext(records);
+  const { summary, activeInjuries, weekNumber } = context;
+  const findings = listFindings(context);
+  const newFindings = removeRepeatedFindings(findings, records, weekNumber);
+  const topFindings = rankFindings(newFindings, weekNumber).slice(0, MAX_FINDINGS);
+  const needsCaution = activeInjuries.length > 0 || findings.some(({ isCaution }) => isCaution);
+
   const paragraphs = [
     describeFigures(context),
     findings
       .filter((finding) => topFindings.includes(finding))
-      .map((finding) => finding.text)
+      .map(({ texts }) => pickVariant(context, texts))
       .join(' '),
-    selectSuggestion(context, topFindings),
+    pickVariant(context, listSuggestions(topFindings, needsCaution)),
   ];
-  const { minutes, load, sessionCount, avgRpe } = context.summary;
+  const { minutes, load, sessionCount, avgRpe } = summary;
   return {
-    body: paragraphs.join('\n\n'),
+    headline: pickVariant(context, listHeadlines(context, topFindings)),
+    body: paragraphs.filter(Boolean).join('\n\n'),
     metrics: { minutes, load, sessions: sessionCount, avgRpe },
   };
 }

@@ -1,13 +1,32 @@
 import { hasMedal } from '../../domain/belts.js';
+import { compareResults } from '../../domain/competitions.js';
 import { BODY_PARTS } from '../../domain/constants.js';
 import { formatCount, formatInjurySite } from '../../domain/formatting.js';
-import { isInjuryActive, wasInjuredBetween } from '../../domain/injuries.js';
+import { isInjuryActive } from '../../domain/injuries.js';
 import { MEDAL_LABELS, PLACING_LABELS } from '../../domain/labels.js';
-import { compareValues, sumBy } from '../../domain/math.js';
+import { compareValues, sumValues } from '../../domain/math.js';
+import { formatList, getWeekdayName } from './phrases.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant } from './phrases.js';
+import { hasSessions } from './weekContext.js';
 
 const NAMED_BODY_PARTS = BODY_PARTS.filter((bodyPart) => bodyPart !== 'other');
+const MAX_HEADLINE_NAME_LENGTH = 28;
+
+const INJURED_SUGGESTIONS = [
+  'Talk next week’s plan through with your coach before the first session.',
+  'Use your session notes next week to record what you adapted or left out.',
+  'Tell your training partners what you are working around before you start.',
+  'Check that your injury log and its expected return date are up to date.',
+];
+
+/** Joins the texts of [{ date, text }] in date order. On one date, an onset precedes a healing. */
+function formatEvents(events) {
+  const sortedEvents = [...events].sort(
+    (first, second) =>
+      compareValues(first.date, second.date) || compareValues(second.text, first.text),
+  );
+  return formatList(sortedEvents.map(({ text }) => text));
+}
 
 function formatResult(competition) {
   const { name, placing } = competition;
@@ -15,26 +34,46 @@ function formatResult(competition) {
   return placing === 'dnp' ? `competed at ${name}` : `placed ${PLACING_LABELS[placing]} at ${name}`;
 }
 
+function formatResultHeadline(context, { name, date, placing }) {
+  const result =
+    placing === 'dnp' ? 'Competed' : (MEDAL_LABELS[placing] ?? PLACING_LABELS[placing]);
+  return name.length <= MAX_HEADLINE_NAME_LENGTH
+    ? `${result} at ${name}`
+    : `${result} on ${getWeekdayName(context, date)}`;
+}
+
+/** Returns null if `field` is unknown for any competition. */
+function sumBouts(competitions, field) {
+  const counts = competitions.map((competition) => competition[field]);
+  return counts.every(Number.isInteger) ? sumValues(counts) : null;
+}
+
+function formatBouts(competitions) {
+  const winCount = sumBouts(competitions, 'wins');
+  const lossCount = sumBouts(competitions, 'losses');
+  if (!winCount) return '';
+  if (lossCount === null) return `, winning ${formatCount(winCount, 'bout')}`;
+  return `, winning ${winCount} of ${formatCount(winCount + lossCount, 'bout')}`;
+}
+
 export function describeCompetitions(context) {
-  const { competitions } = context;
+  const { competitions, monday } = context;
   if (competitions.length === 0) return null;
 
-  const results = competitions
-    .map((competition) => ({ date: competition.date, text: formatResult(competition) }))
-    .sort(
-      (first, second) =>
-        compareValues(first.date, second.date) || compareValues(first.text, second.text),
-    );
-  const winCount = sumBy(competitions, (competition) => competition.wins);
-  const boutCount = winCount + sumBy(competitions, (competition) => competition.losses);
-  const bouts = winCount > 0 ? `, winning ${winCount} of ${formatCount(boutCount, 'bout')}` : '';
+  const results = competitions.map((competition) => ({
+    date: competition.date,
+    text: formatResult(competition),
+  }));
+  const [bestResult] = [...competitions].sort(compareResults);
   return {
+    key: `competitions ${monday}`,
     priority: PRIORITY.competition,
-    text: `You ${formatList(results.map((result) => result.text))}${bouts}.`,
-    suggestion: pickVariant(context, [
+    texts: [`You ${formatEvents(results)}${formatBouts(competitions)}.`],
+    headlines: [formatResultHeadline(context, bestResult)],
+    suggestions: [
       'While the competition is fresh, note one thing that worked and one to drill.',
       'Pick one exchange from the competition to work through at your next practice.',
-    ]),
+    ],
   };
 }
 
@@ -46,51 +85,53 @@ function formatInjuries(injuries) {
   return `${formatInjurySite(injury).toLowerCase()} injury`;
 }
 
-function describeActiveInjuries(context, injuries) {
-  const subject = formatInjuries(injuries);
-  return {
-    priority: PRIORITY.injury,
-    isCaution: true,
-    text: pickVariant(context, [
-      `You ended the week with your ${subject} not yet marked healed.`,
-      `Your log shows your ${subject} as ongoing.`,
-      `You were also managing your ${subject}.`,
-    ]),
-    suggestion: pickVariant(context, [
-      'Talk next week’s plan through with your coach before the first session.',
-      'Use your session notes next week to record what you adapted or left out.',
-      'Tell your training partners what you are working around before you start.',
-      'Check that your injury log and its expected return date are up to date.',
-    ]),
-  };
+/** Returns [{ date, text }] for the onset and the healing of `injury`, if they are in the week. */
+function listInjuryEvents(context, injury) {
+  const { onsetDate, healedDate } = injury;
+  const isInWeek = (date) => date >= context.monday && date <= context.sunday;
+  const subject = `your ${formatInjuries([injury])}`;
+  const events = [];
+  if (isInWeek(onsetDate)) {
+    const text = `picked up ${subject} on ${getWeekdayName(context, onsetDate)}`;
+    events.push({ date: onsetDate, text });
+  }
+  if (!isInjuryActive(injury) && isInWeek(healedDate)) {
+    const text = `marked ${subject} healed as of ${getWeekdayName(context, healedDate)}`;
+    events.push({ date: healedDate, text });
+  }
+  return events;
 }
 
-function describeHealedInjuries(context, injuries) {
-  const subject = formatInjuries(injuries);
+/** An unchanged injury is a finding only after a week that had no insight. */
+export function describeInjuries(context) {
+  const { injuries, activeInjuries, earlierWeeks, monday } = context;
+  const finding = { key: `injuries ${monday}`, priority: PRIORITY.injury, isCaution: true };
+  const events = injuries.flatMap((injury) => listInjuryEvents(context, injury));
+
+  if (events.length === 0) {
+    if (activeInjuries.length === 0 || hasSessions(earlierWeeks[0])) return null;
+    return {
+      ...finding,
+      texts: [`You ended the week with your ${formatInjuries(activeInjuries)} not yet healed.`],
+      headlines: null,
+      suggestions: INJURED_SUGGESTIONS,
+    };
+  }
+  if (activeInjuries.length > 0) {
+    return {
+      ...finding,
+      texts: [`You ${formatEvents(events)}.`],
+      headlines: ['Recovery comes first', 'Time to look after yourself'],
+      suggestions: INJURED_SUGGESTIONS,
+    };
+  }
   return {
-    priority: PRIORITY.injury,
-    isCaution: true,
-    text: pickVariant(context, [
-      `You marked your ${subject} healed: welcome back.`,
-      `The good news is that you marked your ${subject} healed.`,
-    ]),
-    suggestion: pickVariant(context, [
+    ...finding,
+    texts: [`You ${formatEvents(events)}: welcome back.`],
+    headlines: ['Back from injury', 'Healed and back'],
+    suggestions: [
       'Agree with your coach how next week builds back towards full training.',
       'Check in each day next week, so that you can see how the return is going.',
-    ]),
+    ],
   };
-}
-
-/** Returns whether `injury` had begun and not yet healed at the end of `date`. */
-function isActiveAfter(injury, date) {
-  return injury.onsetDate <= date && (isInjuryActive(injury) || injury.healedDate > date);
-}
-
-export function describeInjuries(context) {
-  const { injuries, monday, sunday } = context;
-  const activeInjuries = injuries.filter((injury) => isActiveAfter(injury, sunday));
-  if (activeInjuries.length > 0) return describeActiveInjuries(context, activeInjuries);
-
-  const healedInjuries = injuries.filter((injury) => wasInjuredBetween([injury], monday, sunday));
-  return healedInjuries.length > 0 ? describeHealedInjuries(context, healedInjuries) : null;
 }

@@ -3,7 +3,6 @@ import { sumLoad } from '../../domain/load.js';
 import { sumBy } from '../../domain/math.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
-import { pickVariant } from './phrases.js';
 
 const MIN_TRAINED_WEEKS = 4;
 const MIN_STREAK_WEEKS = 3;
@@ -26,43 +25,59 @@ function findMaxDuration(sessions) {
 export function describeRecord(context) {
   if (!hasEnoughHistory(context)) return null;
   const { summary, sessions, earlierWeeks } = context;
-  const period = `the last ${countComparedWeeks(context)} weeks`;
+  const weekCount = countComparedWeeks(context);
+  const period = `the last ${weekCount} weeks`;
 
   const earlierMaxLoad = Math.max(...earlierWeeks.map(sumLoad));
   if (summary.load > earlierMaxLoad) {
-    const text = pickVariant(context, [
-      `It is your highest load of ${period}, ahead of ${formatInteger(earlierMaxLoad)}.`,
-      `Your load tops ${period}, in which the previous high was ${formatInteger(earlierMaxLoad)}.`,
-    ]);
-    return { priority: PRIORITY.record, text };
+    return {
+      key: `highest load ${summary.load}`,
+      priority: PRIORITY.record,
+      texts: [
+        `It is your highest load of ${period}, ahead of ${formatInteger(earlierMaxLoad)}.`,
+        `Your load tops ${period}, in which the previous high was ${formatInteger(earlierMaxLoad)}.`,
+      ],
+      headlines: [
+        `Your highest load in ${weekCount} weeks`,
+        `Your biggest week of the last ${weekCount}`,
+      ],
+    };
   }
 
   const maxDuration = findMaxDuration(sessions);
   if (maxDuration <= findMaxDuration(earlierWeeks.flat())) return null;
-  const text = pickVariant(context, [
-    `One session ran to ${formatMinutes(maxDuration)}, your longest of ${period}.`,
-    `You logged your longest session of ${period}: ${formatMinutes(maxDuration)}.`,
-  ]);
-  return { priority: PRIORITY.record, text };
+  const time = formatMinutes(maxDuration);
+  return {
+    key: `longest session ${time}`,
+    priority: PRIORITY.record,
+    texts: [
+      `One session ran to ${time}, your longest of ${period}.`,
+      `You logged your longest session of ${period}: ${time}.`,
+    ],
+    headlines: [`Your longest session in ${weekCount} weeks`, `A session of ${time}`],
+  };
 }
 
 export function describeStreak(context) {
   const weeks = [context.sessions, ...context.earlierWeeks];
   if (weeks.every(hasSessions)) {
-    const text = pickVariant(context, [
-      `You have trained in every one of the last ${weeks.length} weeks.`,
-      `You have kept training going through all of the last ${weeks.length} weeks.`,
-    ]);
-    return { priority: PRIORITY.routine, text };
+    return {
+      key: 'unbroken streak',
+      priority: PRIORITY.routine,
+      texts: [`You have trained in every one of the last ${weeks.length} weeks.`],
+      headlines: [`Training in ${weeks.length} weeks out of ${weeks.length}`],
+    };
   }
 
   const streakWeekCount = weeks.findIndex((week) => !hasSessions(week));
   if (streakWeekCount < MIN_STREAK_WEEKS) return null;
-  const text = pickVariant(context, [
-    `You have now trained ${streakWeekCount} weeks in a row.`,
-    `Your streak stands at ${streakWeekCount} weeks in a row.`,
-  ]);
-  return { priority: PRIORITY.streak, text };
+  const streak = `${streakWeekCount} weeks in a row`;
+  return {
+    key: streak,
+    priority: PRIORITY.streak,
+    texts: [`You have now trained ${streak}.`, `Your streak stands at ${streak}.`],
+    headlines: [streak],
+  };
 }
 
 export function describeEffort(context) {
@@ -75,15 +90,22 @@ export function describeEffort(context) {
 
   const isHarder = summary.avgRpe > usualRpe;
   const direction = isHarder ? 'harder' : 'easier';
-  const text = pickVariant(context, [
-    `Sessions felt ${direction} than your recent average of RPE ${formatDecimal(usualRpe)}.`,
-    `You rated the work ${direction} than in recent weeks, which averaged RPE ${formatDecimal(usualRpe)}.`,
-  ]);
-  if (!isHarder) return { priority: PRIORITY.effortChange, text };
-
-  const suggestion = pickVariant(context, [
-    'Make one session next week deliberately easy and technical.',
-    'Follow each hard session next week with an easier one.',
-  ]);
-  return { priority: PRIORITY.effortChange, text, suggestion, isCaution: true };
+  const finding = {
+    key: `${direction} at RPE ${Math.round(summary.avgRpe)}`,
+    priority: PRIORITY.effortChange,
+    texts: [
+      `Sessions felt ${direction} than your recent average of RPE ${formatDecimal(usualRpe)}.`,
+      `You rated the work ${direction} than in recent weeks, which averaged RPE ${formatDecimal(usualRpe)}.`,
+    ],
+  };
+  if (!isHarder) return { ...finding, headlines: null };
+  return {
+    ...finding,
+    headlines: ['A week of harder sessions', 'The effort went up'],
+    suggestions: [
+      'Make one session next week deliberately easy and technical.',
+      'Follow each hard session next week with an easier one.',
+    ],
+    isCaution: true,
+  };
 }

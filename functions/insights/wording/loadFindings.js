@@ -1,146 +1,168 @@
 import { countDaysBetween } from '../../domain/dates.js';
 import { formatDecimal, formatInteger } from '../../domain/formatting.js';
-import { isSimilarLoad } from '../../domain/load.js';
+import { isSimilarLoad } from '../../domain/weekComparison.js';
+import { formatShare } from './phrases.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
-import { pickVariant } from './phrases.js';
 
-// summarizeWeek's ratio covers the week itself and this many weeks before it.
-const RATIO_EARLIER_WEEKS = 3;
 const HIGH_RATIO = 1.25;
 const RAISED_RATIO = 1.1;
-const LOW_RATIO = 0.85;
-const LOAD_TARGET_STEP = 10;
+const LOW_RATIO = 0.9;
 
-/** Returns null unless every week of the baseline has a session: a gap is not a usual week. */
-function getUsualRatio({ summary, earlierWeeks }) {
-  return earlierWeeks.slice(0, RATIO_EARLIER_WEEKS).every(hasSessions) ? summary.ratio : null;
-}
+const FIRST_WEEK_FINDING = {
+  key: 'first week',
+  priority: PRIORITY.loadComparison,
+  texts: ['It is the first week of sessions in your log, and the start of your baseline.'],
+  headlines: ['Your first week of sessions'],
+};
 
-function formatUsualLoad({ summary }) {
-  const usualLoad = summary.load / summary.ratio;
-  return formatInteger(Math.ceil(usualLoad / LOAD_TARGET_STEP) * LOAD_TARGET_STEP);
-}
+const WEEK_OFF_FINDING = {
+  key: 'week off',
+  priority: PRIORITY.lighterWeek,
+  texts: ['It was a lighter week, with no session in your log.'],
+  headlines: null,
+};
 
-function describeLighterWeek(context) {
-  const { changePercent, previousLoad, trend } = context.comparison;
-  const percent = `${formatInteger(-changePercent)}%`;
+function describeLighterWeek({ comparison, monday }) {
+  const { changePercent, previousLoad, usualLoad, trend } = comparison;
+  const finding = { key: `lighter week ${monday}`, priority: PRIORITY.lighterWeek };
+  const drop = formatShare(-changePercent);
   const previous = formatInteger(previousLoad);
   if (trend === 'lighter') {
-    const text = pickVariant(context, [
-      `It was a lighter week, ${percent} below the ${previous} of the week before.`,
-      `After a load of ${previous} the week before, this was a lighter week.`,
-    ]);
-    return { priority: PRIORITY.lighterWeek, text };
+    return {
+      ...finding,
+      texts: [
+        `It was a lighter week, ${drop} below the ${previous} of the week before.`,
+        `After a load of ${previous} the week before, this was a lighter week.`,
+      ],
+      headlines: null,
+    };
+  }
+  if (trend === 'taper') {
+    return {
+      ...finding,
+      texts: [
+        `It was a lighter week: a taper of ${drop} from the ${previous} of the week before.`,
+        `After a load of ${previous} the week before, this lighter week works as a taper.`,
+        `Count it as a taper: a lighter week, ${drop} below the previous week’s ${previous}.`,
+      ],
+      headlines: ['A week to recharge', 'Room to freshen up'],
+      suggestions: [
+        'Use any extra freshness next week for sharp, high-quality rounds.',
+        'Pick next week’s key session now, and keep the day before it easy.',
+        'When you build again, add one session at a time.',
+      ],
+      addsTraining: true,
+    };
   }
 
-  const ratio = getUsualRatio(context);
-  const isBelowUsual = ratio !== null && ratio < LOW_RATIO;
+  const relation = trend === 'aboveUsual' ? 'above' : 'in line with';
+  const usual = formatInteger(usualLoad);
   return {
-    priority: PRIORITY.lighterWeek,
-    text: pickVariant(context, [
-      `It was a lighter week: a taper of ${percent} from the ${previous} of the week before.`,
-      `After a load of ${previous} the week before, this lighter week works as a taper.`,
-      `Count it as a taper: a lighter week, ${percent} below the previous week’s ${previous}.`,
-    ]),
-    suggestion: isBelowUsual
-      ? pickVariant(context, [
-          `When you build again, move towards your usual load of about ${formatUsualLoad(context)} one session at a time.`,
-          'If you feel fresh, put your most demanding session early next week.',
-        ])
-      : pickVariant(context, [
-          'Use any extra freshness next week for sharp, high-quality rounds.',
-          'Pick next week’s key session now, and keep the day before it easy.',
-        ]),
+    ...finding,
+    texts: [
+      `It was a lighter week than the ${previous} before it, and still ${relation} your usual ${usual}.`,
+    ],
+    headlines: [`Still ${relation} your usual week`, `Holding ${relation} your usual week`],
   };
 }
 
-function describeReturnFromBreak(context) {
-  const [firstDate] = context.sessions.map((session) => session.localDate).sort();
-  const days = formatInteger(countDaysBetween(context.previousSessionDate, firstDate) - 1);
+function describeReturnFromBreak({ sessions, previousSessionDate }) {
+  const [firstDate] = sessions.map((session) => session.localDate).sort();
+  const days = formatInteger(countDaysBetween(previousSessionDate, firstDate) - 1);
   return {
+    key: 'return from break',
     priority: PRIORITY.returnFromBreak,
-    isCaution: true,
-    text: pickVariant(context, [
+    texts: [
       `You are back after ${days} days without a logged session.`,
-      `Your log is running again after a gap of ${days} days.`,
-    ]),
-    suggestion: pickVariant(context, [
+      `You are logging sessions again after a gap of ${days} days.`,
+    ],
+    headlines: ['Back in training'],
+    suggestions: [
       'Settle back into regular training days next week before you add intensity.',
       'Choose next week’s training days now, and keep the first one comfortable.',
-    ]),
+    ],
+    isCaution: true,
   };
 }
 
-function describeAgainstUsual(context, ratio) {
-  const multiple = `${formatDecimal(ratio)} times`;
-  const usual = formatUsualLoad(context);
+function describeAgainstUsual({ ratio, usualLoad }) {
+  const usual = formatInteger(usualLoad);
   if (ratio >= HIGH_RATIO) {
+    const multiple = `${formatDecimal(ratio)} times`;
     return {
+      key: `${multiple} usual`,
       priority: PRIORITY.aboveUsualLoad,
-      isCaution: true,
-      text: pickVariant(context, [
-        `It was a big week for you, at ${multiple} your usual load.`,
-        `You stepped up to ${multiple} the load of your usual week.`,
-        `Against your usual week of about ${usual}, this one was ${multiple} the work.`,
-      ]),
-      suggestion: pickVariant(context, [
+      texts: [
+        `It was a big week for you, at ${multiple} your usual ${usual}.`,
+        `Your load came to ${multiple} your usual ${usual}.`,
+      ],
+      headlines: [`${multiple} your usual week`, `A big week: ${multiple} your usual`],
+      suggestions: [
         `Aim nearer your usual ${usual} next week, so that this work can settle.`,
-        'Hold here or ease off next week rather than stepping up again.',
+        'Hold here or ease off next week rather than stepping up.',
         'Start next week with an easy session or a day off.',
-      ]),
+      ],
+      isCaution: true,
     };
   }
   if (ratio < LOW_RATIO) {
     return {
+      key: 'below usual',
       priority: PRIORITY.loadComparison,
-      text: pickVariant(context, [
-        `The week was on the easier side, at ${multiple} your usual load.`,
-        `Against your usual week of about ${usual}, this was a quieter one.`,
-      ]),
-      suggestion: pickVariant(context, [
-        `If you feel ready, add one session next week to move towards your usual ${usual}.`,
+      texts: [
+        `The week was on the easier side of your usual ${usual}.`,
+        `Against your usual week of ${usual}, this was a quieter one.`,
+      ],
+      headlines: null,
+      suggestions: [
+        `If you feel ready, build towards your usual ${usual} next week.`,
         'Put next week’s sessions in your calendar now, starting with the one that matters most.',
-      ]),
+      ],
+      addsTraining: true,
     };
   }
-  const relation = ratio >= RAISED_RATIO ? 'a little above' : 'in line with';
-  const text = pickVariant(context, [
-    `Your usual week is about ${usual}, and this one was ${relation} it.`,
-    `Your load was ${relation} your usual week of about ${usual}.`,
-    `You finished ${relation} your usual weekly load, which is about ${usual}.`,
-  ]);
-  return { priority: PRIORITY.loadComparison, text };
+
+  const isRaised = ratio >= RAISED_RATIO;
+  const relation = isRaised ? 'a little above' : 'in line with';
+  return {
+    key: `${relation} usual`,
+    priority: isRaised ? PRIORITY.loadComparison : PRIORITY.steadyLoad,
+    texts: [
+      `Your usual week is ${usual}, and this one was ${relation} it.`,
+      `Your load was ${relation} your usual week of ${usual}.`,
+      `You finished ${relation} your usual ${usual}.`,
+    ],
+    headlines: [isRaised ? 'A little above your usual week' : 'In line with your usual week'],
+  };
 }
 
-function describeAgainstPreviousWeek(context) {
-  const { changePercent, previousLoad } = context.comparison;
-  const magnitude = Math.abs(changePercent);
-  const direction = changePercent > 0 ? 'above' : 'below';
-  const relation = isSimilarLoad(changePercent)
-    ? 'close to'
-    : `${formatInteger(magnitude)}% ${direction}`;
-  const text = pickVariant(context, [
-    `Your load was ${relation} the ${formatInteger(previousLoad)} of the week before.`,
-    `You finished ${relation} the previous week’s load of ${formatInteger(previousLoad)}.`,
-  ]);
-  return { priority: PRIORITY.loadComparison, text };
+function describeAgainstPreviousWeek({ load, previousLoad, changePercent }) {
+  const percent = `${formatInteger(Math.abs(changePercent))}%`;
+  const createFinding = (relation, headlines) => ({
+    key: `${relation} previous week`,
+    priority: PRIORITY.loadComparison,
+    texts: [
+      `Your load was ${relation} the ${formatInteger(previousLoad)} of the week before.`,
+      `You finished ${relation} the previous week’s load of ${formatInteger(previousLoad)}.`,
+    ],
+    headlines,
+  });
+
+  if (isSimilarLoad(load, previousLoad)) return createFinding('close to', ['A steady week']);
+  return load > previousLoad
+    ? createFinding(`${percent} above`, [`Up ${percent} on the week before`])
+    : createFinding(`${percent} below`, null);
 }
 
 /** Compares the week's load with the most informative reference that the history supports. */
 export function describeLoad(context) {
   const { summary, comparison, earlierWeeks, previousSessionDate } = context;
-  if (summary.load === 0) return null;
-  if (previousSessionDate === null) {
-    const text = 'It is the first week in your log, and the start of your baseline.';
-    return { priority: PRIORITY.loadComparison, text };
-  }
+  if (summary.load === 0) return hasSessions(earlierWeeks[0]) ? WEEK_OFF_FINDING : null;
+  if (previousSessionDate === null) return FIRST_WEEK_FINDING;
   if (!hasSessions(earlierWeeks[0])) return describeReturnFromBreak(context);
-  if (comparison === null) return null;
   if (comparison.trend) return describeLighterWeek(context);
-
-  const ratio = getUsualRatio(context);
-  return ratio === null
-    ? describeAgainstPreviousWeek(context)
-    : describeAgainstUsual(context, ratio);
+  return summary.ratio === null
+    ? describeAgainstPreviousWeek(comparison)
+    : describeAgainstUsual(summary);
 }

@@ -1,31 +1,37 @@
-import { GYM_FOCUSES, JUDO_TYPES } from '../../domain/constants.js';
+import { GYM_FOCUSES } from '../../domain/constants.js';
 import { computeFocusShares } from '../../domain/focus.js';
 import { formatMinutes } from '../../domain/formatting.js';
-import { FOCUS_LABELS, JUDO_TYPE_LABELS } from '../../domain/labels.js';
-import { sumMinutes } from '../../domain/load.js';
+import { FOCUS_LABELS } from '../../domain/labels.js';
+import { apportionTotal, sumValues } from '../../domain/math.js';
+import { getTrainingTypeLabel, sumTrainingTypeTotals } from '../../domain/sports.js';
+import { formatList } from './phrases.js';
 import { PRIORITY } from './priorities.js';
-import { formatList, pickVariant } from './phrases.js';
 
-// A judo type or gym focus is a habit if it was trained in 3 of the 4 previous weeks.
+// A training type or gym focus is a habit if it was trained in 3 of the 4 previous weeks.
 const HABIT_WINDOW_WEEKS = 4;
 const MIN_HABIT_WEEKS = 3;
-const NAMED_JUDO_TYPES = JUDO_TYPES.filter((judoType) => judoType !== 'other');
 
-/** Returns [{ name, minutes }] for the judo types in `sessions`. */
-function listJudoParts(sessions) {
-  return NAMED_JUDO_TYPES.map((judoType) => ({
-    name: JUDO_TYPE_LABELS[judoType].toLowerCase(),
-    minutes: sumMinutes(sessions.filter((session) => session.judoType === judoType)),
-  })).filter((part) => part.minutes > 0);
+/** Returns [{ name, minutes }] for the training types in `sessions`. Sports can share a name. */
+function listTrainingParts(sessions) {
+  const minutesByName = {};
+  for (const { sport, type, minutes } of sumTrainingTypeTotals(sessions)) {
+    const name = getTrainingTypeLabel(sport, type).toLowerCase();
+    minutesByName[name] = (minutesByName[name] ?? 0) + minutes;
+  }
+  const exactMinutes = Object.values(minutesByName);
+  const roundedMinutes = apportionTotal(Math.round(sumValues(exactMinutes)), exactMinutes);
+  return Object.keys(minutesByName)
+    .map((name, index) => ({ name, minutes: roundedMinutes[index] }))
+    .filter(({ name }) => name !== 'other');
 }
 
 /** Returns [{ name, minutes }] for the gym focuses in `sessions`. */
 function listGymParts(sessions) {
   const { byFocus } = computeFocusShares(sessions);
-  return GYM_FOCUSES.map((focus) => ({
+  return GYM_FOCUSES.filter((focus) => byFocus[focus].sessionCount > 0).map((focus) => ({
     name: FOCUS_LABELS[focus].toLowerCase(),
     minutes: byFocus[focus].minutes,
-  })).filter((part) => part.minutes > 0);
+  }));
 }
 
 /** Returns { name, weekCount } for a habit that this week lacks, or undefined. */
@@ -39,38 +45,42 @@ function findMissedHabit({ sessions, earlierWeeks }, listParts) {
     .find(({ weekCount }) => weekCount >= MIN_HABIT_WEEKS);
 }
 
-function describeMissedHabit(context, { name, weekCount }, venue) {
+function describeMissedHabit({ name, weekCount }, venue) {
   const frequency = `${weekCount} of the previous ${HABIT_WINDOW_WEEKS} weeks`;
   return {
+    key: `no ${name}`,
     priority: PRIORITY.missedHabit,
-    text: pickVariant(context, [
-      `Your ${venue} time had no ${name}, which you trained in ${frequency}.`,
+    texts: [
+      `Your ${venue} time had no ${name}, which it included in ${frequency}.`,
       `After featuring in ${frequency}, ${name} was not part of your ${venue} time.`,
-    ]),
-    suggestion: pickVariant(context, [
-      `Make room for ${name} in one ${venue} session next week.`,
-      `Bring ${name} back in your first ${venue} session next week.`,
-    ]),
+    ],
+    headlines: null,
+    suggestions: [`Make room for ${name} once next week.`, `Bring ${name} back early next week.`],
+    addsTraining: true,
   };
 }
 
 function describeMix(context, listParts, venue) {
-  const parts = listParts(context.sessions).sort((first, second) => second.minutes - first.minutes);
+  const parts = listParts(context.sessions)
+    .filter(({ minutes }) => minutes > 0)
+    .sort((first, second) => second.minutes - first.minutes);
   if (parts.length === 0) return null;
 
   const missedHabit = findMissedHabit(context, listParts);
-  if (missedHabit) return describeMissedHabit(context, missedHabit, venue);
+  if (missedHabit) return describeMissedHabit(missedHabit, venue);
 
-  const list = formatList(parts.map(({ name, minutes }) => `${formatMinutes(minutes)} of ${name}`));
-  const text = pickVariant(context, [
-    `Your ${venue} time included ${list}.`,
-    `Your ${venue} work covered ${list}.`,
-  ]);
-  return { priority: PRIORITY.routine, text };
+  const partTexts = parts.map(({ name, minutes }) => `${formatMinutes(minutes)} of ${name}`);
+  const list = formatList(partTexts);
+  return {
+    key: list,
+    priority: PRIORITY.routine,
+    texts: [`Your ${venue} time included ${list}.`, `Your ${venue} work covered ${list}.`],
+    headlines: [`Your ${venue} time: ${partTexts[0]}`, `Your ${venue} work: ${partTexts[0]}`],
+  };
 }
 
-export function describeJudoMix(context) {
-  return describeMix(context, listJudoParts, 'mat');
+export function describeTrainingMix(context) {
+  return describeMix(context, listTrainingParts, 'class');
 }
 
 export function describeGymMix(context) {

@@ -1,5 +1,10 @@
-import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../domain/dates.js';
-import { compareWithPreviousWeek, groupSessionsByWeek, summarizeWeek } from '../../domain/load.js';
+import { countDaysBetween, DAYS_PER_WEEK, findLatestDate, shiftDate } from '../../domain/dates.js';
+import { isInjuryActive } from '../../domain/injuries.js';
+import { groupSessionsByWeek, summarizeWeek } from '../../domain/load.js';
+import { compareWithPreviousWeek } from '../../domain/weekComparison.js';
+
+/** A week is compared with this many earlier weeks. Together they match the trend in Stats. */
+export const COMPARED_WEEKS = 7;
 
 // Any Monday before the first insight works as the origin of week numbers.
 const EPOCH_MONDAY = '1970-01-05';
@@ -10,17 +15,22 @@ function filterByDate(records, firstDate, lastDate) {
 
 function findPreviousSessionDate(sessions, monday) {
   const earlierDates = sessions.map(({ localDate }) => localDate).filter((date) => date < monday);
-  return earlierDates.sort().pop() ?? null;
+  return findLatestDate(earlierDates);
+}
+
+/** Returns whether `injury` had begun and not yet healed at the end of `date`. */
+function isActiveAfter(injury, date) {
+  return injury.onsetDate <= date && (isInjuryActive(injury) || injury.healedDate > date);
 }
 
 /**
- * Returns everything that findings may read. Of the sessions before `historyWeekCount` weeks, only
+ * Returns everything that findings may read. Of the sessions before the compared weeks, only
  * the latest date has any effect, so the whole history and the window give the same context.
  */
-export function buildWeekContext(records, historyWeekCount) {
+export function buildWeekContext(records) {
   const { weekStart: monday, sessions, checkIns, injuries, competitions } = records;
   const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
-  const weeks = groupSessionsByWeek(sessions, monday, historyWeekCount + 1);
+  const weeks = groupSessionsByWeek(sessions, monday, COMPARED_WEEKS + 1);
 
   return {
     monday,
@@ -28,10 +38,10 @@ export function buildWeekContext(records, historyWeekCount) {
     weekNumber: Math.abs(countDaysBetween(EPOCH_MONDAY, monday)) / DAYS_PER_WEEK,
     summary: summarizeWeek(sessions, monday),
     comparison: compareWithPreviousWeek({ sessions, injuries, monday, lastDate: sunday }),
-    sessions: weeks[historyWeekCount].sessions,
+    sessions: weeks[COMPARED_WEEKS].sessions,
     // One array of sessions for each week, most recent first.
     earlierWeeks: weeks
-      .slice(0, historyWeekCount)
+      .slice(0, COMPARED_WEEKS)
       .map((week) => week.sessions)
       .reverse(),
     previousSessionDate: findPreviousSessionDate(sessions, monday),
@@ -39,6 +49,7 @@ export function buildWeekContext(records, historyWeekCount) {
     earlierCheckIns: filterByDate(checkIns, weeks[0].monday, shiftDate(monday, -1)),
     competitions: filterByDate(competitions, monday, sunday),
     injuries,
+    activeInjuries: injuries.filter((injury) => isActiveAfter(injury, sunday)),
   };
 }
 

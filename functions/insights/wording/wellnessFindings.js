@@ -4,7 +4,6 @@ import { WELLNESS_LABELS } from '../../domain/labels.js';
 import { sumBy } from '../../domain/math.js';
 import { normalizeScores } from '../../domain/wellness.js';
 import { PRIORITY } from './priorities.js';
-import { pickVariant } from './phrases.js';
 
 const MIN_WEEK_CHECK_INS = 3;
 const MIN_EARLIER_CHECK_INS = 7;
@@ -54,11 +53,15 @@ export function describeWellness(context) {
 
   const { item, improvement } = findMainChange(context);
   if (Math.abs(improvement) < MIN_SCORE_CHANGE) {
-    const text = pickVariant(context, [
-      `Your ${checkIns.length} check-ins were in line with recent weeks.`,
-      `Across ${checkIns.length} check-ins, you felt much as you have lately.`,
-    ]);
-    return { priority: PRIORITY.routine, text };
+    return {
+      key: 'steady check-ins',
+      priority: PRIORITY.routine,
+      texts: [
+        `Your ${checkIns.length} check-ins were in line with recent weeks.`,
+        `Across ${checkIns.length} check-ins, you felt much as you have lately.`,
+      ],
+      headlines: ['Steady check-ins'],
+    };
   }
 
   const name = WELLNESS_LABELS[item].toLowerCase();
@@ -66,12 +69,25 @@ export function describeWellness(context) {
   const earlierMean = computeMean(earlierCheckIns, (checkIn) => checkIn[item]);
   const direction = mean > earlierMean ? 'higher' : 'lower';
   const score = `${formatDecimal(mean)} out of ${LIMITS.wellnessScore.max}`;
-  const text = pickVariant(context, [
-    `Your check-ins put ${name} at ${score}, ${direction} than your recent ${formatDecimal(earlierMean)}.`,
-    `You rated ${name} ${direction} than in recent weeks: ${score}, against ${formatDecimal(earlierMean)}.`,
-  ]);
-  if (improvement > 0) return { priority: PRIORITY.wellnessImprovement, text };
-
-  const suggestion = pickVariant(context, DECLINE_SUGGESTIONS[item]);
-  return { priority: PRIORITY.wellnessDecline, text, suggestion, isCaution: true };
+  const finding = {
+    key: `${name} ${direction} at ${Math.round(mean)}`,
+    texts: [
+      `Your check-ins put ${name} at ${score}, ${direction} than your recent ${formatDecimal(earlierMean)}.`,
+      `You rated ${name} ${direction} than in recent weeks: ${score}, against ${formatDecimal(earlierMean)}.`,
+    ],
+  };
+  if (improvement > 0) {
+    return {
+      ...finding,
+      priority: PRIORITY.wellnessImprovement,
+      headlines: [`Your ${name} scores improved`, `A better week for ${name}`],
+    };
+  }
+  return {
+    ...finding,
+    priority: PRIORITY.wellnessDecline,
+    headlines: null,
+    suggestions: DECLINE_SUGGESTIONS[item],
+    isCaution: true,
+  };
 }

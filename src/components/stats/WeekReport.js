@@ -1,11 +1,10 @@
 import { shiftDate } from '../../../functions/domain/dates';
 import { formatDecimal, formatInteger } from '../../../functions/domain/formatting';
+import { filterSessionsBetween, summarizeWeek } from '../../../functions/domain/load';
 import {
   compareWithPreviousWeek,
-  computeLoadRatio,
-  filterSessionsBetween,
-  summarizeWeek,
-} from '../../../functions/domain/load';
+  findLastComparedDate,
+} from '../../../functions/domain/weekComparison';
 import { useToday } from '../../state/ClockContext';
 import { useRecords, useSessions } from '../../state/useRecords';
 import { formatWeek } from '../../utils/dateText';
@@ -25,7 +24,7 @@ function WeekReport({ monday }) {
   const injuries = useRecords('injuries');
   const sunday = shiftDate(monday, 6);
   const isWeekInProgress = today <= sunday;
-  const lastDate = isWeekInProgress ? today : sunday;
+  const lastDate = findLastComparedDate(sessions, monday, today);
   const summary = summarizeWeek(sessions, monday);
   const comparison = compareWithPreviousWeek({ sessions, injuries, monday, lastDate });
 
@@ -33,7 +32,9 @@ function WeekReport({ monday }) {
     <>
       <Card>
         <LoadFigure title={formatWeek(monday, today)} summary={summary} />
-        {comparison && <Text>{describeComparison(comparison, isWeekInProgress)}</Text>}
+        {comparison && (
+          <Text>{describeComparison(comparison, { lastDate, isWeekInProgress })}</Text>
+        )}
         <DailyLoadChart
           monday={monday}
           dailyLoads={summary.dailyLoads}
@@ -55,12 +56,7 @@ function WeekReport({ monday }) {
         <SessionTypesCard sessions={filterSessionsBetween(sessions, monday, sunday)} />
       )}
       <TrendCard sessions={sessions} monday={monday} />
-      <LoadPatternCard
-        ratio={computeLoadRatio(sessions, lastDate)}
-        monotony={summary.monotony}
-        strain={summary.strain}
-        isWeekInProgress={isWeekInProgress}
-      />
+      <LoadPatternCard summary={summary} lastDate={lastDate} isWeekInProgress={isWeekInProgress} />
     </>
   );
 }
