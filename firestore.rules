@@ -277,8 +277,8 @@ service cloud.firestore {
           && isPastDate(competition.date)
           && competition.level in ['club', 'regional', 'national', 'international']
           && isText(competition.weightClass, 20)
-          && isIntegerBetween(competition.wins, 0, 30)
-          && isIntegerBetween(competition.losses, 0, 30)
+          && (competition.wins == null || isIntegerBetween(competition.wins, 0, 30))
+          && (competition.losses == null || isIntegerBetween(competition.losses, 0, 30))
           && competition.placing in ['1', '2', '3', '5', '7', 'dnp']
           && isText(competition.notes, 2000);
       }

@@ -10,8 +10,6 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 export const MS_PER_MINUTE = 60_000;
 export const DAYS_PER_WEEK = 7;
 
-const MAX_UTC_OFFSET_MIN = 14 * 60;
-
 /** Returns the date of `instant` in the time zone of this process. */
 export function toLocalDate(instant) {
   return formatISO(instant, { representation: 'date' });
@@ -20,11 +18,6 @@ export function toLocalDate(instant) {
 /** Returns the date of `instant` at a fixed UTC offset. */
 export function toDateAtOffset(instant, utcOffsetMin) {
   return new Date(instant + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 10);
-}
-
-/** Returns the latest date that has begun in any time zone at `instant`. */
-export function toLatestBegunDate(instant) {
-  return toDateAtOffset(instant, MAX_UTC_OFFSET_MIN);
 }
 
 /** Ignores null and undefined items. Returns null if no date remains. */

@@ -15,14 +15,6 @@ export const SPORT_LABELS = {
   other: 'Other sport',
 };
 
-export const JUDO_TYPE_LABELS = {
-  randori: 'Randori',
-  uchikomi: 'Uchi-komi',
-  newaza: 'Newaza',
-  technique: 'Technique',
-  other: 'Other',
-};
-
 export const FOCUS_LABELS = {
   hypertrophy: 'Hypertrophy',
   explosivity: 'Explosivity',

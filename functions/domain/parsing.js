@@ -73,11 +73,13 @@ export function parseDurationMin(text) {
   return parseInteger(normalizeInput(text), LIMITS.durationMin, error);
 }
 
-/** Empty text gives { value: 0 }. */
+/** Empty text gives { value: null }: the count is unknown. */
 export function parseBoutCount(text) {
+  const input = normalizeInput(text);
+  if (input === '') return { value: null };
   const { min, max } = LIMITS.bouts;
   const error = `Enter a whole number, from ${min} to ${max}.`;
-  return parseInteger(normalizeInput(text) || '0', LIMITS.bouts, error);
+  return parseInteger(input, LIMITS.bouts, error);
 }
 
 /** Empty text gives { value: null }. */

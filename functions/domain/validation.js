@@ -1,4 +1,5 @@
 // Each validator takes a form's values and returns { value } or { errors: { [field]: message } }.
+import { findLatestDate } from './dates.js';
 import { parseEmail } from './parsing.js';
 
 export const NULL_RESULT = { value: null };
@@ -21,9 +22,11 @@ export function requireRating(value, { min, max }, error) {
   return Number.isInteger(value) && value >= min && value <= max ? { value } : { error };
 }
 
-export function requirePastDate(date, today) {
+/** `savedDates` have already begun somewhere, even if they are after `today` in this time zone. */
+export function requirePastDate(date, today, savedDates = []) {
   if (!date) return { error: 'Choose a date.' };
-  return date > today ? { error: 'This date is in the future.' } : { value: date };
+  const latestDate = findLatestDate([today, ...savedDates]);
+  return date > latestDate ? { error: 'This date is in the future.' } : { value: date };
 }
 
 export function validateEmailForm(form) {

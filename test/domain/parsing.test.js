@@ -77,10 +77,10 @@ describe('parseDurationMin', () => {
 
 describe('parseBoutCount', () => {
   test.each([
-    ['', 0],
+    ['', null],
     ['0', 0],
     ['30', 30],
-  ])('reads %j as %i', (text, value) => {
+  ])('reads %j as %j', (text, value) => {
     expect(parseBoutCount(text)).toEqual({ value });
   });
 

@@ -101,6 +101,11 @@ describe('validateInjury', () => {
     expect(listInvalidFields(validateForm(fields))).toEqual([field]);
   });
 
+  test('accepts an onset saved in a time zone that is a day ahead, healed on that date', () => {
+    const form = { ...FORM, onsetDate: '2026-06-13', status: 'healed', healedDate: '2026-06-13' };
+    expect(validateInjury(form, TODAY, { onsetDate: '2026-06-13' })).toEqual({ value: form });
+  });
+
   test('clears the side of a body part that has none', () => {
     expect(validateForm({ bodyPart: 'neck' }).value.side).toBeNull();
   });
@@ -122,10 +127,22 @@ describe('validateCompetition', () => {
     notes: '',
   };
 
-  test('converts bout counts to integers', () => {
+  test('converts a bout count to an integer, and a blank one to null', () => {
     expect(validateCompetition(FORM, TODAY)).toStrictEqual({
-      value: { ...FORM, wins: 30, losses: 0 },
+      value: { ...FORM, wins: 30, losses: null },
     });
+  });
+
+  test('accepts a date saved in a time zone that is a day ahead', () => {
+    const form = { ...FORM, date: '2026-06-13' };
+    expect(validateCompetition(form, TODAY, { date: '2026-06-13' }).errors).toBeUndefined();
+  });
+
+  test('refuses a date after both today and the saved date', () => {
+    const result = validateCompetition({ ...FORM, date: '2026-06-14' }, TODAY, {
+      date: '2026-06-13',
+    });
+    expect(listInvalidFields(result)).toEqual(['date']);
   });
 
   test.each([

@@ -72,7 +72,7 @@ test('3. Weekly summary', async ({ createAccount, openPhone }) => {
   const headline = findGroup(page, 'This week: 975 load, 3 sessions · 2 h 45 min');
   const comparison = findText(
     page,
-    'A lighter week so far: a taper after 2,700 by this day last week.',
+    'A lighter week so far: a taper after 2,700 by Wednesday last week.',
   );
   await expect(findGroup(page, 'Minutes: 165')).toBeVisible();
   expect((await headline.boundingBox()).y).toBeLessThan((await comparison.boundingBox()).y);

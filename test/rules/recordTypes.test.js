@@ -5,6 +5,7 @@ import { BODY_PARTS, GYM_FOCUSES, LIMITS } from '../../functions/domain/constant
 import { shiftDate } from '../../functions/domain/dates.js';
 import { hasBodySide } from '../../functions/domain/injuries.js';
 import { parseDisplayName } from '../../functions/domain/parsing.js';
+import { COMPETITION } from '../../functions/domain/records/competition.js';
 import { INJURY } from '../../functions/domain/records/injury.js';
 import { RECORD_TYPES } from '../../functions/domain/records/recordTypes.js';
 import { SETTING_FIELDS } from '../../functions/domain/records/settings.js';
@@ -146,6 +147,13 @@ describe.each(CLIENT_RECORD_TYPES)('$collection', (recordType) => {
 test.each(BODY_PARTS)('%s takes a side only if the form asks', async (bodyPart) => {
   const { rules } = await checkRecord(INJURY, { bodyPart, side: 'left' });
   expect(rules).toBe(hasBodySide(bodyPart));
+});
+
+test('the validator and the rules accept unknown bout counts', async () => {
+  expect(await checkRecord(COMPETITION, { wins: null, losses: null })).toEqual({
+    validator: true,
+    rules: true,
+  });
 });
 
 describe('settings', () => {

@@ -13,8 +13,9 @@ export const COMPETITION = {
     date: {},
     level: { options: COMPETITION_LEVELS },
     weightClass: { length: LIMITS.weightClass, default: '' },
-    wins: { range: LIMITS.bouts },
-    losses: { range: LIMITS.bouts },
+    // A bout count is null if it is unknown.
+    wins: { range: LIMITS.bouts, default: null },
+    losses: { range: LIMITS.bouts, default: null },
     placing: { options: PLACINGS },
     notes: NOTES_FIELD,
   },
@@ -26,13 +27,18 @@ export const COMPETITION = {
 
 /** Returns the form values that validateCompetition turns back into `competition`. */
 export function toCompetitionValues(competition) {
-  return { ...competition, wins: String(competition.wins), losses: String(competition.losses) };
+  return {
+    ...competition,
+    wins: String(competition.wins ?? ''),
+    losses: String(competition.losses ?? ''),
+  };
 }
 
-export function validateCompetition(form, today) {
+/** `savedCompetition` is the record being edited, if any. */
+export function validateCompetition(form, today, savedCompetition) {
   return combineResults({
     name: parseEventName(form.name),
-    date: requirePastDate(form.date, today),
+    date: requirePastDate(form.date, today, [savedCompetition?.date]),
     level: requireChoice(form.level, COMPETITION_LEVELS, 'Choose a level.'),
     weightClass: parseWeightClass(form.weightClass),
     wins: parseBoutCount(form.wins),

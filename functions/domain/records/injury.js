@@ -30,8 +30,10 @@ function requireOnOrAfterOnset(result, onsetDate, dateName) {
     : result;
 }
 
-export function validateInjury(form, today) {
+/** `savedInjury` is the record being edited, if any. */
+export function validateInjury(form, today, savedInjury) {
   const { onsetDate } = form;
+  const savedDates = [savedInjury?.onsetDate, savedInjury?.healedDate];
   return combineResults({
     bodyPart: requireChoice(form.bodyPart, BODY_PARTS, 'Choose a body part.'),
     side: {
@@ -39,11 +41,15 @@ export function validateInjury(form, today) {
     },
     severity: requireChoice(form.severity, INJURY_SEVERITIES, 'Choose how severe it is.'),
     status: requireChoice(form.status, INJURY_STATUSES, 'Choose a status.'),
-    onsetDate: requirePastDate(onsetDate, today),
+    onsetDate: requirePastDate(onsetDate, today, savedDates),
     expectedReturn: requireOnOrAfterOnset({ value: form.expectedReturn }, onsetDate, 'return'),
     healedDate:
       form.status === 'healed'
-        ? requireOnOrAfterOnset(requirePastDate(form.healedDate, today), onsetDate, 'healed')
+        ? requireOnOrAfterOnset(
+            requirePastDate(form.healedDate, today, savedDates),
+            onsetDate,
+            'healed',
+          )
         : NULL_RESULT,
     notes: parseNotes(form.notes),
   });

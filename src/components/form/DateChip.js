@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { toLocalDate } from '../../../functions/domain/dates';
+import { findLatestDate, toLocalDate } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
 import { useServices } from '../../state/ServicesContext';
 import { formatDate } from '../../utils/dateText';
@@ -12,6 +12,8 @@ function DateChip({ label, placeholder, value, allowsFuture, isSelected, onChang
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? formatDate(value) : placeholder;
+  // A date saved in another time zone can be after today.
+  const latestDate = findLatestDate([today, value]);
 
   function handlePick(pickedDate) {
     setIsOpen(false);
@@ -32,7 +34,7 @@ function DateChip({ label, placeholder, value, allowsFuture, isSelected, onChang
           mode="date"
           label={label}
           value={parseISO(`${value ?? today}T12:00`)}
-          maximumDate={allowsFuture ? undefined : parseISO(`${today}T23:59`)}
+          maximumDate={allowsFuture ? undefined : parseISO(`${latestDate}T23:59`)}
           onPick={handlePick}
           onDismiss={() => setIsOpen(false)}
         />

@@ -3,6 +3,7 @@ import { useToday } from '../../state/ClockContext';
 import { useRecords } from '../../state/useRecords';
 import { formatWeekRange } from '../../utils/dateText';
 import ListRow from '../ListRow';
+import Text from '../Text';
 
 function InsightTeaser() {
   const navigation = useNavigation();
@@ -14,10 +15,16 @@ function InsightTeaser() {
     <ListRow
       icon="bulb-outline"
       title={`Insight for ${formatWeekRange(insight.weekStart, today)}`}
-      subtitle={firstParagraph}
-      subtitleLineCount={1}
+      subtitle={insight.headline ?? firstParagraph}
+      subtitleLineCount={2}
       onPress={() => navigation.navigate('Insights')}
-    />
+    >
+      {insight.isOutdated && (
+        <Text variant="captionStrong" tone="caution">
+          Your log has changed since
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

@@ -7,12 +7,18 @@ import { useToday } from '../../state/ClockContext';
 import { useRecords, useSessions } from '../../state/useRecords';
 import { formatWeekRange } from '../../utils/dateText';
 
-function InsightCard({ insight }) {
+function InsightCard({ insight: { weekStart, headline, body, isOutdated } }) {
   const today = useToday();
-  const [figures, ...paragraphs] = insight.body.split('\n\n');
+  const [figures, ...paragraphs] = body.split('\n\n');
   return (
-    <Card title={formatWeekRange(insight.weekStart, today)}>
-      {insight.body === '' ? (
+    <Card title={formatWeekRange(weekStart, today)}>
+      {headline && <Text variant="heading">{headline}</Text>}
+      {isOutdated && (
+        <Text variant="captionStrong" tone="caution">
+          Your log has changed since this was written. Stats has the current figures.
+        </Text>
+      )}
+      {body === '' ? (
         <Text tone="subtle">
           This insight couldn’t be written. The week’s figures are in Stats.
         </Text>

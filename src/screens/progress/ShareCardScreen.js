@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { hasMedal } from '../../../functions/domain/belts';
 import { toMonth } from '../../../functions/domain/dates';
 import { sumMinutes } from '../../../functions/domain/load';
 import Button from '../../components/Button';
@@ -9,6 +8,7 @@ import Card from '../../components/Card';
 import ProgressCard from '../../components/records/ProgressCard';
 import Screen from '../../components/screen/Screen';
 import HistoryLoadingState from '../../components/sync/HistoryLoadingState';
+import { findLatestMedal } from '../../domain/medals';
 import { useToday } from '../../state/ClockContext';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
@@ -21,7 +21,7 @@ function ShareCardScreen() {
   const standing = useBeltStanding();
   const month = toMonth(useToday());
   const monthSessions = useSessions().filter(({ localDate }) => localDate.startsWith(month));
-  const latestMedal = useRecords('competitions').find(hasMedal);
+  const latestMedal = findLatestMedal(useRecords('competitions'));
   const cardRef = useRef(null);
   const [shareCard, isSharing] = useAsyncAction(() =>
     sharing.shareView(cardRef, { fileName: `matside-${month}` }),

@@ -11,7 +11,8 @@ import { useJourneyEvents } from '../../state/useJourneyEvents';
 import { useRecords } from '../../state/useRecords';
 
 function TrophyRoomScreen({ navigation }) {
-  const medals = useRecords('competitions').filter(hasMedal);
+  const competitions = useRecords('competitions');
+  const medals = competitions.filter(hasMedal);
   const events = useJourneyEvents() ?? [];
   const medalIds = new Set(medals.map(({ id }) => id));
   const trophyEvents = [
@@ -40,7 +41,7 @@ function TrophyRoomScreen({ navigation }) {
             icon="trophy-outline"
             title="Room for your first medal"
             message="Podium finishes and the belts you earn are kept here."
-            actionLabel="Add first competition"
+            actionLabel={competitions.length > 0 ? 'Add a competition' : 'Add first competition'}
             onAction={addCompetition}
           />
         }

@@ -14,6 +14,7 @@ import NotesInput from '../../components/form/NotesInput';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/screen/Screen';
 import { useToday } from '../../state/ClockContext';
+import { useRecord } from '../../state/useRecords';
 import { useRecordForm } from '../../hooks/form/useRecordForm';
 import { layout } from '../../theme/layout';
 
@@ -43,7 +44,7 @@ const NEW_COMPETITION = {
   notes: '',
 };
 const BOUT_INPUT_PROPS = {
-  placeholder: '0',
+  placeholder: 'Optional',
   inputMode: 'numeric',
   returnKeyType: 'done',
   style: layout.fill,
@@ -53,12 +54,13 @@ function CompetitionFormScreen({ route }) {
   const recordId = route.params?.recordId;
   const today = useToday();
   const [openedDate] = useState(today);
+  const savedCompetition = useRecord('competitions', recordId);
   const form = useRecordForm({
     collection: 'competitions',
     recordId,
     toValues: (competition) =>
       competition ? toCompetitionValues(competition) : { ...NEW_COMPETITION, date: openedDate },
-    validate: (values) => validateCompetition(values, today),
+    validate: (values) => validateCompetition(values, today, savedCompetition),
   });
 
   return (

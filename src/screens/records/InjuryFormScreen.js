@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { findLatestDate } from '../../../functions/domain/dates';
 import { hasBodySide } from '../../../functions/domain/injuries';
 import {
   BODY_PART_LABELS,
@@ -14,6 +15,7 @@ import FormFooter from '../../components/form/FormFooter';
 import NotesInput from '../../components/form/NotesInput';
 import Screen from '../../components/screen/Screen';
 import { useToday } from '../../state/ClockContext';
+import { useRecord } from '../../state/useRecords';
 import { useRecordForm } from '../../hooks/form/useRecordForm';
 
 const NEW_INJURY = {
@@ -29,6 +31,7 @@ function InjuryFormScreen({ route }) {
   const recordId = route.params?.recordId;
   const today = useToday();
   const [openedDate] = useState(today);
+  const savedInjury = useRecord('injuries', recordId);
   const form = useRecordForm({
     collection: 'injuries',
     recordId,
@@ -36,9 +39,9 @@ function InjuryFormScreen({ route }) {
       ...NEW_INJURY,
       onsetDate: openedDate,
       ...injury,
-      healedDate: injury?.healedDate ?? openedDate,
+      healedDate: injury?.healedDate ?? findLatestDate([openedDate, injury?.onsetDate]),
     }),
-    validate: (values) => validateInjury(values, today),
+    validate: (values) => validateInjury(values, today, savedInjury),
   });
   const { bodyPart, status } = form.values;
 

@@ -1,0 +1,32 @@
+import { findLatestMedal } from '../../src/domain/medals';
+import { describeResult } from '../../src/utils/competitionText';
+import { createCompetition } from './support/records';
+
+describe('the latest medal', () => {
+  const gold = createCompetition('2026-03-07', { placing: '1' });
+  const bronze = createCompetition('2026-03-07', { placing: '3' });
+
+  test('is the gold of a day that also has a bronze, in either order', () => {
+    expect(findLatestMedal([bronze, gold])).toBe(gold);
+    expect(findLatestMedal([gold, bronze])).toBe(gold);
+  });
+
+  test('is a bronze of a later day', () => {
+    const laterBronze = { ...bronze, date: '2026-03-08' };
+    expect(findLatestMedal([gold, laterBronze])).toBe(laterBronze);
+  });
+
+  test('ignores a later result without a medal', () => {
+    expect(findLatestMedal([createCompetition('2026-03-08', { placing: '5' }), gold])).toBe(gold);
+  });
+});
+
+test.each([
+  [null, null, 'Gold'],
+  [0, 0, 'Gold'],
+  [4, null, 'Gold · 4 won'],
+  [null, 1, 'Gold · 1 lost'],
+  [4, 0, 'Gold · 4 won, 0 lost'],
+])('a gold with wins %j and losses %j reads "%s"', (wins, losses, expected) => {
+  expect(describeResult({ placing: '1', wins, losses })).toBe(expected);
+});
