@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import BrowserDatePicker from './BrowserDatePicker';
 import { downloadSharing } from './downloadSharing';
 import { createEmulatorNetworkMonitor } from './emulatorNetwork';
+import { scriptedNotifications } from './scriptedNotifications';
 import { createScriptedSpeech } from './scriptedSpeech';
 
 function setColorScheme(colorScheme) {
@@ -18,6 +19,7 @@ export function createBrowserServices() {
   return {
     storage: AsyncStorage,
     network: createEmulatorNetworkMonitor(),
+    notifications: scriptedNotifications,
     speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
     sharing: downloadSharing,
     setColorScheme,

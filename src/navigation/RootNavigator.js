@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useReminderSchedule } from '../hooks/reminders/useReminderSchedule';
 import DeletingAccountScreen from '../screens/account/DeletingAccountScreen';
 import { AccountContext, useAccountManager } from '../state/AccountContext';
 import AccountGate from './AccountGate';
@@ -8,6 +9,7 @@ import { useSignInLink } from './useSignInLink';
 function RootNavigator() {
   const { account, isDeleting } = useStore(useAccountManager());
   const signInLink = useSignInLink();
+  useReminderSchedule(account);
 
   if (account === undefined) return null;
   if (account === null)

@@ -17,6 +17,7 @@ import JourneyScreen from '../screens/progress/JourneyScreen';
 import LiveSessionScreen from '../screens/session/LiveSessionScreen';
 import OutboxScreen from '../screens/account/OutboxScreen';
 import PrivacyScreen from '../screens/account/PrivacyScreen';
+import RemindersScreen from '../screens/account/RemindersScreen';
 import SessionDetailScreen from '../screens/session/SessionDetailScreen';
 import SessionFormScreen from '../screens/session/SessionFormScreen';
 import SessionSavedScreen from '../screens/session/SessionSavedScreen';
@@ -30,9 +31,16 @@ import { useFailureToasts } from '../hooks/ui/useFailureToasts';
 import { useTimeZoneRefresh } from '../hooks/ui/useTimeZoneRefresh';
 import MainTabs from './MainTabs';
 import StackNavigator from './StackNavigator';
+import { useReminderTaps } from './useReminderTaps';
+
+/** The root of the stack, which stays mounted below every other screen. */
+function MainScreen() {
+  useReminderTaps();
+  return <MainTabs />;
+}
 
 const SCREENS = {
-  Main: MainTabs,
+  Main: MainScreen,
   Athlete: AthleteScreen,
   AthleteSession: AthleteSessionScreen,
   Belt: BeltScreen,
@@ -50,6 +58,7 @@ const SCREENS = {
   LiveSession: LiveSessionScreen,
   Outbox: OutboxScreen,
   Privacy: PrivacyScreen,
+  Reminders: RemindersScreen,
   SessionDetail: SessionDetailScreen,
   SessionForm: SessionFormScreen,
   SessionSaved: SessionSavedScreen,

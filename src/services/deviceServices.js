@@ -4,6 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { Appearance } from 'react-native';
 import NativeDatePicker from './NativeDatePicker';
 import { createNetworkMonitor } from './network';
+import { createNotificationService } from './notifications';
 import { shareText, shareView } from './sharing';
 import { createSpeechService } from './speech';
 
@@ -12,6 +13,7 @@ export function createDeviceServices() {
     storage: AsyncStorage,
     authPersistence: getReactNativePersistence(AsyncStorage),
     network: createNetworkMonitor(),
+    notifications: createNotificationService(),
     speech: createSpeechService(),
     sharing: { shareText, shareView },
     setColorScheme: Appearance.setColorScheme,

@@ -31,7 +31,7 @@ export const TEXT_VARIANTS = {
   title: { ...HEADING, fontSize: 30 },
   figure: { ...FIGURE, fontSize: 26 },
   figureLarge: { ...FIGURE, fontSize: 38 },
-  timer: { ...FIGURE, fontSize: 64, fontVariant: ['tabular-nums'] },
+  timer: { ...FIGURE, fontSize: 60, fontVariant: ['tabular-nums'] },
   display: { ...FIGURE, fontSize: 88 },
 };
 

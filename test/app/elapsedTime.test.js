@@ -4,6 +4,8 @@ import { startTimer } from '../../src/domain/timer';
 import ElapsedTime from '../../src/components/session/ElapsedTime';
 import LiveLoadPreview from '../../src/components/session/LiveLoadPreview';
 
+jest.mock('../../src/state/useRecords', () => ({ useUnits: () => 'metric' }));
+
 const START_INSTANT = Date.parse('2026-03-05T18:00:00Z');
 const TIMER = startTimer(START_INSTANT);
 

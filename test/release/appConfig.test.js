@@ -71,6 +71,22 @@ describe('Android', () => {
     ]);
   });
 
+  test('blocks remote push', () => {
+    expect(android.manifest.manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'com.google.android.c2dm.permission.RECEIVE', 'tools:node': 'remove' },
+    });
+  });
+
+  test('gets no exact-alarm permission from the notification library', () => {
+    const manifest = readProjectFile(
+      'node_modules/expo-notifications/android/src/main/AndroidManifest.xml',
+    ).toString();
+    expect(manifest.match(/(?<=android\.permission\.)\w+/g).sort()).toEqual([
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+    ]);
+  });
+
   test('excludes app data from cloud backup', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
@@ -118,6 +134,14 @@ describe('iOS', () => {
     expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
       'applinks:demo-release.firebaseapp.com',
     ]);
+  });
+
+  test('has no remote push entitlement', () => {
+    expect(ios.entitlements).not.toHaveProperty('aps-environment');
+  });
+
+  test('has no background mode', () => {
+    expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
 
   test('declares no tracking', () => {

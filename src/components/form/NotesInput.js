@@ -46,7 +46,7 @@ function NotesInput({
 const styles = StyleSheet.create({
   // maxHeight fits between the header, the pinned button and the keyboard of a 568-point screen.
   input: {
-    minHeight: 84,
+    minHeight: 64,
     maxHeight: 104,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,

@@ -1,7 +1,7 @@
 import { useServices } from '../../state/ServicesContext';
 
 /** The date picker in time mode, with times as minutes after midnight. */
-function TimePicker({ minuteOfDay, onPick, onDismiss }) {
+function TimePicker({ label = 'Start time', minuteOfDay, onPick, onDismiss }) {
   const { DatePicker } = useServices();
 
   function handlePick(pickedDate) {
@@ -12,13 +12,7 @@ function TimePicker({ minuteOfDay, onPick, onDismiss }) {
   // A fixed date with no clock change, so that every clock time exists.
   const value = new Date(2024, 0, 10, 0, minuteOfDay);
   return (
-    <DatePicker
-      mode="time"
-      label="Start time"
-      value={value}
-      onPick={handlePick}
-      onDismiss={onDismiss}
-    />
+    <DatePicker mode="time" label={label} value={value} onPick={handlePick} onDismiss={onDismiss} />
   );
 }
 

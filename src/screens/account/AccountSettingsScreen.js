@@ -7,6 +7,7 @@ import ThemePicker from '../../components/account/ThemePicker';
 import UnitsPicker from '../../components/account/UnitsPicker';
 import ListRow from '../../components/ListRow';
 import Overline from '../../components/Overline';
+import RemindersRow from '../../components/reminders/RemindersRow';
 import Screen from '../../components/screen/Screen';
 import { useProfile, useRecordState, useUser } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
@@ -28,6 +29,7 @@ function AccountSettingsScreen({ navigation }) {
         subtitle={user.email}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      {profile && <RemindersRow />}
       {profile && <SportsPicker />}
       <UnitsPicker />
       <ThemePicker />

@@ -10,5 +10,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// This package ships no mock.
+jest.mock('expo-notifications', () => require('./fakeNotifications').library);
+
 // The picker has no mock for its import. Tests call the props that it receives.
 jest.mock('@react-native-community/datetimepicker', () => () => null);

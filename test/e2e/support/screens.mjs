@@ -42,6 +42,7 @@ export const SCREENS_BY_LOGIN = {
     'Injury form': ['Injuries', /Since/],
     'Competition form': ['Competitions', /won/],
     Profile: ['Settings', /@matside/],
+    Reminders: ['Settings', /^Reminders/],
     Sync: ['Settings', /^Sync/],
     Privacy: ['Settings', /^Privacy/],
   },
