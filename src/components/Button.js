@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 const VARIANTS = {
   primary: { tone: 'onBrand', textVariant: 'button' },
   pill: { tone: 'onBrand', textVariant: 'buttonLarge' },
+  outlinePill: { tone: 'text', textVariant: 'button' },
   outline: { tone: 'text', textVariant: 'button' },
   danger: { tone: 'bad', textVariant: 'button' },
   compact: { tone: 'brand', textVariant: 'bodyStrong' },
@@ -56,6 +57,13 @@ const createStyles = (palette) => ({
   },
   primary: { minHeight: 50, backgroundColor: palette.brand },
   pill: { minHeight: PILL_HEIGHT, borderRadius: RADIUS.pill, backgroundColor: palette.brand },
+  outlinePill: {
+    minHeight: PILL_HEIGHT,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.control,
+  },
   outline: { minHeight: 50, borderWidth: 1, borderColor: palette.control },
   danger: { minHeight: 50, borderWidth: 1, borderColor: palette.bad },
   compact: { borderRadius: RADIUS.chip, borderWidth: 1, borderColor: palette.brand },

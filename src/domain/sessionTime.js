@@ -3,6 +3,10 @@
 import { parseISO } from 'date-fns/parseISO';
 import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
 
+export const START_ROUNDING_MIN = 5;
+/** The latest rounded clock time of a date. */
+export const MAX_START_MINUTE = 24 * 60 - START_ROUNDING_MIN;
+
 /** Returns the session start for `instant` in the time zone of this process. */
 export function createStart(instant) {
   return {
@@ -35,6 +39,18 @@ export function moveStart(start, changes) {
   }
   const startedAt = Date.parse(localDate) + (minuteOfDay - utcOffsetMin) * MS_PER_MINUTE;
   return { startedAt, localDate, utcOffsetMin };
+}
+
+/** Returns the rounded start of a session of `durationMin` that ends at `instant`. */
+export function createStartEndingAt(instant, durationMin) {
+  const startedAt = instant - durationMin * MS_PER_MINUTE;
+  return createStart(startedAt - (startedAt % (START_ROUNDING_MIN * MS_PER_MINUTE)));
+}
+
+/** Returns the start on `localDate` that is nearest to `start`. */
+export function clampStartToDate(start, localDate) {
+  if (start.localDate === localDate) return start;
+  return createStartAt(localDate, start.localDate < localDate ? 0 : MAX_START_MINUTE);
 }
 
 export function getEndInstant({ startedAt, durationMin }) {

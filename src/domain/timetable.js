@@ -3,7 +3,12 @@
 import { DAYS_PER_WEEK } from '../../functions/domain/dates.js';
 import { getChoices } from '../../functions/domain/records/session.js';
 import { countDaysApart, matchNearest, toChoiceKey } from './sessionSimilarity.js';
-import { createStartAt, getMinuteOfDay } from './sessionTime.js';
+import {
+  createStartAt,
+  getMinuteOfDay,
+  MAX_START_MINUTE,
+  START_ROUNDING_MIN,
+} from './sessionTime.js';
 
 // A slot occurred on 2 of the last 3 dates of its weekday on which the athlete trained. One exception
 // therefore changes nothing, and a lasting change applies after its second week.
@@ -11,13 +16,11 @@ const MIN_OCCURRENCE_COUNT = 2;
 const LOOKBACK_DATE_COUNT = 3;
 // A slot expires after this many weeks without it. An empty week, as on holiday, does not count.
 const EXPIRY_WEEK_COUNT = 3;
-const ROUNDING_MIN = 5;
-// Rounding 23:58 up would move the slot to the next date.
-const MAX_START_MINUTE = 24 * 60 - ROUNDING_MIN;
 
 function computeRoundedMedian(values) {
   const median = [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
-  return median < ROUNDING_MIN ? median : Math.round(median / ROUNDING_MIN) * ROUNDING_MIN;
+  if (median < START_ROUNDING_MIN) return median;
+  return Math.round(median / START_ROUNDING_MIN) * START_ROUNDING_MIN;
 }
 
 /** Returns the sessions on the weekday of `date`, for each earlier week with a session, latest first. */
@@ -56,6 +59,7 @@ function findTypicalSession(sessions) {
 
 function createSlot(occurrences, date) {
   const choices = getChoices(findTypicalSession(occurrences));
+  // Rounding 23:58 up would move the slot to the next date.
   const minuteOfDay = Math.min(
     computeRoundedMedian(occurrences.map(getMinuteOfDay)),
     MAX_START_MINUTE,

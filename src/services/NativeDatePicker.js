@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, Platform, Pressable, View } from 'react-native';
+import { Button, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette, useStyles } from '../theme/ThemeContext';
@@ -20,15 +20,22 @@ function AndroidDatePicker({ mode, value, maximumDate, onPick, onDismiss }) {
   );
 }
 
-// The iOS picker is an inline view, so it needs a modal and a toolbar around it.
+// The iOS picker is an inline view, so it needs a modal and a toolbar around it. Until the modal
+// has opened, a cover takes the second tap of a double tap.
 function IosDatePicker({ mode, label, value, maximumDate, onPick, onDismiss }) {
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [selectedDate, setSelectedDate] = useState(value);
+  const [hasOpened, setHasOpened] = useState(false);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      animationType="fade"
+      onShow={() => setHasOpened(true)}
+      onRequestClose={onDismiss}
+    >
       <Pressable accessible={false} style={styles.scrim} onPress={onDismiss} />
       <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         <View style={styles.toolbar}>
@@ -45,6 +52,7 @@ function IosDatePicker({ mode, label, value, maximumDate, onPick, onDismiss }) {
           onValueChange={(_, date) => setSelectedDate(date)}
         />
       </View>
+      {!hasOpened && <Pressable accessible={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
 }

@@ -57,6 +57,7 @@ export function createPreferenceStore(storage, uid) {
     homeMode: 'training',
     selectedTeamId: null,
     dismissedSlotKeys: [],
+    formDrafts: [],
     // { belt, recordId, isAcknowledged } of the last promotion earned on this phone.
     promotion: null,
     enabledReminderTypes: [],

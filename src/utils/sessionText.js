@@ -1,5 +1,5 @@
 import { formatCount, formatMinutes } from '../../functions/domain/formatting';
-import { CARDIO_MODE_LABELS, KIND_LABELS } from '../../functions/domain/labels';
+import { CARDIO_MODE_LABELS, FOCUS_LABELS, KIND_LABELS } from '../../functions/domain/labels';
 import {
   getSport,
   getSportLabel,
@@ -26,8 +26,14 @@ const RPE_WORDS = [
 // Judo's types name the sport by themselves, and 'other' has no name.
 const UNNAMED_SPORTS = ['judo', 'other'];
 
+export const RPE_VALUES = RPE_WORDS.map((_, index) => index + 1);
+
+export function getRpeWord(rpe) {
+  return RPE_WORDS[rpe - 1];
+}
+
 export function formatRpe(rpe) {
-  return `${rpe} · ${RPE_WORDS[rpe - 1]}`;
+  return `${rpe} · ${getRpeWord(rpe)}`;
 }
 
 export function formatStartTime(start) {
@@ -61,6 +67,12 @@ export function getSessionTitle(session) {
 /** 'Randori · 18:30 · 90 min' */
 export function describeSessionSlot(session) {
   return `${getSessionTitle(session)} · ${formatStartTime(session)} · ${session.durationMin} min`;
+}
+
+/** 'Randori, newaza · 19:00' or 'Gym · Hypertrophy, Mobility · 07:00' */
+export function describeUsualSlot(slot) {
+  const focuses = slot.gymFocus.map((focus) => FOCUS_LABELS[focus]).join(', ');
+  return [getSessionTitle(slot), focuses, formatStartTime(slot)].filter(Boolean).join(' · ');
 }
 
 /** '60 min × RPE 7' */

@@ -1,13 +1,7 @@
 // Builds the form values that validateSession takes.
-import { MS_PER_MINUTE } from '../../functions/domain/dates';
-import { parseDurationMin } from '../../functions/domain/parsing';
-import { getChoices, getStart, toSessionValues } from '../../functions/domain/records/session';
+import { getChoices, toSessionValues } from '../../functions/domain/records/session';
 import { applySettingDefaults } from '../../functions/domain/records/settings';
 import { getSport, listTrainingTypes, toTypeFields } from '../../functions/domain/sports';
-import { createStart, moveStart } from '../domain/sessionTime';
-
-const DEFAULT_DURATION_MIN = 60;
-const START_ROUNDING_MS = 5 * MS_PER_MINUTE;
 
 /** Returns `sport` with the types of its latest session. `sessions` are newest first. */
 export function findLastTrainingChoices(sessions, sport) {
@@ -27,7 +21,7 @@ function findLastChoices(sessions, sports) {
 }
 
 /** Returns the choices of `session` for its own kind only, or none if it has none yet. */
-function pickKindChoices(session) {
+export function pickKindChoices(session) {
   const { sport, judoType, extraTypes, gymFocus, cardioMode } = getChoices(session);
   if (judoType) return { sport, judoType, extraTypes };
   if (gymFocus.length > 0) return { gymFocus };
@@ -64,24 +58,4 @@ export function createEditedSessionValues(session, recordState) {
 /** Returns the fields that "Log again" copies from `session`. */
 export function toSessionTemplate(session) {
   return { ...getChoices(session), durationMin: session.durationMin };
-}
-
-/** `template` may hold a kind, its choices, a duration and a start, as a usual slot does. */
-export function createPastSessionValues(template, recordState) {
-  const kind = template.kind ?? recordState.sessions[0]?.kind ?? 'training';
-  return {
-    ...createSessionValues(kind, recordState),
-    ...pickKindChoices(template),
-    durationMin: String(template.durationMin ?? DEFAULT_DURATION_MIN),
-    start: template.startedAt ? getStart(template) : null,
-  };
-}
-
-/** Until a start is chosen, the session ends at the clock time of `now`, on `date` if given. */
-export function fillDefaultStart(values, { now, date }) {
-  if (values.start) return values;
-  const durationMin = parseDurationMin(values.durationMin).value ?? DEFAULT_DURATION_MIN;
-  const startedAt = now - durationMin * MS_PER_MINUTE;
-  const start = createStart(startedAt - (startedAt % START_ROUNDING_MS));
-  return { ...values, start: date ? moveStart(start, { localDate: date }) : start };
 }

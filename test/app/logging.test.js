@@ -55,7 +55,8 @@ test('a session saved offline survives a relaunch and syncs when NetInfo reconne
   await finishGymSession();
   await screen.findByText(/^Pending\./);
   app.relaunch();
-  fireEvent.press(await screen.findByText('Log'));
+  // The last 'Log' is the tab, after Home's button.
+  fireEvent.press((await screen.findAllByText('Log')).at(-1));
   await screen.findByText('Pending');
 
   setConnected(true);

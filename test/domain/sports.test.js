@@ -5,11 +5,11 @@ import {
   validateSession,
 } from '../../functions/domain/records/session';
 import { sumTrainingTypeTotals } from '../../functions/domain/sports';
+import { createPastSessionDefaults } from '../../src/utils/pastSessionDefaults';
 import { getSessionTitle } from '../../src/utils/sessionText';
 import { listSessionTypeRows } from '../../src/utils/sessionTypeRows';
 import {
   createEditedSessionValues,
-  createPastSessionValues,
   createSessionValues,
   toSessionTemplate,
 } from '../../src/utils/sessionValues';
@@ -181,7 +181,8 @@ describe('the choices that a form starts with', () => {
   });
 
   test("include last time's training when a gym session is logged again", () => {
-    const values = createPastSessionValues(toSessionTemplate(gymSession), createState(['bjj']));
+    const options = { template: toSessionTemplate(gymSession), now: gymSession.startedAt };
+    const values = createPastSessionDefaults(options, createState(['bjj'])).getValues({});
     expect(values).toMatchObject({ kind: 'gym', gymFocus: ['mobility'], ...bjjChoices });
   });
 

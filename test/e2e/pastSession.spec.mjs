@@ -77,6 +77,12 @@ test.describe('the manual log form', () => {
     await expect(findControl(page, 'Start time: 16:00')).toBeVisible();
   });
 
+  test('sets the RPE from a tap on the track above a number', async () => {
+    const stop = await page.getByRole('slider', { name: 'RPE' }).getByText('9').boundingBox();
+    await page.mouse.click(stop.x + stop.width / 2, stop.y - 14);
+    await expect(findText(page, '9 · Near maximal')).toBeVisible();
+  });
+
   test('asks before Back drops what was entered', async () => {
     await tapControls(page, 'Back', 'Keep editing');
     await expect(findText(page, '5 · Hard')).toBeVisible();
@@ -96,23 +102,27 @@ test.describe('the manual log form', () => {
   });
 });
 
-test('a dismissed usual session stays dismissed and is not logged', async ({
-  createAccount,
-  openPhone,
-  readRecords,
-}) => {
-  const athlete = await createAccount({
-    sessions: [{ localDate: '2026-02-18' }, { localDate: '2026-02-25' }],
+test.describe('at 00:30', () => {
+  let page;
+
+  test.beforeEach(async ({ createAccount, openPhone }) => {
+    const athlete = await createAccount({ sessions: [{ localDate: '2026-03-02' }] });
+    ({ page } = await openPhone(athlete, { ...THURSDAY_EVENING, now: '2026-03-06T00:30:00Z' }));
   });
-  const { page, relaunchApp } = await openPhone(athlete, THURSDAY_EVENING);
-  await expect(findText(page, 'Your usual Wednesday')).toBeVisible();
 
-  await tapControls(page, 'Dismiss usual session');
-  await relaunchApp();
+  test('a shorter duration keeps the day that the form shows', async () => {
+    await tapControls(page, 'Log a session', 'Cardio', '20 minutes');
+    await expect(findControl(page, '20 minutes')).toBeChecked();
+    await expect(findControl(page, 'Yesterday')).toBeChecked();
+  });
 
-  await expect(findControl(page, 'Start')).toBeVisible();
-  await expect(findControl(page, 'Log it')).toHaveCount(0);
-  expect(await readRecords('sessions', athlete)).toHaveLength(2);
+  test('a session added to today from the Calendar saves', async () => {
+    await tapControls(page, 'Calendar', /^Nothing logged/);
+    await expect(findControl(page, 'Today')).toBeChecked();
+    await tapRpe(page, 5);
+    await tapControls(page, 'Save');
+    await expect(findHeading(page, 'Session saved')).toBeVisible();
+  });
 });
 
 test('Log again copies the choices and the duration, but not the RPE or the notes', async ({
@@ -140,7 +150,9 @@ test('an edit in London changes only the edited field of a Tokyo session', async
     sessions: [{ localDate: '2026-03-02', time: '06:30', utcOffsetMin: 540 }],
   });
   const { page } = await openPhone(athlete, THURSDAY_EVENING);
-  await tapControls(page, 'Log', /Mon 2 Mar 06:30/, 'Edit', 'Increase RPE', 'Save');
+  await tapControls(page, 'Log', /Mon 2 Mar 06:30/, 'Edit');
+  await tapRpe(page, 7);
+  await tapControls(page, 'Save');
 
   await expect(findGroup(page, 'Load 420: 60 min × RPE 7')).toBeVisible();
   await expect(findText(page, '06:30')).toBeVisible();

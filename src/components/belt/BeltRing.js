@@ -4,13 +4,15 @@ import { CircularProgress } from 'react-native-circular-progress';
 import { usePalette } from '../../theme/ThemeContext';
 import BeltIcon from './BeltIcon';
 
+const MAX_STROKE_WIDTH = 9;
+
 function BeltRing({ belt, progress, size }) {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <CircularProgress
         size={size}
-        width={9}
+        width={Math.min(MAX_STROKE_WIDTH, size / 10)}
         fill={progress * 100}
         rotation={0}
         lineCap="round"

@@ -7,7 +7,7 @@ import Overlay from '../Overlay';
 import Text from '../Text';
 
 /** `onClose` receives the `value` of the chosen action, or undefined if dismissed. */
-function Dialog({ illustration, title, message, actions, onClose }) {
+function Dialog({ illustration, title, message, actions, hasStackedActions, onClose }) {
   const styles = useStyles(createStyles);
   const isCentered = Boolean(illustration);
   return (
@@ -20,7 +20,7 @@ function Dialog({ illustration, title, message, actions, onClose }) {
         <Text tone="subtle" isCentered={isCentered}>
           {message}
         </Text>
-        <View style={[layout.wrappingRow, styles.actions]}>
+        <View style={[hasStackedActions ? layout.stack : layout.wrappingRow, styles.actions]}>
           {actions.map(({ label, value, variant }) => (
             <Button
               key={label}

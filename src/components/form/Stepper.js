@@ -4,10 +4,10 @@ import { layout } from '../../theme/layout';
 import IconButton from '../IconButton';
 
 /** Minus and plus buttons around `children`. `name` completes their accessible labels. */
-function Stepper({ name, value, min, max, style, onChange, children }) {
-  function stepValue(step) {
+function Stepper({ name, value, min, max, step = 1, style, onChange, children }) {
+  function stepValue(change) {
     playSelectionHaptic();
-    onChange(value + step);
+    onChange(Math.min(max, Math.max(min, value + change)));
   }
 
   return (
@@ -17,7 +17,7 @@ function Stepper({ name, value, min, max, style, onChange, children }) {
         variant="raised"
         label={`Decrease ${name}`}
         isDisabled={value <= min}
-        onPress={() => stepValue(-1)}
+        onPress={() => stepValue(-step)}
       />
       {children}
       <IconButton
@@ -25,7 +25,7 @@ function Stepper({ name, value, min, max, style, onChange, children }) {
         variant="raised"
         label={`Increase ${name}`}
         isDisabled={value >= max}
-        onPress={() => stepValue(1)}
+        onPress={() => stepValue(step)}
       />
     </View>
   );

@@ -1,31 +1,74 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUsualSession } from '../../hooks/session/useUsualSession';
+import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
+import { useStyles } from '../../theme/ThemeContext';
 import { formatDate } from '../../utils/dateText';
-import { describeSessionSlot } from '../../utils/sessionText';
-import ActionRow from '../ActionRow';
-import Button from '../Button';
-import Icon from '../Icon';
+import { describeUsualSlot } from '../../utils/sessionText';
+import Caption from '../Caption';
+import Card from '../Card';
+import FieldError from '../form/FieldError';
 import IconButton from '../IconButton';
+import Overline from '../Overline';
+import DurationPicker from '../session/DurationPicker';
+import Text from '../Text';
+import RpeGrid from './RpeGrid';
 
-function UsualSessionCard() {
+/** Logs the offered slot with one tap. `quickLog` is the result of useQuickLog. */
+function UsualSessionCard({ quickLog }) {
   const navigation = useNavigation();
-  const { slot, dismissSlot } = useUsualSession();
-  if (!slot) return null;
+  const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
+  const { slot, durationText, error } = quickLog;
+
+  function openForm() {
+    navigation.navigate('SessionForm', { template: { ...slot, durationMin: durationText } });
+  }
 
   return (
-    <ActionRow
-      leading={<Icon name="repeat" />}
-      title={`Your usual ${formatDate(slot.localDate, 'EEEE')}`}
-      subtitle={describeSessionSlot(slot)}
-    >
-      <Button
-        variant="compact"
-        label="Log it"
-        onPress={() => navigation.navigate('SessionForm', { template: slot })}
+    <Card isCompact style={[styles.card, isNarrow && styles.narrowCard]}>
+      <View style={styles.header}>
+        <View style={layout.fill}>
+          <Overline role="heading">{`Your usual ${formatDate(slot.localDate, 'EEEE')}`}</Overline>
+          <Text variant="bodyStrong">{describeUsualSlot(slot)}</Text>
+        </View>
+        <IconButton
+          icon="create-outline"
+          tone="subtle"
+          label="Edit usual session"
+          onPress={openForm}
+        />
+        <IconButton
+          icon="close"
+          tone="subtle"
+          label="Dismiss usual session"
+          onPress={quickLog.dismissSlot}
+        />
+      </View>
+      <DurationPicker
+        suggestions={quickLog.durations}
+        value={durationText}
+        isInvalid={Boolean(error)}
+        onChange={quickLog.setDurationText}
       />
-      <IconButton icon="close" tone="subtle" label="Dismiss usual session" onPress={dismissSlot} />
-    </ActionRow>
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <Caption isCentered style={styles.prompt}>
+          How hard was it? One tap saves.
+        </Caption>
+      )}
+      <RpeGrid onSave={quickLog.saveSlot} />
+    </Card>
   );
 }
+
+const createStyles = (palette) => ({
+  card: { borderColor: palette.brand },
+  narrowCard: { paddingHorizontal: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  prompt: { marginTop: -SPACING.sm },
+});
 
 export default UsualSessionCard;

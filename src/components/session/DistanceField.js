@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { splitDistanceText } from '../../../functions/domain/parsing';
+import { parseDistanceKm, splitDistanceText } from '../../../functions/domain/parsing';
 import { DISTANCE_UNITS } from '../../../functions/domain/units';
+import { getLikelyShortUnit } from '../../domain/unlikelyValues';
 import { useUnits } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { getDistanceInput } from '../../utils/cardioValues';
+import { formatDistanceInUnit } from '../../utils/distanceText';
+import Button from '../Button';
 import ChipGroup from '../ChipGroup';
 import Field from '../form/Field';
 import Input from '../form/Input';
@@ -21,6 +24,9 @@ function DistanceField({ form }) {
   const { text, unit } = getDistanceInput(form.values, units);
   const typedDistance = splitDistanceText(text, unit);
   const error = form.errors.distanceKm;
+  // A number such as 1500 is refused in kilometres before a save can ask about it.
+  const shortUnit = getLikelyShortUnit(form.values.cardioMode, units);
+  const likelyKm = error ? parseDistanceKm(text, shortUnit).value : undefined;
 
   function setDistance(nextText, nextUnit) {
     form.setField('distanceKm', nextText);
@@ -51,6 +57,13 @@ function DistanceField({ form }) {
           onChange={chooseUnit}
         />
       </View>
+      {likelyKm > 0 && (
+        <Button
+          variant="compact"
+          label={`Did you mean ${formatDistanceInUnit(likelyKm, shortUnit)}?`}
+          onPress={() => chooseUnit(shortUnit)}
+        />
+      )}
     </Field>
   );
 }

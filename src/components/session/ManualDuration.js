@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../functions/domain/constants';
 import { roundToMinutes } from '../../../functions/domain/records/session';
 import { getElapsedMs, getManualDurationReason, MAX_PLAUSIBLE_HOURS } from '../../domain/timer';
+import { useDurationSuggestions } from '../../hooks/session/useDurationSuggestions';
 import { useTimerValue } from '../../hooks/session/useTimerValue';
 import Button from '../Button';
 import StatusLabel from '../StatusLabel';
@@ -14,13 +15,14 @@ const MESSAGES = {
 
 function DurationQuestion({ session, reason, ...fieldProps }) {
   const { timer, values } = session;
+  const suggestions = useDurationSuggestions(values, timer.start);
   const timedMin = useTimerValue(timer, (now) => roundToMinutes(getElapsedMs(timer, now) / 1000));
   return (
     <>
       <StatusLabel icon="time" tone="caution">
         {MESSAGES[reason]}
       </StatusLabel>
-      <DurationField kind={values.kind} {...fieldProps} />
+      <DurationField suggestions={suggestions} {...fieldProps} />
       {timedMin <= LIMITS.durationMin.max && reason !== 'clockSetBack' && (
         <Button
           variant="link"

@@ -1,88 +1,118 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../functions/domain/constants';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { layout } from '../../theme/layout';
-import { TOUCH_TARGET } from '../../theme/metrics';
+import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
-import { formatRpe } from '../../utils/sessionText';
+import { formatRpe, RPE_VALUES } from '../../utils/sessionText';
 import Card from '../Card';
 import FieldError from '../form/FieldError';
-import Stepper from '../form/Stepper';
 import Overline from '../Overline';
 import Text from '../Text';
 
 const { min, max } = LIMITS.rpe;
-// The thumb rests one step left of the scale until the session is rated.
 const UNRATED_POSITION = min - 1;
+const THUMB_SIZE = 28;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+function Stops({ value, onChange }) {
+  return (
+    <View style={styles.stops}>
+      {RPE_VALUES.map((rpe) => (
+        <Pressable key={rpe} tabIndex={-1} style={styles.stop} onPress={() => onChange(rpe)}>
+          {({ pressed }) => (
+            <Text
+              variant="figure"
+              tone={pressed || rpe === value ? 'brand' : 'subtle'}
+              style={styles.stopNumber}
+            >
+              {rpe}
+            </Text>
+          )}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+/** A slider with numbered stops. A screen reader gets both as one adjustable control. */
 function RpeField({ value, error, onChange }) {
   const palette = usePalette();
   const position = value ?? UNRATED_POSITION;
   const valueText = value === null ? 'Not rated' : formatRpe(value);
   useAnnouncement(valueText);
 
-  function handleSlide(nextPosition) {
-    if (nextPosition === position) return;
+  function chooseRpe(rpe) {
+    if (rpe === value) return;
     playSelectionHaptic();
-    onChange(nextPosition === UNRATED_POSITION ? null : nextPosition);
+    onChange(rpe);
   }
 
   function handleAdjust({ nativeEvent }) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    handleSlide(Math.min(max, Math.max(min, position + step)));
+    chooseRpe(Math.min(max, Math.max(min, position + step)));
   }
 
+  // While unrated the thumb rests at 1, where a touch fires only onSlidingComplete.
   return (
-    <Card isCompact isInvalid={Boolean(error)} style={layout.tightStack}>
+    <Card isCompact isInvalid={Boolean(error)} style={styles.card}>
       <View style={[layout.tightRow, styles.heading]}>
         <Overline style={layout.fill}>How hard was it?</Overline>
         <Text variant="figure" tone={value === null ? 'subtle' : 'text'}>
           {valueText}
         </Text>
       </View>
-      <Stepper name="RPE" value={position} min={min} max={max} onChange={onChange}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label="RPE"
-          aria-valuemin={UNRATED_POSITION}
-          aria-valuemax={max}
-          aria-valuenow={position}
-          aria-valuetext={valueText}
-          accessibilityActions={ADJUST_ACTIONS}
-          style={layout.fill}
-          onAccessibilityAction={handleAdjust}
-        >
-          <Slider
-            aria-hidden
-
-            minimumValue={UNRATED_POSITION}
-            maximumValue={max}
-            step={1}
-            tapToSeek
-            value={position}
-            thumbSize={28}
-            thumbTintColor={value === null ? palette.control : palette.text}
-            minimumTrackTintColor={palette.brand}
-            maximumTrackTintColor={palette.control}
-            style={styles.slider}
-            onValueChange={handleSlide}
-          />
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="RPE"
+        aria-valuemin={UNRATED_POSITION}
+        aria-valuemax={max}
+        aria-valuenow={position}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        style={styles.scale}
+        onAccessibilityAction={handleAdjust}
+      >
+        <View aria-hidden>
+          <View style={styles.track}>
+            <Slider
+              minimumValue={min}
+              maximumValue={max}
+              step={1}
+              tapToSeek
+              value={value ?? min}
+              thumbSize={THUMB_SIZE}
+              thumbTintColor={value === null ? palette.control : palette.text}
+              minimumTrackTintColor={palette.brand}
+              maximumTrackTintColor={palette.control}
+              style={styles.slider}
+              onValueChange={chooseRpe}
+              onSlidingComplete={chooseRpe}
+            />
+          </View>
+          <Stops value={value} onChange={chooseRpe} />
         </View>
-      </Stepper>
+      </View>
       <FieldError message={error} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.sm },
   // Room for a two-line label, so that the slider stays under the thumb as the words change.
   heading: { minHeight: 34 },
+  scale: { marginHorizontal: -SPACING.sm },
+  // Half a stop on each side, less half the thumb, centres the thumb over each number.
+  track: { paddingHorizontal: `${50 / RPE_VALUES.length}%` },
   // The library styles only a wrapper. As a row, it stretches the native slider to this height.
-  slider: { flexDirection: 'row', height: TOUCH_TARGET },
+  slider: { flexDirection: 'row', height: TOUCH_TARGET, marginHorizontal: -THUMB_SIZE / 2 },
+  stops: { flexDirection: 'row', marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
+  stop: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  stopNumber: { fontSize: 20 },
 });
 
 export default RpeField;

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shiftDate } from '../../../functions/domain/dates';
 import { getMinuteOfDay, moveStart } from '../../domain/sessionTime';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
 import { formatDay } from '../../utils/dateText';
 import { formatStartTime } from '../../utils/sessionText';
 import Chip from '../Chip';
@@ -12,17 +14,19 @@ import Field from '../form/Field';
 import TimePicker from './TimePicker';
 
 /** The date and clock time of a session start. */
-function StartField({ value: start, error, onChange }) {
+function StartField({ value: start, error, onChange, onDateChange }) {
   const today = useToday();
+  // On a small phone, one row here keeps the RPE in view.
+  const isNarrow = useIsNarrow();
+  const chipStyle = isNarrow && styles.narrowChip;
   const [isPickingTime, setIsPickingTime] = useState(false);
   const shortcutDates = [today, shiftDate(today, -1)];
   const isOtherDate = !shortcutDates.includes(start.localDate);
   const time = formatStartTime(start);
-  const changeDate = (localDate) => onChange(moveStart(start, { localDate }));
 
   return (
     <Field label="Started" error={error}>
-      <View style={layout.wrappingRow}>
+      <View style={[layout.wrappingRow, isNarrow && styles.narrowRow]}>
         {shortcutDates.map((date) => (
           <Chip
             key={date}
@@ -30,20 +34,21 @@ function StartField({ value: start, error, onChange }) {
             aria-checked={date === start.localDate}
             isSelected={date === start.localDate}
             label={formatDay(date, today)}
-            onPress={() => changeDate(date)}
+            style={chipStyle}
+            onPress={() => onDateChange(date)}
           />
         ))}
         <DateChip
           label="Other date"
-
           value={isOtherDate ? start.localDate : null}
           isSelected={isOtherDate}
-          onChange={changeDate}
+          onChange={onDateChange}
         />
         <Chip
-          icon="time-outline"
+          icon={isNarrow ? undefined : 'time-outline'}
           label={time}
           accessibleLabel={`Start time: ${time}`}
+          style={chipStyle}
           onPress={() => setIsPickingTime(true)}
         />
       </View>
@@ -57,5 +62,10 @@ function StartField({ value: start, error, onChange }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowRow: { gap: SPACING.xs },
+  narrowChip: { paddingHorizontal: SPACING.sm },
+});
 
 export default StartField;

@@ -5,20 +5,30 @@ import { summarizeWeek } from '../../../functions/domain/load';
 import { useToday } from '../../state/ClockContext';
 import { useIsDownloadingHistory, useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
 import Card from '../Card';
 import Skeleton from '../feedback/Skeleton';
 import DailyLoadChart from './DailyLoadChart';
 import LoadFigure from './LoadFigure';
 
-function WeekCard(cardProps) {
+/** `isHalfWidth` leaves out the chart, for a row that it shares with another card. */
+function WeekCard({ isHalfWidth, onPress }) {
   const sessions = useSessions();
   const monday = getMonday(useToday());
   const summary = useMemo(() => summarizeWeek(sessions, monday), [sessions, monday]);
   if (useIsDownloadingHistory()) return <Skeleton rowCount={1} />;
 
+  const figure = <LoadFigure title="This week" summary={summary} />;
+  if (isHalfWidth) {
+    return (
+      <Card isCompact style={styles.halfCard} onPress={onPress}>
+        {figure}
+      </Card>
+    );
+  }
   return (
-    <Card style={[layout.row, styles.card]} {...cardProps}>
-      <LoadFigure title="This week" summary={summary} />
+    <Card style={[layout.row, styles.card]} onPress={onPress}>
+      {figure}
       <View style={styles.chart}>
         <DailyLoadChart monday={monday} dailyLoads={summary.dailyLoads} barHeight={48} />
       </View>
@@ -28,6 +38,7 @@ function WeekCard(cardProps) {
 
 const styles = StyleSheet.create({
   card: { flexWrap: 'wrap', justifyContent: 'flex-start' },
+  halfCard: { flexGrow: 1, flexBasis: 130, paddingHorizontal: SPACING.md },
   chart: { flexGrow: 1, flexBasis: 105 },
 });
 

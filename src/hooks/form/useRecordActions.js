@@ -9,11 +9,14 @@ import {
 import { RECORD_NAMES } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
+import { removeFormDraft } from '../../state/formDrafts';
+import { useUnlikelyValueReview } from '../session/useUnlikelyValueReview';
 
 /** Saves and deletes an athlete's records. Both resolve to false if the user cancels at a warning. */
 export function useRecordActions(collection) {
   const { records, preferences } = useAccount();
   const { confirmAction } = useFeedback();
+  const reviewSession = useUnlikelyValueReview();
 
   function recordPromotion(belt, recordId) {
     const { promotion } = preferences.getValue();
@@ -22,9 +25,13 @@ export function useRecordActions(collection) {
   }
 
   /** `viewedRecord` is the version that the edit started from, by default the current one. */
-  async function saveRecord(record, viewedRecord) {
+  async function saveRecord(enteredRecord, viewedRecord) {
     const state = records.getState();
-    const before = state[collection].find(({ id }) => id === record.id) ?? null;
+    const before = state[collection].find(({ id }) => id === enteredRecord.id) ?? null;
+    const record =
+      collection === 'sessions' ? await reviewSession(enteredRecord, before) : enteredRecord;
+    if (!record) return false;
+
     const change = { collection, before, after: record };
     const belts = previewBelts(state, change);
     const message = joinSentences([
@@ -45,6 +52,15 @@ export function useRecordActions(collection) {
     return true;
   }
 
+  /** Also withdraws the record's promotion and the draft of an edit to it. */
+  async function deleteWithoutAsking(record) {
+    await records.deleteRecord(collection, record.id, record);
+    removeFormDraft(preferences, record.id);
+    if (preferences.getValue().promotion?.recordId === record.id) {
+      preferences.updateValue({ promotion: null });
+    }
+  }
+
   async function deleteRecord(record) {
     const change = { collection, before: record, after: null };
     const isConfirmed = await confirmAction({
@@ -52,9 +68,9 @@ export function useRecordActions(collection) {
       message: joinSentences([describeDemotion(records.getState(), change), 'You can’t undo it.']),
       confirmLabel: 'Delete',
     });
-    if (isConfirmed) await records.deleteRecord(collection, record.id, record);
+    if (isConfirmed) await deleteWithoutAsking(record);
     return isConfirmed;
   }
 
-  return { saveRecord, deleteRecord };
+  return { saveRecord, deleteRecord, deleteWithoutAsking };
 }

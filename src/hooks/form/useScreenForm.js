@@ -4,15 +4,17 @@ import { useForm } from './useForm';
 
 /**
  * A useForm that fills a screen. It asks before unsaved input is left behind. After `onSubmit`,
- * unless that resolves to false, it calls `onDone`, which defaults to going back.
+ * unless that resolves to false, it calls `onDone`, which defaults to going back. `onClose` runs
+ * once the input has been submitted or discarded.
  */
-export function useScreenForm({ onSubmit, onDone, ...formOptions }) {
+export function useScreenForm({ onSubmit, onDone, onClose, ...formOptions }) {
   const navigation = useNavigation();
   const form = useForm({ ...formOptions, onSubmit: submitAndLeave });
-  const disableGuard = useDiscardGuard(form.isDirty);
+  const disableGuard = useDiscardGuard(form.isDirty, onClose);
 
   function leaveScreen(navigate = navigation.goBack) {
     disableGuard();
+    onClose?.();
     // The user may have left during a slow submit.
     if (navigation.isFocused()) navigate();
   }

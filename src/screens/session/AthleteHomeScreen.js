@@ -1,15 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import Avatar from '../../components/account/Avatar';
-import BeltCard from '../../components/belt/BeltCard';
 import CheckInCard from '../../components/home/CheckInCard';
+import DraftRows from '../../components/home/DraftRows';
 import HomeBar from '../../components/home/HomeBar';
 import HomeLinks from '../../components/home/HomeLinks';
 import InsightTeaser from '../../components/home/InsightTeaser';
+import LoggedSessionRow from '../../components/home/LoggedSessionRow';
+import ProgressCards from '../../components/home/ProgressCards';
 import UsualSessionCard from '../../components/home/UsualSessionCard';
+import ReminderOffer from '../../components/reminders/ReminderOffer';
 import Screen from '../../components/screen/Screen';
-import StartButton from '../../components/session/StartButton';
-import WeekCard from '../../components/stats/WeekCard';
+import StartButtons from '../../components/session/StartButtons';
 import SyncNotice from '../../components/sync/SyncNotice';
+import TouchGuard from '../../components/TouchGuard';
+import { useQuickLog } from '../../hooks/session/useQuickLog';
 import { useNow } from '../../state/ClockContext';
 import { useUser } from '../../state/useRecords';
 
@@ -26,17 +29,23 @@ function Greeting() {
 }
 
 function AthleteHomeScreen() {
-  const navigation = useNavigation();
+  const quickLog = useQuickLog();
+  const { slot, savedSession, layoutChangeCount } = quickLog;
   return (
-    <Screen header={<Greeting />} footer={<StartButton />}>
-      <SyncNotice />
-      <BeltCard />
-      <WeekCard onPress={() => navigation.navigate('Stats')} />
-      <UsualSessionCard />
-      <CheckInCard />
-      <InsightTeaser />
-      <HomeLinks />
-    </Screen>
+    <>
+      <Screen header={<Greeting />} footer={<StartButtons />}>
+        <SyncNotice />
+        <DraftRows />
+        {savedSession && <LoggedSessionRow session={savedSession} onUndo={quickLog.undoSave} />}
+        {slot && <UsualSessionCard quickLog={quickLog} />}
+        <ProgressCards isSideBySide={Boolean(slot)} />
+        <CheckInCard />
+        {!slot && <ReminderOffer />}
+        <InsightTeaser />
+        <HomeLinks />
+      </Screen>
+      {layoutChangeCount > 0 && <TouchGuard key={layoutChangeCount} />}
+    </>
   );
 }
 

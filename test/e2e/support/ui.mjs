@@ -2,7 +2,6 @@
 import { expect } from '@playwright/test';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox'];
-const RPE_MAX = 10;
 
 /** While a dialog or a sheet is open, only its own controls can be tapped. */
 async function getActiveLayer(page) {
@@ -40,15 +39,9 @@ export async function tapControls(page, ...names) {
       .click();
 }
 
-/** Sets the RPE with one tap on the slider's track. */
+/** Sets the RPE with one tap on its numbered stop. */
 export async function tapRpe(page, rpe) {
-  // The inner element is the library's track, which has no width until its first layout.
-  const slider = page.getByRole('slider', { name: 'RPE' }).locator('[role="slider"]');
-  await expect(slider).toBeVisible();
-  const { width, height } = await slider.boundingBox();
-  await slider.click({
-    position: { x: Math.min(width - 1, (width * rpe) / RPE_MAX), y: height / 2 },
-  });
+  await page.getByRole('slider', { name: 'RPE' }).getByText(String(rpe), { exact: true }).click();
 }
 
 /** From any tab, saves a past randori session through the form, and stays on the saved screen. */
