@@ -69,6 +69,12 @@ describe('transcription', () => {
     });
   });
 
+  test('passes the vocabulary to the recognizer', async () => {
+    speech.startDictation({ vocabulary: ['southpaw'], onText: jest.fn(), onEnd: jest.fn() });
+    await flushPromises();
+    expect(recognizer.start.mock.lastCall[0].contextualStrings).toEqual(['southpaw']);
+  });
+
   test('replaces interim text and appends to final text', async () => {
     const dictation = await startListening();
     emitResult('good');

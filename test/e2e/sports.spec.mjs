@@ -74,6 +74,17 @@ test("switching sport brings back that sport's last types", async ({
   ]);
 });
 
+test("Copy adds last time's note to what was typed, once", async ({ createAccount, openPhone }) => {
+  const sessions = [{ localDate: '2026-02-26', kind: 'gym', notes: 'Squat 100 kg' }];
+  const { page } = await openPhone(await createAccount({ sessions }), THURSDAY_EVENING);
+  await tapControls(page, 'Start', /^Gym/);
+  await expect(findText(page, 'Last Thursday: Squat 100 kg')).toBeVisible();
+  await findInput(page, 'Notes').fill('Tired');
+  await findControl(page, 'Copy into your notes').dblclick();
+
+  await expect(findInput(page, 'Notes')).toHaveValue('Tired\nSquat 100 kg');
+});
+
 test('an edit keeps a sport that was dropped in Settings', async ({
   createAccount,
   openPhone,

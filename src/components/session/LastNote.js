@@ -13,6 +13,11 @@ import Touchable from '../Touchable';
 
 const COLLAPSED_LINE_COUNT = 2;
 
+/** Lines that end in no punctuation, such as a list of lifts, get a separator. */
+function joinLines(text) {
+  return text.replace(/([.,;:!?])\s*\n\s*/g, '$1 ').replace(/\s*\n\s*/g, ' · ');
+}
+
 /** Last time's note for the type or focus in `form`. Copy adds it to the notes of `sessionId`. */
 function LastNote({ form, sessionId }) {
   const today = useToday();
@@ -33,7 +38,7 @@ function LastNote({ form, sessionId }) {
       >
         <Caption numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
           <Text variant="captionStrong">{formatRecentDay(localDate, today)}: </Text>
-          {isExpanded ? notes : notes.replace(/\s*\n\s*/g, ' · ')}
+          {isExpanded ? notes : joinLines(notes)}
         </Caption>
       </Touchable>
       <Button
