@@ -42,7 +42,10 @@ function FocusScreen({ navigation, route }) {
       {focusSessions.length > 0 && (
         <Card>
           <FocusTotal title={`Last ${weekCount} weeks`} total={balance.byFocus[focus]} />
-          <Caption>Totals count only this focus’s share of a session with several focuses.</Caption>
+          <Caption>
+            A session is split evenly among its focuses. The totals here count only this focus’s
+            share.
+          </Caption>
         </Card>
       )}
       <Card style={layout.row}>
