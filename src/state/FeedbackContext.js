@@ -5,8 +5,8 @@ export const FeedbackContext = createContext(null);
 /**
  * Returns:
  * - showToast({ message, tone: 'good' | 'bad', action?: { label, onPress } })
- * - showDialog({ title, message, actions: [{ label, value, variant }] }), which resolves to the
- *   chosen `value`, or to undefined if dismissed
+ * - showDialog({ title, message, actions: [{ label, value, variant }], hasStackedActions? }), which
+ *   resolves to the chosen `value`, or to undefined if dismissed
  * - confirmAction({ title, message, confirmLabel, cancelLabel?, variant? }), which resolves to a boolean
  */
 export function useFeedback() {

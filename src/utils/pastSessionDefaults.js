@@ -42,10 +42,11 @@ export function createPastSessionDefaults({ template = {}, date, now }, recordSt
   }
 
   function findSlot(kind, localDate, start) {
-    if (template.kind === kind && template.localDate === localDate) return template;
+    const templateSlot = template.localDate === localDate ? template : undefined;
+    if (templateSlot?.kind === kind) return templateSlot;
     const slots = listMissedSlots(sessions, localDate, now).filter((slot) => slot.kind === kind);
     const [nearestSlot] = start ? matchNearest([{ kind, ...start }], slots).values() : [];
-    return nearestSlot ?? slots[0];
+    return nearestSlot ?? slots[0] ?? templateSlot;
   }
 
   function predictSession(kind, localDate, start) {

@@ -5,7 +5,13 @@ import { createStart } from '../../src/domain/sessionTime';
 import { endsInFuture } from '../../src/domain/unlikelyValues';
 import { createPastSessionDefaults } from '../../src/utils/pastSessionDefaults';
 import { assertProperty } from './support/properties';
-import { createHabit, EARLIER_THURSDAYS, sortNewestFirst, THURSDAY } from './support/timetables';
+import {
+  createHabit,
+  createSessionAt,
+  EARLIER_THURSDAYS,
+  sortNewestFirst,
+  THURSDAY,
+} from './support/timetables';
 import { setTimeZone, TIME_ZONES } from './support/timeZones';
 
 const FRIDAY = '2026-04-03';
@@ -59,6 +65,12 @@ test('a class of another kind is not used', () => {
   expect(openOnFriday('08:00', createTwoClasses()).getValues(changes).start).toEqual(
     toStart(THURSDAY, '07:00'),
   );
+});
+
+test('a form opened from a slot keeps its start when the kind changes', () => {
+  const template = createSessionAt(THURSDAY, '18:45');
+  const values = openOnFriday('08:00', [], { template }).getValues({ kind: 'gym' });
+  expect(values).toMatchObject({ kind: 'gym', start: toStart(THURSDAY, '18:45') });
 });
 
 test.each([

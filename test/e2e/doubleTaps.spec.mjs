@@ -50,6 +50,15 @@ test('a double tap on Leave team does not confirm', async ({ createAccount, open
   await expect(findControl(page, 'Cancel')).toBeVisible();
 });
 
+test('a double tap on Remove does not confirm', async ({ createAccount, openPhone }) => {
+  const coach = await createAccount({ teamName: 'Riverside' });
+  await createAccount({ displayName: 'Ben', memberOf: coach.team });
+  const { page } = await openPhone(coach, THURSDAY_EVENING);
+  await tapControls(page, 'Manage team');
+  await doubleTap(page, 'Remove Ben', 'Remove');
+  await expect(findControl(page, 'Cancel')).toBeVisible();
+});
+
 test('a double tap on an RPE does not save the next usual session', async ({
   createAccount,
   openPhone,

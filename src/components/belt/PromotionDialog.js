@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { BELT_FLOORS } from '../../../functions/domain/belts';
 import { formatInteger } from '../../../functions/domain/formatting';
@@ -8,6 +8,7 @@ import { usePreference } from '../../state/AccountContext';
 import { useEntranceAnimation } from '../../hooks/ui/useEntranceAnimation';
 import { layout } from '../../theme/layout';
 import Dialog from '../feedback/Dialog';
+import TouchGuard from '../TouchGuard';
 import BeltRing from './BeltRing';
 
 const ENTRANCE_MS = 900;
@@ -27,7 +28,14 @@ function AnimatedBelt({ belt }) {
 
 function PromotionDialog() {
   const [promotion, setPromotion] = usePreference('promotion');
-  if (!promotion || promotion.isAcknowledged) return null;
+  const [wasClosed, setWasClosed] = useState(false);
+  // A double tap on Continue could otherwise save the usual session that lies beneath it.
+  if (!promotion || promotion.isAcknowledged) return wasClosed && <TouchGuard />;
+
+  function acknowledgePromotion() {
+    setWasClosed(true);
+    setPromotion({ ...promotion, isAcknowledged: true });
+  }
 
   const { belt } = promotion;
   return (
@@ -36,7 +44,7 @@ function PromotionDialog() {
       title={`${BELT_LABELS[belt]} belt earned`}
       message={`You reached ${formatInteger(BELT_FLOORS[belt])} points. It’s in your Journey and your Trophy room.`}
       actions={[{ label: 'Continue', variant: 'primary' }]}
-      onClose={() => setPromotion({ ...promotion, isAcknowledged: true })}
+      onClose={acknowledgePromotion}
     />
   );
 }
