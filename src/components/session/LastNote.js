@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { appendNote, findLastNotedSession } from '../../domain/lastNote';
+import { useIsKeyboardVisible } from '../../hooks/ui/useIsKeyboardVisible';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useToday } from '../../state/ClockContext';
 import { useRecordState } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
@@ -21,24 +23,28 @@ function joinLines(text) {
 /** Last time's note for the type or focus in `form`. Copy adds it to the notes of `sessionId`. */
 function LastNote({ form, sessionId }) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isExpanded, setIsExpanded] = useState(false);
   const lastSession = useRecordState(({ sessions }) =>
     findLastNotedSession(sessions, { ...form.values, id: sessionId }),
   );
-  if (!lastSession) return null;
+  // Typing notes scrolls to the end of the screen, where this must leave room for their field.
+  if (!lastSession || (isKeyboardVisible && isNarrow)) return null;
+  const showsWholeNote = isExpanded && !isKeyboardVisible;
 
   const { notes, localDate } = lastSession;
   const copyLabel = form.values.notes.includes(notes) ? 'Copied' : 'Copy';
   return (
     <View style={styles.row}>
       <Touchable
-        aria-expanded={isExpanded}
+        aria-expanded={showsWholeNote}
         style={layout.fill}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Caption numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+        <Caption numberOfLines={showsWholeNote ? undefined : COLLAPSED_LINE_COUNT}>
           <Text variant="captionStrong">{formatRecentDay(localDate, today)}: </Text>
-          {isExpanded ? notes : joinLines(notes)}
+          {showsWholeNote ? notes : joinLines(notes)}
         </Caption>
       </Touchable>
       <Button
