@@ -57,18 +57,21 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('the double has only functions and constants that the library exports', () => {
-  // Under Jest, the library warns on import that Expo Go has no remote push.
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  const expectedExports = Object.entries(library).map(([name, value]) => [
-    name,
-    typeof value === 'function' ? expect.any(Function) : value,
-  ]);
+// Both platforms have the same exports, but jest-expo lacks the library's Android-only modules.
+if (Platform.OS === 'ios') {
+  test('the double has only functions and constants that the library exports', () => {
+    // Under Jest, the library warns on import that Expo Go has no remote push.
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const expectedExports = Object.entries(library).map(([name, value]) => [
+      name,
+      typeof value === 'function' ? expect.any(Function) : value,
+    ]);
 
-  expect(jest.requireActual('expo-notifications')).toMatchObject(
-    Object.fromEntries(expectedExports),
-  );
-});
+    expect(jest.requireActual('expo-notifications')).toMatchObject(
+      Object.fromEntries(expectedExports),
+    );
+  });
+}
 
 test('the check-in stays at 08:00 across a daylight saving change', async () => {
   jest.setSystemTime(Date.parse('2026-03-28T07:00Z'));

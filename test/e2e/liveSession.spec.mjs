@@ -246,7 +246,9 @@ test('the duration can be typed over on the saved screen', async ({ livePhone: {
   await expect(findGroup(page, 'Load 186: 31 min × RPE 6')).toBeVisible();
 
   await findInput(page, 'Duration in minutes').fill('75');
-  await tapControls(page, 'Done', 'Log');
+  await tapControls(page, 'Done', /^75 min from 17:1\d$/);
+  await expect(findControl(page, 'Start')).toBeVisible();
+  await tapControls(page, 'Log');
   await expect(findControl(page, /75 min · RPE 6 450 load/)).toBeVisible();
 });
 
@@ -294,6 +296,15 @@ for (const height of [568, 308]) {
     expect(hiddenHeightBelow).toBeLessThanOrEqual(1);
   });
 }
+
+test('the fullest live screen fits 390×844', async ({ createAccount, openPhone }) => {
+  const notes = 'Lost the sleeve grip against lefties. Try the cross grip first.';
+  const athlete = await createAccount({ sports: ['judo', 'bjj'], sessions: [{ notes }] });
+  const { page } = await openPhone(athlete);
+  await tapControls(page, 'Start', /^Training/);
+
+  await expect(findControl(page, /^Copy/)).toBeInViewport({ ratio: 1 });
+});
 
 test('a session that crosses midnight belongs to the day it started', async ({
   createAccount,
