@@ -9,6 +9,7 @@ import { deleteAccount as deleteUserAccount } from './accounts/deleteAccount.js'
 import { handleUserUpdate } from './accounts/handleUserUpdate.js';
 import { defineCallable } from './callables/defineCallable.js';
 import { SCHEMAS } from './callables/schemas.js';
+import { ATHLETE_RECORD_TYPES } from './domain/records/recordTypes.js';
 import { runInsightSchedule } from './insights/runInsightSchedule.js';
 import { handleRecordWrite } from './profiles/handleRecordWrite.js';
 import { setStartingBelt as setAthleteStartingBelt } from './profiles/setStartingBelt.js';
@@ -68,10 +69,15 @@ function defineRecordTrigger(collection) {
   );
 }
 
-export const onSessionWritten = defineRecordTrigger('sessions');
-export const onCompetitionWritten = defineRecordTrigger('competitions');
-export const onInjuryWritten = defineRecordTrigger('injuries');
-export const onCheckInWritten = defineRecordTrigger('checkIns');
+const recordTriggers = Object.fromEntries(
+  ATHLETE_RECORD_TYPES.map(({ collection }) => [collection, defineRecordTrigger(collection)]),
+);
+
+// A function is deployed under the name of its export, which an ES module cannot compute.
+export const onSessionWritten = recordTriggers.sessions;
+export const onCompetitionWritten = recordTriggers.competitions;
+export const onInjuryWritten = recordTriggers.injuries;
+export const onCheckInWritten = recordTriggers.checkIns;
 export const onUserUpdated = onDocumentUpdated({ document: 'users/{uid}', retry: true }, (event) =>
   handleUserUpdate(db, {
     uid: event.params.uid,

@@ -1,19 +1,11 @@
+import { RECORD_COLLECTIONS } from '../domain/records/recordTypes.js';
 import { deleteNotesByCoach } from '../notes/deleteNotes.js';
 import { addUpdatedAt, queryByAthlete } from '../shared/documents.js';
 import { NO_TEAM } from '../teams/membership.js';
 import { deleteTeamsByCoach } from '../teams/teams.js';
 
 const PAGE_SIZE = 500;
-const ATHLETE_COLLECTIONS = [
-  'sessions',
-  'injuries',
-  'competitions',
-  'checkIns',
-  'coachNotes',
-  'insights',
-  'journeyEvents',
-  'deletions',
-];
+const ATHLETE_COLLECTIONS = [...RECORD_COLLECTIONS, 'journeyEvents', 'deletions'];
 
 /**
  * Stops every writer: rules and callables refuse a user with `isDeleting`, and triggers and the

@@ -1,27 +1,7 @@
-import { createSchedule } from '../insights/scheduleTimes.js';
+import { updateAthleteState } from '../profiles/athleteState.js';
+import { readUserChanges } from '../profiles/userFields.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { readActiveUser } from '../shared/guards.js';
-
-function updateAthleteDocuments(db, uid) {
-  return db.runTransaction(async (transaction) => {
-    const user = await readActiveUser(db, transaction, uid);
-    if (!user?.isAthlete) return;
-    const { displayName, timeZone, utcOffsetMin } = user;
-    const [profile, schedule] = await transaction.getAll(
-      db.doc(`athleteProfiles/${uid}`),
-      db.doc(`insightSchedules/${uid}`),
-    );
-    if (
-      profile.get('displayName') !== displayName ||
-      profile.get('utcOffsetMin') !== utcOffsetMin
-    ) {
-      transaction.update(profile.ref, addUpdatedAt({ displayName, utcOffsetMin }));
-    }
-    if (schedule.get('timeZone') !== timeZone || schedule.get('utcOffsetMin') !== utcOffsetMin) {
-      transaction.update(schedule.ref, createSchedule(user, schedule.get('weekStart')));
-    }
-  });
-}
 
 function updateCoachName(db, coachId) {
   return db.runTransaction(async (transaction) => {
@@ -43,7 +23,7 @@ function updateCoachName(db, coachId) {
 export async function handleUserUpdate(db, { uid, before, after }) {
   const hasChanged = (field) => before[field] !== after[field];
   if (['displayName', 'timeZone', 'utcOffsetMin'].some(hasChanged)) {
-    await updateAthleteDocuments(db, uid);
+    await updateAthleteState(db, uid, readUserChanges);
   }
   if (hasChanged('displayName')) await updateCoachName(db, uid);
 }

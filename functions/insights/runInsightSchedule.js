@@ -1,56 +1,44 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { MS_PER_MINUTE } from '../domain/dates.js';
-import { createSchedule, shiftWeek } from './scheduleTimes.js';
-import { saveFailedInsight, saveInsight } from './writeInsight.js';
+import { updateAthleteState } from '../profiles/athleteState.js';
+import { rebuildAthlete } from '../profiles/rebuildAthlete.js';
+import { recordRefreshFailure, refreshInsights } from './refreshInsights.js';
+import { isWeekDue } from './scheduleTimes.js';
 
 // The athletes of one page are processed concurrently.
 export const PAGE_SIZE = 25;
-const MAX_ATTEMPT_COUNT = 4;
-const RETRY_DELAY_MS = 60 * MS_PER_MINUTE;
-
-function advanceSchedule(schedule) {
-  return createSchedule(schedule, shiftWeek(schedule.weekStart, 1));
-}
-
-async function completeWeek(scope, schedule) {
-  await saveInsight(scope, schedule.weekStart);
-  return advanceSchedule(schedule);
-}
-
-async function recordFailure(scope, schedule, now) {
-  const attemptCount = await saveFailedInsight(scope, schedule.weekStart);
-  if (attemptCount >= MAX_ATTEMPT_COUNT) return advanceSchedule(schedule);
-  return { ...schedule, nextInsightAt: Timestamp.fromMillis(now + RETRY_DELAY_MS) };
-}
 
 /**
- * Runs `processWeek` and stores the schedule that it returns, in one transaction. Does nothing if
- * an overlapping run or an account deletion came first.
+ * Commits the writes of `task(scope, schedule, now)` with the schedule that it returns. Skips
+ * `task` if an overlapping run or an account deletion came first.
  */
-function runIfDue(db, { athleteId, now }, processWeek) {
-  const scheduleRef = db.doc(`insightSchedules/${athleteId}`);
-  return db.runTransaction(async (transaction) => {
-    const schedule = (await transaction.get(scheduleRef)).data();
-    if (!schedule || schedule.nextInsightAt.toMillis() > now) return;
-    const nextSchedule = await processWeek({ db, transaction, athleteId }, schedule, now);
-    transaction.update(scheduleRef, nextSchedule);
+function runIfDue(db, { athleteId, now }, task) {
+  return updateAthleteState(db, athleteId, async (scope, { schedule }) => {
+    const isDue = schedule.nextInsightAt.toMillis() <= now;
+    return isDue ? { schedule: await task(scope, schedule, now) } : {};
   });
 }
 
 /** Never rejects, so that one athlete's failure stops no other athlete. */
-async function processAthlete(db, { athleteId, now }) {
+async function processAthlete(db, scheduleSnapshot, now) {
+  const athleteId = scheduleSnapshot.id;
+  // A late entry or a retry also makes a schedule due, but the repair runs only once a week.
+  if (isWeekDue(scheduleSnapshot.data(), now)) {
+    await rebuildAthlete(db, athleteId, now).catch((error) =>
+      logger.error(`The weekly repair failed for athleteId ${athleteId}.`, error),
+    );
+  }
   try {
-    await runIfDue(db, { athleteId, now }, completeWeek);
+    await runIfDue(db, { athleteId, now }, refreshInsights);
   } catch (error) {
     logger.error(`Insight generation failed for athleteId ${athleteId}.`, error);
-    await runIfDue(db, { athleteId, now }, recordFailure).catch((writeError) =>
+    await runIfDue(db, { athleteId, now }, recordRefreshFailure).catch((writeError) =>
       logger.error(`Failed status not stored; athleteId ${athleteId} stays due.`, writeError),
     );
   }
 }
 
-/** Writes every insight that is due at the instant `now`. */
+/** Repairs the derived state and writes the insights of every athlete who is due at `now`. */
 export async function runInsightSchedule(db, now) {
   const dueQuery = db
     .collection('insightSchedules')
@@ -60,7 +48,7 @@ export async function runInsightSchedule(db, now) {
 
   let page = await dueQuery.get();
   while (!page.empty) {
-    await Promise.all(page.docs.map(({ id }) => processAthlete(db, { athleteId: id, now })));
+    await Promise.all(page.docs.map((snapshot) => processAthlete(db, snapshot, now)));
     page = await dueQuery.startAfter(page.docs.at(-1)).get();
   }
 }

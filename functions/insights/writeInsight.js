@@ -1,74 +1,89 @@
-// `scope` is { db, transaction, athleteId }.
+// Writes to the insight of one week. `scope` is { db, batch, athleteId }. A `week` is
+// { weekStart, storedInsight, records }, where `storedInsight` is undefined if there is none.
+// Each write costs every listening phone a read, so an unchanged insight is never written.
+import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
-import { composeInsight, INSIGHT_HISTORY_WEEKS } from './wording/composeInsight.js';
-import {
-  addUpdatedAt,
-  deleteWithTombstone,
-  queryByAthlete,
-  querySessions,
-  readRecords,
-} from '../shared/documents.js';
-import { getWeekEnd, shiftWeek } from './scheduleTimes.js';
+import { filterSessionsBetween } from '../domain/load.js';
+import { applyRecordDefaults } from '../domain/records/recordTypes.js';
+import { updateAthleteState } from '../profiles/athleteState.js';
+import { addUpdatedAt, deleteWithTombstone } from '../shared/documents.js';
+import { getInsightId, readInsightRecords, readInsightsByWeek } from './insightRecords.js';
+import { getWeekEnd } from './scheduleTimes.js';
+import { composeInsight } from './wording/composeInsight.js';
 
-/** Returns the records that composeInsight takes, or null if the week has no session. */
-async function readInsightRecords({ db, transaction, athleteId }, weekStart) {
-  const weekEnd = getWeekEnd(weekStart);
-  const historyStart = shiftWeek(weekStart, -INSIGHT_HISTORY_WEEKS);
-  const sessionQuery = querySessions(db, athleteId, 'desc');
-  const checkInQuery = queryByAthlete(db, 'checkIns', athleteId).orderBy('date', 'desc');
-  const runQuery = (query) => readRecords(transaction, query);
+const MAX_ATTEMPT_COUNT = 4;
 
-  const weekSessions = await runQuery(
-    sessionQuery.where('localDate', '>=', weekStart).where('localDate', '<=', weekEnd),
-  );
+/** Returns { headline, body, metrics }, or null if the week has no session. */
+function composeContent({ weekStart, records }) {
+  const weekSessions = filterSessionsBetween(records.sessions, weekStart, getWeekEnd(weekStart));
   if (weekSessions.length === 0) return null;
-
-  const [historySessions, olderSessions, checkIns, injuries, competitions] = await Promise.all([
-    runQuery(
-      sessionQuery.where('localDate', '>=', historyStart).where('localDate', '<', weekStart),
-    ),
-    // One older session shows that the log began before the window.
-    runQuery(sessionQuery.where('localDate', '<', historyStart).limit(1)),
-    runQuery(checkInQuery.where('date', '>=', historyStart).where('date', '<=', weekEnd)),
-    runQuery(queryByAthlete(db, 'injuries', athleteId)),
-    runQuery(queryByAthlete(db, 'competitions', athleteId)),
-  ]);
-  const sessions = [...weekSessions, ...historySessions, ...olderSessions];
-  return { sessions, checkIns, injuries, competitions };
+  const { headline, body, metrics } = composeInsight({ weekStart, ...records });
+  return { headline, body, metrics };
 }
 
-function readInsight({ db, transaction, athleteId }, weekStart) {
-  return transaction.get(db.doc(`insights/${athleteId}_${weekStart}`));
+function hasFields(insight, fields) {
+  return isDeepStrictEqual({ ...insight, ...fields }, insight);
 }
 
-/** Overwrites the insight in `snapshot`. Returns the attempts made since it was last ready. */
-function saveAttempt({ transaction, athleteId }, snapshot, fields) {
-  const attemptCount = snapshot.get('status') === 'failed' ? snapshot.get('attemptCount') + 1 : 1;
-  const createdAt = snapshot.get('createdAt') ?? FieldValue.serverTimestamp();
-  transaction.set(snapshot.ref, addUpdatedAt({ athleteId, ...fields, attemptCount, createdAt }));
-  return attemptCount;
+/** Returns the attempts made since the insight was last ready, including the current one. */
+function countAttempts(storedInsight) {
+  return storedInsight?.status === 'failed' ? storedInsight.attemptCount + 1 : 1;
 }
 
-/** Creates or rewrites the insight of a week, or deletes it if the week has no session. */
-export async function saveInsight(scope, weekStart) {
-  const snapshot = await readInsight(scope, weekStart);
-  const records = await readInsightRecords(scope, weekStart);
-  if (records) {
-    const { body, metrics } = composeInsight({ weekStart, ...records });
-    saveAttempt(scope, snapshot, { weekStart, body, metrics, status: 'ready' });
-  } else if (snapshot.exists) {
-    deleteWithTombstone(scope, 'insights', snapshot.id);
+function saveFields({ db, batch, athleteId }, { weekStart, storedInsight }, fields) {
+  const ref = db.doc(`insights/${getInsightId(athleteId, weekStart)}`);
+  if (storedInsight) {
+    batch.update(ref, addUpdatedAt(fields));
+  } else {
+    const insight = { athleteId, weekStart, ...fields, createdAt: FieldValue.serverTimestamp() };
+    batch.set(ref, addUpdatedAt(applyRecordDefaults('insights', insight)));
   }
 }
 
-/** A failed rewrite keeps the earlier text. Returns the number of consecutive failed attempts. */
-export async function saveFailedInsight(scope, weekStart) {
-  const snapshot = await readInsight(scope, weekStart);
-  const { body = '', metrics = null } = snapshot.data() ?? {};
-  return saveAttempt(scope, snapshot, { weekStart, body, metrics, status: 'failed' });
+/** Creates or rewrites the insight, or deletes it if the week has no session. */
+export function saveInsight(scope, week) {
+  const { db, batch, athleteId } = scope;
+  const { storedInsight } = week;
+  const content = composeContent(week);
+  if (content) {
+    const fields = { ...content, status: 'ready', isOutdated: false };
+    if (hasFields(storedInsight, fields)) return;
+    saveFields(scope, week, { ...fields, attemptCount: countAttempts(storedInsight) });
+  } else if (storedInsight) {
+    deleteWithTombstone({ db, writer: batch, athleteId }, 'insights', storedInsight.id);
+  }
+}
+
+/** A failed rewrite keeps the earlier text. Returns whether a retry remains. */
+export function saveFailedInsight(scope, week) {
+  const attemptCount = countAttempts(week.storedInsight);
+  if (attemptCount <= MAX_ATTEMPT_COUNT) {
+    saveFields(scope, week, { status: 'failed', attemptCount });
+  }
+  return attemptCount < MAX_ATTEMPT_COUNT;
+}
+
+function matchesLog(week) {
+  const { storedInsight } = week;
+  const content = composeContent(week);
+  if (!content) return false;
+  // An insight with no headline has the wording of 1.0.0, so only its figures are comparable.
+  const comparableFields = storedInsight.headline === null ? { metrics: content.metrics } : content;
+  return hasFields(storedInsight, comparableFields);
+}
+
+/** Keeps the stored text, and sets isOutdated to whether the log now gives a different insight. */
+export function saveOutdatedFlag(scope, week) {
+  const isOutdated = !matchesLog(week);
+  if (isOutdated !== week.storedInsight.isOutdated) saveFields(scope, week, { isOutdated });
 }
 
 /** Writes the insight of any week, outside the schedule. */
 export function writeInsight(db, { athleteId, weekStart }) {
-  return db.runTransaction((transaction) => saveInsight({ db, transaction, athleteId }, weekStart));
+  return updateAthleteState(db, athleteId, async (scope) => {
+    const insightsByWeek = await readInsightsByWeek(scope, weekStart);
+    const records = await readInsightRecords(scope, [weekStart]);
+    saveInsight(scope, { weekStart, storedInsight: insightsByWeek.get(weekStart), records });
+    return {};
+  });
 }

@@ -7,8 +7,9 @@ async function deleteAthleteNotes(db, athleteId, query) {
   await db.runTransaction(async (transaction) => {
     // A tombstone for a deleted athlete would leave their uid in the database.
     const athlete = await readActiveUser(db, transaction, athleteId);
+    const scope = { db, writer: transaction, athleteId };
     for (const note of notes.docs) {
-      if (athlete) deleteWithTombstone({ db, transaction, athleteId }, 'coachNotes', note.id);
+      if (athlete) deleteWithTombstone(scope, 'coachNotes', note.id);
       else transaction.delete(note.ref);
     }
   });
@@ -17,6 +18,17 @@ async function deleteAthleteNotes(db, athleteId, query) {
 export function deleteNotesBySession(db, { athleteId, sessionId }) {
   const query = queryByAthlete(db, 'coachNotes', athleteId).where('sessionId', '==', sessionId);
   return deleteAthleteNotes(db, athleteId, query);
+}
+
+/** Deletes the notes on an athlete's sessions that no longer exist. */
+export async function deleteOrphanedNotes(db, athleteId) {
+  const notes = await queryByAthlete(db, 'coachNotes', athleteId).select('sessionId').get();
+  if (notes.empty) return;
+  const sessionIds = new Set(notes.docs.map((note) => note.get('sessionId')));
+  const sessionRefs = [...sessionIds].map((sessionId) => db.doc(`sessions/${sessionId}`));
+  for (const session of await db.getAll(...sessionRefs)) {
+    if (!session.exists) await deleteNotesBySession(db, { athleteId, sessionId: session.id });
+  }
 }
 
 export async function deleteNotesByCoach(db, coachId) {

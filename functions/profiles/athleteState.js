@@ -1,61 +1,69 @@
-// An athlete's derived state is { profile, ledger, schedule }, and the journey events that follow
-// from it. `scope` is { db, transaction, athleteId }.
+// An athlete's derived state is { profile, ledger, schedule }. A transaction would lock every
+// record that its queries match, so updates use optimistic concurrency control instead.
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { buildJourneyEvents } from '../domain/journey.js';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { addUpdatedAt } from '../shared/documents.js';
-import { mergeEntries } from './journeyLedger.js';
+import { runSerially } from '../shared/runSerially.js';
 
-function getStateRefs({ db, athleteId }) {
-  return ['athleteProfiles', 'journeyLedgers', 'insightSchedules'].map((collection) =>
-    db.doc(`${collection}/${athleteId}`),
-  );
+const STATE_COLLECTIONS = ['athleteProfiles', 'journeyLedgers', 'insightSchedules'];
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+const MAX_ATTEMPT_COUNT = 20;
+const BACKOFF_STEP_MS = 100;
+
+function hasChanges(snapshot, fields = {}) {
+  return !isDeepStrictEqual({ ...snapshot.data(), ...fields }, snapshot.data());
 }
 
-/** Returns null once the deletion of the account has begun. */
-export async function readAthleteState(scope) {
-  const snapshots = await scope.transaction.getAll(...getStateRefs(scope));
-  if (!snapshots.every((snapshot) => snapshot.exists)) return null;
-  const [profile, ledger, schedule] = snapshots.map((snapshot) => snapshot.data());
-  return { profile, ledger, schedule };
+function addConditionalUpdate(batch, snapshot, fields) {
+  batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
 }
 
-function buildEventsByKey({ profile, ledger }) {
-  const events = buildJourneyEvents({
-    startingBelt: profile.startingBelt,
-    sessions: mergeEntries(ledger.sessionPrefix, ledger.firstSessions),
-    competitions: ledger.competitions,
-    injuries: ledger.injuries,
-  });
-  return new Map(events.map((event) => [event.key, event]));
-}
+/** Returns false if another writer changed the state between the read and the commit. */
+async function attemptUpdate(db, athleteId, readChanges) {
+  const refs = STATE_COLLECTIONS.map((collection) => db.doc(`${collection}/${athleteId}`));
+  const snapshots = await db.getAll(...refs);
+  if (!snapshots.every((snapshot) => snapshot.exists)) return true;
 
-function writeJourneyChanges({ db, transaction, athleteId }, previousEvents, events) {
-  const getEventRef = (key) => db.doc(`journeyEvents/${athleteId}_${key}`);
-  for (const key of previousEvents.keys()) {
-    if (!events.has(key)) transaction.delete(getEventRef(key));
+  const [profile, ledger, schedule] = snapshots;
+  const state = { profile: profile.data(), ledger: ledger.data(), schedule: schedule.data() };
+  const batch = db.batch();
+  const changes = await readChanges({ db, batch, athleteId }, state);
+
+  // The revision advances even if nothing else changes. Otherwise a slower update could still
+  // commit a total that includes a record which this update saw deleted.
+  addConditionalUpdate(batch, ledger, { ...changes.ledger, revision: FieldValue.increment(1) });
+  // Each write to the profile costs every listening phone a read.
+  if (hasChanges(profile, changes.profile)) {
+    addConditionalUpdate(batch, profile, addUpdatedAt(changes.profile));
   }
-  for (const [key, event] of events) {
-    if (!isDeepStrictEqual(event, previousEvents.get(key))) {
-      transaction.set(getEventRef(key), addUpdatedAt({ athleteId, ...event }));
-    }
+  if (hasChanges(schedule, changes.schedule)) {
+    addConditionalUpdate(batch, schedule, changes.schedule);
+  }
+
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (CONFLICT_CODES.includes(error.code)) return false;
+    throw error;
   }
 }
 
 /**
- * Merges the fields in `changes` into `previous`, and writes only the documents that differ. A
- * repeated event therefore writes nothing, and costs the listening phones no reads.
+ * Calls `readChanges(scope, state)`, where `scope` is { db, batch, athleteId }, and atomically
+ * commits the { profile, ledger, schedule } fields that it returns and the writes that it adds to
+ * `batch`. Repeats the call after a conflict. Does nothing if `athleteId` is not an athlete, or
+ * once the deletion of the account has begun.
  */
-export function writeAthleteState(scope, previous, changes) {
-  const { transaction } = scope;
-  const [profileRef, ledgerRef, scheduleRef] = getStateRefs(scope);
-  const profile = { ...previous.profile, ...changes.profile };
-  const ledger = { ...previous.ledger, ...changes.ledger };
-  const schedule = { ...previous.schedule, ...changes.schedule };
-
-  if (!isDeepStrictEqual(profile, previous.profile)) {
-    transaction.update(profileRef, addUpdatedAt(changes.profile));
-  }
-  if (!isDeepStrictEqual(ledger, previous.ledger)) transaction.update(ledgerRef, changes.ledger);
-  if (!isDeepStrictEqual(schedule, previous.schedule)) transaction.update(scheduleRef, schedule);
-  writeJourneyChanges(scope, buildEventsByKey(previous), buildEventsByKey({ profile, ledger }));
+export function updateAthleteState(db, athleteId, readChanges) {
+  // An instance handles up to 80 events at once. In a burst, they would conflict with each other.
+  return runSerially(athleteId, async () => {
+    for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount += 1) {
+      if (await attemptUpdate(db, athleteId, readChanges)) return;
+      await sleep(randomInt(attemptCount * BACKOFF_STEP_MS));
+    }
+    throw new Error(`The update of athleteId ${athleteId} conflicted ${MAX_ATTEMPT_COUNT} times.`);
+  });
 }

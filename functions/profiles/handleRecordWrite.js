@@ -1,10 +1,16 @@
 // Events arrive at least once and in any order. An event therefore only names the record and the
-// dates to recompute; every value is read again inside the transaction.
+// dates to recompute; every value is read again.
+import { isDeepStrictEqual } from 'node:util';
 import { isInjuryActive } from '../domain/injuries.js';
+import { CHECK_IN } from '../domain/records/checkIn.js';
+import { COMPETITION } from '../domain/records/competition.js';
+import { INJURY } from '../domain/records/injury.js';
+import { applyRecordDefaults, findRecordType } from '../domain/records/recordTypes.js';
+import { SESSION } from '../domain/records/session.js';
 import { rescheduleAfterChange } from '../insights/scheduleTimes.js';
 import { deleteNotesBySession } from '../notes/deleteNotes.js';
-import { runSerially } from '../shared/runSerially.js';
-import { readAthleteState, writeAthleteState } from './athleteState.js';
+import { updateAthleteState } from './athleteState.js';
+import { writeJourneyChanges } from './journeyEvents.js';
 import { readFirstSessions, refreshEntry, refreshSessionPrefix } from './journeyLedger.js';
 import {
   computeBeltFields,
@@ -50,33 +56,38 @@ async function readCheckInChanges(scope) {
   return { profile: { latestCheckIn: await readLatestCheckIn(scope) } };
 }
 
-const RECORD_TYPES = {
-  sessions: { dateField: 'localDate', readChanges: readSessionChanges },
-  competitions: { dateField: 'date', readChanges: readCompetitionChanges },
-  injuries: { dateField: 'onsetDate', readChanges: readInjuryChanges },
-  checkIns: { dateField: 'date', readChanges: readCheckInChanges },
+const CHANGE_READERS = {
+  [SESSION.collection]: readSessionChanges,
+  [COMPETITION.collection]: readCompetitionChanges,
+  [INJURY.collection]: readInjuryChanges,
+  [CHECK_IN.collection]: readCheckInChanges,
 };
+
+/** Returns false for an edit of only `notes`, or of fields outside the record's definition. */
+function canAffectInsights({ collection, before, after }) {
+  if (!before || !after) return true;
+  const previousRecord = applyRecordDefaults(collection, before);
+  const record = applyRecordDefaults(collection, after);
+  return Object.keys(findRecordType(collection).fields).some(
+    (field) => field !== 'notes' && !isDeepStrictEqual(previousRecord[field], record[field]),
+  );
+}
 
 /** `before` is undefined for a create, and `after` is undefined for a delete. */
 export async function handleRecordWrite(db, { collection, recordId, before, after, now }) {
-  const { dateField, readChanges } = RECORD_TYPES[collection];
   const { athleteId } = after ?? before;
+  const [dateField] = findRecordType(collection).sortFields;
   const changedDates = [before, after].filter(Boolean).map((data) => data[dateField]);
+  const readChanges = CHANGE_READERS[collection];
 
-  async function recomputeState(transaction) {
-    const scope = { db, transaction, athleteId };
-    const state = await readAthleteState(scope);
-    if (!state) return;
+  await updateAthleteState(db, athleteId, async (scope, state) => {
     const changes = await readChanges(scope, state, { collection, recordId, changedDates, now });
-    const schedule = rescheduleAfterChange(state.schedule, changedDates, now);
-    writeAthleteState(scope, state, { ...changes, schedule });
-  }
+    writeJourneyChanges(scope, state, changes);
+    if (!canAffectInsights({ collection, before, after })) return changes;
+    return { ...changes, schedule: rescheduleAfterChange(state.schedule, changedDates, now) };
+  });
 
-  // An instance handles up to 80 events at once. In a burst, they would abort each other's
-  // transactions on the athlete's documents.
-  await runSerially(athleteId, () => db.runTransaction(recomputeState));
-
-  if (collection === 'sessions' && !after) {
+  if (collection === SESSION.collection && !after) {
     await deleteNotesBySession(db, { athleteId, sessionId: recordId });
   }
 }

@@ -1,11 +1,11 @@
 // A back-dated or deleted session can move every promotion date. The ledger is one server-only
 // document with the few fields of the records that decide an athlete's journey, so that a trigger
-// rebuilds the journey without reading the history. `scope` is { db, transaction, athleteId }.
+// rebuilds the journey without reading the history. `scope` has `db` and `athleteId`.
 import { BELT_FLOORS, MINUTES_PER_POINT } from '../domain/belts.js';
 import { SESSION_KINDS } from '../domain/constants.js';
 import { compareSessions } from '../domain/journey.js';
 import { sumMinutes } from '../domain/load.js';
-import { queryByAthlete, querySessions, readRecords, toRecord } from '../shared/documents.js';
+import { queryByAthlete, querySessions, toRecordWithDefaults } from '../shared/documents.js';
 
 // No session after this many minutes can earn a promotion.
 const MIN_PREFIX_MINUTES = BELT_FLOORS.black * MINUTES_PER_POINT;
@@ -31,18 +31,25 @@ export function mergeEntries(entries, newEntries) {
   return [...new Map([...entries, ...newEntries].map((entry) => [entry.id, entry])).values()];
 }
 
-/** Returns the current entry of one record, or null if the athlete has no such record. */
-async function readEntry({ db, transaction, athleteId }, collection, recordId) {
-  const snapshot = await transaction.get(db.doc(`${collection}/${recordId}`));
-  if (snapshot.get('athleteId') !== athleteId) return null;
-  const record = toRecord(snapshot);
-  const fields = ['id', ...ENTRY_FIELDS[collection]];
+function toEntry(snapshot) {
+  const record = toRecordWithDefaults(snapshot);
+  const fields = ['id', ...ENTRY_FIELDS[snapshot.ref.parent.id]];
   return Object.fromEntries(fields.map((field) => [field, record[field]]));
 }
 
-export function readAllEntries({ db, transaction, athleteId }, collection) {
-  const query = queryByAthlete(db, collection, athleteId).select(...ENTRY_FIELDS[collection]);
-  return readRecords(transaction, query);
+/** Returns the current entry of one record, or null if the athlete has no such record. */
+async function readEntry({ db, athleteId }, collection, recordId) {
+  const snapshot = await db.doc(`${collection}/${recordId}`).get();
+  return snapshot.get('athleteId') === athleteId ? toEntry(snapshot) : null;
+}
+
+async function readEntries(query) {
+  const { docs } = await query.get();
+  return docs.map(toEntry);
+}
+
+function readAllEntries({ db, athleteId }, collection) {
+  return readEntries(queryByAthlete(db, collection, athleteId).select(...ENTRY_FIELDS[collection]));
 }
 
 /** Returns `entries` with the entry of one competition or injury added, replaced or removed. */
@@ -60,7 +67,7 @@ export async function readFirstSessions(scope) {
   const queries = SESSION_KINDS.map((kind) =>
     querySessionEntries(scope).where('kind', '==', kind).limit(1),
   );
-  const results = await Promise.all(queries.map((query) => readRecords(scope.transaction, query)));
+  const results = await Promise.all(queries.map(readEntries));
   return results.flat();
 }
 
@@ -69,7 +76,7 @@ function isPrefixComplete(prefix) {
 }
 
 /** Extends or trims a prefix of the athlete's sessions, oldest first, to the shortest complete one. */
-export async function resizeSessionPrefix(scope, initialPrefix) {
+async function resizeSessionPrefix(scope, initialPrefix) {
   const last = initialPrefix.at(-1);
   let query = querySessionEntries(scope);
   if (last) query = query.startAfter(last.localDate, new Date(last.startedAt), last.id);
@@ -77,8 +84,8 @@ export async function resizeSessionPrefix(scope, initialPrefix) {
   let prefix = initialPrefix;
   while (!isPrefixComplete(prefix)) {
     const pageSize = Math.max(MIN_PREFIX_LENGTH - prefix.length, MIN_PAGE_SIZE);
-    const { docs } = await scope.transaction.get(query.limit(pageSize));
-    prefix = mergeEntries(prefix, docs.map(toRecord)).sort(compareSessions);
+    const { docs } = await query.limit(pageSize).get();
+    prefix = mergeEntries(prefix, docs.map(toEntry)).sort(compareSessions);
     if (docs.length < pageSize) break;
     query = query.startAfter(docs.at(-1));
   }
@@ -94,4 +101,15 @@ export async function refreshSessionPrefix(scope, prefix, sessionId) {
   const isWithinPrefix = entry && prefix.length > 0 && compareSessions(entry, prefix.at(-1)) <= 0;
   if (isWithinPrefix) entries.push(entry);
   return resizeSessionPrefix(scope, entries.sort(compareSessions));
+}
+
+/** Builds the whole ledger from the athlete's records. */
+export async function readLedger(scope) {
+  const [sessionPrefix, firstSessions, competitions, injuries] = await Promise.all([
+    resizeSessionPrefix(scope, []),
+    readFirstSessions(scope),
+    readAllEntries(scope, 'competitions'),
+    readAllEntries(scope, 'injuries'),
+  ]);
+  return { sessionPrefix, firstSessions, competitions, injuries };
 }

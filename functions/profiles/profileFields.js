@@ -1,4 +1,4 @@
-// Recomputes the derived fields of a profile. `scope` is { db, transaction, athleteId }.
+// Recomputes the derived fields of a profile. `scope` has `db` and `athleteId`.
 import { AggregateField } from 'firebase-admin/firestore';
 import { computeBeltStanding, toStoredTotals } from '../domain/belts.js';
 import { MEDAL_PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
@@ -6,8 +6,8 @@ import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
 import { computeCheckInFlag } from '../domain/wellness.js';
 import { queryByAthlete, querySessions } from '../shared/documents.js';
 
-async function readAggregate(transaction, query, aggregateField) {
-  const snapshot = await transaction.get(query.aggregate({ value: aggregateField }));
+async function readAggregate(query, aggregateField) {
+  const snapshot = await query.aggregate({ value: aggregateField }).get();
   return snapshot.data().value;
 }
 
@@ -16,14 +16,14 @@ export function computeBeltFields(startingBelt, beltTotals) {
   return { startingBelt, belt, beltPoints: points, beltTotals: toStoredTotals(beltTotals) };
 }
 
-export async function readBeltTotals({ db, transaction, athleteId }) {
+export async function readBeltTotals({ db, athleteId }) {
   const sessionQuery = queryByAthlete(db, 'sessions', athleteId);
   const competitionQuery = queryByAthlete(db, 'competitions', athleteId);
   const medalQuery = competitionQuery.where('placing', 'in', MEDAL_PLACINGS);
   const [minutes, competitionCount, medalCount] = await Promise.all([
-    readAggregate(transaction, sessionQuery, AggregateField.sum('durationMin')),
-    readAggregate(transaction, competitionQuery, AggregateField.count()),
-    readAggregate(transaction, medalQuery, AggregateField.count()),
+    readAggregate(sessionQuery, AggregateField.sum('durationMin')),
+    readAggregate(competitionQuery, AggregateField.count()),
+    readAggregate(medalQuery, AggregateField.count()),
   ]);
   return { minutes, competitionCount, medalCount };
 }
@@ -35,11 +35,9 @@ export function listRecentDates(now) {
 }
 
 /** Recomputes `changedDates` in `loadByDate`, and drops the dates that are no longer recent. */
-export async function readLoadByDate(scope, { loadByDate, changedDates, now }) {
-  const { db, transaction, athleteId } = scope;
+export async function readLoadByDate({ db, athleteId }, { loadByDate, changedDates, now }) {
   const readLoad = (date) =>
     readAggregate(
-      transaction,
       queryByAthlete(db, 'sessions', athleteId).where('localDate', '==', date),
       AggregateField.sum('load'),
     );
@@ -51,14 +49,14 @@ export async function readLoadByDate(scope, { loadByDate, changedDates, now }) {
   return recentLoadByDate;
 }
 
-export async function readLastSessionDate({ db, transaction, athleteId }) {
-  const { docs } = await transaction.get(querySessions(db, athleteId, 'desc').limit(1));
+export async function readLastSessionDate({ db, athleteId }) {
+  const { docs } = await querySessions(db, athleteId, 'desc').limit(1).get();
   return docs[0]?.get('localDate') ?? null;
 }
 
-export async function readLatestCheckIn({ db, transaction, athleteId }) {
+export async function readLatestCheckIn({ db, athleteId }) {
   const query = queryByAthlete(db, 'checkIns', athleteId).orderBy('date', 'desc').limit(1);
-  const { docs } = await transaction.get(query.select('date', ...WELLNESS_ITEMS));
+  const { docs } = await query.select('date', ...WELLNESS_ITEMS).get();
   const checkIn = docs[0]?.data();
   return checkIn ? { ...checkIn, flag: computeCheckInFlag(checkIn) } : null;
 }

@@ -1,6 +1,8 @@
 import { isInjuryActive } from '../domain/injuries.js';
-import { readAthleteState, writeAthleteState } from './athleteState.js';
-import { readAllEntries, readFirstSessions, resizeSessionPrefix } from './journeyLedger.js';
+import { deleteOrphanedNotes } from '../notes/deleteNotes.js';
+import { updateAthleteState } from './athleteState.js';
+import { repairJourney } from './journeyEvents.js';
+import { readLedger } from './journeyLedger.js';
 import {
   computeBeltFields,
   listRecentDates,
@@ -9,28 +11,38 @@ import {
   readLatestCheckIn,
   readLoadByDate,
 } from './profileFields.js';
+import { readCoachName, readUserChanges } from './userFields.js';
 
-/** Recomputes an athlete's profile, ledger and journey after writes that fired no trigger. */
-export function rebuildAthlete(db, athleteId, now = Date.now()) {
-  return db.runTransaction(async (transaction) => {
-    const scope = { db, transaction, athleteId };
-    const state = await readAthleteState(scope);
-    if (!state) throw new Error(`athleteId ${athleteId} is not an active athlete.`);
+async function readProfileFields(scope, { profile, ledger, now }) {
+  const [beltTotals, loadByDate, lastSessionDate, latestCheckIn, coachName] = await Promise.all([
+    readBeltTotals(scope),
+    readLoadByDate(scope, { loadByDate: {}, changedDates: listRecentDates(now), now }),
+    readLastSessionDate(scope),
+    readLatestCheckIn(scope),
+    readCoachName(scope, profile.coachId),
+  ]);
+  return {
+    ...computeBeltFields(profile.startingBelt, beltTotals),
+    loadByDate,
+    lastSessionDate,
+    latestCheckIn,
+    coachName,
+    activeInjuryCount: ledger.injuries.filter(isInjuryActive).length,
+  };
+}
 
-    const ledger = {
-      sessionPrefix: await resizeSessionPrefix(scope, []),
-      firstSessions: await readFirstSessions(scope),
-      competitions: await readAllEntries(scope, 'competitions'),
-      injuries: await readAllEntries(scope, 'injuries'),
+/** Recomputes all that the triggers keep current for an athlete, and writes what differs. */
+export async function rebuildAthlete(db, athleteId, now = Date.now()) {
+  await updateAthleteState(db, athleteId, async (scope, state) => {
+    const userChanges = await readUserChanges(scope, state);
+    const ledger = await readLedger(scope);
+    const profileFields = await readProfileFields(scope, { profile: state.profile, ledger, now });
+    await repairJourney(scope, state, { ledger });
+    return {
+      profile: { ...userChanges.profile, ...profileFields },
+      ledger,
+      schedule: userChanges.schedule,
     };
-    const changedDates = listRecentDates(now);
-    const profile = {
-      ...computeBeltFields(state.profile.startingBelt, await readBeltTotals(scope)),
-      loadByDate: await readLoadByDate(scope, { loadByDate: {}, changedDates, now }),
-      lastSessionDate: await readLastSessionDate(scope),
-      activeInjuryCount: ledger.injuries.filter(isInjuryActive).length,
-      latestCheckIn: await readLatestCheckIn(scope),
-    };
-    writeAthleteState(scope, state, { profile, ledger });
   });
+  await deleteOrphanedNotes(db, athleteId);
 }

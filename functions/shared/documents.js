@@ -1,4 +1,5 @@
 import { FieldPath, FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { applyRecordDefaults } from '../domain/records/recordTypes.js';
 
 /** Converts a document snapshot to a plain record: `id` added, timestamps in epoch milliseconds. */
 export function toRecord(snapshot) {
@@ -7,6 +8,11 @@ export function toRecord(snapshot) {
     value instanceof Timestamp ? value.toMillis() : value,
   ]);
   return { ...Object.fromEntries(entries), id: snapshot.id };
+}
+
+/** Like toRecord, with the defaults of the record's type in its absent fields. */
+export function toRecordWithDefaults(snapshot) {
+  return applyRecordDefaults(snapshot.ref.parent.id, toRecord(snapshot));
 }
 
 /** Phones sync by `updatedAt`, so every write to a document that they read must set it. */
@@ -26,15 +32,18 @@ export function querySessions(db, athleteId, direction) {
     .orderBy(FieldPath.documentId(), direction);
 }
 
-export async function readRecords(transaction, query) {
-  const { docs } = await transaction.get(query);
-  return docs.map(toRecord);
+export async function readRecords(query) {
+  const { docs } = await query.get();
+  return docs.map(toRecordWithDefaults);
 }
 
-/** Deletes a record, and writes the tombstone that removes it from the athlete's phones. */
-export function deleteWithTombstone({ db, transaction, athleteId }, collection, recordId) {
-  transaction.delete(db.doc(`${collection}/${recordId}`));
-  transaction.set(
+/**
+ * Deletes a record, and writes the tombstone that removes it from the athlete's phones. `writer`
+ * is a transaction or a batch.
+ */
+export function deleteWithTombstone({ db, writer, athleteId }, collection, recordId) {
+  writer.delete(db.doc(`${collection}/${recordId}`));
+  writer.set(
     db.doc(`deletions/${athleteId}_${collection}_${recordId}`),
     addUpdatedAt({ athleteId, collection, recordId }),
   );

@@ -8,7 +8,7 @@ import { handleRecordWrite } from '../../functions/profiles/handleRecordWrite.js
 import { MIN_PREFIX_LENGTH } from '../../functions/profiles/journeyLedger.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
 import { setStartingBelt } from '../../functions/profiles/setStartingBelt.js';
-import { computeExpectedState, readStoredState } from './support/derivedState';
+import { expectFreshCount } from './support/derivedState';
 import { buildCompetition, buildInjury, buildSession } from './support/documents.mjs';
 import { openProject } from './support/project.mjs';
 import { seedDocuments, seedUser, writeAndTrigger, writeRecord } from './support/seeding.mjs';
@@ -73,11 +73,6 @@ async function runSteps(athleteId, steps) {
   for (const event of pendingEvents.reverse()) await deliverEvent(event);
 }
 
-async function expectFreshCount(athleteId) {
-  const expectedState = await computeExpectedState(db, athleteId, TODAY);
-  expect(await readStoredState(db, athleteId, TODAY)).toEqual(expectedState);
-}
-
 // Runs share one athlete, so each starts from the last one's history and cannot be shrunk.
 const RUN_OPTIONS = { seed: SEED, endOnFailure: true };
 
@@ -88,7 +83,7 @@ test('points, belt and journey equal a fresh count from any starting belt', asyn
     fc.constantFrom(...BELTS),
     async (steps, startingBelt) => {
       await runSteps(athleteId, steps);
-      await expectFreshCount(athleteId);
+      await expectFreshCount(db, athleteId, TODAY);
       await setStartingBelt(db, { athleteId, startingBelt });
     },
   );
@@ -108,7 +103,7 @@ test('they equal a fresh count where the ledger ends, just short of the black be
       athleteId,
       steps.filter((step) => step.collection !== 'competitions'),
     );
-    await expectFreshCount(athleteId);
+    await expectFreshCount(db, athleteId, TODAY);
   });
   await fc.assert(property, { ...RUN_OPTIONS, numRuns: 5 });
 });
@@ -124,7 +119,7 @@ test('moving the first session past the end of the ledger leaves no gap in it', 
   const movedSession = buildSession(athleteId, { localDate: TODAY, durationMin: 30 });
   await writeAndTrigger(db, `sessions/${firstSessionId}`, movedSession, NOW);
 
-  await expectFreshCount(athleteId);
+  await expectFreshCount(db, athleteId, TODAY);
 });
 
 test('events that one instance handles concurrently all succeed', async () => {
@@ -138,7 +133,7 @@ test('events that one instance handles concurrently all succeed', async () => {
 
   await Promise.all(events.map((event) => handleRecordWrite(db, { ...event, now: NOW })));
 
-  await expectFreshCount(athleteId);
+  await expectFreshCount(db, athleteId, TODAY);
 });
 
 test('rebuildAthlete equals a fresh count after writes that fired no trigger', async () => {
@@ -154,7 +149,7 @@ test('rebuildAthlete equals a fresh count after writes that fired no trigger', a
 
   await rebuildAthlete(db, athleteId, NOW);
 
-  await expectFreshCount(athleteId);
+  await expectFreshCount(db, athleteId, TODAY);
 });
 
 test('the ledger pages past sessions that start within the same millisecond', async () => {
@@ -165,5 +160,5 @@ test('the ledger pages past sessions that start within the same millisecond', as
 
   await rebuildAthlete(db, athleteId, NOW);
 
-  await expectFreshCount(athleteId);
+  await expectFreshCount(db, athleteId, TODAY);
 });

@@ -50,8 +50,10 @@ test('weeklyInsights writes the figures of the week that is due at its scheduleT
     id: `${athleteId}_${WEEK_START}`,
     athleteId,
     weekStart: WEEK_START,
+    headline: expect.any(String),
     body: expect.stringContaining('720'),
     metrics: { minutes: 120, load: 720, sessions: 2, avgRpe: 6 },
+    isOutdated: false,
     status: 'ready',
     attemptCount: 1,
     createdAt: expect.any(Number),
@@ -60,7 +62,7 @@ test('weeklyInsights writes the figures of the week that is due at its scheduleT
 });
 
 test('a week with no session gets no insight, and the next week still does', async () => {
-  const { athleteId } = await seedAthlete({ sessionDates: ['2025-06-01', '2025-06-09'] });
+  const { athleteId } = await seedAthlete({ sessionDates: ['2025-06-09'] });
   await runScheduleAt('2025-06-08T18:00Z');
   await runScheduleAt('2025-06-15T18:00Z');
   expect(await listRecords(db, 'insights', athleteId)).toMatchObject([{ weekStart: '2025-06-09' }]);

@@ -43,3 +43,8 @@ export async function computeExpectedState(db, athleteId, today) {
     journey: events.map((event) => ({ athleteId, ...event })),
   };
 }
+
+export async function expectFreshCount(db, athleteId, today) {
+  const expectedState = await computeExpectedState(db, athleteId, today);
+  expect(await readStoredState(db, athleteId, today)).toEqual(expectedState);
+}

@@ -72,7 +72,8 @@ export async function writeRecord(db, path, data) {
   const ref = db.doc(path);
   const before = (await ref.get()).data();
   await (data ? ref.set(addUpdatedAt(data)) : ref.delete());
-  return { collection: ref.parent.id, recordId: ref.id, before, after: data ?? undefined };
+  const after = (await ref.get()).data();
+  return { collection: ref.parent.id, recordId: ref.id, before, after };
 }
 
 /** Like writeRecord, then runs the trigger handler at the instant `now`. */
