@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import AccountDeletedScreen from '../screens/account/AccountDeletedScreen';
 import AccountLoadingScreen from '../screens/account/AccountLoadingScreen';
 import RoleSetupScreen from '../screens/account/RoleSetupScreen';
 import { useAccount } from '../state/AccountContext';
 import { useRecordState } from '../state/useRecords';
 import SignedInStack from './SignedInStack';
 
-function selectAccountStatus({ isLoaded, loadError, user, profile }) {
+function selectAccountStatus({ isLoaded, loadError, isAccountDeleted, user, profile }) {
   if (!isLoaded) return loadError ? 'unknown' : 'loading';
+  if (isAccountDeleted) return 'deleted';
   if (user === null) return 'needsSetup';
   if (user === undefined || profile === undefined) return 'unknown';
   // During a deletion from another phone, the profile can disappear before the user document.
@@ -26,6 +28,7 @@ function AccountGate() {
   const [isNewCoach, setIsNewCoach] = useState(false);
 
   if (status === 'loading' || !isLiveLoaded || !arePreferencesLoaded) return null;
+  if (status === 'deleted') return <AccountDeletedScreen />;
   if (status === 'unknown') return <AccountLoadingScreen />;
   if (status === 'needsSetup')
     return <RoleSetupScreen onRolesChosen={({ isCoach }) => setIsNewCoach(isCoach)} />;

@@ -2,6 +2,7 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import LiveSessionBar from '../components/session/LiveSessionBar';
+import { useFailureToasts } from '../hooks/ui/useFailureToasts';
 import CalendarScreen from '../screens/progress/CalendarScreen';
 import HomeScreen from '../screens/session/HomeScreen';
 import LogScreen from '../screens/session/LogScreen';
@@ -34,6 +35,7 @@ function renderTabBar(props) {
 function MainTabs() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useFailureToasts();
   if (!useRoles().isAthlete) return <SquadScreen />;
 
   const screenOptions = {

@@ -1,5 +1,6 @@
 import PromotionDialog from '../components/belt/PromotionDialog';
 import AccountSettingsScreen from '../screens/account/AccountSettingsScreen';
+import ConflictScreen from '../screens/account/ConflictScreen';
 import AthleteScreen from '../screens/coach/AthleteScreen';
 import AthleteSessionScreen from '../screens/coach/AthleteSessionScreen';
 import BeltScreen from '../screens/progress/BeltScreen';
@@ -27,7 +28,6 @@ import TeamFormScreen from '../screens/coach/TeamFormScreen';
 import TeamScreen from '../screens/coach/TeamScreen';
 import TrophyRoomScreen from '../screens/progress/TrophyRoomScreen';
 import { useLiveSessionMonitor } from '../hooks/session/useLiveSessionMonitor';
-import { useFailureToasts } from '../hooks/ui/useFailureToasts';
 import { useTimeZoneRefresh } from '../hooks/ui/useTimeZoneRefresh';
 import MainTabs from './MainTabs';
 import StackNavigator from './StackNavigator';
@@ -47,6 +47,7 @@ const SCREENS = {
   CheckIn: CheckInScreen,
   CompetitionForm: CompetitionFormScreen,
   Competitions: CompetitionsScreen,
+  Conflict: ConflictScreen,
   EditProfile: EditProfileScreen,
   Focus: FocusScreen,
   FocusBalance: FocusBalanceScreen,
@@ -71,7 +72,6 @@ const SCREENS = {
 };
 
 function SignedInStack({ isNewCoach }) {
-  useFailureToasts();
   useTimeZoneRefresh();
   useLiveSessionMonitor();
   return (

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_THEME } from '../../functions/domain/constants';
 import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
+import { listRetainedAccounts, removeAccountKeys } from './retainedAccounts';
 import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
 
 /**
@@ -10,6 +11,7 @@ import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
 export function createAccountManager({ api, auth, storage, openRecordStore }) {
   const device = createDeviceStore(storage);
   const store = createStore(() => ({ account: undefined, isDeleting: false }));
+  let isSignOutRequested = false;
 
   function openAccount(identity) {
     const records = openRecordStore(identity.uid);
@@ -24,8 +26,20 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     return { ...identity, records, live, preferences };
   }
 
+  /** Keeps the identity of a signed-out account only for as long as its entries. */
+  async function refreshRetainedAccounts(newIdentities = []) {
+    const identities = [...newIdentities, ...device.getValue().retainedAccounts];
+    const retainedAccounts = (await listRetainedAccounts(storage)).map((account) => ({
+      ...identities.find(({ uid }) => uid === account.uid),
+      ...account,
+    }));
+    await device.updateValue({ retainedAccounts });
+  }
+
   async function switchAccount(identity) {
     const { account } = store.getState();
+    // Release 1.0.0 left entries without listing their account.
+    if (!account && !identity) await refreshRetainedAccounts();
     if (account?.uid === identity?.uid) return;
 
     if (account) {
@@ -34,11 +48,17 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
       await account.live.loadValue();
       // Like an outbox item, a running session stays until this account signs in again.
       await account.records.clearCache(account.live.getValue().session ? [LIVE_SESSION_NAME] : []);
+      const { uid, email } = account;
+      await refreshRetainedAccounts([{ uid, email, wasRevoked: !isSignOutRequested }]);
+      isSignOutRequested = false;
       // The identity is removed last, so the next launch repeats an interrupted wipe.
       await device.updateValue({ identity: null, theme: DEFAULT_THEME, signUpDetails: null });
     }
     if (identity) {
-      await device.updateValue({ identity, linkEmail: null });
+      const retainedAccounts = device
+        .getValue()
+        .retainedAccounts.filter(({ uid }) => uid !== identity.uid);
+      await device.updateValue({ identity, linkEmail: null, retainedAccounts });
       store.setState({ account: openAccount(identity) });
     }
   }
@@ -60,18 +80,41 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     };
   }
 
+  function signOut() {
+    isSignOutRequested = true;
+    return auth.signOut();
+  }
+
+  /** Removes all of `account` from this phone, and signs out. */
+  async function eraseAccount(account) {
+    await account.records.clearAll();
+    await signOut();
+  }
+
+  async function eraseRetainedAccount(uid) {
+    await removeAccountKeys(storage, uid);
+    await refreshRetainedAccounts();
+  }
+
   async function deleteAccount() {
-    const { records } = store.getState().account;
+    const { account } = store.getState();
     store.setState({ isDeleting: true });
     try {
       await api.deleteAccount();
-      await records.clearAll();
-      await auth.signOut();
+      await eraseAccount(account);
     } catch (error) {
       store.setState({ isDeleting: false });
       throw error;
     }
   }
 
-  return { ...store, device, startWatching, deleteAccount };
+  return {
+    ...store,
+    device,
+    startWatching,
+    signOut,
+    eraseAccount,
+    eraseRetainedAccount,
+    deleteAccount,
+  };
 }

@@ -1,8 +1,14 @@
+import { countBeltTotals, toStoredTotals } from '../../functions/domain/belts';
 import { createApi } from './api';
 import { createAuthService } from './auth';
 import { createQueries } from './queries';
 import { reconnectWhenOnline } from './sync/reconnect';
 import { createRecordStore } from './sync/recordStore';
+
+/** Belt points need every month at launch, before the older ones have been read from disk. */
+export function countMonthTotals(records) {
+  return toStoredTotals(countBeltTotals(records));
+}
 
 /** Builds the `services` prop of App from a Firebase app and the services of deviceServices.js. */
 export function createServices({ firebase, ...deviceServices }) {
@@ -15,6 +21,6 @@ export function createServices({ firebase, ...deviceServices }) {
     auth: createAuthService(auth),
     api: createApi(functions, network),
     queries: createQueries(db),
-    openRecordStore: (uid) => createRecordStore({ uid, db, storage, network }),
+    openRecordStore: (uid) => createRecordStore({ uid, db, storage, network, countMonthTotals }),
   };
 }

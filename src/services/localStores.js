@@ -14,6 +14,7 @@ function createLocalStore(storage, key, defaultValue) {
       const row = JSON.parse(await storage.getItem(key));
       store.setState({ value: { ...defaultValue, ...row?.value }, isLoaded: true });
     } catch (storageError) {
+      console.warn(`Failed to read ${key}.`, storageError);
       store.setState({ storageError, isLoaded: true });
     }
   }
@@ -40,6 +41,8 @@ export function createDeviceStore(storage) {
     signUpDetails: null,
     // The address that the last sign-in link was sent to.
     linkEmail: null,
+    // A { uid, email, wasRevoked, entryCount } for each signed-out account with unsynced entries.
+    retainedAccounts: [],
   });
 }
 

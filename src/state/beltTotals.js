@@ -1,4 +1,36 @@
-/** Returns the belt totals of the record store's `state`. */
+import {
+  applyChangeToTotals,
+  countBeltTotals,
+  fromStoredTotals,
+} from '../../functions/domain/belts';
+
+function addTotals(totals, otherTotals) {
+  return {
+    minutes: totals.minutes + otherTotals.minutes,
+    competitionCount: totals.competitionCount + otherTotals.competitionCount,
+    medalCount: totals.medalCount + otherTotals.medalCount,
+  };
+}
+
+function toChange({ collection, operation, record, base, cachedRecord, failure }) {
+  const before = cachedRecord ?? base;
+  if (operation === 'save') return { collection, before, after: record };
+  return { collection, before, after: failure ? before : null };
+}
+
+/**
+ * Returns the belt totals of the record store's `state`, as a new object. The profile's totals lag
+ * behind a write until its trigger has run, so they are used only while the history is downloading.
+ */
 export function selectBeltTotals(state) {
-  return state.beltTotals;
+  const { profile, outboxItems, uploadedItems } = state;
+  if (!state.isDownloadingHistory || !profile) {
+    return state.unloadedMonthTotals
+      .map(fromStoredTotals)
+      .reduce(addTotals, countBeltTotals(state));
+  }
+  const isAwaitingTrigger = ({ receipt }) => receipt.profileTime === profile.updatedAt;
+  return [...outboxItems, ...uploadedItems.filter(isAwaitingTrigger)]
+    .map(toChange)
+    .reduce(applyChangeToTotals, fromStoredTotals(profile.beltTotals));
 }

@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import { computeBeltStanding } from '../../functions/domain/belts';
 import { selectBeltTotals } from './beltTotals';
 import { useRecordState } from './useRecords';
@@ -5,6 +6,6 @@ import { useRecordState } from './useRecords';
 /** Returns the domain's belt standing, with the `startingBelt` and `totals` behind it. */
 export function useBeltStanding() {
   const startingBelt = useRecordState((state) => state.profile.startingBelt);
-  const totals = useRecordState(selectBeltTotals);
+  const totals = useRecordState(useShallow(selectBeltTotals));
   return { ...computeBeltStanding({ startingBelt, ...totals }), startingBelt, totals };
 }

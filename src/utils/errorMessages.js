@@ -37,11 +37,10 @@ const MESSAGES = {
   URIError: INCOMPLETE_LINK_MESSAGE,
 };
 
+/** Returns the message for the user. An error that has none is unexpected, and goes to the phone's log. */
 export function describeError(error) {
-  return (
-    MESSAGES[error.details?.reason] ??
-    MESSAGES[error.code] ??
-    MESSAGES[error.name] ??
-    'That didn’t work. Try again.'
-  );
+  const message = MESSAGES[error.details?.reason] ?? MESSAGES[error.code] ?? MESSAGES[error.name];
+  if (message) return message;
+  console.error('Unexpected error.', error, { cause: error.cause });
+  return 'That didn’t work. Try again.';
 }

@@ -1,43 +1,49 @@
 import { WELLNESS_ITEMS } from '../../functions/domain/constants';
 import { formatInjurySite } from '../../functions/domain/formatting';
-import { MEDAL_LABELS, PLACING_LABELS, WELLNESS_LABELS } from '../../functions/domain/labels';
+import { WELLNESS_LABELS } from '../../functions/domain/labels';
+import { findRecordType } from '../../functions/domain/records/recordTypes';
 import { formatDate } from './dateText';
-import { describeSessionSlot } from './sessionText';
+import { describeSessionSlot, getSessionTitle } from './sessionText';
 
-export const RECORD_NAMES = {
-  sessions: 'session',
-  injuries: 'injury',
-  competitions: 'competition',
-  checkIns: 'check-in',
-  coachNotes: 'note',
-  users: 'settings change',
+const SETTING_LABELS = {
+  displayName: 'Name',
+  theme: 'Theme',
+  timeZone: 'Time zone',
+  utcOffsetMin: 'Local time',
+  focusTargets: 'Weekly targets',
+  sports: 'Sports',
+  units: 'Units',
 };
 
-const SUMMARIZERS = {
+const TITLES = {
+  sessions: (session) => `${getSessionTitle(session)} · ${formatDate(session.localDate)}`,
+  injuries: (injury) => `${formatInjurySite(injury)} · ${formatDate(injury.onsetDate)}`,
+  competitions: (competition) => competition.name,
+  checkIns: (checkIn) => `Check-in · ${formatDate(checkIn.date)}`,
+  coachNotes: (note) => note.body,
+  users: (settings) => SETTING_LABELS[Object.keys(settings)[0]],
+};
+
+// A collection that is absent here is summarized by its title.
+const SUMMARIES = {
   sessions: (session) =>
     `${describeSessionSlot(session)} · RPE ${session.rpe} · ${formatDate(session.localDate)}`,
-  injuries: (injury) => `${formatInjurySite(injury)} · ${formatDate(injury.onsetDate)}`,
   competitions: (competition) => `${competition.name} · ${formatDate(competition.date)}`,
   checkIns: (checkIn) => `${formatDate(checkIn.date)} · ${formatScores(checkIn)}`,
-  coachNotes: (note) => note.body,
-  users: () => 'Name, theme, time zone or weekly targets',
 };
 
-function formatScores(checkIn) {
+export function getRecordName(collection) {
+  return findRecordType(collection)?.name ?? 'settings change';
+}
+
+export function formatScores(checkIn) {
   return WELLNESS_ITEMS.map((item) => `${WELLNESS_LABELS[item]} ${checkIn[item]}`).join(', ');
 }
 
+export function getRecordTitle(collection, record) {
+  return TITLES[collection](record);
+}
+
 export function summarizeRecord(collection, record) {
-  return SUMMARIZERS[collection](record);
-}
-
-export function describeFailedItems(items) {
-  const subject =
-    items.length === 1 ? `Your ${RECORD_NAMES[items[0].collection]}` : `${items.length} entries`;
-  return `${subject} didn’t sync`;
-}
-
-/** 'Gold · 4 won, 0 lost' */
-export function describeResult({ placing, wins, losses }) {
-  return `${MEDAL_LABELS[placing] ?? PLACING_LABELS[placing]} · ${wins} won, ${losses} lost`;
+  return (SUMMARIES[collection] ?? TITLES[collection])(record);
 }

@@ -61,7 +61,7 @@ test('a session saved offline survives a relaunch and syncs when NetInfo reconne
 
   setConnected(true);
 
-  await screen.findByLabelText('Synced');
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
   expect(await app.readServerSessions()).toHaveLength(1);
 });
 

@@ -35,9 +35,7 @@ test('1. Timer start', async ({ createAccount, openPhone }) => {
   await tapRpe(page, 6);
   await tapControls(page, 'Finish', 'Done', 'Log');
 
-  await expect(
-    findControl(page, 'Randori Synced Today 18:10 · 2 min · RPE 6 12 load'),
-  ).toBeVisible();
+  await expect(findControl(page, 'Randori Today 18:10 · 2 min · RPE 6 12 load')).toBeVisible();
 });
 
 test('2. Gym focus', async ({ createAccount, openPhone }) => {

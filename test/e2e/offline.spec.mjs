@@ -27,7 +27,7 @@ test('three taps on Finish and a Retry save one session', async ({
   await setWritesRejected(admin, athlete, true);
 
   await findControl(page, 'Finish').evaluate((button) => [1, 2, 3].forEach(() => button.click()));
-  await expect(findControl(page, 'Retry')).toBeVisible();
+  await expect(findControl(page.getByRole('alert'), 'Retry')).toBeVisible();
   await setWritesRejected(admin, athlete, false);
   await tapControls(page, 'Retry');
 
@@ -45,18 +45,18 @@ test('an offline save survives process death and syncs once', async ({
   readRecords,
 }) => {
   const athlete = await createAccount({
-    sessions: [{ localDate: '2025-06-02', judoType: 'newaza' }],
+    sessions: [{ localDate: '2025-06-02', kind: 'cardio' }],
   });
   const { page, goOffline, goOnline, relaunchApp } = await openPhone(athlete);
   await goOffline();
   await logPastSession(page, { durationMin: 40, rpe: 5 });
   await relaunchApp();
   await tapControls(page, 'Log');
-  await expect(findControl(page, /RPE/)).toHaveText([/Randori.*Pending/, /Newaza/]);
+  await expect(findControl(page, /RPE/)).toHaveText([/Randori.*Pending/, /Run/]);
 
   await goOnline();
 
-  await expect(findControl(page, /^Randori.*Synced/)).toBeVisible();
+  await expect(findControl(page, /^Randori (Today|Yesterday)/)).toBeVisible();
   expect(await readRecords('sessions', athlete)).toHaveLength(2);
 });
 
@@ -130,16 +130,21 @@ test.describe('two phones on one account', () => {
     }
   });
 
-  test('an offline edit of a deleted session can be saved as new', async ({ readRecords }) => {
+  test('an offline edit of a deleted session can be kept', async ({ readRecords }) => {
     await tapControls(secondPhone.page, 'Log', /^Randori/, 'Edit', '90 minutes', 'Save');
     await tapControls(firstPhone.page, 'Log', /^Randori/, 'Delete', 'Delete');
     await expect.poll(() => readRecords('sessions', athlete)).toEqual([]);
 
     await secondPhone.goOnline();
-    await tapControls(secondPhone.page, 'Retry or discard', 'Dismiss message', 'Save as new');
+    await tapControls(
+      secondPhone.page,
+      'Dismiss message',
+      'Choose a version',
+      /^This phone Keep it/,
+      'Save',
+    );
 
-    await expect(findHeading(secondPhone.page, 'All synced')).toBeVisible();
-    expect(await readRecords('sessions', athlete)).toMatchObject([{ durationMin: 90 }]);
+    await expect.poll(() => readRecords('sessions', athlete)).toMatchObject([{ durationMin: 90 }]);
   });
 });
 

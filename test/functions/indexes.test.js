@@ -51,7 +51,7 @@ async function runClientQueries() {
     syncQueries.buildPageQuery({ collectionName }, null, 1);
     await syncQueries.countUpdatedBetween({ collectionName }, 0, 1);
   }
-  await syncQueries.hasTombstoneOnServer({}, {});
+  await syncQueries.fetchMonth({}, '2025-06');
 }
 
 function listQueryCallSites() {

@@ -1,4 +1,4 @@
-import { deleteDoc, doc } from 'firebase/firestore';
+import { deleteDoc, doc, getDocFromServer } from 'firebase/firestore';
 import { getCheckInId } from '../../functions/domain/wellness.js';
 import {
   buildCheckIn,
@@ -88,4 +88,26 @@ test.each(['coachNotes', 'insights'])('only the server writes a tombstone for %s
 test("a tombstone cannot take another athlete's tombstone id", async () => {
   expect(await canSaveTombstone('sessions', 'absent', `${athleteId}_sessions_absent`)).toBe(true);
   expect(await canSaveTombstone('sessions', 'absent', 'other_sessions_absent')).toBe(false);
+});
+
+describe('an upload reads its missing documents first', () => {
+  const canGet = (reader, path) => isAllowed(getDocFromServer(doc(reader, path)));
+
+  test.each(['sessions', 'injuries', 'competitions', 'coachNotes'])(
+    'which in %s needs a sign-in',
+    async (name) => {
+      expect(await canGet(client, `${name}/absent`)).toBe(true);
+      expect(await canGet(getClient(null), `${name}/absent`)).toBe(false);
+    },
+  );
+
+  test("which does not reveal that another athlete's check-in is missing", async () => {
+    expect(await canGet(client, `checkIns/${getCheckInId(athleteId, DEFAULT_DATE)}`)).toBe(true);
+    expect(await canGet(client, `checkIns/${getCheckInId('other', DEFAULT_DATE)}`)).toBe(false);
+  });
+
+  test("which does not reveal that another athlete's tombstone is missing", async () => {
+    expect(await canGet(client, `deletions/${athleteId}_sessions_absent`)).toBe(true);
+    expect(await canGet(client, `deletions/${athleteId}2_sessions_absent`)).toBe(false);
+  });
 });

@@ -1,4 +1,5 @@
 import { computeBeltStanding } from '../../functions/domain/belts';
+import { selectBeltTotals } from '../../src/state/beltTotals';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildCompetition, buildHistory, buildSession, getPastDate } from './support/records';
 import { createAccount, setProfileMinutes, writeRecords } from './support/server';
@@ -20,14 +21,14 @@ beforeEach(async () => {
 function listPublishedMinutes(phone) {
   return phone.publishedStates
     .filter((state) => state.profile)
-    .map((state) => state.beltTotals.minutes)
+    .map((state) => selectBeltTotals(state).minutes)
     .filter((minutes, index, values) => minutes !== values[index - 1]);
 }
 
 test('at 95 points, logging 60 min, editing to 30 and deleting give 101, 98 and 95', async () => {
   const phone = await launchSyncedPhone(uid);
   const getStanding = () =>
-    computeBeltStanding({ startingBelt: 'white', ...phone.state.beltTotals });
+    computeBeltStanding({ startingBelt: 'white', ...selectBeltTotals(phone.state) });
   const id = phone.store.createId();
 
   await phone.store.saveRecord('sessions', buildSession(uid, { id, durationMin: 60 }));
@@ -55,7 +56,11 @@ test('a competition and its medal count offline', async () => {
   const phone = await launchSyncedPhone(uid);
   phone.goOffline();
   await phone.store.saveRecord('competitions', buildCompetition(uid, { placing: '1' }));
-  expect(phone.state.beltTotals).toEqual({ minutes: 950, competitionCount: 1, medalCount: 1 });
+  expect(selectBeltTotals(phone.state)).toEqual({
+    minutes: 950,
+    competitionCount: 1,
+    medalCount: 1,
+  });
 });
 
 test('the first frame counts unloaded months and a pending edit of an old session', async () => {

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '../../functions/domain/dates';
 import { sumBy } from '../../functions/domain/math';
+import { PAGE_SIZE } from '../../src/services/sync/download/listeners';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildHistory, buildSession, getPastDate } from './support/records';
 import { createAccount, deleteRecords, writeRecords } from './support/server';
@@ -46,7 +47,7 @@ describe('with 3,000 sessions imported under one timestamp', () => {
   });
 
   test('the listeners do not hold the history after the download', () => {
-    expect(listenedDocumentCount).toBeLessThan(300);
+    expect(listenedDocumentCount).toBeLessThan(PAGE_SIZE);
   });
 
   test('a relaunch costs at most 25 reads', async () => {
@@ -82,13 +83,15 @@ test('a download that is killed partway completes at the next launch', async () 
 
 test('uploads continue when they fill the page that is being listened to', async () => {
   const uid = await createAccount();
-  await writeRecords('sessions', buildHistory(uid, 198));
+  await writeRecords('sessions', buildHistory(uid, PAGE_SIZE - 2));
   const phone = await launchSyncedPhone(uid);
   for (const session of buildHistory(uid, 4)) {
     await phone.store.saveRecord('sessions', session);
     await phone.waitUntilSettled();
   }
-  expect(phone.state.sessions.filter(({ syncState }) => syncState === 'synced')).toHaveLength(202);
+  expect(phone.state.sessions.filter(({ syncState }) => syncState === 'synced')).toHaveLength(
+    PAGE_SIZE + 2,
+  );
 });
 
 test('a write that committed behind the cursor is found at the next launch', async () => {

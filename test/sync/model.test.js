@@ -1,23 +1,26 @@
 import * as fc from 'fast-check';
-import { COLLECTIONS, runEpisode } from './model/episode';
+import { runEpisode } from './model/episode';
 import * as faults from './model/faultOperations';
 import * as user from './model/userOperations';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const OPERATION_COUNT = Number(process.env.SYNC_OPERATION_COUNT ?? 400);
 const STEPS_PER_EPISODE = 100;
+// Consecutive steps share a collection, so that the phones often change the same record.
+const STEPS_PER_COLLECTION = 20;
 const CONCURRENT_EPISODE_COUNT = 4;
 const TIMEOUT_MS = 60_000 + OPERATION_COUNT * 500;
 
 const WEIGHTED_OPERATIONS = [
-  [user.createRecord, 5],
-  [user.editRecord, 7],
-  [user.deleteRecord, 3],
+  [user.createRecord, 3],
+  [user.editRecord, 12],
+  [user.openForm, 2],
+  [user.deleteRecord, 2],
   [user.saveInvalidRecord, 1],
   [user.resolveFailedItem, 2],
   [faults.waitForUploads, 3],
   [faults.recoverPhone, 4],
-  [faults.goOffline, 1],
+  [faults.goOffline, 3],
   [faults.fillDisk, 1],
   [faults.killBetweenWrites, 3],
   [faults.loseAcknowledgement, 2],
@@ -32,21 +35,27 @@ function generateEpisodes() {
   const stepArbitrary = fc.record({
     operation: fc.constantFrom(...operations),
     phoneIndex: fc.nat(1),
-    collection: fc.constantFrom('users', ...COLLECTIONS),
+    collection: fc.constantFrom('users', ...user.COLLECTIONS),
     choice: fc.nat(1000),
-    dayCount: fc.integer({ min: 1, max: 200 }),
+    variant: fc.nat(1000),
     writeCount: fc.nat(7),
   });
-  const steps = fc
-    .sample(stepArbitrary, { seed: SEED, numRuns: OPERATION_COUNT, unbiased: true })
-    .map((step, index) => ({ ...step, label: `step ${index}` }));
+  const samples = fc.sample(stepArbitrary, {
+    seed: SEED,
+    numRuns: OPERATION_COUNT,
+    unbiased: true,
+  });
+  const steps = samples.map((step, index) => ({
+    ...step,
+    collection: samples[index - (index % STEPS_PER_COLLECTION)].collection,
+  }));
   return Array.from({ length: Math.ceil(steps.length / STEPS_PER_EPISODE) }, (_, index) =>
     steps.slice(index * STEPS_PER_EPISODE, (index + 1) * STEPS_PER_EPISODE),
   );
 }
 
 test(
-  `two phones lose no confirmed change in ${OPERATION_COUNT} operations with seed ${SEED}`,
+  `two phones lose no confirmed change of any field in ${OPERATION_COUNT} operations with seed ${SEED}`,
   async () => {
     const episodes = generateEpisodes();
     const outcomeCounts = {};
@@ -59,9 +68,9 @@ test(
     }
     await Promise.all(Array.from({ length: CONCURRENT_EPISODE_COUNT }, runRemainingEpisodes));
 
-    process.stderr.write(`Outcomes of confirmed changes: ${JSON.stringify(outcomeCounts)}\n`);
-    expect(outcomeCounts.synced).toBeGreaterThan(0);
-    expect(outcomeCounts.pending).toBeUndefined();
+    process.stderr.write(`Outcomes of confirmed field changes: ${JSON.stringify(outcomeCounts)}\n`);
+    expect(outcomeCounts.onServer).toBeGreaterThan(0);
+    expect(outcomeCounts.lost).toBeUndefined();
   },
   TIMEOUT_MS,
 );

@@ -1,9 +1,11 @@
 import { formatCount } from '../../../functions/domain/formatting';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
+import { joinSentences } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
-import { useServices } from '../../state/ServicesContext';
+import { useIsOnline } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useServerAction } from '../../hooks/ui/useServerAction';
+import { selectUnsyncedCount } from '../../state/useSyncState';
 import Button from '../Button';
 
 const DELETE_CONFIRMATION = {
@@ -13,23 +15,36 @@ const DELETE_CONFIRMATION = {
   confirmLabel: 'Delete everything',
 };
 
+/** Returns the question to ask before signing out, or null if there is nothing to warn of. */
+function describeSignOut({ unsyncedCount, isOnline }) {
+  if (unsyncedCount === 0 && isOnline) return null;
+  return {
+    title:
+      unsyncedCount > 0
+        ? `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`
+        : 'Sign out while offline?',
+    message: joinSentences([
+      unsyncedCount > 0 &&
+        'Anything unsynced or still running stays on this phone, for your account only, until you next sign in here.',
+      !isOnline && 'You can’t sign in again, or log anything, until you have a connection.',
+    ]),
+    confirmLabel: 'Sign out',
+  };
+}
+
 export function SignOutButton({ variant = 'outline' }) {
-  const { auth } = useServices();
   const { records, live } = useAccount();
   const { confirmAction } = useFeedback();
-  const [signOut, isSigningOut] = useAsyncAction(auth.signOut);
+  const isOnline = useIsOnline();
+  const [signOut, isSigningOut] = useAsyncAction(useAccountManager().signOut);
 
   async function confirmSignOut() {
-    const unsyncedCount = records.getState().outboxItems.length + (live.getValue().session ? 1 : 0);
-    const canSignOut =
-      unsyncedCount === 0 ||
-      (await confirmAction({
-        title: `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`,
-        message:
-          'Anything unsynced or still running stays on this phone, for your account only, until you next sign in here.',
-        confirmLabel: 'Sign out',
-      }));
-    if (canSignOut) await signOut();
+    const state = records.getState();
+    const confirmation = describeSignOut({
+      unsyncedCount: selectUnsyncedCount(state) + (live.getValue().session ? 1 : 0),
+      isOnline: isOnline && !state.isUnreachable,
+    });
+    if (!confirmation || (await confirmAction(confirmation))) await signOut();
   }
 
   return (

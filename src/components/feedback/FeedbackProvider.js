@@ -1,5 +1,6 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useAccountManager } from '../../state/AccountContext';
 import { FeedbackContext } from '../../state/FeedbackContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import Dialog from './Dialog';
@@ -12,7 +13,19 @@ function FeedbackProvider({ children }) {
   const dialog = dialogQueue[0];
   const dialogCountRef = useRef(0);
   const closeToast = useCallback(() => setToast(null), []);
+  const accountManager = useAccountManager();
   useAnnouncement(toast?.message);
+
+  // A toast or a dialog must not show one account's data, or act on it, after its sign-out.
+  useEffect(
+    () =>
+      accountManager.subscribe(({ account }, previousState) => {
+        if (!previousState.account || account === previousState.account) return;
+        setToast(null);
+        setDialogQueue([]);
+      }),
+    [accountManager],
+  );
 
   const feedback = useMemo(() => {
     function showDialog(content) {

@@ -1,10 +1,12 @@
 import { useIsOnline } from '../../state/ServicesContext';
+import { useIsUnreachable } from '../../state/useSyncState';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 
 /** Stands in for content that has to come from the server: offline, failed or still loading. */
 function LoadingState({ error, onRetry }) {
   const isOnline = useIsOnline();
+  const isUnreachable = useIsUnreachable();
   if (error) {
     return (
       <EmptyState
@@ -22,6 +24,15 @@ function LoadingState({ error, onRetry }) {
         icon="cloud-offline-outline"
         title="You’re offline"
         message="This loads as soon as you have a connection."
+      />
+    );
+  }
+  if (isUnreachable) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Can’t reach Matside"
+        message="This loads as soon as it answers."
       />
     );
   }

@@ -13,14 +13,12 @@ import Text from '../Text';
 function FocusTargetCard({ focus }) {
   const saveSettings = useSaveSettings();
   const status = useFocusStatuses()[focus];
-  const { [focus]: target = 0, ...otherTargets } = useUser().focusTargets;
+  const target = useUser().focusTargets[focus] ?? 0;
   const targetText = target === 0 ? 'No target' : formatCount(target, 'session');
   useAnnouncement(targetText);
 
   function saveTarget(nextTarget) {
-    saveSettings({
-      focusTargets: nextTarget === 0 ? otherTargets : { ...otherTargets, [focus]: nextTarget },
-    });
+    saveSettings({ focusTargets: { [focus]: nextTarget === 0 ? null : nextTarget } });
   }
 
   return (

@@ -8,7 +8,7 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 /** `role` is 'radio' or 'checkbox'. */
-function OptionTile({ role, label, description, leading, isSelected, onPress }) {
+function OptionTile({ role, caption, label, description, leading, isSelected, onPress }) {
   const styles = useStyles(createStyles);
 
   function handlePress() {
@@ -25,6 +25,7 @@ function OptionTile({ role, label, description, leading, isSelected, onPress }) 
     >
       {leading}
       <View style={styles.text}>
+        {caption && <Caption>{caption}</Caption>}
         <Text variant="bodyStrong">{label}</Text>
         {description && <Caption>{description}</Caption>}
       </View>

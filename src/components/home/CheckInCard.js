@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../state/ClockContext';
 import { useRecordState } from '../../state/useRecords';
 import ListRow from '../ListRow';
+import RecordRow from '../sync/RecordRow';
 import SyncBadge from '../sync/SyncBadge';
 
 /** Asks for today's check-in. Once there is one, it shows its sync state and opens it for editing. */
@@ -21,7 +22,8 @@ function CheckInCard() {
       />
     );
   return (
-    <ListRow
+    <RecordRow
+      record={checkIn}
       icon="heart"
       title="Checked in today"
       badge={<SyncBadge syncState={checkIn.syncState} />}

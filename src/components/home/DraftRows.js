@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { removeFormDraft, useFormDrafts } from '../../state/formDrafts';
-import { RECORD_NAMES } from '../../utils/recordText';
+import { getRecordName } from '../../utils/recordText';
 import ActionRow from '../ActionRow';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -12,7 +12,7 @@ function DraftRow({ draft }) {
   const navigation = useNavigation();
   const { preferences } = useAccount();
   const { confirmAction } = useFeedback();
-  const recordName = RECORD_NAMES[draft.collection];
+  const recordName = getRecordName(draft.collection);
 
   async function confirmDiscard() {
     const isConfirmed = await confirmAction({

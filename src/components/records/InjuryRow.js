@@ -3,8 +3,7 @@ import { INJURY_STATUS_LABELS, SEVERITY_LABELS } from '../../../functions/domain
 import { formatDate } from '../../utils/dateText';
 import Caption from '../Caption';
 import Icon from '../Icon';
-import ListRow from '../ListRow';
-import SyncBadge from '../sync/SyncBadge';
+import RecordRow from '../sync/RecordRow';
 import Text from '../Text';
 
 const STATUS_TONES = { active: 'bad', recovering: 'caution', healed: 'good' };
@@ -18,11 +17,11 @@ function describeDates({ onsetDate, expectedReturn, healedDate }) {
 function InjuryRow({ injury, onOpen }) {
   const tone = STATUS_TONES[injury.status];
   return (
-    <ListRow
+    <RecordRow
       leading={<Icon name="bandage" size={26} tone={tone} />}
       title={`${formatInjurySite(injury)} · ${SEVERITY_LABELS[injury.severity]}`}
       subtitle={describeDates(injury)}
-      badge={<SyncBadge syncState={injury.syncState} />}
+      record={injury}
       onPress={onOpen && (() => onOpen(injury.id))}
     >
       {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
@@ -30,7 +29,7 @@ function InjuryRow({ injury, onOpen }) {
       <Text variant="captionStrong" tone={tone}>
         {INJURY_STATUS_LABELS[injury.status]}
       </Text>
-    </ListRow>
+    </RecordRow>
   );
 }
 

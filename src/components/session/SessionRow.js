@@ -10,9 +10,8 @@ import { formatDistance } from '../../utils/distanceText';
 import { formatStartTime, getSessionTitle } from '../../utils/sessionText';
 import Caption from '../Caption';
 import FocusLabels from '../focus/FocusLabels';
-import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
-import SyncBadge from '../sync/SyncBadge';
+import RecordRow from '../sync/RecordRow';
 import Text from '../Text';
 import KindIcon from './KindIcon';
 import NotePreview from './NotePreview';
@@ -37,11 +36,11 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   );
 
   return (
-    <ListRow
+    <RecordRow
       leading={<KindIcon kind={session.kind} />}
       title={formatRowTitle(session, units)}
       subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)}${separator}${durationMin} min · RPE ${rpe}`}
-      badge={<SyncBadge syncState={session.syncState} />}
+      record={session}
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}
     >
@@ -54,7 +53,7 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
         )}
       </View>
       <NotePreview notes={session.notes} coachNotes={coachNotes} searchText={searchText} />
-    </ListRow>
+    </RecordRow>
   );
 }
 

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import Icon from '../Icon';
+import { useIsUnreachable } from '../../state/useSyncState';
 import StatusLabel from '../StatusLabel';
 
 const SYNC_STATES = {
@@ -23,21 +22,26 @@ const SYNC_STATES = {
   },
 };
 
-/** Renders nothing without a `syncState`, as for the records that a coach reads. */
-function SyncBadge({ syncState, hasDetail }) {
-  if (!syncState) return null;
+const UNREACHABLE_DETAIL = 'Can’t reach Matside. It’s safe on this phone.';
+
+/** The sync state as a sentence. */
+export function SyncDetail({ syncState }) {
   const { icon, tone, label, detail } = SYNC_STATES[syncState];
-  // Nearly every row of a list is synced, so that state is only an icon.
-  if (syncState === 'synced' && !hasDetail) {
-    return (
-      <View collapsable={false} role="img" aria-label={label}>
-        <Icon name={icon} size={15} tone={tone} />
-      </View>
-    );
-  }
+  const isStalled = useIsUnreachable() && syncState === 'pending';
   return (
     <StatusLabel icon={icon} tone={tone}>
-      {hasDetail ? `${label}. ${detail}` : label}
+      {`${label}. ${isStalled ? UNREACHABLE_DETAIL : detail}`}
+    </StatusLabel>
+  );
+}
+
+/** Renders nothing without a `syncState`, as for the records that a coach reads. */
+function SyncBadge({ syncState }) {
+  if (!syncState) return null;
+  const { icon, tone, label } = SYNC_STATES[syncState];
+  return (
+    <StatusLabel icon={icon} tone={tone}>
+      {label}
     </StatusLabel>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
+import { useOpenRemedy } from '../../hooks/ui/useOpenRemedy';
 import { useAccount } from '../../state/AccountContext';
 import { useIsOnline } from '../../state/ServicesContext';
 import {
@@ -8,18 +9,22 @@ import {
   useRecordState,
   useSyncError,
 } from '../../state/useRecords';
-import { describeFailedItems } from '../../utils/recordText';
+import { useIsUnreachable } from '../../state/useSyncState';
+import { describeFailedItems, describeUnreadableItems } from '../../utils/failureText';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
 
-/** The first that applies of: failed items, offline, a sync error and the first download. */
+/** The first that applies of: failed or unreadable items, no connection, an error, the first download. */
 function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this phone.' }) {
   const navigation = useNavigation();
   const { records } = useAccount();
   const isOnline = useIsOnline();
   const isDownloadingHistory = useIsDownloadingHistory();
   const failedItems = useRecordState(useShallow(selectFailedItems));
+  const unreadableItemCount = useRecordState((state) => state.unreadableItemCount);
+  const isUnreachable = useIsUnreachable();
+  const openRemedy = useOpenRemedy();
   const syncError = useSyncError();
   const alertIcon = <Icon name="alert-circle" tone="bad" />;
 
@@ -30,6 +35,17 @@ function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this ph
         leading={alertIcon}
         title={describeFailedItems(failedItems)}
         subtitle="Kept on this phone. Tap to sort it out."
+        onPress={() => openRemedy(failedItems.length === 1 ? failedItems[0].id : null)}
+      />
+    );
+  }
+  if (unreadableItemCount > 0) {
+    return (
+      <ListRow
+        isInvalid
+        leading={alertIcon}
+        title={describeUnreadableItems(unreadableItemCount)}
+        subtitle="The rest of your log is fine."
         onPress={() => navigation.navigate('Outbox')}
       />
     );
@@ -40,6 +56,16 @@ function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this ph
       : offlineMessage;
     return <StatusLabel icon="cloud-offline-outline">{message}</StatusLabel>;
   }
+  if (syncError?.code === 'storage') {
+    return (
+      <ListRow
+        isInvalid
+        leading={alertIcon}
+        title="This phone’s storage is full"
+        subtitle="Free some space to keep logging."
+      />
+    );
+  }
   if (syncError) {
     return (
       <ListRow
@@ -49,6 +75,13 @@ function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this ph
         subtitle="Tap to try syncing again."
         onPress={records.retrySync}
       />
+    );
+  }
+  if (isUnreachable) {
+    return (
+      <StatusLabel icon="cloud-offline-outline">
+        Can’t reach Matside. What you log is safe on this phone.
+      </StatusLabel>
     );
   }
   if (isDownloadingHistory) {

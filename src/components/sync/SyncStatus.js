@@ -1,23 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useFailedItem } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
-import Button from '../Button';
-import SyncBadge from './SyncBadge';
+import Card from '../Card';
+import FailedItemActions from './FailedItemActions';
+import { SyncDetail } from './SyncBadge';
 
-/** The sync state of the record that a screen shows. */
+/** The sync state of the record that a screen shows, with the remedy if it failed. */
 function SyncStatus({ record }) {
-  const navigation = useNavigation();
+  const failedItem = useFailedItem(record.id);
+  if (!failedItem) {
+    return (
+      <View style={layout.centeredStack}>
+        <SyncDetail syncState={record.syncState} />
+      </View>
+    );
+  }
   return (
-    <View style={layout.centeredStack}>
-      <SyncBadge syncState={record.syncState} hasDetail />
-      {record.syncState === 'failed' && (
-        <Button
-          variant="compact"
-          label="Retry or discard"
-          onPress={() => navigation.navigate('Outbox')}
-        />
-      )}
-    </View>
+    <Card isInvalid>
+      <SyncDetail syncState="failed" />
+      <FailedItemActions item={failedItem} />
+    </Card>
   );
 }
 

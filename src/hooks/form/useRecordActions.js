@@ -6,7 +6,7 @@ import {
   joinSentences,
   previewBelts,
 } from '../../state/changeWarnings';
-import { RECORD_NAMES } from '../../utils/recordText';
+import { getRecordName } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { removeFormDraft } from '../../state/formDrafts';
@@ -64,7 +64,7 @@ export function useRecordActions(collection) {
   async function deleteRecord(record) {
     const change = { collection, before: record, after: null };
     const isConfirmed = await confirmAction({
-      title: `Delete this ${RECORD_NAMES[collection]}?`,
+      title: `Delete this ${getRecordName(collection)}?`,
       message: joinSentences([describeDemotion(records.getState(), change), 'You can’t undo it.']),
       confirmLabel: 'Delete',
     });

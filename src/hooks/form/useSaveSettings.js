@@ -1,4 +1,4 @@
-import { STORAGE_MESSAGE } from '../../utils/errorMessages';
+import { describeError } from '../../utils/errorMessages';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 
@@ -7,5 +7,7 @@ export function useSaveSettings() {
   const { records } = useAccount();
   const { showToast } = useFeedback();
   return (patch) =>
-    records.saveSettings(patch).catch(() => showToast({ message: STORAGE_MESSAGE, tone: 'bad' }));
+    records
+      .saveSettings(patch)
+      .catch((error) => showToast({ message: describeError(error), tone: 'bad' }));
 }

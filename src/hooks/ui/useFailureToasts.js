@@ -1,37 +1,38 @@
-import { useEffect } from 'react';
-import { describeError, STORAGE_MESSAGE } from '../../utils/errorMessages';
-import { describeFailedItems } from '../../utils/recordText';
+import { useEffect, useEffectEvent } from 'react';
+import { STORAGE_MESSAGE } from '../../utils/errorMessages';
+import { describeFailedItems } from '../../utils/failureText';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { selectFailedItems } from '../../state/useRecords';
+import { useAsyncAction } from './useAsyncAction';
+import { useOpenRemedy } from './useOpenRemedy';
+
+// These failures need a choice or a correction, and would only fail again on a retry.
+const REVIEW_REASONS = ['conflict', 'future-date', 'invalid'];
 
 /** Shows a toast when the server rejects an outbox item, or a local store cannot be written. */
 export function useFailureToasts() {
   const { records, live, preferences } = useAccount();
   const { device } = useAccountManager();
   const { showToast } = useFeedback();
+  const openRemedy = useOpenRemedy();
+  const [retryItems] = useAsyncAction((items) =>
+    Promise.all(items.map(({ key }) => records.retryItem(key))),
+  );
 
-  useEffect(() => {
-    function retryItems(items) {
-      Promise.all(items.map(({ key }) => records.retryItem(key))).catch((error) =>
-        showToast({ message: describeError(error), tone: 'bad' }),
-      );
-    }
+  const announceFailures = useEffectEvent((state, previousState) => {
+    const items = selectFailedItems(state);
+    if (items.length <= selectFailedItems(previousState).length) return;
+    const action = items.every(({ failure }) => !REVIEW_REASONS.includes(failure.reason))
+      ? { label: 'Retry', onPress: () => retryItems(items) }
+      : { label: 'Review', onPress: () => openRemedy(items.length === 1 ? items[0].id : null) };
+    showToast({ message: `${describeFailedItems(items)}. Nothing is lost.`, tone: 'bad', action });
+  });
 
-    return records.subscribe((state, previousState) => {
-      const failedItems = selectFailedItems(state);
-      if (failedItems.length <= selectFailedItems(previousState).length) return;
-      const retryableItems = failedItems.filter((item) => item.failure !== 'deleted');
-      showToast({
-        message: `${describeFailedItems(failedItems)}. Nothing is lost.`,
-        tone: 'bad',
-        action: retryableItems.length > 0 && {
-          label: 'Retry',
-          onPress: () => retryItems(retryableItems),
-        },
-      });
-    });
-  }, [records, showToast]);
+  useEffect(
+    () => records.subscribe((state, previousState) => announceFailures(state, previousState)),
+    [records],
+  );
 
   useEffect(() => {
     const unsubscribers = [device, live, preferences].map((store) =>

@@ -10,12 +10,13 @@ import Overline from '../../components/Overline';
 import RemindersRow from '../../components/reminders/RemindersRow';
 import Screen from '../../components/screen/Screen';
 import { useProfile, useRecordState, useUser } from '../../state/useRecords';
+import { selectUnsyncedCount } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
 
 function AccountSettingsScreen({ navigation }) {
   const user = useUser();
   const profile = useProfile();
-  const unsyncedCount = useRecordState((state) => state.outboxItems.length);
+  const unsyncedCount = useRecordState(selectUnsyncedCount);
   const syncSummary =
     unsyncedCount === 0
       ? 'Everything is synced'

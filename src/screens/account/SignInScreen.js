@@ -4,6 +4,7 @@ import { parseEmail } from '../../../functions/domain/parsing';
 import { combineResults } from '../../../functions/domain/validation';
 import EmailField from '../../components/account/EmailField';
 import PasswordField from '../../components/account/PasswordField';
+import RetainedEntries from '../../components/account/RetainedEntries';
 import Wordmark from '../../components/account/Wordmark';
 import Button from '../../components/Button';
 import FormFooter from '../../components/form/FormFooter';
@@ -32,6 +33,7 @@ function SignInScreen({ navigation }) {
   return (
     <Screen>
       <Wordmark />
+      <RetainedEntries />
       <EmailField
         returnKeyType="next"
         submitBehavior="submit"

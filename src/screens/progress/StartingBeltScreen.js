@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import { computeBeltStanding } from '../../../functions/domain/belts';
 import { formatCount } from '../../../functions/domain/formatting';
 import StartingBeltField from '../../components/belt/StartingBeltField';
@@ -13,7 +14,7 @@ import { useScreenForm } from '../../hooks/form/useScreenForm';
 function StartingBeltScreen() {
   const { api } = useServices();
   const profile = useProfile();
-  const totals = useRecordState(selectBeltTotals);
+  const totals = useRecordState(useShallow(selectBeltTotals));
   const form = useScreenForm({
     initialValues: { startingBelt: profile?.startingBelt ?? 'white' },
     validate: (values) => ({ value: values }),

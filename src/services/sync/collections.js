@@ -1,33 +1,24 @@
 import { toDateAtOffset, toMonth } from '../../../functions/domain/dates';
+import { compareValues } from '../../../functions/domain/math';
+import { RECORD_TYPES } from '../../../functions/domain/records/recordTypes';
 
 export const USERS = 'users';
 export const DELETIONS = 'deletions';
 
-// The first field is a date or an instant, and also selects the record's cache month.
 const SORT_FIELDS = {
-  sessions: ['localDate', 'startedAt', 'id'],
-  injuries: ['onsetDate', 'id'],
-  competitions: ['date', 'id'],
-  checkIns: ['date', 'id'],
-  coachNotes: ['createdAt', 'id'],
-  insights: ['weekStart', 'id'],
-  [DELETIONS]: ['updatedAt', 'id'],
+  ...Object.fromEntries(RECORD_TYPES.map(({ collection, sortFields }) => [collection, sortFields])),
+  [DELETIONS]: ['updatedAt'],
 };
 
 export const SYNCED_COLLECTIONS = Object.keys(SORT_FIELDS);
-export const RECORD_COLLECTIONS = SYNCED_COLLECTIONS.filter((name) => name !== DELETIONS);
 
-/** True if the rules refuse to recreate a deleted id of `collection`. */
-export function isDeletionFinal(collection) {
-  return ['sessions', 'injuries', 'competitions'].includes(collection);
+/** The first field is a date or an instant, and also selects the record's cache month. */
+export function getSortFields(collection) {
+  return SORT_FIELDS[collection];
 }
 
 export function mapCollections(collections, getValue) {
   return Object.fromEntries(collections.map((collection) => [collection, getValue(collection)]));
-}
-
-export function getRecordPath(collection, id) {
-  return `${collection}/${id}`;
 }
 
 export function getTombstoneId(uid, collection, id) {
@@ -47,7 +38,6 @@ export function getRecordMonth(collection, record) {
 }
 
 export function compareNewestFirst(collection, record, otherRecord) {
-  const field = SORT_FIELDS[collection].find((name) => record[name] !== otherRecord[name]);
-  if (!field) return 0;
-  return record[field] > otherRecord[field] ? -1 : 1;
+  const field = SORT_FIELDS[collection].find((name) => record[name] !== otherRecord[name]) ?? 'id';
+  return compareValues(otherRecord[field], record[field]);
 }

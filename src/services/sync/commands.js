@@ -1,89 +1,101 @@
+import isDeepEqual from 'fast-deep-equal';
 import { collection as getCollectionReference, doc } from 'firebase/firestore';
+import { applyRecordDefaults, findRecordType } from '../../../functions/domain/records/recordTypes';
+import { listChangedUnits, pickUnits } from '../../domain/recordMerge';
 import { isStorableRecord, USERS } from './collections';
 import { toContent } from './documents';
-import { getCachedContent } from './itemCache';
-
-function throwStorageError(cause) {
-  const error = new Error(`Outbox write failed: ${cause.message}`, { cause });
-  throw Object.assign(error, { code: 'storage' });
-}
+import { getLocalVersion } from './outboxItem';
+import { pickChangedSettings } from './settings';
+import { getOutboxName } from './storage/storageKeys';
 
 /** The store's write methods. Each changes only the outbox, so none waits on the network. */
-export function createCommands({ db, uid, cache, outbox, view, waitUntilLoaded }) {
-  function createId() {
-    return doc(getCollectionReference(db, 'sessions')).id;
+export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
+  const createId = () => doc(getCollectionReference(db, USERS)).id;
+  const createRevision = (changes) => ({ writeId: createId(), changes });
+  const getCurrentVersion = (collection, id) => toContent(view.getVisibleRecord(collection, id));
+
+  /** Returns the item that the next revision of a record or a setting is added to. */
+  function getOpenItem(collection, id, base) {
+    const item = outbox.findItem(collection, id);
+    if (item && !item.receipt) return item;
+    const key = item?.key ?? getOutboxName(collection, id, createId());
+    return { key, collection, id, base, revisions: [] };
   }
 
-  function addChanges(changes) {
-    const items = changes.map((change) => ({ ...change, base: getCachedContent(cache, change) }));
-    return outbox.addChanges(items).catch(throwStorageError);
+  function addRevision(item, changes) {
+    return { ...item, revisions: [...item.revisions, createRevision(changes)], failure: null };
   }
 
-  function findItem(key) {
-    return outbox.listItems().find((item) => item.key === key);
-  }
-
-  async function saveRecord(collection, fields) {
-    const record = toContent({ ...fields, athleteId: fields.athleteId ?? uid });
-    if (!isStorableRecord(collection, record)) {
-      throw new TypeError(`Cannot save ${collection}/${record.id}: invalid collection, id or date`);
+  function planSave(collection, fields, viewedRecord) {
+    const { id, athleteId = uid } = fields;
+    const current = getCurrentVersion(collection, id);
+    const viewed = viewedRecord === undefined ? current : toContent(viewedRecord);
+    const version = applyRecordDefaults(collection, { ...viewed, ...fields });
+    if (!isStorableRecord(collection, version)) {
+      throw new TypeError(`Cannot save ${collection}/${id}: invalid collection, id or date`);
     }
-    await waitUntilLoaded();
-    await addChanges([{ collection, id: record.id, operation: 'save', record }]);
+    const units = listChangedUnits(findRecordType(collection), viewed, version);
+    if (units.length === 0) return [];
+
+    const changes = pickUnits(version, units);
+    const item = getOpenItem(collection, id, viewed);
+    const isCreation = getLocalVersion(item) === null;
+    return [addRevision(item, isCreation ? { ...viewed, id, athleteId, ...changes } : changes)];
   }
 
-  /** Does nothing if the record is not visible, as on a repeated tap. */
-  async function deleteRecord(collection, id) {
-    await waitUntilLoaded();
-    const record = view.getVisibleRecord(collection, id);
-    if (!record) return;
-    await addChanges([{ collection, id, operation: 'delete', record: toContent(record) }]);
+  function planDelete(collection, id, viewedRecord) {
+    const current = getCurrentVersion(collection, id);
+    if (!current) return [];
+    return [addRevision(getOpenItem(collection, id, toContent(viewedRecord) ?? current), null)];
   }
 
-  /** Each field is its own item, so it neither overwrites nor blocks another setting. */
-  async function saveSettings(patch) {
-    await waitUntilLoaded();
-    await addChanges(
-      Object.entries(toContent(patch)).map(([field, value]) => ({
-        collection: USERS,
-        id: field,
-        operation: 'save',
-        record: { [field]: value },
-      })),
+  function planSettings(settings) {
+    return Object.entries(pickChangedSettings(view.getVisibleUser(), settings)).map(
+      ([field, value]) => addRevision(getOpenItem(USERS, field, null), { [field]: value }),
     );
   }
 
-  async function retryItem(key) {
-    const item = findItem(key);
-    if (item?.failure)
-      await outbox.updateItem(item, { wasSent: false, failure: null }).catch(throwStorageError);
+  function planResolution({ key, collection, id }, { remote, version }) {
+    const needsNewId = version && !remote && findRecordType(collection).isDeletionFinal;
+    const recordId = needsNewId ? createId() : id;
+    const item = { key, collection, id: recordId, base: remote, revisions: [] };
+    return addRevision(item, version && { ...version, id: recordId });
+  }
+
+  async function writeItems(planItems) {
+    await waitUntilLoaded();
+    await outbox.writeItems(planItems);
+  }
+
+  /** Does nothing if the item `key` is no longer failed, as on a repeated tap. */
+  function replaceFailedItem(key, planItem) {
+    return writeItems(() => {
+      const item = outbox.getItem(key);
+      return item?.failure ? [planItem(item)] : [];
+    });
   }
 
   async function discardItem(key) {
-    const item = findItem(key);
-    if (item?.failure) await outbox.removeItem(item).catch(throwStorageError);
+    const item = outbox.getItem(key);
+    if (item?.failure) await outbox.removeItems([item]);
   }
 
-  /** The item keeps its key, so one disk write both adds the copy and removes the original. */
-  async function saveItemAsNew(key) {
-    const item = findItem(key);
-    if (item?.failure) {
-      const id = createId();
-      const record = { ...item.record, id };
-      await outbox
-        .updateItem(item, { id, record, base: null, wasSent: false, failure: null })
-        .catch(throwStorageError);
-    }
-    return findItem(key)?.id;
+  /** `version` is the chosen record, or null to delete it. `remote` is the one that was in view. */
+  function resolveConflict(key, { remote, version }) {
+    if (isDeepEqual(version, remote)) return discardItem(key);
+    return replaceFailedItem(key, (item) => planResolution(item, { remote, version }));
   }
 
   return {
     createId,
-    saveRecord,
-    deleteRecord,
-    saveSettings,
-    retryItem,
+    saveRecord: (collection, fields, viewedRecord) =>
+      writeItems(() => planSave(collection, fields, viewedRecord)),
+    deleteRecord: (collection, id, viewedRecord) =>
+      writeItems(() => planDelete(collection, id, viewedRecord)),
+    saveSettings: (settings) => writeItems(() => planSettings(settings)),
+    resolveConflict,
+    retryItem: (key) => replaceFailedItem(key, (item) => ({ ...item, failure: null })),
     discardItem,
-    saveItemAsNew,
+    discardUnreadableItems: outbox.removeUnreadableItems,
   };
 }

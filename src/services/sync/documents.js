@@ -1,7 +1,5 @@
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
-import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes';
-
-const INSTANT_FIELDS = ['startedAt', 'createdAt'];
+import { applyRecordDefaults, isInstantField } from '../../../functions/domain/records/recordTypes';
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(
@@ -9,21 +7,28 @@ function mapValues(object, mapValue) {
   );
 }
 
-/** Returns the plain record of a document snapshot: with `id`, and instants in epoch ms. */
-export function toRecord(snapshot) {
-  const record = mapValues({ ...snapshot.data(), id: snapshot.id }, (value) =>
+/** Returns the fields of a document snapshot, with `id`, and with instants in epoch ms. */
+export function toStoredFields(snapshot) {
+  const { writeIds, ...fields } = snapshot.data();
+  return mapValues({ ...fields, id: snapshot.id }, (value) =>
     value instanceof Timestamp ? Math.floor(value.toMillis()) : value,
   );
-  return applyRecordDefaults(snapshot.ref.parent.id, record);
 }
 
-/** Returns a record without its sync metadata, and with null for undefined, which Firestore refuses. */
-export function toContent({ syncState, updatedAt, ...fields }) {
-  return mapValues(fields, (value) => value ?? null);
+export function toRecord(snapshot) {
+  return applyRecordDefaults(snapshot.ref.parent.id, toStoredFields(snapshot));
 }
 
-export function toDocument({ id, ...fields }) {
-  return mapValues({ ...fields, updatedAt: serverTimestamp() }, (value, field) =>
-    INSTANT_FIELDS.includes(field) ? Timestamp.fromMillis(value) : value,
+/** Returns `record` without its sync metadata, or null for no record. */
+export function toContent(record) {
+  if (!record) return null;
+  const { syncState, updatedAt, ...content } = record;
+  return content;
+}
+
+export function toDocument(collection, { id, ...fields }) {
+  const document = mapValues(fields, (value, field) =>
+    value !== null && isInstantField(collection, field) ? Timestamp.fromMillis(value) : value,
   );
+  return { ...document, updatedAt: serverTimestamp() };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { createCommands } from './commands';
 import { createAccountStorage } from './storage/accountStorage';
 import { createCache } from './storage/cache';
-import { createCommands } from './commands';
 import { loadOlderMonths, loadRecentData } from './storage/loading';
 import { createOutbox } from './storage/outbox';
 import { OUTBOX_PREFIX } from './storage/storageKeys';
@@ -14,18 +14,23 @@ const INITIAL_STATE = {
   isCacheLoaded: false,
   isHistoryComplete: false,
   isDownloadingHistory: false,
+  isUnreachable: false,
   loadError: null,
   syncError: null,
 };
 
-/** Opens the offline store of account `uid`. docs/sync.md describes its state and methods. */
-export function createRecordStore({ uid, db, storage, network }) {
+/**
+ * Opens the offline store of account `uid`. docs/sync.md describes its state and methods.
+ * `countMonthTotals(recordsByCollection)` gives what screens need of a month before it has loaded.
+ */
+export function createRecordStore({ uid, db, storage, network, countMonthTotals }) {
   const { setState, ...store } = createStore(() => INITIAL_STATE);
   const accountStorage = createAccountStorage(storage, uid);
   const outbox = createOutbox({ accountStorage, onChange: handleOutboxChange });
   const cache = createCache({
     uid,
     accountStorage,
+    countMonthTotals,
     onRecordChange: (change) => view.invalidateRecord(change),
   });
   const view = createView({ cache, outbox });
@@ -37,8 +42,8 @@ export function createRecordStore({ uid, db, storage, network }) {
     if (isClosed) return;
     const previous = store.getState();
     const next = { ...previous, ...view.refreshState(previous), ...patch };
-    next.isHistoryComplete = next.isCacheLoaded && cache.getIndex().isDownloaded;
-    next.isDownloadingHistory = next.isLoaded && !cache.getIndex().isDownloaded;
+    next.isHistoryComplete = next.isCacheLoaded && cache.hasWholeHistory();
+    next.isDownloadingHistory = next.isLoaded && !cache.hasWholeHistory();
     if (Object.keys(next).some((field) => next[field] !== previous[field])) setState(next);
   }
 
@@ -54,30 +59,27 @@ export function createRecordStore({ uid, db, storage, network }) {
     publishState({ isLoaded: true, isCacheLoaded: cache.listUnloadedMonths().length === 0 });
   }
 
-  function startSync() {
-    const onErrorChange = (syncError) => publishState({ syncError });
-    const callbacks = { onCacheChange: publishState, onErrorChange };
-    syncEngine = startSyncEngine({ db, uid, network, cache, outbox, ...callbacks });
-  }
-
   async function openStore() {
     try {
       if (!store.getState().isLoaded) recentDataLoad = loadFirstFrame();
       await recentDataLoad;
       await loadOlderMonths(cache);
       publishState({ isCacheLoaded: true });
-      if (!isClosed) startSync();
+      if (isClosed) return;
+      syncEngine = startSyncEngine({ db, uid, network, cache, outbox, onChange: publishState });
     } catch (loadError) {
+      if (!isClosed) console.warn(`Failed to load the records of uid ${uid}.`, loadError);
       publishState({ loadError });
     }
   }
 
   function retrySync() {
     if (isClosed) return;
-    const { loadError } = store.getState();
-    publishState({ loadError: null, syncError: null });
-    if (loadError) openStore();
-    else syncEngine?.restartSync();
+    if (store.getState().loadError) {
+      publishState({ loadError: null });
+      openStore();
+    }
+    syncEngine?.retrySync();
   }
 
   function closeStore() {
@@ -86,12 +88,11 @@ export function createRecordStore({ uid, db, storage, network }) {
     accountStorage.close();
   }
 
-  /** Removes the account's keys, except the outbox and `keptNames`. */
+  /** Removes the account's keys, except the unsynced items and `keptNames`. */
   function clearCache(keptNames = []) {
     closeStore();
-    return accountStorage.removeMatching(
-      (name) => !name.startsWith(OUTBOX_PREFIX) && !keptNames.includes(name),
-    );
+    const isUnsynced = (name) => name.startsWith(OUTBOX_PREFIX) && !outbox.getItem(name)?.receipt;
+    return accountStorage.removeMatching((name) => !isUnsynced(name) && !keptNames.includes(name));
   }
 
   function clearAll() {
@@ -100,7 +101,6 @@ export function createRecordStore({ uid, db, storage, network }) {
   }
 
   openStore();
-  const waitUntilLoaded = () => recentDataLoad;
-  const commands = createCommands({ db, uid, cache, outbox, view, waitUntilLoaded });
+  const commands = createCommands({ db, uid, outbox, view, waitUntilLoaded: () => recentDataLoad });
   return { ...store, ...commands, retrySync, close: closeStore, clearCache, clearAll };
 }

@@ -1,5 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
 import { compareNewestFirst } from './collections';
-import { isDeepEqual } from './isDeepEqual';
 
 /**
  * Merges `changes`, a Map of id to record (null to remove it), into the sorted `records` without

@@ -1,67 +1,70 @@
 import { startDownloader } from './download/downloader';
-import { subscribeToReconnect } from './reconnect';
+import { isCached } from './outboxItem';
+import { createReachabilityMonitor } from './reachability';
+import { createRetries } from './retries';
 import { createUploader } from './upload/uploader';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const FLUSH_JOB = 'flush';
 
 /**
- * Runs the downloader and the uploader, and restarts them after an error: with exponential backoff,
- * or at once when the network returns. `onErrorChange` gets the error, then null on recovery.
+ * Runs the uploader and the downloader, which do not wait for each other, and writes their results
+ * to disk. Calls `onChange({ syncError, isUnreachable })` after every change.
  */
-export function startSyncEngine({ db, uid, network, cache, outbox, onCacheChange, onErrorChange }) {
-  const uploader = createUploader({ db, uid, cache, outbox, canUpload, onError: handleError });
-  let downloader = null;
-  let retryTimer = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+export function startSyncEngine({ db, uid, network, cache, outbox, onChange }) {
+  const retries = createRetries({ onChange: publishStatus });
+  const reachability = createReachabilityMonitor({ onChange: publishStatus });
+  const context = { db, uid, cache, retries, onResponse: handleResponse };
+  const uploader = createUploader({ ...context, outbox, network });
+  const downloader = startDownloader({ ...context, onStale: publishStatus });
+  const unsubscribeFromNetwork = network.subscribe(retrySync);
   let isStopped = false;
 
-  // The SDK cannot cancel a queued write. Being caught up shows that the server accepts the current
-  // user as `uid`, and that the cache reflects every write sent before this launch.
-  function canUpload() {
-    return network.getState().isOnline && downloader.isCaughtUp();
+  function publishStatus() {
+    if (isStopped) return;
+    const isWaiting = downloader.isWaiting() || uploader.hasPendingItems();
+    if (isWaiting && network.getState().isOnline) reachability.startWaiting();
+    else reachability.stopWaiting();
+    onChange({ syncError: retries.getError(), isUnreachable: reachability.isUnreachable() });
   }
 
-  function handleDownload() {
-    onCacheChange();
-    if (retryTimer === null && downloader.isCaughtUp()) onErrorChange(null);
-    uploader.handleCacheChange();
+  // An item leaves the outbox only after the cache has its record on disk.
+  async function flushToDisk() {
+    const cachedItems = outbox.listItems().filter((item) => isCached(cache, item));
+    try {
+      await cache.flushChanges();
+      await outbox.removeItems(cachedItems);
+      retries.reportSuccess(FLUSH_JOB);
+    } catch (error) {
+      retries.reportFailure(FLUSH_JOB, error, flushToDisk);
+    }
   }
 
-  function handleError(error) {
-    if (isStopped || retryTimer !== null) return;
-    retryTimer = setTimeout(restartSync, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    onErrorChange(error);
+  function uploadPendingItems() {
+    uploader.uploadPendingItems();
+    publishStatus();
   }
 
-  function restartSync() {
-    clearTimeout(retryTimer);
-    retryTimer = null;
-    downloader?.stopListeners();
-    downloader = startDownloader({
-      db,
-      uid,
-      cache,
-      onChange: handleDownload,
-      onError: handleError,
-    });
-    uploader.resumeItems();
+  function handleResponse() {
+    reachability.stopWaiting();
+    uploadPendingItems();
+    flushToDisk();
   }
 
-  const unsubscribeFromNetwork = subscribeToReconnect(network, () => {
-    retryDelayMs = MIN_RETRY_DELAY_MS;
-    if (retryTimer === null) uploader.uploadPendingItems();
-    else restartSync();
-  });
+  function retrySync() {
+    retries.retryAll();
+    uploadPendingItems();
+  }
 
   function stopSync() {
     isStopped = true;
-    clearTimeout(retryTimer);
     unsubscribeFromNetwork();
+    retries.stopRetries();
+    reachability.stopWaiting();
+    uploader.stopUploads();
     downloader.stopListeners();
   }
 
-  restartSync();
-  return { restartSync, stopSync, uploadPendingItems: uploader.uploadPendingItems };
+  uploadPendingItems();
+  flushToDisk();
+  return { uploadPendingItems, retrySync, stopSync };
 }

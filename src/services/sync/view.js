@@ -1,26 +1,23 @@
-import { countBeltTotals } from '../../../functions/domain/belts';
+import isDeepEqual from 'fast-deep-equal';
+import { RECORD_COLLECTIONS } from '../../../functions/domain/records/recordTypes';
 import { applySettingDefaults } from '../../../functions/domain/records/settings';
-import { computeBeltTotals } from './beltTotals';
-import { mapCollections, RECORD_COLLECTIONS, USERS } from './collections';
-import { isDeepEqual } from './isDeepEqual';
+import { mapCollections, USERS } from './collections';
+import { getLocalVersion, getSyncState, isCached, listVersions } from './outboxItem';
+import { applySettingRevisions } from './settings';
 import { mergeSortedRecords } from './sortedRecords';
 
-const EMPTY_LISTS = mapCollections(RECORD_COLLECTIONS, () => []);
-
 export const EMPTY_VIEW = {
-  ...EMPTY_LISTS,
+  ...mapCollections(RECORD_COLLECTIONS, () => []),
   user: undefined,
   profile: undefined,
-  beltTotals: countBeltTotals(EMPTY_LISTS),
+  isAccountDeleted: false,
+  unloadedMonthTotals: [],
   outboxItems: [],
+  uploadedItems: [],
+  unreadableItemCount: 0,
 };
 
-const getSyncState = (item) => (item.failure ? 'failed' : 'pending');
 const reuseIfEqual = (previous, next) => (isDeepEqual(previous, next) ? previous : next);
-
-function toVisibleItem({ wasSent, ...item }) {
-  return { ...item, syncState: getSyncState(item) };
-}
 
 /** Derives what screens read: the cache with the outbox laid over it. */
 export function createView({ cache, outbox }) {
@@ -31,39 +28,65 @@ export function createView({ cache, outbox }) {
   }
 
   function getVisibleRecord(collection, id) {
-    const item = outbox.getItem(collection, id);
+    const item = outbox.findItem(collection, id);
     const cachedRecord = cache.replica.getRecord(collection, id);
-    if (!item) return cachedRecord;
-    if (item.operation === 'save') return { ...item.record, syncState: getSyncState(item) };
-    return item.failure ? { ...(cachedRecord ?? item.record), syncState: 'failed' } : null;
+    if (!item || isCached(cache, item)) return cachedRecord;
+    // A record whose delete failed shows again, so that its row leads to the remedy.
+    const version = getLocalVersion(item) ?? (item.failure && cachedRecord);
+    return version ? { ...version, syncState: getSyncState(item) } : null;
   }
 
   function getVisibleUser() {
     const { user } = cache.getIndex();
-    const settingItems = outbox.listItems().filter((item) => item.collection === USERS);
-    return (
-      user && Object.assign(applySettingDefaults(user), ...settingItems.map((item) => item.record))
-    );
+    const revisions = outbox
+      .listItems()
+      .filter((item) => item.collection === USERS && !isCached(cache, item))
+      .flatMap((item) => item.revisions);
+    return user && applySettingRevisions(applySettingDefaults(user), revisions);
   }
 
-  function refreshList(collection, records) {
-    const changes = [...staleIds[collection]].map((id) => [id, getVisibleRecord(collection, id)]);
-    staleIds[collection].clear();
-    return mergeSortedRecords(collection, records, new Map(changes));
+  function describeChange(item) {
+    if (item.collection === USERS) {
+      return { operation: 'save', record: applySettingRevisions({}, item.revisions) };
+    }
+    const versions = listVersions(item);
+    return { operation: versions.at(-1) ? 'save' : 'delete', record: versions.findLast(Boolean) };
+  }
+
+  function toVisibleItem(item) {
+    const { revisions, ...fields } = item;
+    return {
+      ...fields,
+      ...describeChange(item),
+      cachedRecord: cache.replica.getRecord(item.collection, item.id),
+      syncState: getSyncState(item),
+    };
   }
 
   /** Returns the view that follows `previous`, given the records invalidated since. */
   function refreshState(previous) {
-    const lists = mapCollections(RECORD_COLLECTIONS, (name) => refreshList(name, previous[name]));
-    const beltTotals = computeBeltTotals({ cache, outbox, lists, getVisibleRecord });
+    function refreshList(collection) {
+      const changes = [...staleIds[collection]].map((id) => [id, getVisibleRecord(collection, id)]);
+      staleIds[collection].clear();
+      return mergeSortedRecords(collection, previous[collection], new Map(changes));
+    }
+
+    const { profile, isAccountDeleted, totalsByMonth } = cache.getIndex();
+    const unloadedMonthTotals = cache.listUnloadedMonths().map((month) => totalsByMonth[month]);
+    const items = outbox.listItems().map(toVisibleItem);
+    const outboxItems = items.filter(({ receipt }) => !receipt);
+    const uploadedItems = items.filter(({ receipt }) => receipt);
     return {
-      ...lists,
+      ...mapCollections(RECORD_COLLECTIONS, refreshList),
       user: reuseIfEqual(previous.user, getVisibleUser()),
-      profile: reuseIfEqual(previous.profile, cache.getIndex().profile),
-      beltTotals: reuseIfEqual(previous.beltTotals, beltTotals),
-      outboxItems: reuseIfEqual(previous.outboxItems, outbox.listItems().map(toVisibleItem)),
+      profile: reuseIfEqual(previous.profile, profile),
+      isAccountDeleted,
+      unloadedMonthTotals: reuseIfEqual(previous.unloadedMonthTotals, unloadedMonthTotals),
+      outboxItems: reuseIfEqual(previous.outboxItems, outboxItems),
+      uploadedItems: reuseIfEqual(previous.uploadedItems, uploadedItems),
+      unreadableItemCount: outbox.countUnreadableItems(),
     };
   }
 
-  return { invalidateRecord, getVisibleRecord, refreshState };
+  return { invalidateRecord, getVisibleRecord, getVisibleUser, refreshState };
 }

@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
-import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
+import {
+  collection,
+  disableNetwork,
+  enableNetwork,
+  getDocsFromServer,
+  query,
+  where,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import App from '../../../App';
 import { initializeEmulatedFirebase } from '../../../dev/emulatedFirebase';
@@ -27,16 +34,16 @@ export function slideRpe(rpe) {
   fireEvent(screen.UNSAFE_getByType('RNCSlider'), 'change', { nativeEvent: { value: rpe } });
 }
 
-function addStallRecovery(services) {
-  const { network } = services;
-  function reopenStreams() {
-    const currentState = network.getState();
-    network.setState({ isOnline: false });
-    network.setState(currentState);
+function addStallRecovery(services, db) {
+  // A reopened listener also starts pending uploads, which would hide a save that does not.
+  async function reopenStreams(store) {
+    if (store.getState().outboxItems.length > 0) return;
+    await disableNetwork(db);
+    await enableNetwork(db);
   }
   function openRecordStore(uid) {
     const store = services.openRecordStore(uid);
-    stopFunctions.push(reopenStreamsWhileIdle(store, reopenStreams));
+    stopFunctions.push(reopenStreamsWhileIdle(store, () => reopenStreams(store)));
     return store;
   }
   return { ...services, openRecordStore };
@@ -47,7 +54,7 @@ export async function launchAthleteApp() {
   await AsyncStorage.clear();
   const { authPersistence, ...deviceServices } = createDeviceServices();
   const firebase = initializeEmulatedFirebase(authPersistence);
-  const services = addStallRecovery(createServices({ firebase, ...deviceServices }));
+  const services = addStallRecovery(createServices({ firebase, ...deviceServices }), firebase.db);
   const { user } = await services.auth.signUp({
     email: `${randomUUID()}@matside.test`,
     password: randomUUID(),

@@ -12,10 +12,13 @@ const CLOSED_STREAM_PATTERNS = [
   /net::ERR_NAME_NOT_RESOLVED.*www\.google\.com\/images\/cleardot\.gif/,
 ];
 
+// The browser logs the status of an upload that the rules refuse, or that loses a race and is retried.
+const REFUSED_UPLOAD_PATTERN = /status of 40[039].*documents:(commit|batchGet)/;
+
 /** Collects the uncaught errors of `page`, and its console errors that match no allowed pattern. */
 export function createErrorLog(page) {
   const errors = [];
-  const allowedPatterns = [...CLOSED_STREAM_PATTERNS];
+  const allowedPatterns = [...CLOSED_STREAM_PATTERNS, REFUSED_UPLOAD_PATTERN];
 
   page.on('pageerror', (error) => errors.push(error.stack || error.message));
   page.on('console', (message) => {

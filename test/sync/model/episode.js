@@ -1,37 +1,30 @@
 import { countBeltTotals } from '../../../functions/domain/belts';
+import { selectBeltTotals } from '../../../src/state/beltTotals';
 import { launchSyncedPhone } from '../support/phone';
 import { buildSession, getPastDate } from '../support/records';
 import { createAccount, deleteRecords, readRecord, readRecords } from '../support/server';
 import { waitForAssertion } from '../support/waitUntil';
 import { recoverPhone } from './faultOperations';
 import { createHistory, isSameRecord } from './history';
-import { createRecord, discardItem, saveContent, SETTING_FIELDS } from './userOperations';
+import { readTrackedValues } from './trackedFields';
+import { COLLECTIONS, createRecord, saveRecord, SETTING_FIELDS } from './userOperations';
 
-export const COLLECTIONS = ['sessions', 'injuries', 'competitions', 'checkIns', 'coachNotes'];
 const STEPS_PER_CHECKPOINT = 25;
 
-/** Returns a sorted { collection, id, content } for each record and setting in `data`. */
+/** Returns a sorted { collection, id, content, values } for each record and setting in `data`. */
 function listDocuments(data) {
-  const settings = SETTING_FIELDS.map((id) => ({
-    collection: 'users',
-    id,
-    content: { [id]: data.user[id] },
-  }));
+  const settings = SETTING_FIELDS.map((id) => ['users', { id, [id]: data.user[id] }]);
   const records = COLLECTIONS.flatMap((collection) =>
-    data[collection].map(({ syncState, updatedAt, ...content }) => ({
+    data[collection].map((record) => [collection, record]),
+  );
+  return [...settings, ...records]
+    .map(([collection, { syncState, updatedAt, ...content }]) => ({
       collection,
       id: content.id,
       content,
-    })),
-  );
-  return [...settings, ...records].sort((first, second) => first.id.localeCompare(second.id));
-}
-
-async function readServerDocuments(uid) {
-  const entries = await Promise.all(
-    COLLECTIONS.map(async (collection) => [collection, await readRecords(collection, uid)]),
-  );
-  return listDocuments({ ...Object.fromEntries(entries), user: await readRecord('users', uid) });
+      values: readTrackedValues(collection, content),
+    }))
+    .sort((first, second) => first.id.localeCompare(second.id));
 }
 
 function assertPhoneMatches({ state }, serverDocuments) {
@@ -40,7 +33,7 @@ function assertPhoneMatches({ state }, serverDocuments) {
 }
 
 function assertStateIsConsistent({ state }) {
-  if (state.isHistoryComplete) expect(state.beltTotals).toEqual(countBeltTotals(state));
+  if (state.isHistoryComplete) expect(selectBeltTotals(state)).toEqual(countBeltTotals(state));
   for (const { collection, operation, record, syncState } of state.outboxItems) {
     if (collection === 'users' || operation === 'delete') continue;
     const visibleRecords = state[collection].filter(({ id }) => id === record.id);
@@ -48,49 +41,71 @@ function assertStateIsConsistent({ state }) {
   }
 }
 
+function assertFailuresHaveCauses(phone, history) {
+  const hasCause = (item) =>
+    item.failure.reason === 'conflict'
+      ? history.hasChangeByOtherPhone(phone, item)
+      : item.failure.reason === 'invalid';
+  expect(phone.state.outboxItems.filter((item) => !hasCause(item))).toEqual([]);
+}
+
 /** Ends all faults, waits until the phones agree with the server, and checks it against the model. */
 async function verifyCheckpoint({ phones, history }) {
   for (const phone of phones) recoverPhone({ phone });
   for (const phone of phones) await phone.waitUntilSettled();
-  const serverDocuments = await waitForAssertion(async () => {
-    const documents = await readServerDocuments(phones[0].uid);
+  // Repeated, because a conflict is merged again when a later version of its record arrives.
+  return waitForAssertion(async () => {
+    const documents = listDocuments(await readServerData(phones[0].uid));
     for (const phone of phones) assertPhoneMatches(phone, documents);
+    expect(history.listOutcomes(documents).filter(({ outcome }) => outcome === 'lost')).toEqual([]);
+    expect(history.listUnconfirmedDocuments(documents)).toEqual([]);
+    for (const phone of phones) assertFailuresHaveCauses(phone, history);
     return documents;
   });
-  phones.forEach(history.observeOutbox);
-  expect(history.listViolations(serverDocuments)).toEqual([]);
-  return serverDocuments;
+}
+
+async function readServerData(uid) {
+  const entries = COLLECTIONS.map(async (collection) => [
+    collection,
+    await readRecords(collection, uid),
+  ]);
+  return {
+    ...Object.fromEntries(await Promise.all(entries)),
+    user: await readRecord('users', uid),
+  };
 }
 
 async function setUpEpisode() {
   const uid = await createAccount();
   const phones = await Promise.all([launchSyncedPhone(uid), launchSyncedPhone(uid)]);
-  const notedSession = buildSession(uid, { localDate: getPastDate(365) });
-  const episode = { phones, notedSession, history: createHistory() };
-
+  const notedSession = buildSession(uid, { localDate: getPastDate(600), durationMin: 600 });
+  let lastSerial = 0;
+  const createSerial = () => (lastSerial += 1);
+  const episode = {
+    phones,
+    notedSession,
+    history: createHistory(),
+    openForms: new Map(),
+    createSerial,
+  };
   const context = { ...episode, phone: phones[0] };
-  await saveContent(context, 'sessions', notedSession);
-  for (const choice of SETTING_FIELDS.keys()) {
-    await createRecord(context, { collection: 'users', choice, label: 'initial' });
-  }
+  await saveRecord(context, 'sessions', { viewedRecord: null, fields: notedSession });
+  for (const choice of SETTING_FIELDS.keys())
+    await createRecord(context, { collection: 'users', choice });
   await verifyCheckpoint(episode);
   return episode;
 }
 
 /** Asserts that each phone's disk alone, without failed items, holds exactly the server's data. */
-async function verifyDisks(episode) {
-  await verifyCheckpoint(episode);
-  for (const phone of episode.phones) {
-    for (const item of phone.state.outboxItems) await discardItem({ ...episode, phone }, item);
-  }
-  const serverDocuments = await verifyCheckpoint(episode);
-  for (const phone of episode.phones) {
+async function verifyDisks({ phones }, serverDocuments) {
+  for (const phone of phones) {
+    for (const { key } of phone.state.outboxItems) await phone.store.discardItem(key);
+    await waitForAssertion(() => assertPhoneMatches(phone, serverDocuments));
     await phone.relaunch({ isHanging: true });
     await phone.waitUntilSettled();
     assertPhoneMatches(phone, serverDocuments);
     await phone.kill();
   }
-  return serverDocuments;
 }
 
 /** Runs `steps` on two phones of a new account. Resolves to the outcome of each confirmed change. */
@@ -99,9 +114,11 @@ export async function runEpisode(steps) {
   for (const [index, step] of steps.entries()) {
     if (index > 0 && index % STEPS_PER_CHECKPOINT === 0) await verifyCheckpoint(episode);
     await step.operation({ ...episode, phone: episode.phones[step.phoneIndex] }, step);
-    episode.phones.forEach(episode.history.observeOutbox);
     episode.phones.forEach(assertStateIsConsistent);
   }
-  await deleteRecords(await verifyDisks(episode));
-  return episode.history.listOutcomes();
+  const serverDocuments = await verifyCheckpoint(episode);
+  const outcomes = episode.history.listOutcomes(serverDocuments).map(({ outcome }) => outcome);
+  await verifyDisks(episode, serverDocuments);
+  await deleteRecords(serverDocuments);
+  return outcomes;
 }

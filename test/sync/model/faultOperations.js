@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isSettled } from '../support/phone';
 import { createAccount } from '../support/server';
-import { changeRecord, createRecord } from './userOperations';
+import { changeRecord } from './userOperations';
 
-// Usually enough for a request to reach the emulator. The model accepts either outcome.
-const REQUEST_DELAY_MS = 25;
+// Usually enough for an upload to reach the emulator. The model accepts either outcome.
+const REQUEST_DELAY_MS = 100;
 
 export async function waitForUploads({ phone }) {
   if (phone.isOnline) await phone.waitForState((state) => isSettled(state) || state.syncError);
@@ -43,22 +43,20 @@ export async function killBetweenWrites(context, step) {
 export async function loseAcknowledgement(context, step) {
   const { phone } = context;
   recoverPhone(context);
-  // Opens the write stream, whose handshake needs a response.
-  await createRecord(context, { ...step, label: `${step.label} handshake` });
   await waitForUploads(context);
 
-  phone.proxy.dropResponses();
+  phone.proxy.dropResponsesAfterCommit();
   await changeRecord(context, step);
   await sleep(REQUEST_DELAY_MS);
   phone.goOffline();
   if (step.writeCount % 2 === 0) await phone.relaunch();
 }
 
-export async function damageCache({ phone }, { choice, dayCount }) {
+export async function damageCache({ phone }, { choice, variant }) {
   await phone.kill();
   const keys = phone.disk.listKeys('/cache/');
   const key = keys[choice % keys.length];
-  if (key && dayCount % 2 === 0) phone.disk.values.set(key, '{"version":1,"sess');
+  if (key && variant % 2 === 0) phone.disk.values.set(key, '{"version":1,"sess');
   else phone.disk.values.delete(key);
   await phone.launch();
 }

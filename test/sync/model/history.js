@@ -1,92 +1,94 @@
-import { isDeepStrictEqual } from 'node:util';
-
-const toJsonValue = (value) => JSON.parse(JSON.stringify(value));
-const hasSameContent = (first, second) =>
-  isDeepStrictEqual(toJsonValue(first), toJsonValue(second));
+// The model: every field change that a store has confirmed. Each has a value that no other change
+// of its field has, so a value on a screen or on the server identifies its change.
+// `values` is { [field]: value } for the tracked fields of a record, or null if there is no record.
 
 export function isSameRecord(first, second) {
   return first.collection === second.collection && first.id === second.id;
 }
 
-/**
- * The model: every change that a store confirmed, and what became of it. A change is
- * { phone, collection, id, content, isValid }, where `content` is null for a delete. It takes effect
- * between its `startTime` and `endTime`, which are logical times.
- */
+function findOutboxItem(change) {
+  return change.phone.state.outboxItems.find((item) => isSameRecord(item, change));
+}
+
+function isOnServer({ field, value, viewedValues }, serverValues) {
+  if (field) return serverValues?.[field] === value;
+  // A check-in can be created again, so a delete holds while none of the values that it saw remains.
+  return Object.entries(viewedValues).every(([name, viewed]) => serverValues?.[name] !== viewed);
+}
+
 export function createHistory() {
+  // Each is { phone, collection, id, field, value, viewedValues }. A delete has no `field`.
   const changes = [];
+  const listChanges = (record) => changes.filter((change) => isSameRecord(change, record));
 
-  const listOwnChanges = (phone, record) =>
-    changes.filter((change) => change.phone === phone && isSameRecord(change, record));
-  const isInOutbox = (change) => ['pending', 'failed'].includes(change.outcome);
-
-  function closeChanges(phone, record, outcome) {
-    for (const change of listOwnChanges(phone, record).filter(isInOutbox)) change.outcome = outcome;
-  }
-
-  function addChange(change) {
-    closeChanges(change.phone, change, 'superseded');
-    changes.push({ ...change, outcome: 'pending', startTime: changes.length, endTime: Infinity });
-  }
-
-  /** Asserts that the phone's outbox holds exactly its unsynced changes, and notes the outcomes. */
-  function observeOutbox(phone) {
-    const { outboxItems } = phone.state;
-    const listOpenChanges = () =>
-      changes.filter((each) => each.phone === phone && isInOutbox(each));
-    for (const change of listOpenChanges()) {
-      const item = outboxItems.find((candidate) => isSameRecord(candidate, change));
-      if (change.outcome === 'failed') expect(item?.syncState).toBe('failed');
-      if (item) expect(item.operation === 'save' ? item.record : null).toEqual(change.content);
-      change.outcome = item?.syncState ?? 'synced';
-      change.failure = item?.failure;
-      if (change.outcome === 'pending') continue;
-      for (const ownChange of listOwnChanges(phone, change)) {
-        ownChange.endTime = Math.min(ownChange.endTime, changes.length);
-      }
+  function markReplaced(record, viewedValues, fields) {
+    for (const change of listChanges(record)) {
+      const wasInView =
+        fields.includes(change.field) && viewedValues?.[change.field] === change.value;
+      if (wasInView) change.outcome ??= 'replacedInView';
     }
-    expect(outboxItems).toHaveLength(listOpenChanges().length);
   }
 
-  function canFollow(change, earlierChange) {
-    if (change.phone === earlierChange.phone) return change.startTime >= earlierChange.startTime;
-    return change.endTime > earlierChange.startTime;
-  }
-
-  function findViolation(change, serverContent) {
-    const recordChanges = changes.filter((other) => isSameRecord(other, change));
-    if (change.failure && change.isValid) {
-      const hasCause = recordChanges.some(
-        (other) => other.phone !== change.phone || !other.content,
-      );
-      return hasCause ? null : 'failed without a cause';
-    }
-    if (change.outcome !== 'synced') return null;
-    if (!change.isValid) return 'invalid, but left the outbox';
-    const isExplained = recordChanges.some(
-      (other) => hasSameContent(other.content, serverContent) && canFollow(other, change),
+  /** Records that `phone`, showing `viewedValues`, saved `values` of `record`, or null to delete it. */
+  function addChange(phone, { collection, id }, { viewedValues, values }) {
+    const change = { phone, collection, id, viewedValues };
+    const fields = Object.keys(values ?? viewedValues).filter(
+      (field) => values?.[field] !== viewedValues?.[field],
     );
-    return isExplained ? null : 'lost';
+    markReplaced(change, viewedValues, fields);
+    if (values)
+      changes.push(...fields.map((field) => ({ ...change, field, value: values[field] })));
+    else changes.push(change);
   }
 
-  /** `documents` holds a { collection, id, content } for each record on the server. */
-  function listViolations(documents) {
-    const changeViolations = changes.map((change) => {
+  /** Records that the athlete gave up those of the phone's `localValues` that `keptValues` lacks. */
+  function withdrawChanges(phone, record, { localValues, keptValues }) {
+    for (const change of listChanges(record).filter((candidate) => candidate.phone === phone)) {
+      const isWithdrawn = isOnServer(change, localValues) && !isOnServer(change, keptValues);
+      if (isWithdrawn) change.outcome ??= 'withdrawn';
+    }
+  }
+
+  // A setting never asks, so it may lose to one that the other phone changed concurrently.
+  function isOutrankedSetting(change, serverValues) {
+    const winner = listChanges(change).find((other) => isOnServer(other, serverValues));
+    return (
+      change.collection === 'users' && winner && winner.phone !== change.phone && !winner.outcome
+    );
+  }
+
+  function getOutcome(change, serverValues) {
+    if (isOnServer(change, serverValues)) return 'onServer';
+    if (change.outcome) return change.outcome;
+    if (isOutrankedSetting(change, serverValues)) return 'outrankedSetting';
+    return findOutboxItem(change)?.failure ? 'shown' : 'lost';
+  }
+
+  /** `documents` has a { collection, id, values } for each record on the server. */
+  function listOutcomes(documents) {
+    return changes.map((change) => {
       const { phone, ...details } = change;
-      const serverContent = documents.find((each) => isSameRecord(each, change))?.content ?? null;
-      return { violation: findViolation(change, serverContent), serverContent, ...details };
+      const serverValues = documents.find((document) => isSameRecord(document, change))?.values;
+      return { ...details, serverValues, outcome: getOutcome(change, serverValues) };
     });
-    const unconfirmedDocuments = documents
-      .filter(({ content }) => !changes.some((change) => hasSameContent(change.content, content)))
-      .map((document) => ({ violation: 'never confirmed', ...document }));
-    return [...changeViolations.filter(({ violation }) => violation), ...unconfirmedDocuments];
+  }
+
+  function listUnconfirmedDocuments(documents) {
+    const isConfirmed = (document, field) =>
+      listChanges(document).some(
+        (change) => change.field === field && isOnServer(change, document.values),
+      );
+    return documents.filter(
+      (document) => !Object.keys(document.values).every((field) => isConfirmed(document, field)),
+    );
   }
 
   return {
     addChange,
-    observeOutbox,
-    listViolations,
-    discardChange: (phone, record) => closeChanges(phone, record, 'discarded'),
-    listOutcomes: () => changes.map(({ outcome, failure }) => failure ?? outcome),
+    withdrawChanges,
+    listOutcomes,
+    listUnconfirmedDocuments,
+    hasChangeByOtherPhone: (phone, record) =>
+      listChanges(record).some((change) => change.phone !== phone),
   };
 }

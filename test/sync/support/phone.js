@@ -3,6 +3,7 @@ import { inspect } from 'node:util';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
+import { countMonthTotals } from '../../../src/services/createServices';
 import { createFirestoreSettings } from '../../../src/services/sync/firestoreSettings';
 import { createRecordStore } from '../../../src/services/sync/recordStore';
 import { createDisk } from './disk';
@@ -11,14 +12,19 @@ import { reconnectWhenOnlineOrIdle } from './reconnection';
 import { PROJECT_ID } from './server';
 import { waitUntil } from './waitUntil';
 
-// The SDK logs every cut connection and rejected write, which these tests cause on purpose.
+// The SDK and the store log every cut connection, refused write and disk fault of these tests.
 setLogLevel('silent');
+export const warningLog = jest.spyOn(console, 'warn').mockImplementation();
 
 const runningPhones = new Set();
 afterEach(() => Promise.all([...runningPhones].map((phone) => phone.kill())));
 
-export function isSettled({ isHistoryComplete, outboxItems }) {
-  return isHistoryComplete && outboxItems.every((item) => item.syncState === 'failed');
+export function isSettled({ isHistoryComplete, outboxItems, uploadedItems }) {
+  return (
+    isHistoryComplete &&
+    uploadedItems.length === 0 &&
+    outboxItems.every((item) => item.syncState === 'failed')
+  );
 }
 
 /** A disk that outlives its processes. Each launch gets a new Firestore client and record store. */
@@ -44,7 +50,13 @@ export class Phone {
 
     const network = createStore(() => ({ isOnline: this.isOnline }));
     this.network = network;
-    this.store = createRecordStore({ uid: this.uid, db, storage: this.disk.storage, network });
+    this.store = createRecordStore({
+      uid: this.uid,
+      db,
+      storage: this.disk.storage,
+      network,
+      countMonthTotals,
+    });
     this.publishedStates = [];
     this.store.subscribe((state) => this.publishedStates.push(state));
     this.stopReconnecting = reconnectWhenOnlineOrIdle({ db, network, store: this.store });
@@ -85,10 +97,28 @@ export class Phone {
     this.network.setState({ isOnline: true });
   }
 
+  /** Runs `command`, and goes offline once `isOnServer()` holds, with no response received. */
+  async loseAcknowledgement(command, isOnServer) {
+    this.proxy.dropResponsesAfterCommit();
+    await command();
+    await waitUntil(isOnServer);
+    this.goOffline();
+  }
+
+  async reconnect() {
+    this.goOnline();
+    await this.waitUntilSettled();
+  }
+
+  async saveAndSettle(collection, fields) {
+    await this.store.saveRecord(collection, fields);
+    await this.waitUntilSettled();
+  }
+
   waitForState(predicate) {
     const describeState = () => {
-      const { isHistoryComplete, syncError, outboxItems } = this.state;
-      return `${predicate} in ${inspect({ isHistoryComplete, syncError, outboxItems })}`;
+      const { isHistoryComplete, syncError, outboxItems, uploadedItems } = this.state;
+      return `${predicate} in ${inspect({ isHistoryComplete, syncError, outboxItems, uploadedItems })}`;
     };
     return waitUntil(() => predicate(this.state), describeState);
   }

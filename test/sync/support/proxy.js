@@ -1,16 +1,23 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
+// Of a phone's requests, only the commit of an upload contains this field name.
+const COMMIT_MARKER = 'writeIds';
+
 /** A loopback TCP proxy between one phone and the Firestore emulator, for network faults. */
 export async function startProxy({ isHanging }) {
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
   const upstreamsByClient = new Map();
   let isForwarding = !isHanging;
+  let isAwaitingCommit = false;
 
   function forwardConnection(client) {
     const upstream = net.connect({ host, port: Number(port), noDelay: true });
     upstreamsByClient.set(client, upstream);
     upstream.on('error', () => client.destroy());
+    client.on('data', (data) => {
+      if (isAwaitingCommit && data.includes(COMMIT_MARKER)) upstream.unpipe().resume();
+    });
     client.pipe(upstream).pipe(client);
   }
 
@@ -31,6 +38,7 @@ export async function startProxy({ isHanging }) {
   /** Cuts the open connections. New ones are accepted and get no response until `resumeTraffic`. */
   function suspendTraffic() {
     isForwarding = false;
+    isAwaitingCommit = false;
     [...upstreamsByClient.keys()].forEach(closeConnection);
   }
 
@@ -40,9 +48,9 @@ export async function startProxy({ isHanging }) {
     [...upstreamsByClient.keys()].forEach(forwardConnection);
   }
 
-  /** On the open connections, requests still reach the server but responses are discarded. */
-  function dropResponses() {
-    upstreamsByClient.forEach((upstream) => upstream?.unpipe().resume());
+  /** The next commit reaches the server, and from then on its connection gets no response. */
+  function dropResponsesAfterCommit() {
+    isAwaitingCommit = true;
   }
 
   function closeProxy() {
@@ -54,7 +62,7 @@ export async function startProxy({ isHanging }) {
     port: server.address().port,
     suspendTraffic,
     resumeTraffic,
-    dropResponses,
+    dropResponsesAfterCommit,
     close: closeProxy,
   };
 }

@@ -1,29 +1,21 @@
+// Builders of records as the store holds them: with an id, and with instants in epoch milliseconds.
 import { randomUUID } from 'node:crypto';
 import { shiftDate, toDateAtOffset } from '../../../functions/domain/dates';
+import { getCheckInId } from '../../../functions/domain/wellness';
+import * as documents from '../../functions/support/documents.mjs';
 
 export function getPastDate(dayCount) {
   return shiftDate(toDateAtOffset(Date.now(), 0), -dayCount);
 }
 
-export function buildSession(athleteId, overrides = {}) {
-  const { localDate = getPastDate(1), durationMin = 60, rpe = 6 } = overrides;
-  return {
+export function buildSession(athleteId, { localDate = getPastDate(1), ...overrides } = {}) {
+  const startedAt = Date.parse(`${localDate}T18:00:00Z`);
+  return documents.buildSession(athleteId, {
     id: randomUUID(),
-    athleteId,
-    kind: 'training',
-    judoType: 'randori',
-    gymFocus: [],
-    cardioMode: null,
-    distanceKm: null,
-    startedAt: Date.parse(`${localDate}T18:00:00Z`),
     localDate,
-    utcOffsetMin: 0,
-    durationMin,
-    rpe,
-    load: durationMin * rpe,
-    notes: '',
+    startedAt,
     ...overrides,
-  };
+  });
 }
 
 /** One 60-minute session a day, from yesterday backwards. */
@@ -34,51 +26,37 @@ export function buildHistory(athleteId, sessionCount) {
 }
 
 export function buildInjury(athleteId, overrides) {
-  return {
+  return documents.buildInjury(athleteId, {
     id: randomUUID(),
-    athleteId,
-    bodyPart: 'knee',
-    side: 'left',
-    severity: 'minor',
-    status: 'active',
     onsetDate: getPastDate(1),
-    expectedReturn: null,
-    healedDate: null,
-    notes: '',
     ...overrides,
-  };
+  });
 }
 
 export function buildCompetition(athleteId, overrides) {
-  return {
+  return documents.buildCompetition(athleteId, {
     id: randomUUID(),
-    athleteId,
-    name: 'City Open',
     date: getPastDate(1),
-    level: 'regional',
-    weightClass: '-73',
-    wins: 3,
-    losses: 1,
-    placing: '3',
-    notes: '',
     ...overrides,
-  };
+  });
 }
 
 export function buildCheckIn(athleteId, { date = getPastDate(1), ...overrides } = {}) {
-  const scores = { sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2 };
-  return { id: `${athleteId}_${date}`, athleteId, date, ...scores, ...overrides };
+  return documents.buildCheckIn(athleteId, {
+    id: getCheckInId(athleteId, date),
+    date,
+    ...overrides,
+  });
 }
 
 export function buildCoachNote(coachId, session, overrides) {
-  return {
+  const { id: sessionId, athleteId, startedAt: createdAt } = session;
+  return documents.buildCoachNote({
     id: randomUUID(),
-    sessionId: session.id,
-    athleteId: session.athleteId,
+    sessionId,
+    athleteId,
     coachId,
-    coachName: 'Aiko',
-    body: 'Good grip fighting.',
-    createdAt: session.startedAt,
+    createdAt,
     ...overrides,
-  };
+  });
 }

@@ -22,7 +22,7 @@ function toServerDocument({ id, ...fields }) {
 }
 
 function toServerContent(snapshot) {
-  const { updatedAt, ...content } = { ...snapshot.data(), id: snapshot.id };
+  const { updatedAt, writeIds, ...content } = { ...snapshot.data(), id: snapshot.id };
   for (const [field, value] of Object.entries(content)) {
     if (value instanceof Timestamp) content[field] = value.toMillis();
   }
@@ -62,7 +62,7 @@ export async function createAccount({ uid = randomUUID(), coachId = uid } = {}) 
   return uid;
 }
 
-/** Resolves to the record without `updatedAt`, or null. */
+/** Resolves to the record without its sync metadata, or null. */
 export async function readRecord(collection, id) {
   const snapshot = await adminDb.doc(`${collection}/${id}`).get();
   return snapshot.exists ? toServerContent(snapshot) : null;

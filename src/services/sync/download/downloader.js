@@ -1,96 +1,111 @@
 import { SYNCED_COLLECTIONS, USERS } from '../collections';
 import { listenToAccountDocument, listenToChanges } from './listeners';
 import { checkOverlap } from './overlap';
-import { getCursorBefore } from './serverQueries';
+import { fetchMonth, getCursorBefore } from './serverQueries';
 
 const PROFILES = 'athleteProfiles';
+const COLLECTIONS = [USERS, PROFILES, ...SYNCED_COLLECTIONS];
+const REPAIR_JOB = 'repair';
 
-/** Copies the server's changes into `cache` until stopped, and calls `onChange` after each. */
-export function startDownloader({ db, uid, cache, onChange, onError }) {
+/**
+ * Copies the server's changes into `cache` until stopped. Calls `onResponse` after each answer of
+ * the server, and `onStale` when a listener loses its connection.
+ */
+export function startDownloader({ db, uid, cache, retries, onResponse, onStale }) {
   const unsubscribeByCollection = new Map();
-  const currentCollections = new Set();
-  let hasStartedOverlapCheck = false;
+  // Each status is 'waiting', 'current' or 'failed'.
+  const statusByCollection = new Map();
+  let hasStartedRepair = false;
   let isStopped = false;
-
-  const isCaughtUp = () => currentCollections.size === unsubscribeByCollection.size;
 
   function setCursor(collectionName, cursor) {
     cache.updateIndex({ cursors: { ...cache.getIndex().cursors, [collectionName]: cursor } });
   }
 
-  async function repairOverlap() {
+  /** Downloads what the listeners do not deliver, because it is behind their cursors. */
+  async function repairCache() {
+    for (const month of cache.listPartialMonths()) {
+      cache.completeMonth(month, await fetchMonth({ db, uid }, month));
+      onResponse();
+    }
     const { incompleteCollections, nextVerifiedUntil } = await checkOverlap({ db, uid, cache });
-    if (isStopped) return;
     if (incompleteCollections.length === 0) cache.updateIndex({ verifiedUntil: nextVerifiedUntil });
     for (const collectionName of incompleteCollections) {
-      unsubscribeByCollection.get(collectionName)();
-      currentCollections.delete(collectionName);
       setCursor(collectionName, getCursorBefore(cache.getIndex().verifiedUntil));
-      subscribeToCollection(collectionName);
+      restartListener(collectionName);
     }
-    await cache.flushChanges();
+    onResponse();
   }
 
-  function handleOverlapError(error) {
-    // Losing the connection is not a failure: the check runs again at the next server snapshot.
-    if (error.code === 'unavailable') hasStartedOverlapCheck = false;
-    else onError(error);
+  function runRepair() {
+    repairCache().then(
+      () => retries.reportSuccess(REPAIR_JOB),
+      (error) => retries.reportFailure(REPAIR_JOB, error, runRepair),
+    );
   }
 
-  function commitChanges() {
-    if (isCaughtUp() && !hasStartedOverlapCheck) {
-      hasStartedOverlapCheck = true;
+  function handleData(collectionName, isCurrent) {
+    statusByCollection.set(collectionName, isCurrent ? 'current' : 'waiting');
+    retries.reportSuccess(`listen ${collectionName}`);
+    const isCaughtUp = COLLECTIONS.every((name) => statusByCollection.get(name) === 'current');
+    if (isCaughtUp && !hasStartedRepair) {
+      hasStartedRepair = true;
       cache.updateIndex({ isDownloaded: true });
-      repairOverlap().catch(handleOverlapError);
+      runRepair();
     }
-    cache.flushChanges().catch(onError);
-    onChange();
+    onResponse();
   }
 
-  function createStatusHandlers(collectionName) {
-    return {
-      onStale: () => currentCollections.delete(collectionName),
+  function storeAccountDocument(collectionName, record) {
+    const { user, isAccountDeleted } = cache.getIndex();
+    const hasExisted = Boolean(user) || isAccountDeleted;
+    cache.updateIndex(
+      collectionName === USERS
+        ? { user: record, isAccountDeleted: hasExisted && !record }
+        : { profile: record },
+    );
+    handleData(collectionName, true);
+  }
+
+  function storePage(collectionName, { records, cursor, isLastPage }) {
+    for (const record of records) cache.replica.putRecord(collectionName, record);
+    if (cursor) setCursor(collectionName, cursor);
+    handleData(collectionName, isLastPage);
+  }
+
+  function startListener(collectionName) {
+    const source = { db, uid, collectionName };
+    const handlers = {
+      onRecord: (record) => storeAccountDocument(collectionName, record),
+      onChanges: (page) => storePage(collectionName, page),
+      onStale() {
+        statusByCollection.set(collectionName, 'waiting');
+        onStale();
+      },
       onError(error) {
-        currentCollections.delete(collectionName);
-        onError(error);
+        statusByCollection.set(collectionName, 'failed');
+        retries.reportFailure(`listen ${collectionName}`, error, () =>
+          restartListener(collectionName),
+        );
       },
     };
+    return SYNCED_COLLECTIONS.includes(collectionName)
+      ? listenToChanges(source, cache.getIndex().cursors[collectionName], handlers)
+      : listenToAccountDocument(source, handlers);
   }
 
-  function subscribeToAccountDocument(collectionName, indexField) {
-    function onRecord(record) {
-      cache.updateIndex({ [indexField]: record });
-      currentCollections.add(collectionName);
-      commitChanges();
-    }
-    const handlers = { onRecord, ...createStatusHandlers(collectionName) };
-    const unsubscribe = listenToAccountDocument({ db, uid, collectionName }, handlers);
-    unsubscribeByCollection.set(collectionName, unsubscribe);
-  }
-
-  function subscribeToCollection(collectionName) {
-    function onChanges({ records, cursor, isLastPage }) {
-      for (const record of records) cache.replica.putRecord(collectionName, record);
-      if (cursor) setCursor(collectionName, cursor);
-      if (isLastPage) currentCollections.add(collectionName);
-      else currentCollections.delete(collectionName);
-      commitChanges();
-    }
-    const handlers = { onChanges, ...createStatusHandlers(collectionName) };
-    const startCursor = cache.getIndex().cursors[collectionName];
-    const unsubscribe = listenToChanges({ db, uid, collectionName }, startCursor, handlers);
-    unsubscribeByCollection.set(collectionName, unsubscribe);
+  function restartListener(collectionName) {
+    if (isStopped) return;
+    unsubscribeByCollection.get(collectionName)?.();
+    statusByCollection.set(collectionName, 'waiting');
+    unsubscribeByCollection.set(collectionName, startListener(collectionName));
   }
 
   function stopListeners() {
     isStopped = true;
-    currentCollections.clear();
     unsubscribeByCollection.forEach((unsubscribe) => unsubscribe());
   }
 
-  subscribeToAccountDocument(USERS, 'user');
-  subscribeToAccountDocument(PROFILES, 'profile');
-  SYNCED_COLLECTIONS.forEach(subscribeToCollection);
-
-  return { stopListeners, isCaughtUp };
+  COLLECTIONS.forEach(restartListener);
+  return { stopListeners, isWaiting: () => [...statusByCollection.values()].includes('waiting') };
 }

@@ -1,13 +1,11 @@
 // Both listeners report only what the server has confirmed. A `fromCache` snapshot can lack
-// documents that exist, and one with pending writes shows content that may yet be rejected.
+// documents that exist.
 import { doc, onSnapshot } from 'firebase/firestore';
 import { toRecord } from '../documents';
 import { buildPageQuery, getDocumentCursor } from './serverQueries';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
-const PAGE_SIZE = 300;
-// Below PAGE_SIZE, because a pending delete hides its document from a page that is full.
-const NEXT_PAGE_THRESHOLD = 200;
+export const PAGE_SIZE = 300;
 
 /** Calls `onRecord` with the record at `collectionName`/`uid`, or null if there is none. */
 export function listenToAccountDocument(
@@ -15,9 +13,8 @@ export function listenToAccountDocument(
   { onRecord, onStale, onError },
 ) {
   function handleSnapshot(snapshot) {
-    const { fromCache, hasPendingWrites } = snapshot.metadata;
-    if (fromCache) onStale();
-    else if (!hasPendingWrites) onRecord(snapshot.exists() ? toRecord(snapshot) : null);
+    if (snapshot.metadata.fromCache) onStale();
+    else onRecord(snapshot.exists() ? toRecord(snapshot) : null);
   }
   return onSnapshot(doc(db, collectionName, uid), LISTEN_OPTIONS, handleSnapshot, onError);
 }
@@ -29,7 +26,6 @@ export function listenToAccountDocument(
 export function listenToChanges(source, startCursor, { onChanges, onStale, onError }) {
   const unreportedIds = new Set();
   let cursor = startCursor;
-  let isLastPage = false;
   let unsubscribe = listenToPage();
 
   function listenToPage() {
@@ -37,28 +33,22 @@ export function listenToChanges(source, startCursor, { onChanges, onStale, onErr
     return onSnapshot(page, LISTEN_OPTIONS, handleSnapshot, onError);
   }
 
-  function advanceCursor(documents) {
-    if (documents.length > 0) cursor = getDocumentCursor(documents[documents.length - 1]);
-    isLastPage = documents.length < NEXT_PAGE_THRESHOLD;
-    if (isLastPage) return;
-    unsubscribe();
-    unsubscribe = listenToPage();
-  }
-
   function handleSnapshot(snapshot) {
-    for (const change of snapshot.docChanges(LISTEN_OPTIONS)) unreportedIds.add(change.doc.id);
+    for (const change of snapshot.docChanges()) unreportedIds.add(change.doc.id);
     if (snapshot.metadata.fromCache) {
       onStale();
       return;
     }
 
-    const documents = snapshot.docs;
-    const records = documents
-      .filter(({ id, metadata }) => unreportedIds.has(id) && !metadata.hasPendingWrites)
-      .map(toRecord);
+    const { docs } = snapshot;
+    const records = docs.filter(({ id }) => unreportedIds.has(id)).map(toRecord);
+    const isLastPage = docs.length < PAGE_SIZE;
     unreportedIds.clear();
-    // A pending write masks the server's version of its document, which the cursor must not skip.
-    if (!snapshot.metadata.hasPendingWrites) advanceCursor(documents);
+    if (docs.length > 0) cursor = getDocumentCursor(docs.at(-1));
+    if (!isLastPage) {
+      unsubscribe();
+      unsubscribe = listenToPage();
+    }
     onChanges({ records, cursor, isLastPage });
   }
 

@@ -1,6 +1,7 @@
 // Writes can commit out of timestamp order, so a document can appear behind a cursor. Reading an
 // overlap again would download a whole import at each launch; comparing counts costs a few reads.
 import { MS_PER_MINUTE } from '../../../../functions/domain/dates';
+import { SYNCED_COLLECTIONS } from '../collections';
 import { countUpdatedBetween, getCursorTime } from './serverQueries';
 
 const OVERLAP_MS = 5 * MS_PER_MINUTE;
@@ -22,7 +23,7 @@ export async function checkOverlap({ db, uid, cache }) {
     return (await countUpdatedBetween(source, verifiedUntil, endTime)) > cachedCount;
   }
 
-  const collections = Object.keys(cursors);
+  const collections = SYNCED_COLLECTIONS.filter((name) => cursors[name]);
   const results = await Promise.all(collections.map(isIncomplete));
   // The phone's clock can be wrong, so only server timestamps show that the overlap has passed.
   const serverTime = Math.max(

@@ -10,7 +10,10 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { DELETIONS, getTombstoneId } from '../collections';
+import { shiftMonth } from '../../../../functions/domain/dates';
+import { isInstantField } from '../../../../functions/domain/records/recordTypes';
+import { DELETIONS, getSortFields, SYNCED_COLLECTIONS } from '../collections';
+import { toRecord } from '../documents';
 
 function buildOwnerQuery({ db, uid, collectionName }, ...constraints) {
   return query(collection(db, collectionName), where('athleteId', '==', uid), ...constraints);
@@ -56,10 +59,28 @@ export async function countUpdatedBetween(source, startTime, endTime) {
   return snapshot.data().count;
 }
 
-/** Rejects when offline, and when Firestore's current user is not `uid`. */
-export async function hasTombstoneOnServer({ db, uid }, item) {
+async function fetchMonthRecords(source, month) {
+  const { collectionName } = source;
+  const sortFields = getSortFields(collectionName);
+  const [dateField] = sortFields;
+  const isInstant = collectionName === DELETIONS || isInstantField(collectionName, dateField);
+  const toBound = (boundMonth) => (isInstant ? new Date(`${boundMonth}-01`) : `${boundMonth}-01`);
   const snapshot = await getDocsFromServer(
-    buildOwnerQuery({ db, uid, collectionName: DELETIONS }, where('recordId', '==', item.id)),
+    buildOwnerQuery(
+      source,
+      where(dateField, '>=', toBound(month)),
+      where(dateField, '<', toBound(shiftMonth(month, 1))),
+      ...sortFields.map((field) => orderBy(field)),
+    ),
   );
-  return snapshot.docs.some(({ id }) => id === getTombstoneId(uid, item.collection, item.id));
+  return snapshot.docs.map(toRecord);
+}
+
+/** Resolves to the records and tombstones of the YYYY-MM cache `month`, by collection. */
+export async function fetchMonth({ db, uid }, month) {
+  const entries = SYNCED_COLLECTIONS.map(async (collectionName) => [
+    collectionName,
+    await fetchMonthRecords({ db, uid, collectionName }, month),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
 }

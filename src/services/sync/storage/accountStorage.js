@@ -1,18 +1,13 @@
-import { getAccountKey } from './storageKeys';
 import { createTaskQueue } from '../taskQueue';
-
-const FORMAT_VERSION = 1;
+import { parseValue, serializeValue } from './formats';
+import { getAccountKey } from './storageKeys';
 
 // Shared, so that a newly opened store reads only after a closed one has finished writing.
 const queuesByStorage = new WeakMap();
 
-function parseValue(text) {
-  try {
-    const { version, ...value } = JSON.parse(text);
-    return version === FORMAT_VERSION ? value : null;
-  } catch {
-    return null;
-  }
+function throwStorageError(cause) {
+  const error = new Error(`Storage write failed: ${cause.message}`, { cause });
+  throw Object.assign(error, { code: 'storage' });
 }
 
 /** Versioned JSON values under the keys of account `uid`. Call the accessors in `runExclusive`. */
@@ -28,21 +23,32 @@ export function createAccountStorage(storage, uid) {
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
-  /** Returns one value for each name: null if it is missing, malformed or of another version. */
-  async function readValues(names) {
-    if (names.length === 0) return [];
-    const textsByKey = new Map(await storage.multiGet(names.map(toKey)));
-    return names.map((name) => parseValue(textsByKey.get(toKey(name))));
+  async function readValue(format, name) {
+    try {
+      const text = await storage.getItem(toKey(name));
+      return text === null ? null : parseValue(format, text);
+    } catch (error) {
+      console.warn(`Failed to read ${toKey(name)}.`, error);
+      return null;
+    }
   }
 
-  async function writeValues(entries) {
+  /**
+   * Returns one value for each name, or null where it is missing or unreadable. `multiGet` would
+   * fail every row for one that cannot be read.
+   */
+  function readValues(format, names) {
+    return Promise.all(names.map((name) => readValue(format, name)));
+  }
+
+  async function writeValues(format, entries) {
     if (entries.length === 0) return;
-    const serializeValue = (value) => JSON.stringify({ version: FORMAT_VERSION, ...value });
-    await storage.multiSet(entries.map(([name, value]) => [toKey(name), serializeValue(value)]));
+    const rows = entries.map(([name, value]) => [toKey(name), serializeValue(format, value)]);
+    await storage.multiSet(rows).catch(throwStorageError);
   }
 
   async function removeValues(names) {
-    if (names.length > 0) await storage.multiRemove(names.map(toKey));
+    if (names.length > 0) await storage.multiRemove(names.map(toKey)).catch(throwStorageError);
   }
 
   async function runExclusive(task) {

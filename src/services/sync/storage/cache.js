@@ -1,27 +1,28 @@
-import { countBeltTotals, toStoredTotals } from '../../../../functions/domain/belts';
+import isDeepEqual from 'fast-deep-equal';
+import { applyRecordDefaults } from '../../../../functions/domain/records/recordTypes';
+import { getRecordMonth, SYNCED_COLLECTIONS, USERS } from '../collections';
 import {
   buildMonthEntries,
   EMPTY_INDEX,
-  INITIAL_PROGRESS,
-  isValidIndex,
-  isValidMonthEntry,
+  INDEX_FORMAT,
+  listEntryRecords,
+  MONTH_FORMAT,
 } from './cacheFormat';
-import { getRecordMonth, SYNCED_COLLECTIONS } from '../collections';
-import { isDeepEqual } from '../isDeepEqual';
 import { createReplica } from './replica';
-import { CACHE_INDEX_NAME, getCacheMonthName } from './storageKeys';
+import { CACHE_INDEX_NAMES, getCacheMonthName } from './storageKeys';
 
 /**
  * Persists the replica as one entry for each month, plus an index that holds the account, the list
  * of months and the cursors. Change the replica and flush only after every month is loaded.
  */
-export function createCache({ uid, accountStorage, onRecordChange }) {
+export function createCache({ uid, accountStorage, countMonthTotals, onRecordChange }) {
   const replica = createReplica({ uid, onChange: handleRecordChange });
   const dirtyMonths = new Set();
+  // Months that could not be read, until they have been downloaded again.
+  const partialMonths = new Set();
   let unloadedMonths = new Set();
   let index = EMPTY_INDEX;
-  let storedIndex = EMPTY_INDEX;
-  let hasDamagedMonth = false;
+  let storedIndexes = [];
 
   function handleRecordChange(change) {
     for (const record of [change.before, change.after]) {
@@ -34,70 +35,69 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
     index = { ...index, ...patch };
   }
 
-  function readValues(names) {
-    return accountStorage.runExclusive(() => accountStorage.readValues(names));
+  function readValues(format, names) {
+    return accountStorage.runExclusive(() => accountStorage.readValues(format, names));
   }
 
   async function loadIndex() {
-    const [value] = await readValues([CACHE_INDEX_NAME]);
-    storedIndex = isValidIndex(value) ? value : EMPTY_INDEX;
-    index = storedIndex;
+    storedIndexes = await readValues(INDEX_FORMAT, CACHE_INDEX_NAMES);
+    index = { ...EMPTY_INDEX, ...storedIndexes.find(Boolean) };
     unloadedMonths = new Set(Object.keys(index.totalsByMonth));
   }
 
-  // An interrupted flush can leave an obsolete copy of a record that was moved or deleted.
-  function restoreMonth(month, entry) {
+  /** Adds the records of `entry` that the replica has no later version of. Returns true if all. */
+  function addCurrentRecords(entry) {
     let hasObsoleteRecord = false;
     for (const collection of SYNCED_COLLECTIONS) {
-      for (const record of entry[collection]) {
+      for (const record of listEntryRecords(entry, collection)) {
         const isObsolete = record.updatedAt < replica.getLastWriteTime(collection, record.id);
         if (isObsolete) hasObsoleteRecord = true;
-        else replica.putRecord(collection, record);
+        else replica.putRecord(collection, applyRecordDefaults(collection, record));
       }
     }
-    if (hasObsoleteRecord) dirtyMonths.add(month);
-    else dirtyMonths.delete(month);
+    return !hasObsoleteRecord;
   }
 
-  function dropMonth(month) {
-    hasDamagedMonth = true;
-    dirtyMonths.add(month);
-    updateIndex(INITIAL_PROGRESS);
+  function restoreMonth(month, entry) {
+    unloadedMonths.delete(month);
+    if (!entry || entry.isPartial) partialMonths.add(month);
+    // An interrupted flush can leave an obsolete copy of a record that was moved or deleted.
+    if (addCurrentRecords(entry ?? {})) dirtyMonths.delete(month);
+    else dirtyMonths.add(month);
   }
 
   async function loadMonths(months) {
-    // A row that cannot be read is treated like a malformed one.
-    const entries = await readValues(months.map(getCacheMonthName)).catch(() =>
-      months.map(() => null),
-    );
-    months.forEach((month, monthIndex) => {
-      unloadedMonths.delete(month);
-      if (isValidMonthEntry(entries[monthIndex])) restoreMonth(month, entries[monthIndex]);
-      else dropMonth(month);
-    });
+    const entries = await readValues(MONTH_FORMAT, months.map(getCacheMonthName));
+    months.forEach((month, monthIndex) => restoreMonth(month, entries[monthIndex]));
+  }
+
+  /** `entry` holds the server's records of the partial `month`, by collection. */
+  function completeMonth(month, entry) {
+    addCurrentRecords(entry);
+    partialMonths.delete(month);
+    dirtyMonths.add(month);
   }
 
   async function writeMonthsAndIndex(months) {
     const entries = buildMonthEntries(replica, months);
-    const totals = entries.map(([month, entry]) => [month, toStoredTotals(countBeltTotals(entry))]);
+    const totals = entries.map(([month, entry]) => [month, countMonthTotals(entry)]);
     updateIndex({ totalsByMonth: { ...index.totalsByMonth, ...Object.fromEntries(totals) } });
     // Captured together with the entries and written after them: no cursor gets ahead of its rows.
-    const nextIndex = index;
-
-    // Under the old cursors, a partly downloaded replacement of the month would pass as complete.
-    if (hasDamagedMonth) await accountStorage.removeValues([CACHE_INDEX_NAME]);
-    await accountStorage.writeValues(
-      entries.map(([month, entry]) => [getCacheMonthName(month), entry]),
-    );
-    await accountStorage.writeValues([[CACHE_INDEX_NAME, nextIndex]]);
-    storedIndex = nextIndex;
-    hasDamagedMonth = false;
+    const indexRows = CACHE_INDEX_NAMES.map((name) => [name, index]);
+    const monthRows = entries.map(([month, entry]) => [
+      getCacheMonthName(month),
+      { ...entry, isPartial: partialMonths.has(month) },
+    ]);
+    await accountStorage.writeValues(MONTH_FORMAT, monthRows);
+    await accountStorage.writeValues(INDEX_FORMAT, indexRows);
+    storedIndexes = indexRows.map(([, storedIndex]) => storedIndex);
   }
 
   /** Resolves once every change made before the call is on disk. */
   function flushChanges() {
     return accountStorage.runExclusive(async () => {
-      if (dirtyMonths.size === 0 && isDeepEqual(index, storedIndex)) return;
+      const isIndexStored = storedIndexes.every((storedIndex) => isDeepEqual(storedIndex, index));
+      if (dirtyMonths.size === 0 && isIndexStored) return;
       const months = [...dirtyMonths];
       dirtyMonths.clear();
       try {
@@ -109,13 +109,24 @@ export function createCache({ uid, accountStorage, onRecordChange }) {
     });
   }
 
+  /** Returns the server time of the last known write to a record or to the settings, or 0. */
+  function getWriteTime({ collection, id }) {
+    return collection === USERS
+      ? (index.user?.updatedAt ?? 0)
+      : replica.getLastWriteTime(collection, id);
+  }
+
   return {
     replica,
     loadIndex,
     loadMonths,
+    completeMonth,
     updateIndex,
     flushChanges,
+    getWriteTime,
     getIndex: () => index,
+    hasWholeHistory: () => index.isDownloaded && partialMonths.size === 0,
     listUnloadedMonths: () => [...unloadedMonths],
+    listPartialMonths: () => [...partialMonths],
   };
 }

@@ -5,10 +5,14 @@ import {
   SYNCED_COLLECTIONS,
 } from '../collections';
 
-/** The sync progress of a phone that has to download the whole history. */
-export const INITIAL_PROGRESS = { cursors: {}, verifiedUntil: 0, isDownloaded: false };
-
-export const EMPTY_INDEX = { ...INITIAL_PROGRESS, totalsByMonth: {} };
+/** Also the defaults of the fields that a stored index lacks. */
+export const EMPTY_INDEX = {
+  cursors: {},
+  verifiedUntil: 0,
+  isDownloaded: false,
+  isAccountDeleted: false,
+  totalsByMonth: {},
+};
 
 function isValidCursor(cursor) {
   return (
@@ -18,22 +22,31 @@ function isValidCursor(cursor) {
   );
 }
 
-export function isValidIndex(index) {
+function isValidIndex(index) {
   return (
-    Boolean(index?.cursors && index.totalsByMonth) &&
+    Boolean(index.cursors && index.totalsByMonth) &&
     Number.isFinite(index.verifiedUntil) &&
     Object.values(index.cursors).every(isValidCursor) &&
-    Object.values(index.totalsByMonth).every((totals) => Number.isFinite(totals?.minutes))
+    Object.values(index.totalsByMonth).every(Boolean)
   );
 }
 
-export function isValidMonthEntry(entry) {
-  return SYNCED_COLLECTIONS.every(
-    (collection) =>
-      Array.isArray(entry?.[collection]) &&
-      entry[collection].every((record) => isStorableRecord(collection, record)),
+/** A collection that a month entry lacks is empty: it was added after the entry was written. */
+export function listEntryRecords(entry, collection) {
+  return entry[collection] ?? [];
+}
+
+function isValidMonthEntry(entry) {
+  const hasValidRecords = (collection) =>
+    listEntryRecords(entry, collection).every((record) => isStorableRecord(collection, record));
+  return (
+    SYNCED_COLLECTIONS.some((collection) => collection in entry) &&
+    SYNCED_COLLECTIONS.every(hasValidRecords)
   );
 }
+
+export const INDEX_FORMAT = { migrations: [], isValid: isValidIndex };
+export const MONTH_FORMAT = { migrations: [], isValid: isValidMonthEntry };
 
 /** Returns a [month, { sessions, injuries, … }] pair for each of `months`. */
 export function buildMonthEntries(replica, months) {

@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK, shiftDate, toLocalDate, toMonth } from '../../../../functions/domain/dates';
 import { getRecordMonth, USERS } from '../collections';
+import { listVersions } from '../outboxItem';
 
 const RECENT_DAY_COUNT = 10 * DAYS_PER_WEEK;
 const FIRST_PAINT_DELAY_MS = 200;
@@ -9,9 +10,10 @@ function sleep(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-function listItemMonths({ collection, record, base }) {
-  if (collection === USERS) return [];
-  return [record, base].filter(Boolean).map((version) => getRecordMonth(collection, version));
+function listItemMonths(item) {
+  if (item.collection === USERS) return [];
+  const records = listVersions(item).filter(Boolean);
+  return records.map((record) => getRecordMonth(item.collection, record));
 }
 
 /** Loads what the first frame needs, which does not grow with the history. */

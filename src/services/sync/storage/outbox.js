@@ -1,94 +1,109 @@
-import { getRecordPath, isStorableRecord, USERS } from '../collections';
+import { OUTBOX_FORMAT } from './outboxFormat';
 import { OUTBOX_PREFIX } from './storageKeys';
 
-function isReadableItem(item) {
-  if (typeof item?.id !== 'string' || !['save', 'delete'].includes(item.operation)) return false;
-  if (item.collection === USERS) return item.record?.[item.id] !== undefined;
-  return (
-    isStorableRecord(item.collection, item.record) &&
-    (item.base === null || isStorableRecord(item.collection, item.base))
-  );
-}
+const getPath = ({ collection, id }) => `${collection}/${id}`;
 
 /**
- * The changes that the server has not confirmed, one item for each record. Items are immutable, so
- * object identity identifies a revision. Memory changes only after the disk write has succeeded.
+ * Stores the items of outboxItem.js. Items are immutable, so object identity shows whether one is
+ * still current.
  */
 export function createOutbox({ accountStorage, onChange }) {
-  const itemsByPath = new Map();
-  // Includes the keys of unreadable items, which must be neither removed nor overwritten.
-  const usedKeys = new Set();
+  const itemsByKey = new Map();
+  const keysByPath = new Map();
+  let unreadableKeys = [];
 
-  const getPath = (item) => getRecordPath(item.collection, item.id);
-  const isLatestRevision = (item) => itemsByPath.get(getPath(item)) === item;
+  const isCurrent = (item) => itemsByKey.get(item.key) === item;
 
-  function allocateKey(path) {
-    let key = OUTBOX_PREFIX + path;
-    while (usedKeys.has(key)) key += '+';
-    return key;
+  function forgetItem(item) {
+    itemsByKey.delete(item.key);
+    if (keysByPath.get(getPath(item)) === item.key) keysByPath.delete(getPath(item));
   }
 
-  async function writeItems(items, replacedItems = []) {
-    await accountStorage.writeValues(items.map(({ key, ...value }) => [key, value]));
-    for (const item of replacedItems) itemsByPath.delete(getPath(item));
-    for (const item of items) {
-      usedKeys.add(item.key);
-      itemsByPath.set(getPath(item), item);
-    }
+  function rememberItem(item) {
+    itemsByKey.set(item.key, item);
+    keysByPath.set(getPath(item), item.key);
+  }
+
+  function replaceInMemory(items) {
+    const replacedItems = items.map(({ key }) => itemsByKey.get(key)).filter(Boolean);
+    replacedItems.forEach(forgetItem);
+    items.forEach(rememberItem);
     onChange([...replacedItems, ...items]);
+  }
+
+  function writeToDisk(items) {
+    const entries = items.map(({ key, ...value }) => [key, value]);
+    return accountStorage.writeValues(OUTBOX_FORMAT, entries);
   }
 
   function loadItems() {
     return accountStorage.runExclusive(async () => {
       const names = await accountStorage.listNames();
       const keys = names.filter((name) => name.startsWith(OUTBOX_PREFIX));
-      const values = await accountStorage.readValues(keys);
+      const values = await accountStorage.readValues(OUTBOX_FORMAT, keys);
+      unreadableKeys = keys.filter((_, index) => !values[index]);
       keys.forEach((key, index) => {
-        const value = values[index];
-        usedKeys.add(key);
-        if (isReadableItem(value)) itemsByPath.set(getPath(value), { ...value, key });
+        if (values[index]) rememberItem({ ...values[index], key });
       });
     });
   }
 
-  /** Each change is { collection, id, operation, record, base } and replaces its record's item. */
-  function addChanges(changes) {
-    const toItem = (change) => ({
-      ...change,
-      key: itemsByPath.get(getPath(change))?.key ?? allocateKey(getPath(change)),
-      wasSent: false,
-      failure: null,
-    });
-    return accountStorage.runExclusive(() => writeItems(changes.map(toItem)));
-  }
-
-  /** Resolves to the updated item, or to null if `item` is no longer the latest revision. */
-  function updateItem(item, patch) {
+  /**
+   * Stores the items that `planItems()` returns. It runs after every earlier write has ended, and
+   * memory changes only after the disk write has succeeded.
+   */
+  function writeItems(planItems) {
     return accountStorage.runExclusive(async () => {
-      if (!isLatestRevision(item)) return null;
-      const updatedItem = { ...item, ...patch };
-      await writeItems([updatedItem], updatedItem.id === item.id ? [] : [item]);
-      return updatedItem;
+      const items = planItems();
+      await writeToDisk(items);
+      replaceInMemory(items);
     });
   }
 
-  /** Does nothing if `item` is no longer the latest revision. */
-  function removeItem(item) {
+  /**
+   * Records the { receipt } or { failure } of an upload, unless `item` has been replaced since. It
+   * works on a full disk too, because repeating the upload after a relaunch gives the same result.
+   */
+  function setUploadResult(item, { receipt, failure = null }) {
     return accountStorage.runExclusive(async () => {
-      if (!isLatestRevision(item)) return;
-      await accountStorage.removeValues([item.key]);
-      usedKeys.delete(item.key);
-      itemsByPath.delete(getPath(item));
-      onChange([item]);
+      if (!isCurrent(item)) return;
+      const settledItem = { ...item, receipt, failure };
+      replaceInMemory([settledItem]);
+      if (!failure) return;
+      await writeToDisk([settledItem]).catch((error) =>
+        console.warn(`Failed to store the failure of ${item.key}.`, error),
+      );
+    });
+  }
+
+  /** Skips any of `items` that has been replaced. */
+  function removeItems(items) {
+    return accountStorage.runExclusive(async () => {
+      const currentItems = items.filter(isCurrent);
+      if (currentItems.length === 0) return;
+      await accountStorage.removeValues(currentItems.map(({ key }) => key));
+      currentItems.forEach(forgetItem);
+      onChange(currentItems);
+    });
+  }
+
+  function removeUnreadableItems() {
+    return accountStorage.runExclusive(async () => {
+      await accountStorage.removeValues(unreadableKeys);
+      unreadableKeys = [];
+      onChange([]);
     });
   }
 
   return {
     loadItems,
-    addChanges,
-    updateItem,
-    removeItem,
-    getItem: (collection, id) => itemsByPath.get(getRecordPath(collection, id)),
-    listItems: () => [...itemsByPath.values()],
+    writeItems,
+    setUploadResult,
+    removeItems,
+    removeUnreadableItems,
+    getItem: (key) => itemsByKey.get(key),
+    findItem: (collection, id) => itemsByKey.get(keysByPath.get(getPath({ collection, id }))),
+    listItems: () => [...itemsByKey.values()],
+    countUnreadableItems: () => unreadableKeys.length,
   };
 }

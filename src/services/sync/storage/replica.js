@@ -1,11 +1,6 @@
-import {
-  DELETIONS,
-  getTombstoneId,
-  isDeletionFinal,
-  mapCollections,
-  SYNCED_COLLECTIONS,
-} from '../collections';
-import { isDeepEqual } from '../isDeepEqual';
+import isDeepEqual from 'fast-deep-equal';
+import { findRecordType } from '../../../../functions/domain/records/recordTypes';
+import { DELETIONS, getTombstoneId, mapCollections, SYNCED_COLLECTIONS } from '../collections';
 
 /**
  * The server's records and tombstones as last seen, in memory.
@@ -22,7 +17,7 @@ export function createReplica({ uid, onChange }) {
     const tombstone = getTombstone(collection, record.id);
     if (!tombstone) return false;
     // A delete that races an edit can commit last and still carry the earlier timestamp.
-    return isDeletionFinal(collection) || tombstone.updatedAt >= record.updatedAt;
+    return findRecordType(collection).isDeletionFinal || tombstone.updatedAt >= record.updatedAt;
   }
 
   function removeRecord(collection, id) {

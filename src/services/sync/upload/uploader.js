@@ -1,75 +1,62 @@
 import { USERS } from '../collections';
-import { getCachedContent, getCachedWriteTime, inferSendOutcome } from '../itemCache';
-import { writeItemToServer } from './serverWrites';
+import { uploadItem } from './uploadItem';
 
 const MAX_CONCURRENT_UPLOADS = 20;
 
-/**
- * Sends pending outbox items, one revision of a record at a time, while `canUpload()` holds.
- * An item whose upload throws stays pending until `resumeItems`.
- */
-export function createUploader({ db, uid, cache, outbox, canUpload, onError }) {
-  const activeKeys = new Set();
-  const suspendedKeys = new Set();
-  const cacheChangeCallbacks = [];
+/** Settings share one job, because concurrent transactions on their document would abort. */
+function getJobName({ collection, id }) {
+  return collection === USERS ? 'upload settings' : `upload ${collection}/${id}`;
+}
 
-  async function waitUntilCached(item, previousWriteTime) {
-    // No listener delivers a coach's note about another athlete.
-    if (item.collection !== USERS && item.record.athleteId !== uid) return;
-    while (getCachedWriteTime(cache, item) === previousWriteTime) {
-      await new Promise((resolve) => cacheChangeCallbacks.push(resolve));
-    }
+/** Sends the pending outbox items while the phone is online. */
+export function createUploader({ db, uid, cache, outbox, network, retries, onResponse }) {
+  const runningJobs = new Set();
+  let isStopped = false;
+
+  function isPending(item) {
+    const { receipt, failure } = item;
+    // A conflict is merged again when the record changes, so that it shows the current version.
+    if (failure?.reason === 'conflict') return cache.getWriteTime(item) > failure.writeTime;
+    return !receipt && !failure;
   }
 
-  async function completeItem(item) {
-    await cache.flushChanges();
-    await outbox.removeItem(item);
-  }
-
-  async function sendItem(pendingItem) {
-    const base = getCachedContent(cache, pendingItem);
-    const item = await outbox.updateItem(pendingItem, { wasSent: true, base });
-    if (!item || !canUpload()) return;
-
-    const previousWriteTime = getCachedWriteTime(cache, item);
-    const failure = await writeItemToServer({ db, uid }, item);
-    if (failure) {
-      await outbox.updateItem(item, { failure });
-      return;
-    }
-    await waitUntilCached(item, previousWriteTime);
-    await completeItem(item);
-  }
-
-  async function uploadItem(item) {
-    activeKeys.add(item.key);
+  async function runJob(jobName, item) {
+    runningJobs.add(jobName);
+    // Later than the server's if the document was removed with no tombstone, as with its account.
+    const cachedWriteTime = cache.getWriteTime(item);
+    const profileTime = cache.getIndex().profile?.updatedAt ?? 0;
     try {
-      const outcome = item.wasSent ? inferSendOutcome(cache, item) : 'unapplied';
-      if (outcome === 'unapplied') await sendItem(item);
-      else if (outcome === 'applied') await completeItem(item);
-      // Either version could be the later one, so both are kept until the user retries or discards.
-      else await outbox.updateItem(item, { failure: 'rejected' });
+      const { minWriteTime, failure } = await uploadItem({ db, uid }, item);
+      const result = failure
+        ? { failure: { ...failure, writeTime: Math.max(failure.writeTime ?? 0, cachedWriteTime) } }
+        : { receipt: { minWriteTime, profileTime } };
+      await outbox.setUploadResult(item, result);
+      runningJobs.delete(jobName);
+      retries.reportSuccess(jobName);
+      onResponse();
     } catch (error) {
-      suspendedKeys.add(item.key);
-      onError(error);
+      runningJobs.delete(jobName);
+      retries.reportFailure(jobName, error, uploadPendingItems);
+      uploadPendingItems();
     }
-    activeKeys.delete(item.key);
-    uploadPendingItems();
   }
 
   function uploadPendingItems() {
-    if (!canUpload()) return;
-    for (const item of outbox.listItems()) {
-      if (activeKeys.size >= MAX_CONCURRENT_UPLOADS) return;
-      const isIdle = !activeKeys.has(item.key) && !suspendedKeys.has(item.key);
-      if (isIdle && !item.failure) uploadItem(item);
+    if (isStopped || !network.getState().isOnline) return;
+    for (const item of outbox.listItems().filter(isPending)) {
+      if (runningJobs.size >= MAX_CONCURRENT_UPLOADS) return;
+      const jobName = getJobName(item);
+      if (!runningJobs.has(jobName) && !retries.isBackingOff(jobName)) runJob(jobName, item);
     }
   }
 
-  function handleCacheChange() {
-    for (const callback of cacheChangeCallbacks.splice(0)) callback();
-    uploadPendingItems();
+  function stopUploads() {
+    isStopped = true;
   }
 
-  return { uploadPendingItems, handleCacheChange, resumeItems: () => suspendedKeys.clear() };
+  return {
+    uploadPendingItems,
+    stopUploads,
+    hasPendingItems: () => outbox.listItems().some(isPending),
+  };
 }

@@ -1,0 +1,34 @@
+// An outbox item holds the unsynced changes of one record, or of one setting:
+// - collection, id: the record. For a setting, USERS and the field's name
+// - base: the version that the first revision was made on, or null for a new record or a setting
+// - revisions: a { writeId, changes } for each save, oldest first. `changes` is null for a delete
+// - failure: null, or { reason, ... } once the upload has ended in a conflict or a refusal
+// - key: its storage key
+// - receipt: { minWriteTime, profileTime }, in memory only, once the server has every revision.
+//   `profileTime` is the `updatedAt` of the last profile that cannot include the item
+import { applyRecordDefaults, findRecordType } from '../../../functions/domain/records/recordTypes';
+import { deriveFields } from '../../domain/recordMerge';
+
+/** Returns the base of a record's `item`, followed by its version after each revision. */
+export function listVersions({ collection, base, revisions }) {
+  const versions = [base];
+  for (const { changes } of revisions) versions.push(changes && { ...versions.at(-1), ...changes });
+  const completeVersion = (version) =>
+    deriveFields(findRecordType(collection), applyRecordDefaults(collection, version));
+  return versions.map((version) => version && completeVersion(version));
+}
+
+/** Returns the record of `item` as this phone has it, or null if it is deleted. */
+export function getLocalVersion(item) {
+  return listVersions(item).at(-1);
+}
+
+export function getSyncState({ failure, receipt }) {
+  if (failure) return 'failed';
+  return receipt ? 'synced' : 'pending';
+}
+
+/** Returns true once a listener has delivered the uploaded `item` to `cache`. */
+export function isCached(cache, item) {
+  return Boolean(item.receipt) && cache.getWriteTime(item) >= item.receipt.minWriteTime;
+}

@@ -1,0 +1,93 @@
+// The SDK neither queues nor replays a transaction. Each write also appends its revisions' ids to
+// the document's `writeIds`, so an upload that is repeated after a lost acknowledgement is skipped.
+import isDeepEqual from 'fast-deep-equal';
+import { doc, runTransaction } from 'firebase/firestore';
+import { findRecordType } from '../../../../functions/domain/records/recordTypes';
+import { mergeVersions } from '../../../domain/recordMerge';
+import { DELETIONS, getTombstoneId, USERS } from '../collections';
+import { toContent, toDocument, toRecord, toStoredFields } from '../documents';
+import { listVersions } from '../outboxItem';
+import { applySettingRevisions } from '../settings';
+
+// firestore.rules has the same limit.
+const MAX_WRITE_IDS = 20;
+
+/**
+ * Returns the `writeTime` of `snapshot`, how many of `revisions` it already includes, and the
+ * `writeIds` to store with the rest. A revision that was migrated from version 1 has no id.
+ */
+function readWriteLog(snapshot, revisions) {
+  const storedIds = snapshot.get('writeIds') ?? [];
+  const ownIds = revisions.map(({ writeId }) => writeId);
+  const sentCount = ownIds.findLastIndex((writeId) => storedIds.includes(writeId)) + 1;
+  return {
+    writeTime: Math.floor(snapshot.get('updatedAt')?.toMillis() ?? 0),
+    sentCount,
+    writeIds: [...storedIds, ...ownIds.slice(sentCount)].filter(Boolean).slice(-MAX_WRITE_IDS),
+  };
+}
+
+function pickUnstoredFields(version, snapshot) {
+  const storedFields = snapshot.exists() ? toStoredFields(snapshot) : {};
+  return Object.fromEntries(
+    Object.entries(version).filter(([field, value]) => !isDeepEqual(value, storedFields[field])),
+  );
+}
+
+async function commitSettings({ db, uid, transaction }, { revisions }) {
+  const userRef = doc(db, USERS, uid);
+  const snapshot = await transaction.get(userRef);
+  const { writeTime, sentCount, writeIds } = readWriteLog(snapshot, revisions);
+  if (sentCount === revisions.length) return { minWriteTime: writeTime };
+
+  const changes = applySettingRevisions({}, revisions.slice(sentCount));
+  transaction.set(userRef, toDocument(USERS, { ...changes, writeIds }), { merge: true });
+  return { minWriteTime: writeTime + 1 };
+}
+
+async function commitRecord({ db, uid, transaction }, item) {
+  const { collection, id, revisions } = item;
+  const recordType = findRecordType(collection);
+  const recordRef = doc(db, collection, id);
+  const tombstoneRef = doc(db, DELETIONS, getTombstoneId(uid, collection, id));
+  const snapshot = await transaction.get(recordRef);
+  const tombstone = snapshot.exists() ? null : await transaction.get(tombstoneRef);
+  const { writeTime, sentCount, writeIds } = readWriteLog(tombstone ?? snapshot, revisions);
+  if (sentCount === revisions.length) return { minWriteTime: writeTime };
+
+  const versions = listVersions(item);
+  const base = versions[sentCount];
+  const remote = snapshot.exists() ? toContent(toRecord(snapshot)) : null;
+  const { merged, hasConflict } = mergeVersions(recordType, {
+    base,
+    local: versions.at(-1),
+    remote,
+  });
+  const isIdDeleted = recordType.isDeletionFinal && tombstone?.exists();
+  if (hasConflict || (merged && isIdDeleted)) {
+    return { failure: { reason: 'conflict', base, remote, writeTime } };
+  }
+
+  if (merged) {
+    const changes = { ...pickUnstoredFields(merged, snapshot), writeIds };
+    transaction.set(recordRef, toDocument(collection, changes), { merge: true });
+  } else {
+    const fields = { athleteId: uid, collection, recordId: id, writeIds };
+    transaction.delete(recordRef).set(tombstoneRef, toDocument(DELETIONS, fields));
+  }
+  return { minWriteTime: writeTime + 1 };
+}
+
+/**
+ * Merges `item` into the server's document. Resolves to a conflict as { failure }, or else to
+ * { minWriteTime }: a cached copy with that `updatedAt` or a later one includes the item.
+ */
+export async function commitItem({ db, uid }, item) {
+  const commitChanges = item.collection === USERS ? commitSettings : commitRecord;
+  const result = await runTransaction(db, (transaction) =>
+    commitChanges({ db, uid, transaction }, item),
+  );
+  // No listener delivers a coach's note about another athlete, so there is no copy to wait for.
+  const athleteId = item.base?.athleteId ?? item.revisions[0].changes?.athleteId ?? uid;
+  return athleteId === uid ? result : { ...result, minWriteTime: 0 };
+}

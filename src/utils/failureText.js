@@ -1,0 +1,71 @@
+// Each `item` is a failed entry of the record store's `outboxItems`.
+import { toLocalDate } from '../../functions/domain/dates';
+import { formatCount } from '../../functions/domain/formatting';
+import { formatDate } from './dateText';
+import { PARTLY_DELETED_MESSAGE } from './errorMessages';
+import { getRecordName } from './recordText';
+import { formatStartTime } from './sessionText';
+
+const DAY_PATTERN = 'EEEE d MMMM yyyy';
+
+function formatRefusedDate({ record, failure: { field } }) {
+  if (field === 'start')
+    return `${formatDate(record.localDate, DAY_PATTERN)} at ${formatStartTime(record)}`;
+  return formatDate(
+    field === 'createdAt' ? toLocalDate(record.createdAt) : record[field],
+    DAY_PATTERN,
+  );
+}
+
+function describeConflict({ operation, failure }) {
+  if (!failure.remote) return 'You changed this here, and deleted it on your other phone.';
+  if (operation === 'delete') return 'You deleted this here, and changed it on your other phone.';
+  return 'You changed this on two phones.';
+}
+
+const CAUSES = {
+  conflict: describeConflict,
+  'future-date': (item) =>
+    `It’s dated ${formatRefusedDate(item)}, which hadn’t come yet. This phone’s clock was ahead when you saved it.`,
+  invalid: ({ failure }) => failure.message,
+  'account-deleted': () => PARTLY_DELETED_MESSAGE,
+  'not-a-member': () => 'The athlete is no longer in your team.',
+  'session-deleted': () => 'The athlete has deleted the session.',
+  rejected: () => 'Matside refused it. If it fails again, update the app.',
+};
+
+export function describeFailure(item) {
+  return CAUSES[item.failure.reason](item);
+}
+
+export function describeFailedItems(items) {
+  const subject =
+    items.length === 1 ? `Your ${getRecordName(items[0].collection)}` : `${items.length} entries`;
+  return `${subject} didn’t sync`;
+}
+
+/** Returns the { title, message } that say what discarding `item` does. */
+export function describeDiscard({ collection, operation, base, cachedRecord }) {
+  const name = getRecordName(collection);
+  if (collection === 'users') {
+    return {
+      title: 'Discard this change?',
+      message: 'The setting goes back to what your account has.',
+    };
+  }
+  if (operation === 'delete') {
+    return { title: 'Discard this deletion?', message: `The ${name} stays in your log.` };
+  }
+  if (base || cachedRecord) {
+    const message = `Only this edit is lost. The ${name} stays as your account has it.`;
+    return { title: 'Discard this edit?', message };
+  }
+  return {
+    title: `Discard this ${name}?`,
+    message: 'It never reached your account, so it will be gone for good.',
+  };
+}
+
+export function describeUnreadableItems(itemCount) {
+  return `${formatCount(itemCount, 'entry', 'entries')} can’t be read`;
+}
