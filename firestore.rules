@@ -51,6 +51,11 @@ service cloud.firestore {
         && changesOnly(requiredFields.concat(optionalFields));
     }
 
+    function isUnchanged(field) {
+      return resource != null
+        && request.resource.data.get(field, null) == resource.data.get(field, null);
+    }
+
     // The ids of a document's latest uploads, by which a phone recognizes one that it has sent.
     function areWriteIds(value) {
       return value is list && value.size() <= 20 && value.join('').matches('[A-Za-z0-9]{0,400}');
@@ -67,6 +72,13 @@ service cloud.firestore {
 
     function isRequiredText(value, maxCodePoints) {
       return isText(value, maxCodePoints) && !value.matches('\\s*');
+    }
+
+    // One line with a visible character. Release 1.0.0 stored any text, so check only a changed name.
+    function isSingleLine(value, maxCodePoints) {
+      return isText(value, maxCodePoints)
+        && value.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*')
+        && !value.matches('[\\p{Z}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
     }
 
     function isUtcOffset(value) {
@@ -273,10 +285,12 @@ service cloud.firestore {
             'athleteId', 'name', 'date', 'level', 'weightClass', 'wins', 'losses', 'placing',
             'notes'
           ], [])
-          && isRequiredText(competition.name, 100)
+          && (isUnchanged('name') || isSingleLine(competition.name, 100))
           && isPastDate(competition.date)
           && competition.level in ['club', 'regional', 'national', 'international']
-          && isText(competition.weightClass, 20)
+          && (isUnchanged('weightClass')
+            || competition.weightClass == ''
+            || isSingleLine(competition.weightClass, 20))
           && (competition.wins == null || isIntegerBetween(competition.wins, 0, 30))
           && (competition.losses == null || isIntegerBetween(competition.losses, 0, 30))
           && competition.placing in ['1', '2', '3', '5', '7', 'dnp']
@@ -340,7 +354,7 @@ service cloud.firestore {
           && isRecordId(noteId)
           && isRecordId(note.sessionId)
           && get(getPath('sessions', note.sessionId)).data.athleteId == note.athleteId
-          && isRequiredText(note.coachName, 60)
+          && (isUnchanged('coachName') || isSingleLine(note.coachName, 60))
           && isRequiredText(note.body, 1000)
           && isPastInstant(note.createdAt);
       }
@@ -354,10 +368,6 @@ service cloud.firestore {
     // Accounts
 
     match /users/{uid} {
-      function isUnchanged(field) {
-        return request.resource.data.get(field, null) == resource.data.get(field, null);
-      }
-
       // A cleared target is null.
       function areFocusTargets(value) {
         return value is map
@@ -367,7 +377,7 @@ service cloud.firestore {
 
       // Only changed settings are checked, so a value of a later release blocks no other setting.
       function hasValidSettings(user) {
-        return (isUnchanged('displayName') || isRequiredText(user.displayName, 60))
+        return (isUnchanged('displayName') || isSingleLine(user.displayName, 60))
           && (isUnchanged('theme') || user.theme in ['navy', 'dark', 'light', 'forest', 'classic'])
           && (user.get('timeZone', null) == null || isText(user.timeZone, 64))
           && (isUnchanged('utcOffsetMin') || isUtcOffset(user.utcOffsetMin))

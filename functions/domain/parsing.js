@@ -1,6 +1,7 @@
 // Each parser takes text as typed and returns { value } or { error }. `error` is shown to the user.
 import { LIMITS, TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from './constants.js';
 import { formatInteger } from './formatting.js';
+import { toSingleLine } from './names.js';
 import { convertFromKm, convertToKm, DISTANCE_UNITS } from './units.js';
 
 // Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali keypads.
@@ -130,12 +131,20 @@ function createTextParser({ min, max }, tooShortError) {
   };
 }
 
-export const parseDisplayName = createTextParser(LIMITS.displayName, 'Enter your name.');
-export const parseTeamName = createTextParser(
+function createSingleLineParser(limits, tooShortError) {
+  const parseText = createTextParser(limits, tooShortError);
+  return (text) => parseText(toSingleLine(text));
+}
+
+export const parseDisplayName = createSingleLineParser(LIMITS.displayName, 'Enter your name.');
+export const parseTeamName = createSingleLineParser(
   LIMITS.teamName,
   `Enter a team name of at least ${LIMITS.teamName.min} characters.`,
 );
-export const parseEventName = createTextParser(LIMITS.eventName, 'Enter the name of the event.');
-export const parseWeightClass = createTextParser(LIMITS.weightClass);
+export const parseEventName = createSingleLineParser(
+  LIMITS.eventName,
+  'Enter the name of the event.',
+);
+export const parseWeightClass = createSingleLineParser(LIMITS.weightClass);
 export const parseNotes = createTextParser(LIMITS.notes);
 export const parseCoachNote = createTextParser(LIMITS.coachNote, 'Write a note first.');

@@ -9,10 +9,10 @@ export const COMPETITION = {
   writer: 'athlete',
   isDeletionFinal: true,
   fields: {
-    name: { length: LIMITS.eventName },
+    name: { length: LIMITS.eventName, isSingleLine: true },
     date: {},
     level: { options: COMPETITION_LEVELS },
-    weightClass: { length: LIMITS.weightClass, default: '' },
+    weightClass: { length: LIMITS.weightClass, isSingleLine: true, default: '' },
     // A bout count is null if it is unknown.
     wins: { range: LIMITS.bouts, default: null },
     losses: { range: LIMITS.bouts, default: null },

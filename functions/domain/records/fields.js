@@ -1,6 +1,7 @@
 // A field definition has any of these properties:
 // - default: the value of an absent field, or a function that computes it from the record
 // - options, itemOptions, range, length: the allowed values, list items, integers or text length
+// - isSingleLine: text that is one line, and visible unless it is empty
 // - isInstant: epoch milliseconds in a record, and a Timestamp in Firestore
 // - derive(record): computes the value from other fields, so it never conflicts
 // - isJoinable: text of which a conflict can keep both versions

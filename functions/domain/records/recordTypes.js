@@ -7,6 +7,7 @@
 // Unless the server writes it, it also has:
 // - mergeGroups: { [name]: fields } for fields that depend on each other, and so merge as one
 // - validateRecord(record, { now, today }): returns { value } or { errors }
+import { normalizeNames } from '../names.js';
 import { CHECK_IN } from './checkIn.js';
 import { COACH_NOTE } from './coachNote.js';
 import { COMPETITION } from './competition.js';
@@ -24,10 +25,11 @@ export function findRecordType(collection) {
   return RECORD_TYPES.find((recordType) => recordType.collection === collection);
 }
 
-/** Fills in the absent fields of a stored record. A document of another collection is unchanged. */
+/** Fills in the absent fields of a stored record, and normalizes the names of any document. */
 export function applyRecordDefaults(collection, record) {
   const recordType = findRecordType(collection);
-  return recordType ? applyFieldDefaults(recordType.fields, record) : record;
+  const completeRecord = recordType ? applyFieldDefaults(recordType.fields, record) : record;
+  return normalizeNames(collection, completeRecord);
 }
 
 export function isInstantField(collection, field) {

@@ -6,11 +6,12 @@ import {
   THEMES,
   UNIT_SYSTEMS,
 } from '../constants.js';
+import { normalizeNames } from '../names.js';
 import { applyFieldDefaults } from './fields.js';
 
 /** The fields of a user document that its owner writes. */
 export const SETTING_FIELDS = {
-  displayName: { length: LIMITS.displayName },
+  displayName: { length: LIMITS.displayName, isSingleLine: true },
   theme: { options: THEMES, default: DEFAULT_THEME },
   timeZone: { default: null },
   utcOffsetMin: {},
@@ -21,5 +22,5 @@ export const SETTING_FIELDS = {
 };
 
 export function applySettingDefaults(user) {
-  return applyFieldDefaults(SETTING_FIELDS, user);
+  return normalizeNames('users', applyFieldDefaults(SETTING_FIELDS, user));
 }

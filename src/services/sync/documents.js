@@ -1,4 +1,5 @@
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import { normalizeNames } from '../../../functions/domain/names';
 import { applyRecordDefaults, isInstantField } from '../../../functions/domain/records/recordTypes';
 
 function mapValues(object, mapValue) {
@@ -7,9 +8,9 @@ function mapValues(object, mapValue) {
   );
 }
 
-/** Returns the fields of a document snapshot, with `id`, and with instants in epoch ms. */
+/** Returns the fields of a document snapshot, with `id`, normalized names and instants in epoch ms. */
 export function toStoredFields(snapshot) {
-  const { writeIds, ...fields } = snapshot.data();
+  const { writeIds, ...fields } = normalizeNames(snapshot.ref.parent.id, snapshot.data());
   return mapValues({ ...fields, id: snapshot.id }, (value) =>
     value instanceof Timestamp ? Math.floor(value.toMillis()) : value,
   );

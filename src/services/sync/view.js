@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { normalizeNames } from '../../../functions/domain/names';
 import { RECORD_COLLECTIONS } from '../../../functions/domain/records/recordTypes';
 import { applySettingDefaults } from '../../../functions/domain/records/settings';
 import { mapCollections, USERS } from './collections';
@@ -79,7 +80,10 @@ export function createView({ cache, outbox }) {
     return {
       ...mapCollections(RECORD_COLLECTIONS, refreshList),
       user: reuseIfEqual(previous.user, getVisibleUser()),
-      profile: reuseIfEqual(previous.profile, profile),
+      profile: reuseIfEqual(
+        previous.profile,
+        profile && normalizeNames('athleteProfiles', profile),
+      ),
       isAccountDeleted,
       unloadedMonthTotals: reuseIfEqual(previous.unloadedMonthTotals, unloadedMonthTotals),
       outboxItems: reuseIfEqual(previous.outboxItems, outboxItems),
