@@ -258,10 +258,11 @@ service cloud.firestore {
         return hasFields([
             'athleteId', 'bodyPart', 'side', 'severity', 'status', 'onsetDate', 'expectedReturn',
             'healedDate', 'notes'
-          ], [])
+          ], ['availability'])
           && hasValidSite(injury)
           && injury.severity in ['minor', 'moderate', 'severe']
           && injury.status in ['active', 'recovering', 'healed']
+          && injury.get('availability', null) in [null, 'full', 'modified', 'off']
           && isPastDate(injury.onsetDate)
           && (injury.expectedReturn == null
             || (isDate(injury.expectedReturn) && injury.expectedReturn >= injury.onsetDate))
@@ -280,20 +281,31 @@ service cloud.firestore {
     }
 
     match /competitions/{competitionId} {
+      function isAwaitingResult(competition) {
+        return isDate(competition.date)
+          && competition.placing == null
+          && competition.wins == null
+          && competition.losses == null;
+      }
+
+      function hasValidResult(competition) {
+        return isPastDate(competition.date)
+          && competition.placing in ['1', '2', '3', '5', '7', 'dnp']
+          && (competition.wins == null || isIntegerBetween(competition.wins, 0, 30))
+          && (competition.losses == null || isIntegerBetween(competition.losses, 0, 30));
+      }
+
       function isValidCompetition(competition) {
         return hasFields([
             'athleteId', 'name', 'date', 'level', 'weightClass', 'wins', 'losses', 'placing',
             'notes'
           ], [])
           && (isUnchanged('name') || isSingleLine(competition.name, 100))
-          && isPastDate(competition.date)
           && competition.level in ['club', 'regional', 'national', 'international']
           && (isUnchanged('weightClass')
             || competition.weightClass == ''
             || isSingleLine(competition.weightClass, 20))
-          && (competition.wins == null || isIntegerBetween(competition.wins, 0, 30))
-          && (competition.losses == null || isIntegerBetween(competition.losses, 0, 30))
-          && competition.placing in ['1', '2', '3', '5', '7', 'dnp']
+          && (isAwaitingResult(competition) || hasValidResult(competition))
           && isText(competition.notes, 2000);
       }
 
@@ -306,15 +318,23 @@ service cloud.firestore {
     }
 
     match /checkIns/{checkInId} {
+      function hasValidWeight(checkIn) {
+        let weightKg = checkIn.get('weightKg', null);
+        return weightKg == null || (weightKg is number && weightKg >= 20 && weightKg <= 250);
+      }
+
       function isValidCheckIn(checkIn) {
-        return hasFields(['athleteId', 'date', 'sleep', 'energy', 'soreness', 'mood', 'stress'], [])
+        return hasFields([
+            'athleteId', 'date', 'sleep', 'energy', 'soreness', 'mood', 'stress'
+          ], ['weightKg'])
           && isPastDate(checkIn.date)
           && checkInId == checkIn.athleteId + '_' + checkIn.date
           && isIntegerBetween(checkIn.sleep, 1, 5)
           && isIntegerBetween(checkIn.energy, 1, 5)
           && isIntegerBetween(checkIn.soreness, 1, 5)
           && isIntegerBetween(checkIn.mood, 1, 5)
-          && isIntegerBetween(checkIn.stress, 1, 5);
+          && isIntegerBetween(checkIn.stress, 1, 5)
+          && hasValidWeight(checkIn);
       }
 
       allow get: if isMissing() && isOwnCheckInId(checkInId);

@@ -8,8 +8,8 @@ import {
   toLocalDate,
 } from '../../functions/domain/dates.js';
 import { createStartAt, moveStart } from '../../src/domain/sessionTime.js';
-import { validateCheckIn } from '../../functions/domain/records/checkIn.js';
-import { validateCompetition } from '../../functions/domain/records/competition.js';
+import { toCheckInValues, validateCheckIn } from '../../functions/domain/records/checkIn.js';
+import { COMPETITION } from '../../functions/domain/records/competition.js';
 import { validateInjury } from '../../functions/domain/records/injury.js';
 import { validateSession } from '../../functions/domain/records/session.js';
 
@@ -72,24 +72,26 @@ export function buildInjury(fields) {
   return unwrapResult(validateInjury(form, getDateDaysAgo(0)), fields);
 }
 
+/** `placing: null` gives a competition with no result. */
 export function buildCompetition(fields) {
   const { wins = 0, losses = 0, placing = 'dnp' } = fields;
-  const form = {
+  const competition = {
     name: 'County Open',
     date: getDateDaysAgo(1),
     level: 'regional',
     weightClass: '',
     notes: '',
     ...fields,
-    wins: String(wins),
-    losses: String(losses),
-    placing: String(placing),
+    ...(placing !== null && { wins, losses, placing: String(placing) }),
   };
-  return unwrapResult(validateCompetition(form, getDateDaysAgo(0)), fields);
+  return unwrapResult(
+    COMPETITION.validateRecord(competition, { today: getDateDaysAgo(0) }),
+    fields,
+  );
 }
 
 export function buildCheckIn(fields) {
   const today = getDateDaysAgo(0);
   const form = { date: today, sleep: 4, energy: 4, soreness: 2, mood: 4, stress: 2, ...fields };
-  return unwrapResult(validateCheckIn(form, form.date), fields);
+  return unwrapResult(validateCheckIn(toCheckInValues(form), form.date), fields);
 }

@@ -1,3 +1,4 @@
+import { hasResult } from './competitions.js';
 import { MEDAL_PLACINGS } from './constants.js';
 import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from './dates.js';
 import { filterSessionsBetween, sumMinutes } from './load.js';
@@ -33,7 +34,7 @@ export function hasMedal(competition) {
 export function countBeltTotals({ sessions, competitions }) {
   return {
     minutes: sumMinutes(sessions),
-    competitionCount: competitions.length,
+    competitionCount: competitions.filter(hasResult).length,
     medalCount: competitions.filter(hasMedal).length,
   };
 }

@@ -46,6 +46,7 @@ export const UNSIDED_BODY_PARTS = ['head', 'neck', 'back', 'other'];
 export const BODY_SIDES = ['left', 'right'];
 export const INJURY_SEVERITIES = ['minor', 'moderate', 'severe'];
 export const INJURY_STATUSES = ['active', 'recovering', 'healed'];
+export const INJURY_AVAILABILITIES = ['full', 'modified', 'off'];
 
 export const COMPETITION_LEVELS = ['club', 'regional', 'national', 'international'];
 export const PLACINGS = ['1', '2', '3', '5', '7', 'dnp'];
@@ -64,6 +65,7 @@ export const LIMITS = {
   distanceKm: { max: 1000 },
   bouts: { min: 0, max: 30 },
   wellnessScore: { min: 1, max: 5 },
+  weightKg: { min: 20, max: 250 },
   focusTarget: { min: 1, max: 7 },
   displayName: { min: 1, max: 60 },
   teamName: { min: 2, max: 40 },

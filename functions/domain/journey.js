@@ -5,6 +5,7 @@ import {
   computeBeltStanding,
   isHigherBelt,
 } from './belts.js';
+import { hasResult } from './competitions.js';
 import { SESSION_KINDS } from './constants.js';
 import { isInjuryActive } from './injuries.js';
 import { compareValues } from './math.js';
@@ -95,7 +96,7 @@ export function buildJourneyEvents({ startingBelt, sessions, competitions, injur
   return [
     ...findPromotions({ startingBelt, sessions, competitions }),
     ...findFirstSessions(sessions),
-    ...competitions.map(createCompetitionEvent),
+    ...competitions.filter(hasResult).map(createCompetitionEvent),
     ...injuries.filter((injury) => !isInjuryActive(injury)).map(createHealedInjuryEvent),
   ].sort(compareJourneyEvents);
 }

@@ -67,6 +67,7 @@ export const INJURY_STATUS_LABELS = {
   recovering: 'Recovering',
   healed: 'Healed',
 };
+export const AVAILABILITY_LABELS = { full: 'Fully', modified: 'Modified', off: 'Off the mat' };
 
 export const LEVEL_LABELS = {
   club: 'Club',

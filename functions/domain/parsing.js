@@ -2,7 +2,7 @@
 import { LIMITS, TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from './constants.js';
 import { formatInteger } from './formatting.js';
 import { toSingleLine } from './names.js';
-import { convertFromKm, convertToKm, DISTANCE_UNITS } from './units.js';
+import { convertFromKm, convertToKm, DISTANCE_UNITS, findUnit } from './units.js';
 
 // Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali keypads.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
@@ -30,10 +30,7 @@ export function countCharacters(text) {
 /** '800 m' → { numberText: '800', unit: 'm' }. `unit` is undefined if the typed unit is unknown. */
 export function splitDistanceText(text, defaultUnit) {
   const [, numberText = '', unitText] = normalizeInput(text).match(DISTANCE_PATTERN) ?? [];
-  const typedUnit = Object.keys(DISTANCE_UNITS).find((unit) =>
-    DISTANCE_UNITS[unit].pattern.test(unitText),
-  );
-  return { numberText, unit: unitText ? typedUnit : defaultUnit };
+  return { numberText, unit: unitText ? findUnit(DISTANCE_UNITS, unitText) : defaultUnit };
 }
 
 /**

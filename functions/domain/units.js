@@ -2,8 +2,8 @@
 
 /** The unit of each quantity, for each value of the `units` setting. */
 export const UNITS_BY_SYSTEM = {
-  metric: { distance: 'km', shortDistance: 'm', speed: 'km/h' },
-  imperial: { distance: 'mi', shortDistance: 'yd', speed: 'mph' },
+  metric: { distance: 'km', shortDistance: 'm', speed: 'km/h', weight: 'kg' },
+  imperial: { distance: 'mi', shortDistance: 'yd', speed: 'mph', weight: 'lb' },
 };
 
 // In a short unit, '1,500' is 1500 rather than 1.5.
@@ -20,6 +20,16 @@ export const DISTANCE_UNITS = {
   },
 };
 
+export const WEIGHT_UNITS = {
+  kg: { kg: 1, name: 'kilograms', example: '63.4', pattern: /^(k|kgs?|kilos?|kilograms?)$/i },
+  lb: { kg: 0.45359237, name: 'pounds', example: '139.8', pattern: /^(lbs?|pounds?)$/i },
+};
+
+/** Returns the key of `units` whose pattern matches `text`, or undefined. */
+export function findUnit(units, text) {
+  return Object.keys(units).find((unit) => units[unit].pattern.test(text));
+}
+
 /** Removes the binary rounding error of a conversion: 0.7000000000000001 → 0.7. */
 function roundConversion(value) {
   return Number(value.toPrecision(12));
@@ -31,4 +41,12 @@ export function convertToKm(distance, unit) {
 
 export function convertFromKm(distanceKm, unit) {
   return roundConversion(distanceKm / DISTANCE_UNITS[unit].km);
+}
+
+export function convertToKg(weight, unit) {
+  return unit === 'kg' ? weight : roundConversion(weight * WEIGHT_UNITS[unit].kg);
+}
+
+export function convertFromKg(weightKg, unit) {
+  return roundConversion(weightKg / WEIGHT_UNITS[unit].kg);
 }

@@ -36,8 +36,8 @@ export function deriveFields({ fields }, version) {
   return { ...version, ...Object.fromEntries(derivedEntries) };
 }
 
-function findErrors(recordType, version) {
-  const { value, errors } = recordType.validateRecord(version, UNLIMITED_CLOCK);
+function findErrors(recordType, version, clock) {
+  const { value, errors } = recordType.validateRecord(version, clock);
   if (errors) return errors;
   // A validator clears a field that does not apply, such as the distance of a gym session.
   const inapplicableFields = Object.keys(value).filter(
@@ -53,8 +53,13 @@ function findErrors(recordType, version) {
  * error of a source is a value of a later release, which the server has accepted.
  */
 export function findCombinationError(recordType, combined, { local, remote }) {
-  const sourceErrors = { ...findErrors(recordType, local), ...findErrors(recordType, remote) };
-  const errors = findErrors(recordType, combined);
+  const today = recordType.findLatestPastDate?.([local, remote]) ?? UNLIMITED_CLOCK.today;
+  const clock = { ...UNLIMITED_CLOCK, today };
+  const sourceErrors = {
+    ...findErrors(recordType, local, clock),
+    ...findErrors(recordType, remote, clock),
+  };
+  const errors = findErrors(recordType, combined, clock);
   const field = Object.keys(errors).find((name) => !(name in sourceErrors));
   return errors[field] ?? null;
 }

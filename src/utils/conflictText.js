@@ -1,4 +1,5 @@
 import {
+  AVAILABILITY_LABELS,
   BODY_PART_LABELS,
   BODY_SIDE_LABELS,
   FOCUS_LABELS,
@@ -13,6 +14,7 @@ import { formatDate, formatElapsed } from './dateText';
 import { formatDistance } from './distanceText';
 import { formatScores } from './recordText';
 import { formatRpe, formatStartTime, getSessionTitle } from './sessionText';
+import { formatWeight } from './weightText';
 
 function formatActivity(session) {
   return [getSessionTitle(session), ...session.gymFocus.map((focus) => FOCUS_LABELS[focus])].join(
@@ -39,6 +41,10 @@ const UNIT_TEXTS = {
   side: { format: ({ side }) => BODY_SIDE_LABELS[side] },
   severity: { format: ({ severity }) => SEVERITY_LABELS[severity] },
   status: { format: formatStatus },
+  availability: {
+    label: 'How you can train',
+    format: ({ availability }) => AVAILABILITY_LABELS[availability],
+  },
   onsetDate: { label: 'Onset date', format: ({ onsetDate }) => formatDate(onsetDate) },
   expectedReturn: {
     label: 'Expected return',
@@ -52,6 +58,10 @@ const UNIT_TEXTS = {
   losses: { label: 'Bouts lost' },
   placing: { format: ({ placing }) => MEDAL_LABELS[placing] ?? PLACING_LABELS[placing] },
   scores: { format: formatScores },
+  weightKg: {
+    label: 'Body weight',
+    format: ({ weightKg }, units) => formatWeight(weightKg, units),
+  },
 };
 
 export const CHOICE_LABELS = { local: 'This phone', remote: 'Your other phone', both: 'Both' };

@@ -1,6 +1,31 @@
+import { countBeltTotals } from '../../functions/domain/belts';
+import { findNextCompetition } from '../../functions/domain/competitions';
+import { buildJourneyEvents } from '../../functions/domain/journey';
 import { findLatestMedal } from '../../src/domain/medals';
 import { describeResult } from '../../src/utils/competitionText';
+import { NO_RESULT } from '../functions/support/documents.mjs';
 import { createCompetition } from './support/records';
+
+describe('a competition with no result', () => {
+  const competitions = [createCompetition('2026-03-07', NO_RESULT)];
+  const log = { startingBelt: 'white', sessions: [], injuries: [], competitions };
+
+  test('earns no points', () => {
+    expect(countBeltTotals(log)).toEqual({ minutes: 0, competitionCount: 0, medalCount: 0 });
+  });
+
+  test('is no journey event', () => {
+    expect(buildJourneyEvents(log)).toEqual([]);
+  });
+});
+
+test('the next competition is the earliest one from today that has no result', () => {
+  const competitions = [
+    createCompetition('2026-03-07'),
+    ...['2026-05-01', '2026-04-01', '2026-03-06'].map((date) => createCompetition(date, NO_RESULT)),
+  ];
+  expect(findNextCompetition(competitions, '2026-03-07').date).toBe('2026-04-01');
+});
 
 describe('the latest medal', () => {
   const gold = createCompetition('2026-03-07', { placing: '1' });

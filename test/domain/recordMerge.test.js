@@ -6,7 +6,7 @@ import { SESSION } from '../../functions/domain/records/session';
 import { applyChoices, listQuestions } from '../../src/domain/conflictChoices';
 import { listUnits, mergeVersions } from '../../src/domain/recordMerge';
 import { getUnitLabel } from '../../src/utils/conflictText';
-import { BUILDERS } from '../functions/support/documents.mjs';
+import { BUILDERS, NO_RESULT } from '../functions/support/documents.mjs';
 
 const GYM = { kind: 'gym', sport: null, judoType: null, cardioMode: null, gymFocus: ['mobility'] };
 
@@ -45,6 +45,21 @@ test('a status conflicts with a change of its healed date', () => {
     remote: { status: 'active', healedDate: null },
   };
   expect(listConflictNames(INJURY, changes)).toEqual(['status']);
+});
+
+test('a result conflicts with a postponement on the other phone', () => {
+  const changes = { base: NO_RESULT, local: { placing: '1' }, remote: { date: '2025-07-01' } };
+  expect(listConflictNames(COMPETITION, changes)).toEqual(['date', 'placing']);
+});
+
+test('a result combines with an earlier date from the other phone', () => {
+  const changes = { base: NO_RESULT, local: { placing: '1' }, remote: { date: '2025-06-01' } };
+  expect(listConflictNames(COMPETITION, changes)).toEqual([]);
+});
+
+test('a body weight combines with changed scores', () => {
+  const changes = { local: { weightKg: 63.4 }, remote: { mood: 1 } };
+  expect(listConflictNames(CHECK_IN, changes)).toEqual([]);
 });
 
 test('a check-in created on both phones conflicts', () => {

@@ -78,6 +78,7 @@ describe('validateInjury', () => {
     side: 'left',
     severity: 'minor',
     status: 'active',
+    availability: 'modified',
     onsetDate: TODAY,
     expectedReturn: null,
     healedDate: null,
@@ -133,6 +134,34 @@ describe('validateCompetition', () => {
     });
   });
 
+  describe('with no result', () => {
+    const validateForm = (fields, savedCompetition) =>
+      validateCompetition({ ...FORM, wins: '', placing: null, ...fields }, TODAY, savedCompetition);
+
+    test.each([TODAY, '2026-09-01'])('accepts the date %s', (date) => {
+      expect(validateForm({ date }).value).toMatchObject({ date, placing: null, wins: null });
+    });
+
+    test('requires the placing of a new past competition', () => {
+      expect(listInvalidFields(validateForm({ date: '2026-06-11' }))).toEqual(['placing']);
+    });
+
+    test('accepts an edit of a saved one whose date has passed', () => {
+      const savedCompetition = { date: '2026-06-11', placing: null };
+      expect(validateForm({ date: '2026-06-11' }, savedCompetition).errors).toBeUndefined();
+    });
+
+    test('requires a placing with a bout count', () => {
+      expect(listInvalidFields(validateForm({ wins: '0' }))).toEqual(['placing']);
+    });
+
+    test('refuses a placing on the future date that it was saved with', () => {
+      const savedCompetition = { date: '2026-09-01', placing: null };
+      const result = validateForm({ ...savedCompetition, placing: '1' }, savedCompetition);
+      expect(listInvalidFields(result)).toEqual(['date']);
+    });
+  });
+
   test('accepts a date saved in a time zone that is a day ahead', () => {
     const form = { ...FORM, date: '2026-06-13' };
     expect(validateCompetition(form, TODAY, { date: '2026-06-13' }).errors).toBeUndefined();
@@ -163,7 +192,7 @@ describe('validateCheckIn', () => {
   const FORM = { date: TODAY, sleep: 1, energy: 2, soreness: 3, mood: 4, stress: 5 };
 
   test('accepts scores from 1 to 5', () => {
-    expect(validateCheckIn(FORM, TODAY)).toStrictEqual({ value: FORM });
+    expect(validateCheckIn(FORM, TODAY)).toStrictEqual({ value: { ...FORM, weightKg: null } });
   });
 
   test.each([null, 0, 6, 2.5])('refuses the score %j', (mood) => {

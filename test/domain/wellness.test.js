@@ -1,3 +1,4 @@
+import { shiftDate } from '../../functions/domain/dates';
 import { computeCheckInFlag, getCheckInId, normalizeScores } from '../../functions/domain/wellness';
 import { createCheckIn } from './support/records';
 
@@ -26,10 +27,26 @@ test('soreness and stress of 1 are OK', () => {
   expect(computeFlag({ soreness: 1, stress: 1 })).toBe('ok');
 });
 
-test('a total of 12 is Watch', () => {
-  expect(computeFlag({ sleep: 2, energy: 2, stress: 4 })).toBe('watch');
+test('three items at 2 are Watch, however good the others', () => {
+  expect(computeFlag({ sleep: 2, energy: 2, stress: 4, mood: 5, soreness: 1 })).toBe('watch');
 });
 
-test('a total of 13 is OK', () => {
+test('two items at 2 are OK', () => {
   expect(computeFlag({ sleep: 2, energy: 2 })).toBe('ok');
+});
+
+describe('a total of 15', () => {
+  const checkIn = createCheckIn('2026-03-02');
+  const TOTAL_19 = { sleep: 5, energy: 5 };
+  const TOTAL_18 = { sleep: 5, energy: 4 };
+
+  test.each([
+    ['4 below the median of 7 check-ins', 'watch', TOTAL_19, [1, 2, 3, 4, 5, 6, 28]],
+    ['3 below the median', 'ok', TOTAL_18, [1, 2, 3, 4, 5, 6, 28]],
+    ['with the seventh check-in 29 days earlier', 'ok', TOTAL_19, [1, 2, 3, 4, 5, 6, 29]],
+    ['with the seventh check-in a day later', 'ok', TOTAL_19, [1, 2, 3, 4, 5, 6, -1]],
+  ])('%s is %s', (_, expected, scores, dayCounts) => {
+    const others = dayCounts.map((count) => createCheckIn(shiftDate(checkIn.date, -count), scores));
+    expect(computeCheckInFlag(checkIn, [checkIn, ...others])).toBe(expected);
+  });
 });

@@ -2,7 +2,12 @@
 import { deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { MS_PER_MINUTE, shiftDate, toDateAtOffset } from '../../functions/domain/dates.js';
 import { getCheckInId } from '../../functions/domain/wellness.js';
-import { buildCheckIn, BUILDERS, DEFAULT_DATE } from '../functions/support/documents.mjs';
+import {
+  buildCheckIn,
+  BUILDERS,
+  DEFAULT_DATE,
+  NO_RESULT,
+} from '../functions/support/documents.mjs';
 import { createId } from '../functions/support/project.mjs';
 import { seedUser } from '../functions/support/seeding.mjs';
 import { isAllowed, saveDocument, setUpRulesProject } from './support/rulesProject';
@@ -127,6 +132,20 @@ describe('injuries', () => {
   ])('refuses %s', async (_, allowedFields, refusedFields) => {
     expect(await canCreate('injuries', allowedFields)).toBe(true);
     expect(await canCreate('injuries', refusedFields)).toBe(false);
+  });
+});
+
+describe('competitions', () => {
+  const upcoming = { ...NO_RESULT, date: '2099-02-20' };
+
+  test.each([
+    ['a placing dated ahead', upcoming, { ...upcoming, placing: 'dnp' }],
+    ['wins with no placing', NO_RESULT, { ...NO_RESULT, wins: 0 }],
+    ['losses with no placing', NO_RESULT, { ...NO_RESULT, losses: 0 }],
+    ['a malformed date with no result', upcoming, { ...upcoming, date: '2099-02-30' }],
+  ])('refuses %s', async (_, allowedFields, refusedFields) => {
+    expect(await canCreate('competitions', allowedFields)).toBe(true);
+    expect(await canCreate('competitions', refusedFields)).toBe(false);
   });
 });
 

@@ -1,7 +1,12 @@
 // Holds firestore.rules to the definitions in functions/domain/records/. The cases are generated
 // from each field's limits, and both the validator and the rules must agree with them.
 import { deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
-import { BODY_PARTS, GYM_FOCUSES, LIMITS } from '../../functions/domain/constants.js';
+import {
+  BODY_PARTS,
+  GYM_FOCUSES,
+  INJURY_AVAILABILITIES,
+  LIMITS,
+} from '../../functions/domain/constants.js';
 import { shiftDate } from '../../functions/domain/dates.js';
 import { hasBodySide } from '../../functions/domain/injuries.js';
 import { parseDisplayName } from '../../functions/domain/parsing.js';
@@ -38,6 +43,11 @@ const CUSTOM_CASES = {
     valid: [[], ['newaza'], ['uchikomi', 'newaza', 'technique', 'other']],
     invalid: [['unknown']],
   },
+  weightKg: {
+    valid: [null, LIMITS.weightKg.min, 63.45, LIMITS.weightKg.max],
+    invalid: [LIMITS.weightKg.min - 0.01, LIMITS.weightKg.max + 0.01, NaN],
+  },
+  availability: { valid: [null, ...INJURY_AVAILABILITIES], invalid: ['unknown'] },
   expectedReturn: FROM_ONSET_DATE,
   healedDate: FROM_ONSET_DATE,
 };

@@ -1,5 +1,6 @@
 import { computeBeltStanding } from '../../functions/domain/belts';
 import { selectBeltTotals } from '../../src/state/beltTotals';
+import { NO_RESULT } from '../functions/support/documents.mjs';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildCompetition, buildHistory, buildSession, getPastDate } from './support/records';
 import { createAccount, setProfileMinutes, writeRecords } from './support/server';
@@ -61,6 +62,26 @@ test('a competition and its medal count offline', async () => {
     competitionCount: 1,
     medalCount: 1,
   });
+});
+
+test('a competition with no result never counts: pending, synced or in an unloaded month', async () => {
+  const phone = await launchSyncedPhone(uid);
+  const listPublishedCounts = () =>
+    new Set(phone.publishedStates.map((state) => selectBeltTotals(state).competitionCount));
+  for (const date of [getPastDate(300), getPastDate(-300)]) {
+    await phone.store.saveRecord('competitions', buildCompetition(uid, { ...NO_RESULT, date }));
+  }
+  await phone.waitUntilSettled();
+  expect(listPublishedCounts()).toEqual(new Set([0]));
+
+  phone.goOffline();
+  await phone.relaunch();
+  await phone.waitForState((state) => state.isCacheLoaded);
+  expect(phone.state.competitions).toMatchObject([
+    { syncState: 'synced' },
+    { syncState: 'synced' },
+  ]);
+  expect(listPublishedCounts()).toEqual(new Set([0]));
 });
 
 test('the first frame counts unloaded months and a pending edit of an old session', async () => {

@@ -1,4 +1,10 @@
-import { BODY_PARTS, BODY_SIDES, INJURY_SEVERITIES, INJURY_STATUSES } from '../constants.js';
+import {
+  BODY_PARTS,
+  BODY_SIDES,
+  INJURY_AVAILABILITIES,
+  INJURY_SEVERITIES,
+  INJURY_STATUSES,
+} from '../constants.js';
 import { hasBodySide } from '../injuries.js';
 import { parseNotes } from '../parsing.js';
 import { combineResults, NULL_RESULT, requireChoice, requirePastDate } from '../validation.js';
@@ -14,6 +20,8 @@ export const INJURY = {
     side: { default: null },
     severity: { options: INJURY_SEVERITIES },
     status: { options: INJURY_STATUSES },
+    // How the athlete can train while the injury is active.
+    availability: { options: INJURY_AVAILABILITIES, default: null },
     onsetDate: {},
     expectedReturn: { default: null },
     healedDate: { default: null },
@@ -41,6 +49,9 @@ export function validateInjury(form, today, savedInjury) {
     },
     severity: requireChoice(form.severity, INJURY_SEVERITIES, 'Choose how severe it is.'),
     status: requireChoice(form.status, INJURY_STATUSES, 'Choose a status.'),
+    availability: form.availability
+      ? requireChoice(form.availability, INJURY_AVAILABILITIES, 'Choose how you can train.')
+      : NULL_RESULT,
     onsetDate: requirePastDate(onsetDate, today, savedDates),
     expectedReturn: requireOnOrAfterOnset({ value: form.expectedReturn }, onsetDate, 'return'),
     healedDate:

@@ -7,6 +7,8 @@
 // Unless the server writes it, it also has:
 // - mergeGroups: { [name]: fields } for fields that depend on each other, and so merge as one
 // - validateRecord(record, { now, today }): returns { value } or { errors }
+// - findLatestPastDate(versions), optional: the latest date that valid `versions` show to have come,
+//   or null. A merge of them is validated as of that date
 import { normalizeNames } from '../names.js';
 import { CHECK_IN } from './checkIn.js';
 import { COACH_NOTE } from './coachNote.js';

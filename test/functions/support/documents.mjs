@@ -34,6 +34,8 @@ export function buildInjury(athleteId, overrides = {}) {
   });
 }
 
+export const NO_RESULT = { placing: null, wins: null, losses: null };
+
 export function buildCompetition(athleteId, overrides = {}) {
   return applyRecordDefaults('competitions', {
     athleteId,
