@@ -56,7 +56,7 @@ describe('locks', () => {
     expect(await countLockingQueries(() => db.runTransaction(countSessions))).toBe(1);
   });
 
-  test.each(ATHLETE_RECORD_TYPES)('a $name trigger runs no locking query', async (recordType) => {
+  test.each(ATHLETE_RECORD_TYPES)('the $name trigger runs no locking query', async (recordType) => {
     const path = `${recordType.collection}/${athleteId}`;
     const queryCount = await countLockingQueries(async () => {
       await writeAndTrigger(db, path, BUILDERS[recordType.collection](athleteId), NOW);
