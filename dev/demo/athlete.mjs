@@ -6,7 +6,18 @@ import {
   getSaturdayWeeksAgo,
 } from './generators.mjs';
 import { DEMO_LOGINS } from './logins.mjs';
-import { CLUB_TIMETABLE } from './timetables.mjs';
+import { CLUB_TIMETABLE, COMPETITOR_TIMETABLE, OFF_SEASON_TIMETABLE } from './timetables.mjs';
+
+// The gap between the first two is a holiday.
+const TRAINING_PHASES = [
+  { timetable: OFF_SEASON_TIMETABLE, firstDaysAgo: 270, lastDaysAgo: 140 },
+  { timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 126, lastDaysAgo: 91 },
+  { timetable: CLUB_TIMETABLE, firstDaysAgo: 90 },
+];
+
+function isInjuredOn({ onsetDate, healedDate }, date) {
+  return date > onsetDate && date < healedDate;
+}
 
 function buildCompetitions() {
   return [
@@ -36,10 +47,21 @@ function buildCompetitions() {
       losses: 1,
       placing: '2',
     },
+    { name: 'Nationals', date: getSaturdayWeeksAgo(-6), level: 'national', placing: null },
   ].map((competition) => ({ ...competition, weightClass: '−63 kg' }));
 }
 
-/** Returns the seedAccount options of the main demo athlete, who is halfway through green belt. */
+/** Six months, with every sixth day missed, and poor scores while `injury` was unhealed. */
+function buildCheckIns(injury, pick) {
+  const poorScores = { sleep: 2, soreness: 4, mood: 2 };
+  return generateCheckIns({ dayCount: 182, usualWeightKg: 64.5, pick })
+    .filter((_, index) => index % 6 !== 4)
+    .map((checkIn) =>
+      isInjuredOn(injury, checkIn.date) ? { ...checkIn, ...poorScores } : checkIn,
+    );
+}
+
+/** Returns the seedAccount options of the main demo athlete, who is nine months into her log. */
 export function buildDemoAthlete() {
   const pick = createPicker(63);
   const competitions = buildCompetitions();
@@ -58,14 +80,14 @@ export function buildDemoAthlete() {
     side: 'right',
     severity: 'minor',
     status: 'active',
+    availability: 'modified',
     onsetDate: getDateDaysAgo(3),
     expectedReturn: getDateDaysAgo(-7),
     notes: 'Ring finger caught in a sleeve. Training with it taped.',
   };
 
   const isLogged = ({ localDate, kind }) => {
-    const isInjured = localDate > healedInjury.onsetDate && localDate < healedInjury.healedDate;
-    if (isInjured) return kind === 'gym';
+    if (isInjuredOn(healedInjury, localDate)) return kind === 'gym';
     // Yesterday's club night stays unlogged, so that Home offers it as a usual session.
     if (localDate === getDateDaysAgo(1)) return false;
     return !competitions.some(({ date }) => date === localDate);
@@ -74,12 +96,13 @@ export function buildDemoAthlete() {
   return {
     uid: DEMO_LOGINS.athlete.uid,
     displayName: 'Maya Okafor',
-    startingBelt: 'white',
+    startingBelt: 'blue',
+    grade: 'Brown belt, 1st kyu',
     focusTargets: { explosivity: 1, hypertrophy: 1, mobility: 2 },
-    sessions: generateSessions({ timetable: CLUB_TIMETABLE, firstDaysAgo: 90, pick }).filter(
+    sessions: TRAINING_PHASES.flatMap((phase) => generateSessions({ ...phase, pick })).filter(
       isLogged,
     ),
-    checkIns: generateCheckIns({ dayCount: 42, pick }),
+    checkIns: buildCheckIns(healedInjury, pick),
     injuries: [healedInjury, activeInjury],
     competitions,
     insightWeeks: listCompletedWeeks(6),

@@ -36,8 +36,14 @@ export function generateSessions({ timetable, firstDaysAgo, lastDaysAgo = 0, pic
   );
 }
 
-/** Returns one check-in for each of the `dayCount` days before today. */
-export function generateCheckIns({ dayCount, pick }) {
+/** Returns a weight that drifts around `usualWeightKg` over about four months. */
+function generateWeightKg(usualWeightKg, daysAgo, pick) {
+  const weightKg = usualWeightKg + Math.sin(daysAgo / 20) + pick([-0.3, 0, 0.3]);
+  return Number(weightKg.toFixed(1));
+}
+
+/** Returns one check-in for each of the `dayCount` days before today. `usualWeightKg` is optional. */
+export function generateCheckIns({ dayCount, usualWeightKg, pick }) {
   return Array.from({ length: dayCount }, (_, index) => ({
     date: getDateDaysAgo(index + 1),
     sleep: pick([3, 4, 4, 5]),
@@ -45,5 +51,6 @@ export function generateCheckIns({ dayCount, pick }) {
     soreness: pick([1, 2, 3, 3]),
     mood: pick([3, 4, 4, 5]),
     stress: pick([1, 2, 2, 3]),
+    weightKg: usualWeightKg ? generateWeightKg(usualWeightKg, index + 1, pick) : null,
   }));
 }

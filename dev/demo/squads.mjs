@@ -23,6 +23,7 @@ export function buildSeniorSquad() {
       uid: 'kenji',
       displayName: 'Kenji Watanabe',
       startingBelt: 'brown',
+      grade: '1st kyu',
       sessions: generateSessions({ timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 55, pick }),
       checkIns: [{ date: today }, ...generateCheckIns({ dayCount: 14, pick })],
       competitions: [
@@ -34,12 +35,20 @@ export function buildSeniorSquad() {
           wins: 5,
           placing: '1',
         },
+        {
+          name: 'Nationals',
+          date: getSaturdayWeeksAgo(-6),
+          level: 'national',
+          weightClass: '−73 kg',
+          placing: null,
+        },
       ],
     },
     {
       uid: 'sofia',
       displayName: 'Sofía Álvarez',
       startingBelt: 'green',
+      grade: '3rd kyu',
       sessions: generateSessions({ timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 41, pick }),
       checkIns: [
         { date: today, sleep: 2, energy: 2, soreness: 5, mood: 3, stress: 4 },
@@ -63,6 +72,7 @@ export function buildSeniorSquad() {
           side: 'right',
           severity: 'severe',
           status: 'recovering',
+          availability: 'off',
           onsetDate: getDateDaysAgo(8),
           expectedReturn: getDateDaysAgo(-34),
           notes: 'Landed on the point of the shoulder. Physio twice a week.',

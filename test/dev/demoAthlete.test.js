@@ -2,6 +2,7 @@ import { buildDemoAthlete } from '../../dev/demo/athlete.mjs';
 import { buildSession, getDateDaysAgo } from '../../dev/seed/records.mjs';
 import { computeBeltStanding, countBeltTotals } from '../../functions/domain/belts.js';
 import { listWeekDates } from '../../functions/domain/dates.js';
+import { computeMilestoneStanding } from '../../src/domain/milestones.js';
 import { findUnloggedSlots } from '../../src/domain/usualSessions.js';
 
 const SEED_TIMES = [
@@ -13,12 +14,16 @@ describe.each(SEED_TIMES)('the demo athlete seeded at %s', (seedTime) => {
   beforeEach(() => jest.useFakeTimers({ now: new Date(seedTime) }));
   afterEach(() => jest.useRealTimers());
 
-  test('is in the middle of green belt', () => {
+  test('has a black training belt', () => {
     const athlete = buildDemoAthlete();
-    const { belt, progress } = computeBeltStanding({ ...athlete, ...countBeltTotals(athlete) });
-    expect(belt).toBe('green');
-    expect(progress).toBeGreaterThan(0.3);
-    expect(progress).toBeLessThan(0.7);
+    expect(computeBeltStanding({ ...athlete, ...countBeltTotals(athlete) }).belt).toBe('black');
+  });
+
+  test('is midway between two milestones', () => {
+    const milestone = computeMilestoneStanding(countBeltTotals(buildDemoAthlete()).minutes);
+    expect(milestone.reachedHours).toBe(100);
+    expect(milestone.progress).toBeGreaterThan(0.25);
+    expect(milestone.progress).toBeLessThan(0.75);
   });
 
   test("is offered yesterday's randori as a usual session", () => {
