@@ -404,14 +404,16 @@ service cloud.firestore {
           && (isUnchanged('focusTargets') || areFocusTargets(user.focusTargets))
           && (isUnchanged('sports')
             || (isDistinctList(user.sports, listSports()) && user.sports.size() > 0))
-          && (isUnchanged('units') || user.units in ['metric', 'imperial']);
+          && (isUnchanged('units') || user.units in ['metric', 'imperial'])
+          && (isUnchanged('grade') || user.grade == '' || isSingleLine(user.grade, 30));
       }
 
       allow get: if isCaller(uid);
       allow update: if isCaller(uid)
         && !isDeleting(resource.data)
         && changesOnly([
-          'displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets', 'sports', 'units'
+          'displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets', 'sports', 'units',
+          'grade'
         ])
         && hasValidSettings(request.resource.data);
     }

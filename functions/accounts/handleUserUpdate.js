@@ -17,12 +17,12 @@ function updateCoachName(db, coachId) {
 }
 
 /**
- * Copies a user's name and time zone to the documents that repeat them. Events arrive in any
- * order, so `before` and `after` only select the work; the values are read again.
+ * Copies a user's name, grade and time zone to the documents that repeat them. Events arrive in
+ * any order, so `before` and `after` only select the work; the values are read again.
  */
 export async function handleUserUpdate(db, { uid, before, after }) {
   const hasChanged = (field) => before[field] !== after[field];
-  if (['displayName', 'timeZone', 'utcOffsetMin'].some(hasChanged)) {
+  if (['displayName', 'grade', 'timeZone', 'utcOffsetMin'].some(hasChanged)) {
     await updateAthleteState(db, uid, readUserChanges);
   }
   if (hasChanged('displayName')) await updateCoachName(db, uid);

@@ -71,6 +71,7 @@ export const LIMITS = {
   teamName: { min: 2, max: 40 },
   eventName: { min: 1, max: 100 },
   weightClass: { min: 0, max: 20 },
+  grade: { min: 0, max: 30 },
   notes: { min: 0, max: 2000 },
   coachNote: { min: 1, max: 1000 },
   password: { min: 8 },

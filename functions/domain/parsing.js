@@ -143,5 +143,6 @@ export const parseEventName = createSingleLineParser(
   'Enter the name of the event.',
 );
 export const parseWeightClass = createSingleLineParser(LIMITS.weightClass);
+export const parseGrade = createSingleLineParser(LIMITS.grade);
 export const parseNotes = createTextParser(LIMITS.notes);
 export const parseCoachNote = createTextParser(LIMITS.coachNote, 'Write a note first.');

@@ -1,4 +1,5 @@
 import { BELTS, countBeltTotals } from '../domain/belts.js';
+import { applySettingDefaults } from '../domain/records/settings.js';
 import { createSchedule, getUpcomingWeekStart } from '../insights/scheduleTimes.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { NO_TEAM } from '../teams/membership.js';
@@ -11,6 +12,7 @@ export function createAthleteDocuments({ db, transaction, athleteId }, user, sta
   const profile = {
     userId: athleteId,
     displayName: user.displayName,
+    grade: applySettingDefaults(user).grade,
     utcOffsetMin: user.utcOffsetMin,
     ...computeBeltFields(startingBelt ?? BELTS[0], beltTotals),
     ...NO_TEAM,

@@ -10,6 +10,7 @@ import CompetitionsScreen from '../screens/records/CompetitionsScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
 import FocusBalanceScreen from '../screens/progress/FocusBalanceScreen';
 import FocusScreen from '../screens/progress/FocusScreen';
+import GradeScreen from '../screens/progress/GradeScreen';
 import InjuriesScreen from '../screens/records/InjuriesScreen';
 import InjuryFormScreen from '../screens/records/InjuryFormScreen';
 import InsightsScreen from '../screens/progress/InsightsScreen';
@@ -51,6 +52,7 @@ const SCREENS = {
   EditProfile: EditProfileScreen,
   Focus: FocusScreen,
   FocusBalance: FocusBalanceScreen,
+  Grade: GradeScreen,
   Injuries: InjuriesScreen,
   InjuryForm: InjuryFormScreen,
   Insights: InsightsScreen,

@@ -61,7 +61,8 @@ export function createPreferenceStore(storage, uid) {
     selectedTeamId: null,
     dismissedSlotKeys: [],
     formDrafts: [],
-    // { belt, recordId, isAcknowledged } of the last promotion earned on this phone.
+    // The rank that this phone saw last, and the promotion to it: see domain/promotions.js.
+    lastRank: null,
     promotion: null,
     enabledReminderTypes: [],
     checkInReminderMinute: 8 * 60,

@@ -1,29 +1,24 @@
 // `state` is the record store's state. `change` is { collection, before, after }.
-import {
-  applyChangeToTotals,
-  computeBeltStanding,
-  isHigherBelt,
-} from '../../functions/domain/belts';
+import { applyChangeToTotals, isHigherBelt } from '../../functions/domain/belts';
+import { computeRank } from '../domain/promotions';
 import { findOverlappingSession } from '../domain/sessionTime';
+import { formatTrainingHours } from '../utils/beltText';
 import { describeSessionSlot } from '../utils/sessionText';
 import { selectBeltTotals } from './beltTotals';
 
-export function previewBelts(state, change) {
-  const { profile } = state;
-  const beltTotals = selectBeltTotals(state);
-  const getBelt = (totals) =>
-    computeBeltStanding({ startingBelt: profile.startingBelt, ...totals }).belt;
-  return {
-    currentBelt: getBelt(beltTotals),
-    nextBelt: getBelt(applyChangeToTotals(beltTotals, change)),
-  };
-}
-
+/** Returns '' unless `change` takes back a training belt or a milestone. */
 export function describeDemotion(state, change) {
-  if (!state.profile) return null;
-  const { currentBelt, nextBelt } = previewBelts(state, change);
-  if (!isHigherBelt(currentBelt, nextBelt)) return null;
-  return `This takes your belt back from ${currentBelt} to ${nextBelt}, and removes that promotion from your Journey.`;
+  if (!state.profile) return '';
+  const { startingBelt } = state.profile;
+  const totals = selectBeltTotals(state);
+  const rank = computeRank(startingBelt, totals);
+  const nextRank = computeRank(startingBelt, applyChangeToTotals(totals, change));
+  return joinSentences([
+    isHigherBelt(rank.belt, nextRank.belt) &&
+      `This takes your training belt back from ${rank.belt} to ${nextRank.belt}, and removes that promotion from your Journey.`,
+    rank.milestoneHours > nextRank.milestoneHours &&
+      `You drop below ${formatTrainingHours(rank.milestoneHours)}, and lose that milestone.`,
+  ]);
 }
 
 /** An overlap that existed before the edit was already accepted, so it is not reported again. */

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { buildJourneyEvents, compareJourneyEvents } from '../../functions/domain/journey';
+import { addMilestoneEvents } from '../domain/milestones';
 import { useAccount } from './AccountContext';
 import { useServices } from './ServicesContext';
 import { useLiveQuery } from './useLiveQuery';
@@ -13,7 +14,7 @@ import {
 
 /**
  * Returns the journey events, newest first, or undefined while loading. With the whole history on
- * the phone they are derived locally, so that they follow offline saves.
+ * the phone they are derived locally, so that they follow offline saves, and include milestones.
  */
 export function useJourneyEvents() {
   const { queries } = useServices();
@@ -28,6 +29,7 @@ export function useJourneyEvents() {
 
   return useMemo(() => {
     if (!isHistoryComplete) return serverEvents && [...serverEvents].sort(compareJourneyEvents);
-    return buildJourneyEvents({ startingBelt, sessions, competitions, injuries });
+    const events = buildJourneyEvents({ startingBelt, sessions, competitions, injuries });
+    return addMilestoneEvents(events, sessions);
   }, [isHistoryComplete, serverEvents, startingBelt, sessions, competitions, injuries]);
 }

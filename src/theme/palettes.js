@@ -119,7 +119,7 @@ export const PALETTES = {
   },
 };
 
-// The mid-grey outlines keep the white belt visible on light themes and the black belt on dark ones.
+// The outlines keep the white belt visible on light themes and the black belt on dark ones.
 export const BELT_COLORS = {
   white: { fill: '#FFFFFF', outline: '#6F7785' },
   yellow: { fill: '#F7D038', outline: '#8A6D00' },
@@ -127,5 +127,5 @@ export const BELT_COLORS = {
   green: { fill: '#2FA85A', outline: '#14592E' },
   blue: { fill: '#3B78E7', outline: '#173C85' },
   brown: { fill: '#9A6238', outline: '#4F2F16' },
-  black: { fill: '#15161A', outline: '#9AA3B2' },
+  black: { fill: '#15161A', outline: '#D5DBE5' },
 };

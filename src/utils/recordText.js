@@ -13,6 +13,7 @@ const SETTING_LABELS = {
   focusTargets: 'Weekly targets',
   sports: 'Sports',
   units: 'Units',
+  grade: 'Grade',
 };
 
 const TITLES = {

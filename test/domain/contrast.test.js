@@ -46,12 +46,12 @@ describe.each(THEMES)('theme %s', (theme) => {
     ).toEqual([]);
   });
 
-  test.each(['white', 'black'])(
-    'the %s belt has a contrast of 3 by its fill or its outline',
-    (belt) => {
-      expect(
-        Math.max(...Object.values(BELT_COLORS[belt]).map(computeLowestContrast)),
-      ).toBeGreaterThanOrEqual(3);
-    },
-  );
+  test.each([
+    ['white', 3],
+    ['black', 7],
+  ])('the %s belt has a contrast of %d by its fill or its outline', (belt, minContrast) => {
+    expect(
+      Math.max(...Object.values(BELT_COLORS[belt]).map(computeLowestContrast)),
+    ).toBeGreaterThanOrEqual(minContrast);
+  });
 });

@@ -86,7 +86,7 @@ test('4. Team join', async ({ createAccount, openPhone }) => {
 
   await joinTeam(athletePhone.page, code);
 
-  await expect(findControl(coachPhone.page, /^Noor Haddad, White belt/)).toBeVisible();
+  await expect(findControl(coachPhone.page, /^Noor Haddad, White training belt/)).toBeVisible();
 });
 
 test('5. Regenerated code', async ({ createAccount, openPhone }) => {
@@ -170,14 +170,14 @@ test('9. Calendar markers', async ({ createAccount, openPhone }) => {
 test('10. Belt promotion', async ({ createAccount, openPhone, readDocument }) => {
   const athlete = await createAccount({ sessions: SESSIONS_WORTH_95_POINTS });
   const { page } = await openPhone(athlete);
-  await expect(findControl(page, /White belt 95 points/)).toBeVisible();
+  await expect(findControl(page, /Training belt White 95 points/)).toBeVisible();
 
   await logPastSession(page, { durationMin: 60, rpe: 6 });
   await tapControls(page, 'Continue', 'Done', 'Home');
 
-  await expect(findControl(page, /Yellow belt 101 points/)).toBeVisible();
+  await expect(findControl(page, /Training belt Yellow 101 points/)).toBeVisible();
   await tapControls(page, 'Journey');
-  await expect(findText(page, 'Yellow belt earned')).toBeVisible();
+  await expect(findText(page, 'Yellow training belt earned')).toBeVisible();
   await expect
     .poll(() => readDocument(`athleteProfiles/${athlete.uid}`))
     .toMatchObject({ belt: 'yellow', beltPoints: 101 });

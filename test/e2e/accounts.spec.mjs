@@ -56,7 +56,7 @@ test.describe('sign-up', () => {
     await tapControls(page, /^Athlete/, 'Orange', 'Continue');
 
     await expect(findHeading(page, /, 山田$/)).toBeVisible();
-    await expect(findControl(page, /Orange belt 200 points/)).toBeVisible();
+    await expect(findControl(page, /Training belt Orange 200 points/)).toBeVisible();
     expect(await listSentEmails(email)).toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
   });
 

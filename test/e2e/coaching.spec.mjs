@@ -136,7 +136,7 @@ test('a coach who adds the athlete role gets a toggle that is remembered', async
   await tapControls(page, 'Settings', /^Become an athlete/, 'Blue', 'Save');
   await expect(findControl(page, /^Join a team/)).toBeVisible();
   await tapControls(page, 'Back');
-  await expect(findControl(page, /Blue belt 500 points/)).toBeVisible();
+  await expect(findControl(page, /Training belt Blue 500 points/)).toBeVisible();
 
   await tapControls(page, 'Coaching');
   await relaunchApp();

@@ -19,6 +19,7 @@ test("a new athlete's profile starts at the floor of the starting belt", async (
     id: uid,
     userId: uid,
     displayName: 'Aiko',
+    grade: '',
     utcOffsetMin: 540,
     startingBelt: 'blue',
     belt: 'blue',
@@ -65,6 +66,13 @@ test("the profile follows the user's UTC offset", async () => {
   const uid = await seedUser(db);
   await handleUserUpdate(db, await updateUser(uid, { utcOffsetMin: 345 }));
   expect(await readProfile(db, uid)).toMatchObject({ utcOffsetMin: 345 });
+});
+
+test.each(['1st dan', ''])('the profile follows a grade that changes to %j', async (grade) => {
+  const uid = await seedUser(db);
+  await handleUserUpdate(db, await updateUser(uid, { grade: '1st kyu' }));
+  await handleUserUpdate(db, await updateUser(uid, { grade }));
+  expect(await readProfile(db, uid)).toMatchObject({ grade });
 });
 
 test('the profile keeps the latest name when rename events arrive in reverse order', async () => {

@@ -69,6 +69,12 @@ describe('the weekly run repairs', () => {
     expect(await readProfile(db, athleteId)).toMatchObject({ displayName: 'Renamed' });
   });
 
+  test('a missed change of grade', async () => {
+    await db.doc(`users/${athleteId}`).update({ grade: '1st dan' });
+    await runScheduleAt(RUN_TIME);
+    expect(await readProfile(db, athleteId)).toMatchObject({ grade: '1st dan' });
+  });
+
   test("a missed change of the coach's name", async () => {
     const { coachId, code } = await seedTeam(db);
     await joinTeam(db, { athleteId, code });

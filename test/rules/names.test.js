@@ -30,6 +30,7 @@ beforeAll(async () => {
 
 test.each([
   ['displayName', (fields) => updateDocument('owner', 'users/owner', fields)],
+  ['grade', (fields) => updateDocument('owner', 'users/owner', fields)],
   ['name', createCompetition],
   ['weightClass', createCompetition],
   ['coachName', createCoachNote],
@@ -39,6 +40,14 @@ test.each([
     if (await isAllowed(saveFields({ [field]: name }))) acceptedNames.push(name);
   }
   expect(acceptedNames).toEqual(VISIBLE_NAMES);
+});
+
+test.each([
+  ['coach', 'users/owner'],
+  ['coach', 'athleteProfiles/owner'],
+  ['owner', 'athleteProfiles/owner'],
+])('the %s cannot write a grade to %s', async (uid, path) => {
+  expect(await isAllowed(updateDocument(uid, path, { grade: '1st dan' }))).toBe(false);
 });
 
 describe('a name that 1.0.0 stored with line breaks', () => {

@@ -19,6 +19,8 @@ export const SETTING_FIELDS = {
   focusTargets: { default: {} },
   sports: { itemOptions: SPORTS, default: [DEFAULT_SPORT] },
   units: { options: UNIT_SYSTEMS, default: 'metric' },
+  // What the athlete's club awarded, as opposed to the training belt.
+  grade: { length: LIMITS.grade, isSingleLine: true, default: '' },
 };
 
 export function applySettingDefaults(user) {

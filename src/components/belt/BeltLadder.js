@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { BELT_FLOORS, BELTS } from '../../../functions/domain/belts';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { BELT_LABELS } from '../../../functions/domain/labels';
-import { useJourneyEvents } from '../../state/useJourneyEvents';
 import { layout } from '../../theme/layout';
 import { formatDate } from '../../utils/dateText';
 import Caption from '../Caption';
@@ -17,11 +16,11 @@ function describeBeltStatus(belt, standing, events) {
   return promotion ? formatDate(promotion.date) : '';
 }
 
-function BeltLadder({ standing }) {
-  const events = useJourneyEvents();
+/** `events` are the journey events, or undefined while they load. */
+function BeltLadder({ standing, events }) {
   return (
     <Card title="The ladder">
-      {BELTS.map((belt) => (
+      {BELTS.slice(BELTS.indexOf(standing.startingBelt)).map((belt) => (
         <View key={belt} accessible style={[layout.row, styles.row]}>
           <BeltIcon belt={belt} />
           <View style={[layout.fill, layout.spacedRow]}>

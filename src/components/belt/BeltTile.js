@@ -5,6 +5,7 @@ import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useBeltStanding } from '../../state/useBeltStanding';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { describeNextGoal } from '../../utils/beltText';
 import Caption from '../Caption';
 import Card from '../Card';
 import Overline from '../Overline';
@@ -16,7 +17,8 @@ import BeltRing from './BeltRing';
 function BeltTile() {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  const { belt, nextBelt, pointsToNext, progress } = useBeltStanding();
+  const standing = useBeltStanding();
+  const { belt, progress } = standing;
 
   return (
     <Card isCompact style={[layout.row, styles.card]} onPress={() => navigation.navigate('Belt')}>
@@ -27,7 +29,7 @@ function BeltTile() {
           <Text variant="heading">{BELT_LABELS[belt]}</Text>
         </View>
         <ProgressBar progress={progress} />
-        <Caption>{nextBelt ? `${pointsToNext} to ${nextBelt}` : 'Top of the ladder'}</Caption>
+        <Caption>{describeNextGoal(standing)}</Caption>
       </View>
     </Card>
   );

@@ -10,7 +10,14 @@ const OPTIONS = BELTS.map((belt) => ({
 }));
 
 function StartingBeltField(props) {
-  return <TileField label="Starting belt" options={OPTIONS} {...props} />;
+  return (
+    <TileField
+      label="Starting training belt"
+      hint="Pick the belt you wear as your log starts. From there your training belt grows with what you log, and is separate from your grade."
+      options={OPTIONS}
+      {...props}
+    />
+  );
 }
 
 export default StartingBeltField;

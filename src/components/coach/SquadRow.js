@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
-import { BELT_LABELS } from '../../../functions/domain/labels';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { formatGrade, formatTrainingBelt } from '../../utils/beltText';
 import { formatDaysAgo } from '../../utils/dateText';
 import BeltIcon from '../belt/BeltIcon';
 import Caption from '../Caption';
@@ -15,14 +15,15 @@ import CheckInFlag, { getFlagLabel } from './CheckInFlag';
 /** `row` is a result of buildSquadRow. */
 function SquadRow({ row, onPress }) {
   const isNarrow = useIsNarrow();
-  const belt = BELT_LABELS[row.belt];
+  const belt = formatTrainingBelt(row.belt);
   const load = formatInteger(row.rollingLoad);
   const isInjured = row.activeInjuryCount > 0;
   const lastSession =
     row.lastSessionDate && formatDaysAgo(row.lastSessionDate, row.today).toLowerCase();
   const label = [
     row.displayName,
-    `${belt} belt`,
+    belt,
+    ...(row.grade ? [formatGrade(row.grade)] : []),
     `7-day load ${load}`,
     `check-in ${getFlagLabel(row.flag)}`,
     ...(isInjured ? ['injured'] : []),
@@ -37,6 +38,7 @@ function SquadRow({ row, onPress }) {
           <Text variant="bodyStrong">{row.displayName}</Text>
           {isInjured && <Icon name="bandage" size={16} tone="bad" />}
         </View>
+        {row.grade ? <Text variant="caption">{row.grade}</Text> : null}
         <Caption>{`${belt} · ${lastSession ?? 'no sessions yet'}`}</Caption>
       </View>
       <View style={isNarrow ? styles.stackedFigures : styles.figures}>

@@ -10,7 +10,7 @@ const COLUMN_LABELS = {
   load: '7-day load',
   injury: 'Injury',
   lastSession: 'Last session',
-  belt: 'Belt',
+  belt: 'Training belt',
   name: 'Athlete',
 };
 

@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatInjurySite } from '../../../functions/domain/formatting';
-import { BELT_LABELS, KIND_LABELS } from '../../../functions/domain/labels';
+import { KIND_LABELS } from '../../../functions/domain/labels';
 import { useRecord } from '../../state/useRecords';
+import { formatTrainingBelt, formatTrainingHours } from '../../utils/beltText';
 import { describeResult } from '../../utils/competitionText';
 import { formatDate } from '../../utils/dateText';
 import { getSessionTitle } from '../../utils/sessionText';
 import BeltIcon from '../belt/BeltIcon';
+import MilestoneIcon from '../belt/MilestoneIcon';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import KindIcon from '../session/KindIcon';
@@ -21,8 +24,13 @@ function describeFirstSession(session) {
 const PRESENTERS = {
   promotion: ({ event }) => ({
     icon: <BeltIcon belt={event.belt} />,
-    title: `${BELT_LABELS[event.belt]} belt earned`,
+    title: `${formatTrainingBelt(event.belt)} earned`,
     detail: 'Promotion',
+  }),
+  milestone: ({ event }) => ({
+    icon: <MilestoneIcon />,
+    title: formatTrainingHours(event.hours),
+    detail: 'Milestone',
   }),
   first_session: ({ event, session }) => ({
     icon: <KindIcon kind={event.kind} />,
@@ -41,17 +49,29 @@ const PRESENTERS = {
   }),
 };
 
+/** Returns the { name, params } of the screen of an event's record, or null without the record. */
+function getRecordRoute({ session, competition, injury }) {
+  if (session) return { name: 'SessionDetail', params: { sessionId: session.id } };
+  if (competition) return { name: 'CompetitionForm', params: { recordId: competition.id } };
+  if (injury) return { name: 'InjuryForm', params: { recordId: injury.id } };
+  return null;
+}
+
+/** A promotion or a milestone opens the record that earned it. */
 function JourneyRow({ event }) {
+  const navigation = useNavigation();
   const session = useRecord('sessions', event.refId);
   const competition = useRecord('competitions', event.refId);
   const injury = useRecord('injuries', event.refId);
   const { icon, title, detail } = PRESENTERS[event.type]({ event, session, competition, injury });
+  const route = getRecordRoute({ session, competition, injury });
   return (
     <ListRow
       accessible
       leading={<View style={styles.icon}>{icon}</View>}
       title={title}
       subtitle={[formatDate(event.date), detail].filter(Boolean).join(' · ')}
+      onPress={route && (() => navigation.navigate(route.name, route.params))}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { BELT_LABELS, MEDAL_LABELS } from '../../../functions/domain/labels';
+import { MEDAL_LABELS } from '../../../functions/domain/labels';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
+import { formatGrade, formatTrainingBelt } from '../../utils/beltText';
 import { formatDate } from '../../utils/dateText';
 import BeltRing from '../belt/BeltRing';
 import Text from '../Text';
@@ -28,7 +29,7 @@ function Figure({ value, label }) {
 }
 
 /** The view that is captured for sharing. Its opaque, square background becomes the image's. */
-function ProgressCard({ ref, name, standing, month, sessionCount, minutes, medal }) {
+function ProgressCard({ ref, name, grade, standing, month, sessionCount, minutes, medal }) {
   const styles = useStyles(createStyles);
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
@@ -46,8 +47,13 @@ function ProgressCard({ ref, name, standing, month, sessionCount, minutes, medal
           <FixedText variant="title" isCentered numberOfLines={2}>
             {name}
           </FixedText>
+          {grade ? (
+            <FixedText variant="bodyStrong" isCentered>
+              {formatGrade(grade)}
+            </FixedText>
+          ) : null}
           <FixedText variant="overline" tone="brand">
-            {BELT_LABELS[standing.belt]} belt
+            {formatTrainingBelt(standing.belt)}
           </FixedText>
         </View>
         <View style={layout.row}>

@@ -1,11 +1,5 @@
-import { isHigherBelt } from '../../../functions/domain/belts';
 import { playSuccessHaptic } from '../../services/haptics';
-import {
-  describeDemotion,
-  describeNewOverlap,
-  joinSentences,
-  previewBelts,
-} from '../../state/changeWarnings';
+import { describeDemotion, describeNewOverlap, joinSentences } from '../../state/changeWarnings';
 import { getRecordName } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
@@ -18,12 +12,6 @@ export function useRecordActions(collection) {
   const { confirmAction } = useFeedback();
   const reviewSession = useUnlikelyValueReview();
 
-  function recordPromotion(belt, recordId) {
-    const { promotion } = preferences.getValue();
-    if (promotion?.belt === belt && promotion.recordId === recordId) return;
-    preferences.updateValue({ promotion: { belt, recordId, isAcknowledged: false } });
-  }
-
   /** `viewedRecord` is the version that the edit started from, by default the current one. */
   async function saveRecord(enteredRecord, viewedRecord) {
     const state = records.getState();
@@ -33,7 +21,6 @@ export function useRecordActions(collection) {
     if (!record) return false;
 
     const change = { collection, before, after: record };
-    const belts = previewBelts(state, change);
     const message = joinSentences([
       describeNewOverlap(state, change),
       describeDemotion(state, change),
@@ -48,17 +35,13 @@ export function useRecordActions(collection) {
 
     await records.saveRecord(collection, record, viewedRecord);
     if (!before) playSuccessHaptic();
-    if (isHigherBelt(belts.nextBelt, belts.currentBelt)) recordPromotion(belts.nextBelt, record.id);
     return true;
   }
 
-  /** Also withdraws the record's promotion and the draft of an edit to it. */
+  /** Also removes the draft of an edit to the record. */
   async function deleteWithoutAsking(record) {
     await records.deleteRecord(collection, record.id, record);
     removeFormDraft(preferences, record.id);
-    if (preferences.getValue().promotion?.recordId === record.id) {
-      preferences.updateValue({ promotion: null });
-    }
   }
 
   async function deleteRecord(record) {

@@ -30,6 +30,14 @@ function AccountSettingsScreen({ navigation }) {
         subtitle={user.email}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      {profile && (
+        <ListRow
+          icon="ribbon-outline"
+          title="Your grade"
+          subtitle={user.grade || 'Add what your club awarded'}
+          onPress={() => navigation.navigate('Grade')}
+        />
+      )}
       {profile && <RemindersRow />}
       {profile && <SportsPicker />}
       <UnitsPicker />

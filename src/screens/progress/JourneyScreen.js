@@ -22,7 +22,7 @@ function JourneyScreen({ navigation }) {
           <HistoryEmptyState
             icon="trail-sign-outline"
             title="It starts with one session"
-            message="First sessions, new belts, competitions and comebacks are marked here."
+            message="First sessions, training belts, milestones, competitions and comebacks are marked here."
             actionLabel="Add first session"
             onAction={() => navigation.navigate('SessionForm')}
           />

@@ -17,7 +17,7 @@ import { useIsHistoryComplete, useRecords, useSessions, useUser } from '../../st
 
 function ShareCardScreen() {
   const { sharing } = useServices();
-  const { displayName } = useUser();
+  const { displayName, grade } = useUser();
   const standing = useBeltStanding();
   const month = toMonth(useToday());
   const monthSessions = useSessions().filter(({ localDate }) => localDate.startsWith(month));
@@ -43,6 +43,7 @@ function ShareCardScreen() {
         <ProgressCard
           ref={cardRef}
           name={displayName}
+          grade={grade}
           standing={standing}
           month={month}
           sessionCount={monthSessions.length}

@@ -25,15 +25,13 @@ function StartingBeltScreen() {
 
   return (
     <Screen
-      title={profile ? 'Correct your belt' : 'Become an athlete'}
+      title={profile ? 'Training belt' : 'Become an athlete'}
       footer={<FormFooter form={form} />}
     >
       <StartingBeltField {...form.bindField('startingBelt')} />
-      <Text tone="subtle">
-        {profile
-          ? `You keep every point you’ve earned. This puts you at ${belt} belt, with ${formatCount(points, 'point')}.`
-          : 'Pick the belt you wear today. Your points start from there.'}
-      </Text>
+      {profile && (
+        <Text tone="subtle">{`You keep every point you’ve earned. Your training belt will be ${belt}, with ${formatCount(points, 'point')}.`}</Text>
+      )}
     </Screen>
   );
 }

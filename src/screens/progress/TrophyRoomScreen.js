@@ -17,7 +17,7 @@ function TrophyRoomScreen({ navigation }) {
   const medalIds = new Set(medals.map(({ id }) => id));
   const trophyEvents = [
     ...events.filter(({ type, refId }) => type === 'competition' && medalIds.has(refId)),
-    ...events.filter(({ type }) => type === 'promotion'),
+    ...events.filter(({ type }) => type === 'promotion' || type === 'milestone'),
   ];
   const medalCounts = Object.entries(MEDAL_LABELS).map(([placing, label]) => ({
     label,
@@ -40,7 +40,7 @@ function TrophyRoomScreen({ navigation }) {
           <HistoryEmptyState
             icon="trophy-outline"
             title="Room for your first medal"
-            message="Podium finishes and the belts you earn are kept here."
+            message="Podium finishes, training belts and milestones are kept here."
             actionLabel={competitions.length > 0 ? 'Add a competition' : 'Add first competition'}
             onAction={addCompetition}
           />
