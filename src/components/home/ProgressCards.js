@@ -8,7 +8,7 @@ import WeekCard from '../stats/WeekCard';
 /** The belt and this week. */
 function ProgressCards({ isSideBySide }) {
   const navigation = useNavigation();
-  const openStats = () => navigation.navigate('Stats');
+  const openStats = () => navigation.navigate('Stats', { range: 'week' });
 
   if (isSideBySide) {
     return (

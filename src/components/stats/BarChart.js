@@ -1,27 +1,13 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { usePalette } from '../../theme/ThemeContext';
-import { TEXT_VARIANTS } from '../../theme/typography';
+import ChartLabel from './ChartLabel';
 
 const BAR_WIDTH_RATIO = 0.74;
 const MIN_BAR_HEIGHT = 5;
 const LABEL_HEIGHT = 18;
-
-function ChartLabel({ isHighlighted, ...props }) {
-  const palette = usePalette();
-  const { fontFamily } = TEXT_VARIANTS[isHighlighted ? 'captionStrong' : 'caption'];
-  return (
-    <SvgText
-      textAnchor="middle"
-      fontSize={12}
-      fontFamily={fontFamily}
-      fill={isHighlighted ? palette.text : palette.subtle}
-      {...props}
-    />
-  );
-}
 
 /** `bars` is [{ label, spokenLabel, value, isHighlighted }]. */
 function BarChart({ title, bars, barHeight, showsValues }) {

@@ -1,0 +1,22 @@
+import { LIMITS } from '../../../functions/domain/constants';
+import { formatDecimal } from '../../../functions/domain/formatting';
+import { usePalette } from '../../theme/ThemeContext';
+import { describeSeries } from '../../utils/longViewText';
+import LineChart from './LineChart';
+
+function WellnessChart({ summary, columns }) {
+  const palette = usePalette();
+  const scores = summary.periods.map(({ wellness }) => wellness);
+  return (
+    <LineChart
+      title="How you felt"
+      description={`Average check-in from 1 to 5, where 5 is best. ${describeSeries(summary, scores, formatDecimal)}`}
+      columns={columns}
+      values={scores}
+      range={LIMITS.wellnessScore}
+      color={palette.good}
+    />
+  );
+}
+
+export default WellnessChart;
