@@ -1,9 +1,9 @@
 // Recomputes the derived fields of a profile. `scope` has `db` and `athleteId`.
 import { AggregateField } from 'firebase-admin/firestore';
 import { computeBeltStanding, toStoredTotals } from '../domain/belts.js';
-import { MEDAL_PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
+import { MEDAL_PLACINGS, PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
 import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
-import { computeCheckInFlag } from '../domain/wellness.js';
+import { BASELINE_DAYS, computeCheckInFlag } from '../domain/wellness.js';
 import { queryByAthlete, querySessions } from '../shared/documents.js';
 
 async function readAggregate(query, aggregateField) {
@@ -19,10 +19,11 @@ export function computeBeltFields(startingBelt, beltTotals) {
 export async function readBeltTotals({ db, athleteId }) {
   const sessionQuery = queryByAthlete(db, 'sessions', athleteId);
   const competitionQuery = queryByAthlete(db, 'competitions', athleteId);
+  const resultQuery = competitionQuery.where('placing', 'in', PLACINGS);
   const medalQuery = competitionQuery.where('placing', 'in', MEDAL_PLACINGS);
   const [minutes, competitionCount, medalCount] = await Promise.all([
     readAggregate(sessionQuery, AggregateField.sum('durationMin')),
-    readAggregate(competitionQuery, AggregateField.count()),
+    readAggregate(resultQuery, AggregateField.count()),
     readAggregate(medalQuery, AggregateField.count()),
   ]);
   return { minutes, competitionCount, medalCount };
@@ -55,8 +56,10 @@ export async function readLastSessionDate({ db, athleteId }) {
 }
 
 export async function readLatestCheckIn({ db, athleteId }) {
-  const query = queryByAthlete(db, 'checkIns', athleteId).orderBy('date', 'desc').limit(1);
-  const { docs } = await query.select('date', ...WELLNESS_ITEMS).get();
-  const checkIn = docs[0]?.data();
-  return checkIn ? { ...checkIn, flag: computeCheckInFlag(checkIn) } : null;
+  const query = queryByAthlete(db, 'checkIns', athleteId)
+    .orderBy('date', 'desc')
+    .limit(1 + BASELINE_DAYS);
+  const { docs } = await query.select('date', 'weightKg', ...WELLNESS_ITEMS).get();
+  const [checkIn, ...earlierCheckIns] = docs.map((snapshot) => snapshot.data());
+  return checkIn ? { ...checkIn, flag: computeCheckInFlag(checkIn, earlierCheckIns) } : null;
 }

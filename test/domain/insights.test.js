@@ -151,6 +151,14 @@ describe('rest and mix', () => {
     );
   });
 
+  test('the day of a competition with no result counts as neither rest nor competing', () => {
+    const sessions = listWeekDates(MONDAY)
+      .slice(0, 5)
+      .map((date) => createSession(date, { judoType: 'other' }));
+    const competitions = [createCompetition(SATURDAY, { placing: null, wins: null, losses: null })];
+    expect(composeWeek({ sessions, competitions }).body).not.toMatch(/rest|compet|City Open/);
+  });
+
   test('six training days and a competition leave no rest day', () => {
     const sessions = listWeekDates(MONDAY)
       .filter((date) => date !== SATURDAY)

@@ -46,7 +46,7 @@ const stepArbitrary = fc.oneof(
     weight: 2,
     arbitrary: createWriteArbitrary('competitions', 2, {
       date: dateArbitrary,
-      placing: fc.constantFrom(...PLACINGS),
+      placing: fc.constantFrom(null, ...PLACINGS),
     }),
   },
   createWriteArbitrary('injuries', 2, { status: fc.constantFrom(...INJURY_STATUSES) }),

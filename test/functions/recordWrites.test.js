@@ -1,3 +1,4 @@
+import { shiftDate } from '../../functions/domain/dates.js';
 import { buildSquadRow } from '../../src/domain/squad.js';
 import { handleRecordWrite } from '../../functions/profiles/handleRecordWrite.js';
 import { MIN_PREFIX_LENGTH } from '../../functions/profiles/journeyLedger.js';
@@ -9,6 +10,7 @@ import {
   buildInjury,
   buildSession,
   DEFAULT_DATE,
+  NO_RESULT,
 } from './support/documents.mjs';
 import { countBilledReads } from './support/observeReads.mjs';
 import { createId, openProject } from './support/project.mjs';
@@ -87,6 +89,24 @@ test('a competition with a medal earns 50 points', async () => {
   const competition = buildCompetition(athleteId, { placing: '3' });
   await writeAndTrigger(db, `competitions/${recordId}`, competition);
   expect(await readProfile(db, athleteId)).toMatchObject({ beltPoints: 50 });
+});
+
+describe('a competition with no result', () => {
+  const saveCompetition = (fields) =>
+    writeAndTrigger(db, `competitions/${recordId}`, buildCompetition(athleteId, fields));
+
+  beforeEach(() => saveCompetition(NO_RESULT));
+
+  test('earns no points and no journey event', async () => {
+    expect(await readProfile(db, athleteId)).toMatchObject({ beltPoints: 0 });
+    expect(await listEvents('competition')).toEqual([]);
+  });
+
+  test('earns both once it has a placing', async () => {
+    await saveCompetition({ placing: 'dnp' });
+    expect(await readProfile(db, athleteId)).toMatchObject({ beltPoints: 20 });
+    expect(await listEvents('competition')).toMatchObject([{ refId: recordId }]);
+  });
 });
 
 test('a repeated event does not rewrite the profile', async () => {
@@ -170,6 +190,26 @@ describe('the dashboard row', () => {
     }
     const { latestCheckIn } = await readProfile(db, athleteId);
     expect(latestCheckIn).toMatchObject({ date: '2025-06-10', flag: 'watch', sleep: 1 });
+  });
+
+  test('has the body weight of the latest check-in', async () => {
+    const checkIn = buildCheckIn(athleteId, { weightKg: 63.4 });
+    await writeAndTrigger(db, `checkIns/${athleteId}_${DEFAULT_DATE}`, checkIn);
+    expect(await readProfile(db, athleteId)).toMatchObject({ latestCheckIn: { weightKg: 63.4 } });
+  });
+
+  test('flags the latest check-in once a seventh earlier one shows it to be unusually low', async () => {
+    async function saveAndReadFlag(daysEarlier, scores) {
+      const date = shiftDate(DEFAULT_DATE, -daysEarlier);
+      const checkIn = buildCheckIn(athleteId, { date, ...scores });
+      await writeAndTrigger(db, `checkIns/${athleteId}_${date}`, checkIn);
+      return (await readProfile(db, athleteId)).latestCheckIn.flag;
+    }
+    await saveAndReadFlag(0, { sleep: 2, energy: 2 });
+    for (const daysEarlier of [1, 2, 3, 4, 5, 6]) {
+      expect(await saveAndReadFlag(daysEarlier)).toBe('ok');
+    }
+    expect(await saveAndReadFlag(28)).toBe('watch');
   });
 
   test('has no check-in after the only one is deleted', async () => {

@@ -34,7 +34,8 @@ function describeNoRestDay(competitionDays) {
 
 export function describeRestDays(context) {
   const trainingDays = listWeekdays(context, (load) => load > 0);
-  if (trainingDays.length === 0) return null;
+  // Without a result, it is unknown whether the athlete competed or rested on that day.
+  if (trainingDays.length === 0 || context.isResultMissing) return null;
 
   const competitionDays = listCompetitionDays(context);
   const activeDays = [...trainingDays, ...competitionDays];
@@ -61,7 +62,8 @@ export function describePeakDay(context) {
   const peakLoad = Math.max(...dailyLoads);
   const peakDays = listWeekdays(context, (dailyLoad) => dailyLoad === peakLoad);
   // A competition has no load, so its day cannot be ranked.
-  if (peakLoad === load || peakDays.length > 1 || context.competitions.length > 0) return null;
+  const hasCompetition = context.competitions.length > 0 || context.isResultMissing;
+  if (peakLoad === load || peakDays.length > 1 || hasCompetition) return null;
 
   const [day] = peakDays;
   return {

@@ -1,3 +1,4 @@
+import { hasResult } from '../../domain/competitions.js';
 import { countDaysBetween, DAYS_PER_WEEK, findLatestDate, shiftDate } from '../../domain/dates.js';
 import { isInjuryActive } from '../../domain/injuries.js';
 import { groupSessionsByWeek, summarizeWeek } from '../../domain/load.js';
@@ -31,6 +32,7 @@ export function buildWeekContext(records) {
   const { weekStart: monday, sessions, checkIns, injuries, competitions } = records;
   const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
   const weeks = groupSessionsByWeek(sessions, monday, COMPARED_WEEKS + 1);
+  const weekCompetitions = filterByDate(competitions, monday, sunday);
 
   return {
     monday,
@@ -47,7 +49,8 @@ export function buildWeekContext(records) {
     previousSessionDate: findPreviousSessionDate(sessions, monday),
     checkIns: filterByDate(checkIns, monday, sunday),
     earlierCheckIns: filterByDate(checkIns, weeks[0].monday, shiftDate(monday, -1)),
-    competitions: filterByDate(competitions, monday, sunday),
+    competitions: weekCompetitions.filter(hasResult),
+    isResultMissing: !weekCompetitions.every(hasResult),
     injuries,
     activeInjuries: injuries.filter((injury) => isActiveAfter(injury, sunday)),
   };

@@ -73,7 +73,9 @@ export function recountLog({ weekStart, sessions, checkIns, injuries, competitio
   const weeklyLoads = weeklySessions.map(countLoad);
   const weeklyCheckIns = groupByWeek(checkIns, 'date');
   const [weekSessions] = weeklySessions;
-  const [weekCompetitions] = groupByWeek(competitions, 'date');
+  const [enteredCompetitions] = groupByWeek(competitions, 'date');
+  const weekCompetitions = enteredCompetitions.filter(({ placing }) => placing !== null);
+  const enteredDays = enteredCompetitions.map(({ date }) => getWeekday(date));
   const loadByDay = Object.fromEntries(
     WEEKDAYS.map((day) => [
       day,
@@ -106,7 +108,7 @@ export function recountLog({ weekStart, sessions, checkIns, injuries, competitio
     loadByDay,
     trainingDays: WEEKDAYS.filter((day) => loadByDay[day] > 0),
     competitionDays,
-    restDays: WEEKDAYS.filter((day) => loadByDay[day] === 0 && !competitionDays.includes(day)),
+    restDays: WEEKDAYS.filter((day) => loadByDay[day] === 0 && !enteredDays.includes(day)),
     // Infinity in the first week of the log.
     gapDayCount:
       Math.min(...dayIndexes.filter((index) => index >= 0)) -

@@ -9,6 +9,7 @@ import {
 import { listMondays, shiftDate } from '../../../functions/domain/dates';
 import { hasBodySide } from '../../../functions/domain/injuries';
 import { isTypeOffered, toTypeFields } from '../../../functions/domain/sports';
+import { NO_RESULT } from '../../functions/support/documents.mjs';
 import { createCheckIn, createCompetition, createInjury, createSession } from './records';
 
 const WEEK_COUNT = 14;
@@ -103,11 +104,12 @@ const competition = fc
     date,
     name: fc.constantFrom(...EVENT_NAMES),
     level: fc.constantFrom(...COMPETITION_LEVELS),
-    placing: fc.constantFrom(...PLACINGS),
-    wins: boutCount,
-    losses: boutCount,
+    result: fc.option(
+      fc.record({ placing: fc.constantFrom(...PLACINGS), wins: boutCount, losses: boutCount }),
+      { freq: 4, nil: NO_RESULT },
+    ),
   })
-  .map((fields) => createCompetition(fields.date, fields));
+  .map(({ result, ...fields }) => createCompetition(fields.date, { ...fields, ...result }));
 
 function listSessions({ monday, slots }) {
   return slots.map((fields) =>

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { seedAccount } from '../../../dev/seed/seedAccount.mjs';
 import { seedRecords } from '../../../dev/seed/seedRecords.mjs';
+import { hasResult } from '../../../functions/domain/competitions.js';
 import { isInjuryActive } from '../../../functions/domain/injuries.js';
 import { sumMinutes } from '../../../functions/domain/load.js';
 import { writeInsight } from '../../../functions/insights/writeInsight.js';
@@ -8,7 +9,7 @@ import { writeInsight } from '../../../functions/insights/writeInsight.js';
 // The profile fields that show that a collection's trigger has run.
 const EXPECTED_PROFILE_FIELDS = {
   sessions: (records) => ({ beltTotals: { minutes: sumMinutes(records) } }),
-  competitions: (records) => ({ beltTotals: { competitions: records.length } }),
+  competitions: (records) => ({ beltTotals: { competitions: records.filter(hasResult).length } }),
   injuries: (records) => ({ activeInjuryCount: records.filter(isInjuryActive).length }),
   checkIns: (records) => ({
     latestCheckIn: {
