@@ -21,25 +21,26 @@ function toRecordChanges({ collection, base, record }) {
   return pickUnits(after, listChangedUnits(findRecordType(collection), before, after));
 }
 
-function listChanges(item) {
-  if (item.collection === USERS) return [toSettingChanges(item)];
-  if (item.operation === 'save') return [toRecordChanges(item)];
-  return item.base ? [null] : [item.record, null];
+function toBaseAndChanges(item) {
+  if (item.collection === USERS) return { base: null, changes: toSettingChanges(item) };
+  if (item.operation === 'save') return { base: item.base, changes: toRecordChanges(item) };
+  // With no base, the record may still have reached the server before it was deleted.
+  return { base: item.base ?? item.record, changes: null };
 }
 
-/** Version 1 held a whole `record` and its `operation`, and had no write ids. */
+/**
+ * Version 1 held a whole `record` and its `operation`, and had no write ids. Its failure 'rejected'
+ * had several causes, so that item is sent again to find out which.
+ */
 function migrateToRevisions(item) {
-  const { collection, id, base } = item;
-  const failures = {
-    deleted: { reason: 'conflict', base, remote: null, writeTime: 0 },
-    rejected: { reason: 'rejected' },
-  };
+  const { base, changes } = toBaseAndChanges(item);
+  const deletionConflict = { reason: 'conflict', base, remote: null, writeTime: 0 };
   return {
-    collection,
-    id,
-    base: collection === USERS ? null : base,
-    revisions: listChanges(item).map((changes) => ({ writeId: null, changes })),
-    failure: failures[item.failure] ?? null,
+    collection: item.collection,
+    id: item.id,
+    base,
+    revisions: [{ writeId: null, changes }],
+    failure: item.failure === 'deleted' ? deletionConflict : null,
   };
 }
 
