@@ -1,5 +1,5 @@
 // The rules give no reason for a refusal, so this checks what they check.
-import { doc, runTransaction } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import { MS_PER_MINUTE, toDateAtOffset } from '../../../../functions/domain/dates';
 import { findRecordType } from '../../../../functions/domain/records/recordTypes';
 import { SESSION } from '../../../../functions/domain/records/session';
@@ -7,27 +7,15 @@ import { UNLIMITED_CLOCK } from '../../../domain/recordMerge';
 import { USERS } from '../collections';
 import { toDocument, toRecord } from '../documents';
 import { getLocalVersion } from '../outboxItem';
+import { catchRefusal, runTransactionOnce } from './requests';
 
 // How far firestore.rules lets an instant and a date be ahead of the server's clock.
 const MAX_SKEW_MS = 10 * MS_PER_MINUTE;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
-const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
-
-/** Resolves to the result of `request`, or to `refusalResult` if the server refuses it. */
-export async function catchRefusal(request, refusalResult) {
-  try {
-    return await request;
-  } catch (error) {
-    if (!REFUSAL_CODES.includes(error.code)) throw error;
-    console.warn('The server refused a request.', error);
-    return refusalResult;
-  }
-}
-
 /** Reads in a transaction, because a plain read can be answered by a listener that lags behind. */
 async function readRecord(db, collection, id) {
-  const snapshot = await runTransaction(db, (transaction) =>
+  const snapshot = await runTransactionOnce(db, (transaction) =>
     transaction.get(doc(db, collection, id)),
   );
   return snapshot.exists() ? toRecord(snapshot) : null;
@@ -35,7 +23,7 @@ async function readRecord(db, collection, id) {
 
 /** The phone's clock may be the cause, so this stores a server timestamp and reads it back. */
 async function readServerTime({ db, uid }) {
-  await runTransaction(db, async (transaction) =>
+  await runTransactionOnce(db, async (transaction) =>
     transaction.update(doc(db, USERS, uid), toDocument(USERS, {})),
   );
   return (await readRecord(db, USERS, uid)).updatedAt;

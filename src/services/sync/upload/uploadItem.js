@@ -1,5 +1,6 @@
 import { commitItem } from './commitItem';
-import { catchRefusal, diagnoseRefusal } from './diagnoseRefusal';
+import { diagnoseRefusal } from './diagnoseRefusal';
+import { catchRefusal } from './requests';
 
 /**
  * Resolves to { minWriteTime } once the server has `item`, or to { failure }. Rejects if the cause
