@@ -10,10 +10,13 @@ import {
   START_ROUNDING_MIN,
 } from './sessionTime.js';
 
-// A slot occurred on 2 of the last 3 dates of its weekday on which the athlete trained. One exception
-// therefore changes nothing, and a lasting change applies after its second week.
 const MIN_OCCURRENCE_COUNT = 2;
+// The lookback grows from its minimum until it has LOOKBACK_DATE_COUNT dates with a session.
+const LOOKBACK_WEEK_COUNT = { min: 4, max: 7 };
 const LOOKBACK_DATE_COUNT = 3;
+// A slot follows its latest 3 occurrences. One exception therefore changes nothing, and a lasting
+// change applies after its second week.
+const SAMPLED_OCCURRENCE_COUNT = 3;
 // A slot expires after this many weeks without it. An empty week, as on holiday, does not count.
 const EXPIRY_WEEK_COUNT = 3;
 
@@ -33,6 +36,17 @@ function listWeekdaySessions(sessions, date) {
     if (Number.isInteger(weeksAgo)) sessionsByWeek[weekIndex].push(session);
   }
   return sessionsByWeek.filter(Boolean);
+}
+
+/** Keeps the weeks of `sessionsByWeek` that have a session and are in the lookback of `date`. */
+function filterLookbackWeeks(sessionsByWeek, date) {
+  const { min, max } = LOOKBACK_WEEK_COUNT;
+  return sessionsByWeek
+    .filter((sessions) => sessions.length > 0)
+    .filter(([{ localDate }], index) => {
+      const weeksAgo = countDaysApart(localDate, date) / DAYS_PER_WEEK;
+      return weeksAgo <= (index < LOOKBACK_DATE_COUNT ? max : min);
+    });
 }
 
 /** Returns the occurrences of each slot, latest first. A slot has at most one in each week. */
@@ -76,9 +90,8 @@ function createSlot(occurrences, date) {
 export function listSlots(sessions, date) {
   const sessionsByWeek = listWeekdaySessions(sessions, date);
   const unexpiredSessions = sessionsByWeek.slice(0, EXPIRY_WEEK_COUNT).flat();
-  const trainedWeeks = sessionsByWeek.filter((weekdaySessions) => weekdaySessions.length > 0);
-  return groupBySlot(trainedWeeks.slice(0, LOOKBACK_DATE_COUNT))
+  return groupBySlot(filterLookbackWeeks(sessionsByWeek, date))
     .filter((occurrences) => unexpiredSessions.includes(occurrences[0]))
     .filter((occurrences) => occurrences.length >= MIN_OCCURRENCE_COUNT)
-    .map((occurrences) => createSlot(occurrences, date));
+    .map((occurrences) => createSlot(occurrences.slice(0, SAMPLED_OCCURRENCE_COUNT), date));
 }

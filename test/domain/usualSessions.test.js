@@ -52,6 +52,22 @@ test('a habit survives two missed weeks', () => {
   expect(findSlotsAt(createHabit('18:30', ['2026-03-05', '2026-03-12']))).toHaveLength(1);
 });
 
+test.each([
+  ['2026-03-05', '2026-03-12'],
+  ['2026-03-05', '2026-03-19'],
+  ['2026-03-05', '2026-03-26'],
+])('a class on %s and %s is a habit beside a weekly gym session', (firstDate, secondDate) => {
+  const sessions = [
+    ...createHabit('07:00', [...EARLIER_THURSDAYS, THURSDAY], { kind: 'gym' }),
+    ...createHabit('18:30', [firstDate, secondDate]),
+  ];
+  expect(findSlotsAt(sessions)).toMatchObject([{ kind: 'training' }]);
+});
+
+test('two sessions ten weeks apart are not a habit', () => {
+  expect(findSlotsAt(createHabit('18:30', ['2026-01-15', '2026-03-26']))).toEqual([]);
+});
+
 test('a habit expires after three missed weeks', () => {
   expect(findSlotsAt(createHabit('18:30', ['2026-02-19', '2026-02-26', '2026-03-05']))).toEqual([]);
 });
@@ -136,13 +152,16 @@ describe('classes at 18:00 and 18:45', () => {
   });
 });
 
-test('a class that moved two weeks ago is offered once, at its new time', () => {
-  const sessions = [
-    ...createHabit('17:00', EARLIER_THURSDAYS.slice(0, 2)),
-    ...createHabit('18:30', EARLIER_THURSDAYS.slice(2)),
-  ];
-  expect(findSlotsAt(sessions).map(getMinuteOfDay)).toEqual([18 * 60 + 30]);
-});
+test.each(['17:00', '20:00'])(
+  'a class that moved from %s two weeks ago is offered once, at its new time',
+  (oldTime) => {
+    const sessions = [
+      ...createHabit(oldTime, EARLIER_THURSDAYS.slice(0, 2)),
+      ...createHabit('18:30', EARLIER_THURSDAYS.slice(2)),
+    ];
+    expect(findSlotsAt(sessions).map(getMinuteOfDay)).toEqual([18 * 60 + 30]);
+  },
+);
 
 test('a class expires after three weeks of training without it', () => {
   const sessions = [
