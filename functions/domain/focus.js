@@ -1,10 +1,7 @@
 import { GYM_FOCUSES } from './constants.js';
 import { countDaysBetween, DAYS_PER_WEEK, getMonday } from './dates.js';
 import { computeLoad, groupSessionsByWeek, sumLoad, sumMinutes } from './load.js';
-import { apportionTotal, compareValues, sumBy } from './math.js';
-
-// Divisible by every focus count, so shares sum as integers and session order cannot change rounding.
-const SHARE_UNITS = 60;
+import { apportionTotal, compareValues, sumShares } from './math.js';
 
 function mapFocuses(getValue) {
   return Object.fromEntries(GYM_FOCUSES.map((focus, index) => [focus, getValue(focus, index)]));
@@ -14,9 +11,8 @@ function filterGymSessions(sessions) {
   return sessions.filter((session) => session.kind === 'gym');
 }
 
-function sumShares(gymSessions, getValue) {
-  const getShareUnits = (session) => (getValue(session) * SHARE_UNITS) / session.gymFocus.length;
-  return sumBy(gymSessions, getShareUnits) / SHARE_UNITS;
+function countFocuses(session) {
+  return session.gymFocus.length;
 }
 
 /** Splits each gym session's minutes and load evenly among its focuses. Results are unrounded. */
@@ -27,8 +23,8 @@ export function sumFocusTotals(sessions) {
   for (const focus of focuses) {
     const focusSessions = gymSessions.filter((session) => session.gymFocus.includes(focus));
     totals[focus] = {
-      minutes: sumShares(focusSessions, (session) => session.durationMin),
-      load: sumShares(focusSessions, computeLoad),
+      minutes: sumShares(focusSessions, (session) => session.durationMin, countFocuses),
+      load: sumShares(focusSessions, computeLoad, countFocuses),
       sessionCount: focusSessions.length,
     };
   }

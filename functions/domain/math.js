@@ -1,9 +1,17 @@
+// Divisible by 1 to 6, so shares sum as integers and the order of the items cannot change rounding.
+const SHARE_UNITS = 60;
+
 export function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }
 
 export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Sums `getValue(item) / getShareCount(item)`. Exact for integer values and counts up to 6. */
+export function sumShares(items, getValue, getShareCount) {
+  return sumBy(items, (item) => (getValue(item) * SHARE_UNITS) / getShareCount(item)) / SHARE_UNITS;
 }
 
 /** An even count gives the mean of the two middle values. `values` must not be empty. */

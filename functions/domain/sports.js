@@ -1,10 +1,7 @@
 // The server reads sessions as stored, so these functions accept one with no `sport` or `extraTypes`.
 import { DEFAULT_SPORT } from './constants.js';
 import { SPORT_LABELS } from './labels.js';
-import { compareValues } from './math.js';
-
-// Divisible by every type count, so shares sum as integers and session order cannot change rounding.
-const SHARE_UNITS = 60;
+import { compareValues, sumShares } from './math.js';
 
 const SHARED_LABELS = { technique: 'Technique', other: 'Other' };
 const GRAPPLING_LABELS = {
@@ -59,6 +56,10 @@ export function listTrainingTypes({ judoType, extraTypes = [] }) {
   return judoType ? [judoType, ...extraTypes] : [];
 }
 
+function countTrainingTypes(session) {
+  return listTrainingTypes(session).length;
+}
+
 /** The inverse of listTrainingTypes. */
 export function toTypeFields([judoType = null, ...extraTypes]) {
   return { judoType, extraTypes };
@@ -69,20 +70,21 @@ export function toTypeFields([judoType = null, ...extraTypes]) {
  * split evenly among its types, and are unrounded.
  */
 export function sumTrainingTypeTotals(sessions) {
-  const totalsByKey = new Map();
+  const groupsByKey = new Map();
   for (const session of sessions.filter(({ kind }) => kind === 'training')) {
     const sport = getSport(session);
-    const types = listTrainingTypes(session);
-    for (const type of types) {
+    for (const type of listTrainingTypes(session)) {
       const key = `${sport} ${type}`;
-      const total = totalsByKey.get(key) ?? { key, sport, type, shareUnits: 0, sessionCount: 0 };
-      total.shareUnits += (session.durationMin * SHARE_UNITS) / types.length;
-      total.sessionCount += 1;
-      totalsByKey.set(key, total);
+      if (!groupsByKey.has(key)) groupsByKey.set(key, { key, sport, type, typeSessions: [] });
+      groupsByKey.get(key).typeSessions.push(session);
     }
   }
-  return [...totalsByKey.values()]
-    .map(({ shareUnits, ...total }) => ({ ...total, minutes: shareUnits / SHARE_UNITS }))
+  return [...groupsByKey.values()]
+    .map(({ typeSessions, ...group }) => ({
+      ...group,
+      sessionCount: typeSessions.length,
+      minutes: sumShares(typeSessions, (session) => session.durationMin, countTrainingTypes),
+    }))
     .sort(
       (first, second) => second.minutes - first.minutes || compareValues(first.key, second.key),
     );

@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
-import { apportionTotal, compareValues, sumValues } from '../../functions/domain/math';
+import { apportionTotal, compareValues, sumShares, sumValues } from '../../functions/domain/math';
 import { assertProperty } from './support/properties';
+
+test('sumShares has no floating-point error', () => {
+  const items = Array(15).fill({ value: 1, shareCount: 5 });
+  const getValue = (item) => item.value;
+  const getShareCount = (item) => item.shareCount;
+  expect(sumShares(items, getValue, getShareCount)).toBe(3);
+});
 
 describe('apportionTotal', () => {
   const weightsArbitrary = fc.array(
