@@ -75,7 +75,7 @@ function describeMix(context, listParts, venue) {
     key: list,
     priority: PRIORITY.routine,
     texts: [`Your ${venue} time included ${list}.`, `Your ${venue} work covered ${list}.`],
-    headlines: [`Your ${venue} time: ${partTexts[0]}`, `Your ${venue} work: ${partTexts[0]}`],
+    headlines: [`A week with ${partTexts[0]}`, `You put in ${partTexts[0]}`],
   };
 }
 

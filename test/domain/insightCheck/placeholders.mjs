@@ -112,9 +112,11 @@ function listInjuryEvents({ injuries }) {
 
 /** Shares are rounded up or down, so that they add up. */
 function arePartsTrue(text, log, { venue }) {
+  const [parts] = log.weeklyParts;
+  const minutesByName = venue ? parts[venue] : { ...parts.class, ...parts.gym };
   return text.match(new RegExp(PART, 'g')).every((part) => {
     const [time, name] = part.split(' of ');
-    return Math.abs(parseMinutes(time) - log.weeklyParts[0][venue][name]) < 1;
+    return Math.abs(parseMinutes(time) - minutesByName[name]) < 1;
   });
 }
 
