@@ -10,6 +10,7 @@ import {
 } from '../functions/support/documents.mjs';
 import { createId } from '../functions/support/project.mjs';
 import { seedUser } from '../functions/support/seeding.mjs';
+import firestoreSample from '../sync/samples/firestore-v1.json';
 import { isAllowed, saveDocument, setUpRulesProject } from './support/rulesProject';
 
 const { adminDb, getClient } = setUpRulesProject();
@@ -107,6 +108,24 @@ describe('sessions', () => {
   ])('refuses %s', async (_, allowedFields, refusedFields) => {
     expect(await canCreate('sessions', allowedFields)).toBe(true);
     expect(await canCreate('sessions', refusedFields)).toBe(false);
+  });
+
+  test.each([
+    ['training', {}],
+    ['gym', { judoType: null, gymFocus: ['mobility'] }],
+    ['cardio', { judoType: null, cardioMode: 'run', distanceKm: 5 }],
+  ])('allows a new %s session with only the fields of 1.0.0', async (kind, choices) => {
+    const sample = firestoreSample['sessions/session'];
+    const session = {
+      ...sample,
+      ...choices,
+      kind,
+      athleteId: 'owner',
+      startedAt: new Date(sample.startedAt.$timestamp),
+      updatedAt: serverTimestamp(),
+    };
+    const request = saveDocument(getClient('owner'), createPath('sessions'), session);
+    expect(await isAllowed(request)).toBe(true);
   });
 
   test('allows 10 minutes of clock skew and no more', async () => {
