@@ -111,9 +111,17 @@ test("a coach reads a class in its sport's words", async ({ createAccount, openP
   const coach = await createAccount({ teamName: 'Riverside' });
   await createAccount({ displayName: 'Rosa', memberOf: coach.team, sessions: [BJJ_CLASS] });
   const { page } = await openPhone(coach);
-  await tapControls(page, /^Rosa/, /^BJJ · Rolling, positional · 5 rounds/);
+  await tapControls(page, /^Rosa/, /^BJJ · Rolling, positional .*RPE 6.* 5 rounds/);
 
   await expect(findText(page, 'Rolling, positional')).toBeVisible();
+});
+
+test("Stats sums the week's rounds", async ({ createAccount, openPhone }) => {
+  const sessions = [BJJ_CLASS, { ...BOXING_CLASS, rounds: 8 }, { localDate: '2026-03-04' }];
+  const { page } = await openPhone(await createAccount({ sessions }), THURSDAY_EVENING);
+  await tapControls(page, 'Stats');
+
+  await expect(findText(page, '13 rounds')).toBeVisible();
 });
 
 test.describe('on a US phone set to miles', () => {

@@ -16,10 +16,9 @@ import Text from '../Text';
 import KindIcon from './KindIcon';
 import NotePreview from './NotePreview';
 
-/** 'Randori · 6 rounds' or 'Run · 5 km' */
+/** 'Randori, newaza' or 'Run · 5 km' */
 function formatRowTitle(session, units) {
   const title = getSessionTitle(session);
-  if (session.rounds) return `${title} · ${formatCount(session.rounds, 'round')}`;
   return session.distanceKm ? `${title} · ${formatDistance(session, units)}` : title;
 }
 
@@ -27,7 +26,7 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   const units = useUnits();
   const today = useToday();
   const separator = useIsNarrow() ? '\n' : ' · ';
-  const { durationMin, rpe } = session;
+  const { durationMin, rpe, rounds } = session;
   const loadFigure = (
     <View style={styles.load}>
       <Text variant="figure">{formatInteger(session.load)}</Text>
@@ -46,6 +45,7 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
     >
       <View style={layout.legend}>
         <FocusLabels focuses={session.gymFocus} />
+        {rounds !== null && <StatusLabel icon="repeat">{formatCount(rounds, 'round')}</StatusLabel>}
         {coachNotes.length > 0 && (
           <StatusLabel icon="chatbubble-ellipses" tone="brand">
             Coach note

@@ -6,7 +6,7 @@ import Caption from '../Caption';
 import Overline from '../Overline';
 import Text from '../Text';
 
-/** The load of a period, above its session count and time. `summary` is { load, sessions, minutes }. */
+/** The load of a period, above its volume. `summary` is { load, sessionCount, minutes }. */
 function LoadFigure({ title, summary }) {
   const load = formatInteger(summary.load);
   const volume = formatVolume(summary);

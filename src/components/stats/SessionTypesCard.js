@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { formatCount } from '../../../functions/domain/formatting';
 import { sumMinutes } from '../../../functions/domain/load';
+import { sumBy } from '../../../functions/domain/math';
 import { layout } from '../../theme/layout';
 import { formatVolume } from '../../utils/sessionText';
 import { listSessionTypeRows } from '../../utils/sessionTypeRows';
@@ -10,6 +12,7 @@ import ProgressBar from '../ProgressBar';
 
 function SessionTypesCard({ sessions }) {
   const totalMinutes = sumMinutes(sessions);
+  const roundCount = sumBy(sessions, ({ rounds }) => rounds ?? 0);
   return (
     <Card title="Sessions by type">
       {listSessionTypeRows(sessions).map((row) => (
@@ -18,6 +21,9 @@ function SessionTypesCard({ sessions }) {
           <ProgressBar progress={row.minutes / totalMinutes} />
         </View>
       ))}
+      {roundCount > 0 && (
+        <DetailRow label="In all classes" value={formatCount(roundCount, 'round')} />
+      )}
       {sessions.some(({ extraTypes }) => extraTypes.length > 0) && (
         <Caption>A class counts under each of its types, with its time split evenly.</Caption>
       )}
