@@ -11,10 +11,11 @@ const DOUBLE_TAP_INTERVAL_MS = 200;
  * the interval between the taps is the same on a slow computer.
  */
 async function doubleTap(page, firstName, secondName) {
-  await findControl(page, firstName).first().hover();
+  const firstControl = findControl(page, firstName).first();
+  // Waits until the control takes touches, which needs the clock.
+  await firstControl.hover();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
-  await page.mouse.down();
-  await page.mouse.up();
+  await firstControl.click();
   await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
   const { x, y, width, height } = await findControl(page, secondName).last().boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
@@ -57,6 +58,16 @@ test('a double tap on Remove does not confirm', async ({ createAccount, openPhon
   await tapControls(page, 'Manage team');
   await doubleTap(page, 'Remove Ben', 'Remove');
   await expect(findControl(page, 'Cancel')).toBeVisible();
+});
+
+test('a double tap on a dialog does not reach the screen beneath', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await createAccount(), THURSDAY_EVENING);
+  await tapControls(page, 'Log a session', '90 minutes', 'Back');
+  await doubleTap(page, 'Keep editing', '45 minutes');
+  await expect(findControl(page, '90 minutes')).toBeChecked();
 });
 
 test('a double tap on an RPE does not save the next usual session', async ({

@@ -5,12 +5,14 @@ import { FeedbackContext } from '../../state/FeedbackContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import Dialog from './Dialog';
 import Toast from './Toast';
+import TouchGuard from '../TouchGuard';
 
 function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   // A queue, so that no caller is left waiting on a dialog that another one replaced.
   const [dialogQueue, setDialogQueue] = useState([]);
   const dialog = dialogQueue[0];
+  const [closedDialogId, setClosedDialogId] = useState(null);
   const dialogCountRef = useRef(0);
   const closeToast = useCallback(() => setToast(null), []);
   const accountManager = useAccountManager();
@@ -55,6 +57,7 @@ function FeedbackProvider({ children }) {
 
   function closeDialog(value) {
     setDialogQueue((queue) => queue.filter(({ id }) => id !== dialog.id));
+    setClosedDialogId(dialog.id);
     dialog.resolve(value);
   }
 
@@ -62,6 +65,7 @@ function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {toast && <Toast toast={toast} onClose={closeToast} />}
+      {closedDialogId && <TouchGuard key={`guard-${closedDialogId}`} />}
       {dialog && <Dialog key={dialog.id} {...dialog.content} onClose={closeDialog} />}
     </FeedbackContext>
   );

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox'];
 
 /** While a dialog or a sheet is open, only its own controls can be tapped. */
-async function getActiveLayer(page) {
+export async function getActiveLayer(page) {
   const dialog = page.locator('[aria-modal="true"]');
   return (await dialog.count()) > 0 ? dialog.last() : page;
 }
