@@ -6,6 +6,14 @@ export function hasResult(competition) {
   return competition.placing !== null;
 }
 
+export function isUpcoming(competition, today) {
+  return !hasResult(competition) && competition.date > today;
+}
+
+export function isResultDue(competition, today) {
+  return !hasResult(competition) && competition.date <= today;
+}
+
 /** Returns the earliest competition with no result on or after `today`, or undefined. */
 export function findNextCompetition(competitions, today) {
   return competitions

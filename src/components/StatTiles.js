@@ -8,17 +8,17 @@ import Text from './Text';
 // The share of the row that the tiles take before they grow. The rest is left for the gaps.
 const ROW_FILL_PERCENT = 91;
 
-/** `stats` is [{ label, value, icon? }]. The tiles wrap when large text needs the room. */
+/** `stats` is [{ label, value, icon?, accessibleLabel? }]. The tiles wrap if large text needs it. */
 function StatTiles({ stats }) {
   const minWidth = `${ROW_FILL_PERCENT / stats.length}%`;
   return (
     <View style={layout.wrappingRow}>
-      {stats.map(({ label, value, icon }) => (
+      {stats.map(({ label, accessibleLabel = label, value, icon }) => (
         <Card
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
+          aria-label={`${accessibleLabel}: ${value}`}
           isCompact
           style={[styles.tile, { minWidth }]}
         >

@@ -5,6 +5,7 @@ import AthleteScreen from '../screens/coach/AthleteScreen';
 import AthleteSessionScreen from '../screens/coach/AthleteSessionScreen';
 import BeltScreen from '../screens/progress/BeltScreen';
 import CheckInScreen from '../screens/records/CheckInScreen';
+import CheckInsScreen from '../screens/records/CheckInsScreen';
 import CompetitionFormScreen from '../screens/records/CompetitionFormScreen';
 import CompetitionsScreen from '../screens/records/CompetitionsScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
@@ -46,6 +47,7 @@ const SCREENS = {
   AthleteSession: AthleteSessionScreen,
   Belt: BeltScreen,
   CheckIn: CheckInScreen,
+  CheckIns: CheckInsScreen,
   CompetitionForm: CompetitionFormScreen,
   Competitions: CompetitionsScreen,
   Conflict: ConflictScreen,

@@ -60,6 +60,7 @@ export function createPreferenceStore(storage, uid) {
     homeMode: 'training',
     selectedTeamId: null,
     dismissedSlotKeys: [],
+    answeredPromptKeys: [],
     formDrafts: [],
     // The rank that this phone saw last, and the promotion to it: see domain/promotions.js.
     lastRank: null,

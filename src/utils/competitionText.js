@@ -1,11 +1,23 @@
+import { hasResult } from '../../functions/domain/competitions';
+import { countDaysBetween } from '../../functions/domain/dates';
+import { formatCount } from '../../functions/domain/formatting';
 import { MEDAL_LABELS, PLACING_LABELS } from '../../functions/domain/labels';
+import { getBoutCounts } from '../domain/competitionRecord';
 
-/** 'Gold · 4 won, 0 lost'. A bout count that is null is unknown, and is left out. */
-export function describeResult({ placing, wins, losses }) {
-  const result = MEDAL_LABELS[placing] ?? PLACING_LABELS[placing];
-  // Release 1.0.0 stored two blank counts as 0 and 0.
-  if (!wins && !losses) return result;
+/** 'Gold · 4 won, 0 lost'. An unknown bout count is left out. */
+export function describeResult(competition) {
+  if (!hasResult(competition)) return 'No result yet';
 
-  const counts = [wins !== null && `${wins} won`, losses !== null && `${losses} lost`];
-  return `${result} · ${counts.filter(Boolean).join(', ')}`;
+  const result = MEDAL_LABELS[competition.placing] ?? PLACING_LABELS[competition.placing];
+  const { wins, losses } = getBoutCounts(competition);
+  const counts = [wins !== null && `${wins} won`, losses !== null && `${losses} lost`].filter(
+    Boolean,
+  );
+  return counts.length > 0 ? `${result} · ${counts.join(', ')}` : result;
+}
+
+/** 'tomorrow' or 'in 43 days'. `date` must be after `today`. */
+export function formatCountdown(date, today) {
+  const dayCount = countDaysBetween(today, date);
+  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }

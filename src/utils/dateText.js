@@ -14,7 +14,7 @@ export function formatDate(date, pattern = 'd MMM yyyy') {
 }
 
 /** Adds the year to `pattern` unless it is the current year. */
-function formatNearDate(date, today, pattern) {
+export function formatNearDate(date, today, pattern) {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} yyyy`);
 }
 

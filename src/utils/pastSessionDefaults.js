@@ -20,7 +20,7 @@ const NOMINAL_DURATION_MIN = 60;
 /**
  * Returns { getValues, listDurations } for a form that opened at `now`. Both take the athlete's
  * changes, in which `date` is a date chosen with no clock time. `template` may hold a kind, its
- * choices, a duration and a start. `date` is the date that the form was opened for, if any.
+ * choices, a duration, a start and notes. `date` is the date that the form was opened for, if any.
  */
 export function createPastSessionDefaults({ template = {}, date, now }, recordState) {
   const sessions = recordState.isDownloadingHistory ? [] : recordState.sessions;
@@ -86,6 +86,7 @@ export function createPastSessionDefaults({ template = {}, date, now }, recordSt
       date: initialDate,
       start: prediction.slotStart ?? createDefaultStart(prediction.localDate, durationMin),
       durationMin: durationText,
+      notes: template.notes ?? '',
     };
   }
 

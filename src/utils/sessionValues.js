@@ -59,3 +59,9 @@ export function createEditedSessionValues(session, recordState) {
 export function toSessionTemplate(session) {
   return { ...getChoices(session), durationMin: session.durationMin };
 }
+
+/** Returns the template of the session that holds the effort of `competition`: sparring in its name. */
+export function createCompetitionTemplate(competition, recordState) {
+  const { sport } = createChoiceValues({}, recordState);
+  return { kind: 'training', sport, ...toTypeFields(['randori']), notes: competition.name };
+}

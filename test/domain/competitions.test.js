@@ -1,6 +1,7 @@
 import { countBeltTotals } from '../../functions/domain/belts';
 import { findNextCompetition } from '../../functions/domain/competitions';
 import { buildJourneyEvents } from '../../functions/domain/journey';
+import { summarizeResults } from '../../src/domain/competitionRecord';
 import { findLatestMedal } from '../../src/domain/medals';
 import { describeResult } from '../../src/utils/competitionText';
 import { NO_RESULT } from '../functions/support/documents.mjs';
@@ -25,6 +26,29 @@ test('the next competition is the earliest one from today that has no result', (
     ...['2026-05-01', '2026-04-01', '2026-03-06'].map((date) => createCompetition(date, NO_RESULT)),
   ];
   expect(findNextCompetition(competitions, '2026-03-07').date).toBe('2026-04-01');
+});
+
+describe('summarizeResults', () => {
+  const summarizeFields = (fieldsList) =>
+    summarizeResults(fieldsList.map((fields) => createCompetition('2026-03-07', fields)));
+
+  test('totals only the competitions that have a result', () => {
+    expect(
+      summarizeFields([
+        { placing: '1', wins: 4, losses: 0 },
+        { placing: '5', wins: 2, losses: 2 },
+        NO_RESULT,
+      ]),
+    ).toEqual({ eventCount: 2, medalCount: 1, winCount: 6, lossCount: 2, hasUnknownBouts: false });
+  });
+
+  test.each([null, 0])('treats wins and losses of %j as unknown', (count) => {
+    expect(summarizeFields([{ wins: count, losses: count }])).toMatchObject({
+      winCount: null,
+      lossCount: null,
+      hasUnknownBouts: true,
+    });
+  });
 });
 
 describe('the latest medal', () => {

@@ -1,5 +1,6 @@
 import { shiftDate } from '../../functions/domain/dates';
 import { computeCheckInFlag, getCheckInId, normalizeScores } from '../../functions/domain/wellness';
+import { listCheckInDays } from '../../src/domain/checkInHistory';
 import { createCheckIn } from './support/records';
 
 function computeFlag(scores) {
@@ -48,5 +49,23 @@ describe('a total of 15', () => {
   ])('%s is %s', (_, expected, scores, dayCounts) => {
     const others = dayCounts.map((count) => createCheckIn(shiftDate(checkIn.date, -count), scores));
     expect(computeCheckInFlag(checkIn, [checkIn, ...others])).toBe(expected);
+  });
+});
+
+describe('the missed days in the check-in history', () => {
+  function listMissedDates(dates) {
+    const days = listCheckInDays(
+      dates.map((date) => createCheckIn(date)),
+      '2026-03-10',
+    );
+    return days.filter(({ checkIn }) => !checkIn).map(({ date }) => date);
+  }
+
+  test('begin after the first check-in', () => {
+    expect(listMissedDates(['2026-03-09', '2026-03-07'])).toEqual(['2026-03-10', '2026-03-08']);
+  });
+
+  test('cover the last 7 days at most', () => {
+    expect(listMissedDates(['2026-01-01']).at(-1)).toBe('2026-03-04');
   });
 });

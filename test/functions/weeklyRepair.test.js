@@ -40,8 +40,9 @@ beforeEach(async () => {
 describe.each([
   ['sessions', { kind: 'gym', localDate: '2025-06-07', durationMin: 600 }],
   ['competitions', { date: '2025-05-01', placing: '1' }],
+  ['competitions', { date: '2099-02-20', placing: null, wins: null, losses: null }],
   ['injuries', { status: 'healed' }],
-])('in %s, the weekly run repairs', (collection, fields) => {
+])('in %s with %j, the weekly run repairs', (collection, fields) => {
   test.each([
     ['a missed create', '-new', fields],
     ['a missed edit', '', fields],

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { hasResult, isResultDue, isUpcoming } from '../../../functions/domain/competitions';
 import { shiftMonth, toMonth } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
@@ -12,6 +13,8 @@ import SessionRow from '../session/SessionRow';
 import Marker, { MARKER_LABELS } from './Marker';
 import MonthGrid from './MonthGrid';
 
+const STANDARD_MARKER_TYPES = ['training', 'conditioning', 'competition', 'injury'];
+
 /** `datePrefix` is a YYYY-MM month or a whole date. */
 function filterRecords({ sessions, competitions, injuries }, datePrefix) {
   return {
@@ -21,22 +24,26 @@ function filterRecords({ sessions, competitions, injuries }, datePrefix) {
   };
 }
 
-function listMarkerTypes({ sessions, competitions, injuries }) {
+function listMarkerTypes({ sessions, competitions, injuries }, today) {
   return [
     sessions.some(({ kind }) => kind === 'training') && 'training',
     sessions.some(({ kind }) => kind !== 'training') && 'conditioning',
-    competitions.length > 0 && 'competition',
+    competitions.some(hasResult) && 'competition',
+    competitions.some((competition) => isUpcoming(competition, today)) && 'upcoming',
+    competitions.some((competition) => isResultDue(competition, today)) && 'awaitingResult',
     injuries.length > 0 && 'injury',
   ].filter(Boolean);
 }
 
-function Legend() {
+/** Lists the standard markers, and any others among `monthTypes`. */
+function Legend({ monthTypes }) {
+  const types = [...new Set([...STANDARD_MARKER_TYPES, ...monthTypes])];
   return (
     <View style={layout.legend}>
-      {Object.entries(MARKER_LABELS).map(([type, label]) => (
+      {types.map((type) => (
         <View key={type} style={layout.tightRow}>
           <Marker type={type} size={12} />
-          <Caption>{label}</Caption>
+          <Caption>{MARKER_LABELS[type]}</Caption>
         </View>
       ))}
     </View>
@@ -45,12 +52,14 @@ function Legend() {
 
 /**
  * The month of `selectedDate`, above that day's items. `records` is { sessions, competitions,
- * injuries }. Rows without an `onOpen…` handler are read-only.
+ * injuries }. Rows without an `onOpen…` handler are read-only. `dayFooter` follows the day's items,
+ * and `emptyDay` replaces both if there are none.
  */
 function TrainingCalendar({
   records,
   selectedDate,
   emptyDay,
+  dayFooter,
   onSelectDate,
   onOpenSession,
   onOpenCompetition,
@@ -60,6 +69,7 @@ function TrainingCalendar({
   const month = toMonth(selectedDate);
   const monthRecords = filterRecords(records, month);
   const dayRecords = filterRecords(monthRecords, selectedDate);
+  const hasLaterCompetition = records.competitions.some(({ date }) => toMonth(date) > month);
 
   function stepMonth(step) {
     const nextMonth = shiftMonth(month, step);
@@ -71,16 +81,16 @@ function TrainingCalendar({
       <PeriodPager
         title={formatDate(month, 'MMMM yyyy')}
         unit="month"
-        hasNext={month <= toMonth(today)}
+        hasNext={month <= toMonth(today) || hasLaterCompetition}
         onStep={stepMonth}
       />
       <MonthGrid
         month={month}
         selectedDate={selectedDate}
-        listMarkerTypes={(date) => listMarkerTypes(filterRecords(monthRecords, date))}
+        listMarkerTypes={(date) => listMarkerTypes(filterRecords(monthRecords, date), today)}
         onSelect={onSelectDate}
       />
-      <Legend />
+      <Legend monthTypes={listMarkerTypes(monthRecords, today)} />
       <View style={layout.stack}>
         <Overline role="heading">{formatDate(selectedDate, 'EEEE d MMMM')}</Overline>
         {dayRecords.competitions.map((competition) => (
@@ -96,7 +106,7 @@ function TrainingCalendar({
         {dayRecords.injuries.map((injury) => (
           <InjuryRow key={injury.id} injury={injury} onOpen={onOpenInjury} />
         ))}
-        {listMarkerTypes(dayRecords).length === 0 && emptyDay}
+        {listMarkerTypes(dayRecords, today).length === 0 ? emptyDay : dayFooter}
       </View>
     </>
   );

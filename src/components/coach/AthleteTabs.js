@@ -9,6 +9,7 @@ import TrainingCalendar from '../calendar/TrainingCalendar';
 import EmptyState from '../feedback/EmptyState';
 import LoadingState from '../feedback/LoadingState';
 import CompetitionList from '../records/CompetitionList';
+import CompetitionRecord from '../records/CompetitionRecord';
 import InjuryList from '../records/InjuryList';
 import ScrollBody from '../screen/ScrollBody';
 import SessionList from '../session/SessionList';
@@ -83,10 +84,16 @@ export function InjuriesTab({ athleteId, header }) {
 
 export function CompetitionsTab({ athleteId, header }) {
   const query = useLiveQuery(useServices().queries.watchCompetitions, { athleteId });
+  const competitions = query.data ?? NO_RECORDS;
   return (
     <CompetitionList
-      header={header}
-      competitions={query.data ?? NO_RECORDS}
+      header={
+        <>
+          {header}
+          <CompetitionRecord competitions={competitions} />
+        </>
+      }
+      competitions={competitions}
       emptyState={
         <QueryEmptyState query={query} icon="podium-outline" title="No competitions yet" />
       }

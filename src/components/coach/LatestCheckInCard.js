@@ -2,10 +2,13 @@ import { View } from 'react-native';
 import { WELLNESS_ITEMS } from '../../../functions/domain/constants';
 import { WELLNESS_LABELS } from '../../../functions/domain/labels';
 import { buildSquadRow } from '../../domain/squad';
-import { normalizeScores } from '../../../functions/domain/wellness';
+import { listPoorItems } from '../../../functions/domain/wellness';
 import { useNow } from '../../state/ClockContext';
+import { useUnits } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
+import { describeWatchCause } from '../../utils/checkInText';
 import { formatDaysAgo } from '../../utils/dateText';
+import { formatWeight } from '../../utils/weightText';
 import Caption from '../Caption';
 import Card from '../Card';
 import Overline from '../Overline';
@@ -13,14 +16,12 @@ import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 import CheckInFlag from './CheckInFlag';
 
-const POOR_SCORE_MAX = 2;
-
 function LatestCheckInCard({ profile }) {
   const { latestCheckIn: checkIn, today } = buildSquadRow(profile, useNow());
+  const units = useUnits();
   if (!checkIn) return <StatusLabel icon="heart-outline">No check-in yet</StatusLabel>;
 
-  const scores = normalizeScores(checkIn);
-  const poorItems = WELLNESS_ITEMS.filter((_, index) => scores[index] <= POOR_SCORE_MAX);
+  const poorItems = listPoorItems(checkIn);
   return (
     <Card isCompact style={layout.tightStack}>
       <View style={layout.spacedRow}>
@@ -42,8 +43,11 @@ function LatestCheckInCard({ profile }) {
           </View>
         ))}
       </View>
+      {checkIn.weightKg > 0 && (
+        <Caption>Body weight {formatWeight(checkIn.weightKg, units)}</Caption>
+      )}
       {checkIn.flag === 'watch' && (
-        <Caption>Flagged for {poorItems.join(', ')}. 5 means more of each.</Caption>
+        <Caption>Flagged for {describeWatchCause(checkIn)}. 5 means more of each.</Caption>
       )}
     </Card>
   );

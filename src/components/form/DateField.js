@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
-import Button from '../Button';
+import ClearButton from './ClearButton';
 import DateChip from './DateChip';
 import Field from './Field';
 
@@ -15,14 +15,7 @@ function DateField({ label, isOptional, allowsFuture, value, error, onChange }) 
           allowsFuture={allowsFuture}
           onChange={onChange}
         />
-        {isOptional && value && (
-          <Button
-            variant="link"
-            label="Clear"
-            accessibleLabel={`Clear ${label.toLowerCase()}`}
-            onPress={() => onChange(null)}
-          />
-        )}
+        {isOptional && value && <ClearButton label={label} onChange={onChange} />}
       </View>
     </Field>
   );

@@ -17,6 +17,7 @@ const TILES = [
 const WIDE_TILES = [
   { screenName: 'FocusBalance', icon: 'barbell-outline', label: 'Focus balance' },
   { screenName: 'Competitions', icon: 'podium-outline', label: 'Competitions' },
+  { screenName: 'CheckIns', icon: 'heart-outline', label: 'Check-ins' },
 ];
 
 function TileRow({ tiles, tileStyle }) {
@@ -51,9 +52,15 @@ function HomeLinks() {
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2 },
-  narrowTile: { minWidth: '18%', justifyContent: 'flex-start', gap: SPACING.xs },
-  wideTile: { minWidth: '48%', flexDirection: 'row' },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+    paddingHorizontal: 2,
+  },
+  narrowTile: { minWidth: '18%' },
+  wideTile: { minWidth: '31%' },
 });
 
 export default HomeLinks;

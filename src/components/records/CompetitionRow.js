@@ -1,16 +1,26 @@
+import { hasResult, isUpcoming } from '../../../functions/domain/competitions';
 import { LEVEL_LABELS } from '../../../functions/domain/labels';
+import { useToday } from '../../state/ClockContext';
 import { formatDate } from '../../utils/dateText';
-import { describeResult } from '../../utils/competitionText';
+import { describeResult, formatCountdown } from '../../utils/competitionText';
 import Caption from '../Caption';
+import Icon from '../Icon';
 import RecordRow from '../sync/RecordRow';
 import Text from '../Text';
 import PlacingIcon from './PlacingIcon';
 
 function CompetitionRow({ competition, onOpen }) {
   const { date, level, weightClass, notes } = competition;
+  const today = useToday();
   return (
     <RecordRow
-      leading={<PlacingIcon placing={competition.placing} />}
+      leading={
+        hasResult(competition) ? (
+          <PlacingIcon placing={competition.placing} />
+        ) : (
+          <Icon name="flag-outline" size={26} />
+        )
+      }
       title={competition.name}
       subtitle={[formatDate(date), LEVEL_LABELS[level], weightClass].filter(Boolean).join(' · ')}
       record={competition}
@@ -18,7 +28,11 @@ function CompetitionRow({ competition, onOpen }) {
     >
       {notes !== '' && <Caption numberOfLines={onOpen && 2}>{notes}</Caption>}
 
-      <Text variant="captionStrong">{describeResult(competition)}</Text>
+      <Text variant="captionStrong">
+        {isUpcoming(competition, today)
+          ? `Coming up ${formatCountdown(date, today)}`
+          : describeResult(competition)}
+      </Text>
     </RecordRow>
   );
 }

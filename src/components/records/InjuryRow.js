@@ -1,4 +1,5 @@
 import { formatInjurySite } from '../../../functions/domain/formatting';
+import { isInjuryActive } from '../../../functions/domain/injuries';
 import { INJURY_STATUS_LABELS, SEVERITY_LABELS } from '../../../functions/domain/labels';
 import { formatDate } from '../../utils/dateText';
 import Caption from '../Caption';
@@ -7,6 +8,16 @@ import RecordRow from '../sync/RecordRow';
 import Text from '../Text';
 
 const STATUS_TONES = { active: 'bad', recovering: 'caution', healed: 'good' };
+const AVAILABILITY_TEXTS = {
+  full: 'Training fully',
+  modified: 'Modified training',
+  off: 'Off the mat',
+};
+
+function describeStatus(injury) {
+  const availability = isInjuryActive(injury) && AVAILABILITY_TEXTS[injury.availability];
+  return [INJURY_STATUS_LABELS[injury.status], availability].filter(Boolean).join(' · ');
+}
 
 function describeDates({ onsetDate, expectedReturn, healedDate }) {
   if (healedDate) return `${formatDate(onsetDate)} to ${formatDate(healedDate)}`;
@@ -27,7 +38,7 @@ function InjuryRow({ injury, onOpen }) {
       {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
 
       <Text variant="captionStrong" tone={tone}>
-        {INJURY_STATUS_LABELS[injury.status]}
+        {describeStatus(injury)}
       </Text>
     </RecordRow>
   );

@@ -1,15 +1,12 @@
-import { StyleSheet, View } from 'react-native';
 import { parseDistanceKm, splitDistanceText } from '../../../functions/domain/parsing';
 import { DISTANCE_UNITS } from '../../../functions/domain/units';
 import { getLikelyShortUnit } from '../../domain/unlikelyValues';
 import { useUnits } from '../../state/useRecords';
-import { layout } from '../../theme/layout';
 import { getDistanceInput } from '../../utils/cardioValues';
 import { formatDistanceInUnit } from '../../utils/distanceText';
 import Button from '../Button';
-import ChipGroup from '../ChipGroup';
 import Field from '../form/Field';
-import Input from '../form/Input';
+import QuantityInput from '../form/QuantityInput';
 
 // Tracks and rowing machines are metric in every country.
 const UNIT_CHOICES = { metric: ['km', 'm'], imperial: ['mi', 'yd', 'm'] };
@@ -18,7 +15,6 @@ function toUnitOption(unit) {
   return { value: unit, label: unit, accessibleLabel: DISTANCE_UNITS[unit].name };
 }
 
-/** A decimal keypad has no letters, so the unit can be tapped as well as typed. */
 function DistanceField({ form }) {
   const units = useUnits();
   const { text, unit } = getDistanceInput(form.values, units);
@@ -39,24 +35,15 @@ function DistanceField({ form }) {
 
   return (
     <Field label="Distance" error={error}>
-      <View style={[layout.wrappingRow, styles.row]}>
-        <Input
-          label={`Distance in ${unit}`}
-          placeholder="Optional"
-          inputMode="decimal"
-          returnKeyType="done"
-          value={text}
-          isInvalid={Boolean(error)}
-          style={styles.input}
-          onChange={(nextText) => setDistance(nextText, unit)}
-        />
-        <ChipGroup
-          label="Unit"
-          options={UNIT_CHOICES[units].map(toUnitOption)}
-          value={typedDistance.unit}
-          onChange={chooseUnit}
-        />
-      </View>
+      <QuantityInput
+        label={`Distance in ${unit}`}
+        value={text}
+        unit={typedDistance.unit}
+        unitOptions={UNIT_CHOICES[units].map(toUnitOption)}
+        isInvalid={Boolean(error)}
+        onChange={(nextText) => setDistance(nextText, unit)}
+        onUnitChange={chooseUnit}
+      />
       {likelyKm > 0 && (
         <Button
           variant="compact"
@@ -67,10 +54,5 @@ function DistanceField({ form }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'center' },
-  input: { flexGrow: 1, flexBasis: 110 },
-});
 
 export default DistanceField;

@@ -47,7 +47,7 @@ export function useRecordForm({ collection, recordId, toValues, onSaved, ...form
   });
 
   const [deleteRecord] = useAsyncAction(async () => {
-    if (await actions.deleteRecord(viewedRecord)) form.leaveScreen();
+    if (await actions.deleteRecord(viewedRecord ?? storedRecord)) form.leaveScreen();
   });
 
   return {

@@ -1,6 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { MS_PER_MINUTE } from '../../../functions/domain/dates';
 import {
   getChoices,
@@ -15,7 +14,6 @@ import { useSessions } from '../../state/useRecords';
 import { formatLoadFactors } from '../../utils/sessionText';
 import { useRecordActions } from '../form/useRecordActions';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useUsualSession } from './useUsualSession';
 
 const UNDO_TIMEOUT_MS = 10 * MS_PER_MINUTE;
@@ -30,9 +28,9 @@ function findUndoableSession(sessions, lastSave, now) {
 
 /**
  * Logs the usual `slot` from its duration and an RPE. `savedSession` is the session that `undoSave`
- * would delete, or null. `layoutChangeCount` rises whenever a tap moves the controls on Home.
+ * would delete, or null. For `changeLayout`, see useLayoutChange.
  */
-export function useQuickLog() {
+export function useQuickLog(changeLayout) {
   const { records } = useAccount();
   const { saveRecord, deleteWithoutAsking } = useRecordActions('sessions');
   const { slot, dismissSlot } = useUsualSession();
@@ -40,7 +38,6 @@ export function useQuickLog() {
   const now = useNow();
   const [inputsBySlotKey, setInputsBySlotKey] = useState({});
   const [lastSave, setLastSave] = useState(null);
-  const [layoutChangeCount, setLayoutChangeCount] = useState(0);
 
   const durations = useMemo(() => (slot ? suggestDurations(sessions, slot) : []), [sessions, slot]);
   const { durationText = String(durations[0]), error } = inputsBySlotKey[slot?.key] ?? {};
@@ -49,15 +46,6 @@ export function useQuickLog() {
   useAnnouncement(savedSession && `Saved: ${formatLoadFactors(savedSession)}`);
 
   const setInput = (input) => setInputsBySlotKey((inputs) => ({ ...inputs, [slot.key]: input }));
-  const countLayoutChange = () => setLayoutChangeCount((count) => count + 1);
-
-  // Counted before and after, because the layout can change at any point of a slow disk write.
-  const [changeLayout] = useAsyncAction(async (action) => {
-    Keyboard.dismiss();
-    countLayoutChange();
-    await action();
-    countLayoutChange();
-  });
 
   async function saveSlot(rpe) {
     const values = { ...getChoices(slot), start: getStart(slot), durationMin: durationText, rpe };
@@ -78,7 +66,6 @@ export function useQuickLog() {
     durationText,
     error,
     savedSession,
-    layoutChangeCount,
     setDurationText: (text) => setInput({ durationText: text }),
     saveSlot: (rpe) => changeLayout(() => saveSlot(rpe)),
     undoSave: () => changeLayout(() => deleteWithoutAsking(savedSession)),

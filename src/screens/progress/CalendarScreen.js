@@ -6,13 +6,21 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/screen/Screen';
 import TabHeader from '../../components/screen/TabHeader';
 import SyncNotice from '../../components/sync/SyncNotice';
-import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
 import { useIsHistoryComplete, useRecords, useSessions } from '../../state/useRecords';
 
-function EmptyDay({ isFuture, onLogSession }) {
+function EmptyDay({ isFuture, onLogSession, onAddCompetition }) {
   if (!useIsHistoryComplete()) return <Skeleton rowCount={1} />;
-  if (isFuture) return <Text tone="subtle">This day is still ahead.</Text>;
+  if (isFuture) {
+    return (
+      <ListRow
+        icon="flag-outline"
+        title="This day is still ahead"
+        subtitle="Add a competition on this day"
+        onPress={onAddCompetition}
+      />
+    );
+  }
   return (
     <ListRow
       icon="add-circle-outline"
@@ -33,6 +41,8 @@ function CalendarScreen({ navigation }) {
     competitions: useRecords('competitions'),
     injuries: useRecords('injuries'),
   };
+  const isFuture = selectedDate > today;
+  const logSession = () => navigation.navigate('SessionForm', { date: selectedDate });
 
   const header = (
     <TabHeader title="Calendar">
@@ -50,9 +60,19 @@ function CalendarScreen({ navigation }) {
         selectedDate={selectedDate}
         emptyDay={
           <EmptyDay
-            isFuture={selectedDate > today}
-            onLogSession={() => navigation.navigate('SessionForm', { date: selectedDate })}
+            isFuture={isFuture}
+            onLogSession={logSession}
+            onAddCompetition={() => navigation.navigate('CompetitionForm', { date: selectedDate })}
           />
+        }
+        dayFooter={
+          !isFuture && (
+            <ListRow
+              icon="add-circle-outline"
+              title="Add a session on this day"
+              onPress={logSession}
+            />
+          )
         }
         onSelectDate={setPickedDate}
         onOpenSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}

@@ -1,100 +1,83 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { LEVEL_LABELS, PLACING_LABELS } from '../../../functions/domain/labels';
+import { isResultDue } from '../../../functions/domain/competitions';
+import { LEVEL_LABELS } from '../../../functions/domain/labels';
 import {
   toCompetitionValues,
   validateCompetition,
 } from '../../../functions/domain/records/competition';
-import ChipGroup from '../../components/ChipGroup';
+import Caption from '../../components/Caption';
 import DeleteButton from '../../components/DeleteButton';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
 import FormFooter from '../../components/form/FormFooter';
 import NotesInput from '../../components/form/NotesInput';
 import TextField from '../../components/form/TextField';
+import ResultFields from '../../components/records/ResultFields';
+import WeightClassField from '../../components/records/WeightClassField';
 import Screen from '../../components/screen/Screen';
-import { useToday } from '../../state/ClockContext';
-import { useRecord } from '../../state/useRecords';
 import { useRecordForm } from '../../hooks/form/useRecordForm';
-import { layout } from '../../theme/layout';
+import { useToday } from '../../state/ClockContext';
+import { useRecord, useRecords } from '../../state/useRecords';
 
-const WEIGHT_CLASS_OPTIONS = [
-  '−48',
-  '−52',
-  '−57',
-  '−60',
-  '−63',
-  '−66',
-  '−70',
-  '−73',
-  '−78',
-  '+78',
-  '−81',
-  '−90',
-  '−100',
-  '+100',
-].map((limit) => ({ value: `${limit} kg`, label: `${limit} kg` }));
-const NEW_COMPETITION = {
-  name: '',
-  level: null,
-  weightClass: '',
-  wins: '',
-  losses: '',
-  placing: null,
-  notes: '',
-};
-const BOUT_INPUT_PROPS = {
-  placeholder: 'Optional',
-  inputMode: 'numeric',
-  returnKeyType: 'done',
-  style: layout.fill,
-};
+const NEW_COMPETITION = { name: '', level: null, wins: '', losses: '', placing: null, notes: '' };
 
+/** `competitions` are newest first. */
+function findLastWeightClass(competitions) {
+  return competitions.find(({ weightClass }) => weightClass !== '')?.weightClass ?? '';
+}
+
+/** Edits the competition `recordId`, or adds one on `date`, by default today. */
 function CompetitionFormScreen({ route }) {
-  const recordId = route.params?.recordId;
   const today = useToday();
-  const [openedDate] = useState(today);
+  const { recordId, date: initialDate = today } = route.params ?? {};
+  const competitions = useRecords('competitions');
   const savedCompetition = useRecord('competitions', recordId);
+  // Fixed at opening, so that the fields do not move when the save changes the record.
+  const [isAddingResult] = useState(
+    Boolean(savedCompetition) && isResultDue(savedCompetition, today),
+  );
   const form = useRecordForm({
     collection: 'competitions',
     recordId,
     toValues: (competition) =>
-      competition ? toCompetitionValues(competition) : { ...NEW_COMPETITION, date: openedDate },
+      competition
+        ? toCompetitionValues(competition)
+        : { ...NEW_COMPETITION, date: initialDate, weightClass: findLastWeightClass(competitions) },
     validate: (values) => validateCompetition(values, today, savedCompetition),
   });
+  const { date, placing, wins, losses } = form.values;
+  // A result that was entered before the date moved ahead stays visible, so that it can be cleared.
+  const hasResultFields = date <= today || Boolean(placing || wins || losses);
+  const editTitle = isAddingResult ? 'Add result' : 'Edit competition';
 
   return (
     <Screen
-      title={recordId ? 'Edit competition' : 'Add competition'}
+      title={recordId ? editTitle : 'Add competition'}
       headerAction={recordId && <DeleteButton onPress={form.deleteRecord} />}
       footer={<FormFooter form={form} />}
     >
+      {isAddingResult && (
+        <>
+          <ResultFields form={form} isOptional />
+          <Caption>Didn’t compete? Change the date, or delete the competition.</Caption>
+        </>
+      )}
       <TextField label="Event name" autoCapitalize="words" {...form.bindField('name')} />
-      <DateField label="Date" {...form.bindField('date')} />
+      <DateField label="Date" allowsFuture {...form.bindField('date')} />
+      {!hasResultFields && (
+        <Caption>Home counts down to it, and then asks for your result.</Caption>
+      )}
       <ChoiceField label="Level" labels={LEVEL_LABELS} {...form.bindField('level')} />
-      <TextField
-        label="Weight class"
-        placeholder="Type it, or pick below"
-        {...form.bindField('weightClass')}
-      >
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ChipGroup
-            label="Common weight classes"
-            options={WEIGHT_CLASS_OPTIONS}
-            {...form.bindField('weightClass')}
-          />
-        </ScrollView>
-      </TextField>
-      <View style={layout.wrappingRow}>
-        <TextField label="Bouts won" {...BOUT_INPUT_PROPS} {...form.bindField('wins')} />
-        <TextField label="Bouts lost" {...BOUT_INPUT_PROPS} {...form.bindField('losses')} />
-      </View>
-      <ChoiceField label="Placing" labels={PLACING_LABELS} {...form.bindField('placing')} />
-      <NotesInput placeholder="Notes: what worked, what to drill" {...form.bindField('notes')} />
+      {hasResultFields && !isAddingResult && (
+        <ResultFields form={form} isOptional={date >= today} />
+      )}
+      <WeightClassField {...form.bindField('weightClass')} />
+      <NotesInput
+        placeholder={
+          hasResultFields ? 'Notes: what worked, what to drill' : 'Notes: your plan, what to drill'
+        }
+        {...form.bindField('notes')}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
 import AddButton from '../../components/AddButton';
 import CompetitionList from '../../components/records/CompetitionList';
+import CompetitionRecord from '../../components/records/CompetitionRecord';
 import Screen from '../../components/screen/Screen';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
-import { useRecords } from '../../state/useRecords';
+import { useIsHistoryComplete, useRecords } from '../../state/useRecords';
 
 function CompetitionsScreen({ navigation }) {
+  const competitions = useRecords('competitions');
+  const isHistoryComplete = useIsHistoryComplete();
   const openForm = (recordId) => navigation.navigate('CompetitionForm', { recordId });
   return (
     <Screen
@@ -13,12 +16,13 @@ function CompetitionsScreen({ navigation }) {
       hasList
     >
       <CompetitionList
-        competitions={useRecords('competitions')}
+        competitions={competitions}
+        header={isHistoryComplete && <CompetitionRecord competitions={competitions} />}
         emptyState={
           <HistoryEmptyState
             icon="podium-outline"
             title="No competitions yet"
-            message="Every event builds your competitive history and earns belt points."
+            message="Add the one you’re training for, or a past result to build your record."
             actionLabel="Add first competition"
             onAction={openForm}
           />

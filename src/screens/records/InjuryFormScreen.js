@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { findLatestDate } from '../../../functions/domain/dates';
 import { hasBodySide } from '../../../functions/domain/injuries';
 import {
+  AVAILABILITY_LABELS,
   BODY_PART_LABELS,
   BODY_SIDE_LABELS,
   INJURY_STATUS_LABELS,
@@ -23,6 +24,7 @@ const NEW_INJURY = {
   side: null,
   severity: null,
   status: 'active',
+  availability: null,
   expectedReturn: null,
   notes: '',
 };
@@ -53,10 +55,23 @@ function InjuryFormScreen({ route }) {
     >
       <ChoiceField label="Body part" labels={BODY_PART_LABELS} {...form.bindField('bodyPart')} />
       {bodyPart && hasBodySide(bodyPart) && (
-        <ChoiceField label="Side" labels={BODY_SIDE_LABELS} {...form.bindField('side')} />
+        <ChoiceField
+          label="Side"
+          labels={BODY_SIDE_LABELS}
+          isOptional
+          {...form.bindField('side')}
+        />
       )}
       <ChoiceField label="Severity" labels={SEVERITY_LABELS} {...form.bindField('severity')} />
       <ChoiceField label="Status" labels={INJURY_STATUS_LABELS} {...form.bindField('status')} />
+      {status !== 'healed' && (
+        <ChoiceField
+          label="How you can train"
+          labels={AVAILABILITY_LABELS}
+          isOptional
+          {...form.bindField('availability')}
+        />
+      )}
       <DateField label="Onset date" {...form.bindField('onsetDate')} />
       <DateField
         label="Expected return"

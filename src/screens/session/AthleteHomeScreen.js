@@ -1,8 +1,11 @@
 import Avatar from '../../components/account/Avatar';
 import CheckInCard from '../../components/home/CheckInCard';
+import CompetitionCountdown from '../../components/home/CompetitionCountdown';
+import CompetitionPrompt from '../../components/home/CompetitionPrompt';
 import DraftRows from '../../components/home/DraftRows';
 import HomeBar from '../../components/home/HomeBar';
 import HomeLinks from '../../components/home/HomeLinks';
+import InjuryPrompt from '../../components/home/InjuryPrompt';
 import InsightTeaser from '../../components/home/InsightTeaser';
 import LoggedSessionRow from '../../components/home/LoggedSessionRow';
 import ProgressCards from '../../components/home/ProgressCards';
@@ -13,6 +16,7 @@ import StartButtons from '../../components/session/StartButtons';
 import SyncNotice from '../../components/sync/SyncNotice';
 import TouchGuard from '../../components/TouchGuard';
 import { useQuickLog } from '../../hooks/session/useQuickLog';
+import { useLayoutChange } from '../../hooks/ui/useLayoutChange';
 import { useNow } from '../../state/ClockContext';
 import { useUser } from '../../state/useRecords';
 
@@ -29,8 +33,9 @@ function Greeting() {
 }
 
 function AthleteHomeScreen() {
-  const quickLog = useQuickLog();
-  const { slot, savedSession, layoutChangeCount } = quickLog;
+  const { changeLayout, layoutChangeCount } = useLayoutChange();
+  const quickLog = useQuickLog(changeLayout);
+  const { slot, savedSession } = quickLog;
   return (
     <>
       <Screen header={<Greeting />} footer={<StartButtons />}>
@@ -39,6 +44,9 @@ function AthleteHomeScreen() {
         {savedSession && <LoggedSessionRow session={savedSession} onUndo={quickLog.undoSave} />}
         {slot && <UsualSessionCard quickLog={quickLog} />}
         <ProgressCards isSideBySide={Boolean(slot)} />
+        <CompetitionPrompt changeLayout={changeLayout} />
+        <InjuryPrompt changeLayout={changeLayout} />
+        <CompetitionCountdown />
         <CheckInCard />
         {!slot && <ReminderOffer />}
         <InsightTeaser />

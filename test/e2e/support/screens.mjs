@@ -17,6 +17,7 @@ const SHARED_ATHLETE_SCREENS = {
   Insights: ['Insights'],
   Injuries: ['Injuries'],
   Competitions: ['Competitions'],
+  'Check-ins': ['Check-ins'],
   Settings: ['Settings'],
   'Live gym': ['Start', /^Gym/],
 };
