@@ -6,7 +6,7 @@ const STATEMENTS = {
   'What is stored':
     'Your name, email and time zone, and the sessions, check-ins, injuries and competitions you log. They are linked to your account, and kept on this phone and on Google’s Firebase servers.',
   'Who sees it':
-    'You do. While you’re in a team, its coach sees your name, training belt, grade, whole history and check-ins, but never your email. Teammates see nothing. Leaving ends the coach’s access at once.',
+    'You do. While you’re in a team, its coach sees your name, training belt, grade, whole history, check-ins and body weight, but never your email. Teammates see nothing. Leaving ends the coach’s access at once.',
   Dictation: 'Speech becomes text on this phone. No audio is recorded, uploaded or kept.',
   'No tracking':
     'There are no adverts and no analytics. Insights are worked out from your own log, with no language model.',
