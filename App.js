@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import AppShell from './src/components/AppShell';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import FeedbackProvider from './src/components/feedback/FeedbackProvider';
+import ModalHost from './src/components/modal/ModalHost';
 import RootNavigator from './src/navigation/RootNavigator';
 import { createAccountManager } from './src/services/accountManager';
 import { AccountManagerContext } from './src/state/AccountContext';
@@ -23,9 +24,11 @@ function App({ services }) {
           <ThemeProvider theme={theme} setColorScheme={services.setColorScheme}>
             <ErrorBoundary>
               <ClockProvider>
-                <FeedbackProvider>
-                  <RootNavigator />
-                </FeedbackProvider>
+                <ModalHost>
+                  <FeedbackProvider>
+                    <RootNavigator />
+                  </FeedbackProvider>
+                </ModalHost>
               </ClockProvider>
             </ErrorBoundary>
           </ThemeProvider>

@@ -4,7 +4,7 @@ import App from './App';
 import AppShell from './src/components/AppShell';
 import MissingConfigScreen from './src/screens/account/MissingConfigScreen';
 import { createServices } from './src/services/createServices';
-import { createDeviceServices } from './src/services/deviceServices';
+import { createDeviceServices } from './src/deviceServices';
 import { initializeFirebase } from './src/services/firebase';
 import { readFirebaseConfig } from './src/services/firebaseConfig';
 

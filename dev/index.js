@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import App from '../App';
 import { createServices } from '../src/services/createServices';
-import { createDeviceServices } from '../src/services/deviceServices';
+import { createDeviceServices } from '../src/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
 import DevFrame from './DevFrame';
 import { initializeEmulatedFirebase } from './emulatedFirebase';

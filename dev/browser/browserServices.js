@@ -14,6 +14,14 @@ function readUses24HourClock() {
   return !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
 }
 
+function subscribeToEscapeKey(listener) {
+  const handleKeyUp = ({ key }) => {
+    if (key === 'Escape') listener();
+  };
+  document.addEventListener('keyup', handleKeyUp);
+  return () => document.removeEventListener('keyup', handleKeyUp);
+}
+
 /** The browser's counterpart of createDeviceServices. */
 export function createBrowserServices() {
   return {
@@ -24,6 +32,8 @@ export function createBrowserServices() {
     sharing: downloadSharing,
     setColorScheme,
     readUses24HourClock,
+    subscribeToBack: subscribeToEscapeKey,
+    focusScreenReader() {},
     DatePicker: BrowserDatePicker,
     authPersistence: browserLocalPersistence,
   };

@@ -9,7 +9,7 @@ const WORD_INTERVAL_MS = 150;
  * `getScript()` is called on each hold and returns overrides of DEFAULT_SCRIPT, or null.
  */
 export function createScriptedSpeech(getScript) {
-  function startDictation({ onText, onEnd }) {
+  function startDictation({ onStart, onText, onEnd }) {
     const script = { ...DEFAULT_SCRIPT, ...getScript() };
     const remainingWords = script.transcript.split(' ');
     const interval = setInterval(script.failure ? stopDictation : emitNextWord, WORD_INTERVAL_MS);
@@ -30,6 +30,7 @@ export function createScriptedSpeech(getScript) {
       setTimeout(() => onEnd({ transcript, failure }), 0);
     }
 
+    if (!script.failure) onStart();
     return { stop: stopDictation };
   }
 

@@ -22,13 +22,12 @@
       #root :is(input, textarea) {
         outline: none;
       }
-      /* The body is the phone frame. Its transform also confines modals, which are position: fixed. */
+      /* The body is the phone frame. */
       @media (min-width: 431px) {
         html body {
           width: 390px;
           margin: 0 auto;
           outline: 1px solid #4a4e57;
-          transform: translateZ(0);
         }
       }
     </style>

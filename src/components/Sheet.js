@@ -1,54 +1,62 @@
-import { useState } from 'react';
-import { Animated, Easing, ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Animated, ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntranceAnimation } from '../hooks/ui/useEntranceAnimation';
+import { SHEET_EXIT_MS, useSheetMotion } from '../hooks/ui/useSheetMotion';
 import { layout } from '../theme/layout';
 import { GUTTER, RADIUS, SPACING } from '../theme/metrics';
 import { useStyles } from '../theme/ThemeContext';
-import Overlay from './Overlay';
-import Text from './Text';
+import { useIsModalClosing } from './modal/ModalHost';
+import ModalTitle from './modal/ModalTitle';
+import Overlay from './modal/Overlay';
+import Scrim from './modal/Scrim';
+import { KEYBOARD_PROPS } from './screen/keyboardProps';
+import KeyboardSafeView from './screen/KeyboardSafeView';
 
-const ENTRANCE_MS = 160;
-const ENTRANCE_EASING = Easing.out(Easing.cubic);
-const ENTRANCE_OFFSET = 80;
-const DISMISS_DISTANCE = 80;
-
-/** A bottom sheet, mounted only while open. Dragging its header down closes it. */
-function Sheet({ title, onClose, children }) {
+function SheetPanel({ title, hasDraggableContent, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const entrance = useEntranceAnimation(ENTRANCE_MS, ENTRANCE_EASING);
-  const [dragOffset] = useState(() => new Animated.Value(0));
-  const entranceOffset = entrance.interpolate({
-    inputRange: [0, 1],
-    outputRange: [ENTRANCE_OFFSET, 0],
+  const { translateY, scrimOpacity, createDragGesture, handleLayout } = useSheetMotion({
+    isClosing: useIsModalClosing(),
+    onClose,
   });
-  const transform = [{ translateY: Animated.add(entranceOffset, dragOffset) }];
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onClose();
-      else dragOffset.setValue(0);
-    });
 
   return (
-    <Overlay label={title} style={styles.overlay} onClose={onClose}>
-      <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform }]}>
-        <GestureDetector gesture={dragGesture}>
+    <KeyboardSafeView style={styles.overlay}>
+      <Scrim opacity={scrimOpacity} onPress={onClose} />
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+        onLayout={handleLayout}
+      >
+        <GestureDetector gesture={createDragGesture()}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
+            <ModalTitle>{title}</ModalTitle>
           </View>
         </GestureDetector>
-        <ScrollView bounces={false} contentContainerStyle={layout.scrollContent}>
-          {children}
-        </ScrollView>
+        <GestureDetector gesture={createDragGesture().enabled(!hasDraggableContent)}>
+          <View collapsable={false} style={styles.body}>
+            <ScrollView
+              bounces={false}
+              contentContainerStyle={layout.scrollContent}
+              {...KEYBOARD_PROPS}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </GestureDetector>
       </Animated.View>
+    </KeyboardSafeView>
+  );
+}
+
+/**
+ * A bottom sheet, mounted only while open. A drag or a flick down closes it. With
+ * `hasDraggableContent`, such as a picker's wheels, only its header takes that gesture.
+ */
+function Sheet(props) {
+  return (
+    <Overlay label={props.title} exitMs={SHEET_EXIT_MS} onClose={props.onClose}>
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
@@ -64,6 +72,7 @@ const createStyles = (palette) => ({
     backgroundColor: palette.surface,
   },
   header: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  body: { flexShrink: 1 },
   handle: {
     alignSelf: 'center',
     width: 40,

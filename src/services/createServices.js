@@ -2,7 +2,6 @@ import { countBeltTotals, toStoredTotals } from '../../functions/domain/belts';
 import { createApi } from './api';
 import { createAuthService } from './auth';
 import { createQueries } from './queries';
-import { reconnectWhenOnline } from './sync/reconnect';
 import { createRecordStore } from './sync/recordStore';
 
 /** Belt points need every month at launch, before the older ones have been read from disk. */
@@ -14,7 +13,6 @@ export function countMonthTotals(records) {
 export function createServices({ firebase, ...deviceServices }) {
   const { auth, db, functions } = firebase;
   const { storage, network } = deviceServices;
-  reconnectWhenOnline(db, network);
 
   return {
     ...deviceServices,

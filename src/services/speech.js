@@ -1,28 +1,35 @@
 import { requireOptionalNativeModule } from 'expo';
 import { AppState } from 'react-native';
-import { downloadModel, isDictationSupported, resolveLocale } from './dictation/availability';
+import { downloadModel, isDictationSupported, resolveLocales } from './dictation/availability';
 import { recognizeSpeech } from './dictation/recognition';
 
+// On-device recognition needs no speech permission, whose iOS prompt says that speech goes to Apple.
 async function obtainPermission(recognizer) {
   // On Android a request can pause the activity even when the permission is already granted.
-  if ((await recognizer.getPermissionsAsync()).granted) return true;
-  return (await recognizer.requestPermissionsAsync()).granted;
+  if ((await recognizer.getMicrophonePermissionsAsync()).granted) return true;
+  return (await recognizer.requestMicrophonePermissionsAsync()).granted;
 }
 
 function createRefusal(failure) {
   return { transcript: '', failure };
 }
 
-async function runDictation(recognizer, { vocabulary, onText, stopSignal }) {
+async function runDictation(recognizer, options) {
   if (!isDictationSupported(recognizer)) return createRefusal('unsupported');
   if (!(await obtainPermission(recognizer))) return createRefusal('permission-denied');
 
-  const { locale, failure } = await resolveLocale(recognizer);
+  const { locales, failure } = await resolveLocales(recognizer);
   if (failure) return createRefusal(failure);
-  if (stopSignal.aborted || AppState.currentState === 'background') {
-    return createRefusal('released-early');
+
+  // iOS reports that a locale has no on-device model only when asked to start with it.
+  for (const locale of locales) {
+    if (options.stopSignal.aborted || AppState.currentState === 'background') {
+      return createRefusal('released-early');
+    }
+    const result = await recognizeSpeech(recognizer, { ...options, locale });
+    if (result.failure !== 'language-missing' || result.transcript) return result;
   }
-  return recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSignal });
+  return createRefusal('language-missing');
 }
 
 /** Dictation that runs on the phone or not at all. No audio is stored or uploaded. */
@@ -32,18 +39,17 @@ export function createSpeechService() {
   let latestDictation = Promise.resolve();
 
   /**
+   * `onStart()` is called when the microphone is open; earlier words are not heard.
    * `onText(transcript)` receives the whole transcript so far. `onEnd({ transcript, failure })` is
    * called once, asynchronously. `failure` is null, 'permission-denied', 'unsupported',
    * 'language-missing' (iOS), 'model-missing' (Android), 'released-early', 'no-speech' or 'failed'.
    * `vocabulary` lists unusual words for the recognizer to expect.
    */
-  function startDictation({ vocabulary, onText, onEnd }) {
+  function startDictation({ onEnd, ...options }) {
     const stopController = new AbortController();
     // Recognizer events carry no session id, so a dictation waits for the previous one to end.
     latestDictation = latestDictation
-      .then(() =>
-        runDictation(recognizer, { vocabulary, onText, stopSignal: stopController.signal }),
-      )
+      .then(() => runDictation(recognizer, { ...options, stopSignal: stopController.signal }))
       .catch((error) => {
         console.warn('Dictation failed to start.', error);
         return createRefusal('failed');

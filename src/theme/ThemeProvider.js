@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -8,16 +9,18 @@ import { ThemeContext } from './ThemeContext';
 function ThemeProvider({ theme, setColorScheme, children }) {
   // A later release on another phone can store a theme that this one lacks.
   const palette = PALETTES[theme] ?? PALETTES[DEFAULT_THEME];
+  const barIconStyle = palette.isDark ? 'light' : 'dark';
 
   useEffect(() => {
     setBackgroundColorAsync(palette.page);
-    // The color scheme drives Android's navigation bar, the keyboard and the native pickers.
+    // The color scheme drives the keyboard and the native pickers.
     setColorScheme(palette.isDark ? 'dark' : 'light');
   }, [palette, setColorScheme]);
 
   return (
     <ThemeContext value={palette}>
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barIconStyle} />
+      <NavigationBar style={barIconStyle} />
       {children}
     </ThemeContext>
   );

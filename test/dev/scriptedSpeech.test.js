@@ -1,7 +1,7 @@
 import { createScriptedSpeech } from '../../dev/browser/scriptedSpeech';
 
 function startDictation(script) {
-  const listeners = { onText: jest.fn(), onEnd: jest.fn() };
+  const listeners = { onStart: jest.fn(), onText: jest.fn(), onEnd: jest.fn() };
   return { ...listeners, ...createScriptedSpeech(() => script).startDictation(listeners) };
 }
 

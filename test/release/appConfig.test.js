@@ -87,6 +87,32 @@ describe('Android', () => {
     ]);
   });
 
+  test('draws the theme behind the navigation bar, with light buttons at launch', () => {
+    const theme = android.styles.resources.style.find((style) => style.$.name === 'AppTheme');
+    expect(Object.fromEntries(theme.item.map((item) => [item.$.name, item._]))).toMatchObject({
+      'android:enforceNavigationBarContrast': 'false',
+      'android:windowLightNavigationBar': 'false',
+    });
+  });
+
+  test('is not mirrored in a right-to-left locale', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
+  test('has the speech library patched to log no transcript', () => {
+    const source = readProjectFile(
+      'node_modules/expo-speech-recognition/android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt',
+    ).toString();
+    expect(source.match(/log\(.*results.*/gi)).toEqual([
+      'log("onResults()")',
+      'log("onPartialResults()")',
+      'log("onSegmentResults()")',
+    ]);
+  });
+
   test('excludes app data from cloud backup', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
@@ -134,6 +160,12 @@ describe('iOS', () => {
     expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
       'applinks:demo-release.firebaseapp.com',
     ]);
+  });
+
+  test('adopts the scene life cycle', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   });
 
   test('has no remote push entitlement', () => {

@@ -3,7 +3,9 @@ import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
 import Button from '../Button';
-import Overlay from '../Overlay';
+import ModalTitle from '../modal/ModalTitle';
+import Overlay from '../modal/Overlay';
+import Scrim from '../modal/Scrim';
 import Text from '../Text';
 
 /** `onClose` receives the `value` of the chosen action, or undefined if dismissed. */
@@ -11,33 +13,34 @@ function Dialog({ illustration, title, message, actions, hasStackedActions, onCl
   const styles = useStyles(createStyles);
   const isCentered = Boolean(illustration);
   return (
-    <Overlay label={title} style={styles.overlay} onClose={onClose}>
-      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-        {illustration}
-        <Text role="heading" variant="title" isCentered={isCentered}>
-          {title}
-        </Text>
-        <Text tone="subtle" isCentered={isCentered}>
-          {message}
-        </Text>
-        <View style={[hasStackedActions ? layout.stack : layout.wrappingRow, styles.actions]}>
-          {actions.map(({ label, value, variant }) => (
-            <Button
-              key={label}
-              label={label}
-              variant={variant}
-              style={layout.grow}
-              onPress={() => onClose(value)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.overlay}>
+        <Scrim onPress={onClose} />
+        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+          {illustration}
+          <ModalTitle isCentered={isCentered}>{title}</ModalTitle>
+          <Text tone="subtle" isCentered={isCentered}>
+            {message}
+          </Text>
+          <View style={[hasStackedActions ? layout.stack : layout.wrappingRow, styles.actions]}>
+            {actions.map(({ label, value, variant }) => (
+              <Button
+                key={label}
+                label={label}
+                variant={variant}
+                style={layout.grow}
+                onPress={() => onClose(value)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const createStyles = (palette) => ({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   dialog: {
     flexGrow: 0,
     width: '100%',

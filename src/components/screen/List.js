@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { KEYBOARD_PROPS } from './keyboardProps';
 
 function Gap() {
   return <View style={styles.separator} />;
@@ -35,7 +36,7 @@ function List({
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       contentContainerStyle={layout.listContent}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useContext, useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { GUTTER, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
+import KeyboardSafeView from './KeyboardSafeView';
 import ScrollBody from './ScrollBody';
 import StackHeader from './StackHeader';
 
@@ -20,28 +21,17 @@ function Screen({ title, headerAction, header, footer, hasList, children }) {
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   useEffect(hideSplashScreen, []);
 
-  // The keyboard covers the bottom inset, so the offset takes it out of the added padding.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.page}
-    >
-      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-        {title ? <StackHeader title={title} action={headerAction} /> : header}
-        {hasList ? (
-          <View style={layout.fill}>{children}</View>
-        ) : (
-          <ScrollBody>{children}</ScrollBody>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+    <KeyboardSafeView bottomInset={bottomInset} style={[styles.page, { paddingTop: insets.top }]}>
+      {title ? <StackHeader title={title} action={headerAction} /> : header}
+      {hasList ? <View style={layout.fill}>{children}</View> : <ScrollBody>{children}</ScrollBody>}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </KeyboardSafeView>
   );
 }
 
 const createStyles = (palette) => ({
-  page: { flex: 1, backgroundColor: palette.page },
+  page: { backgroundColor: palette.page },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,

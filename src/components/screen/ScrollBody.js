@@ -1,6 +1,8 @@
 import { createContext, useContext, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
+import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
 import { layout } from '../../theme/layout';
+import { KEYBOARD_PROPS } from './keyboardProps';
 
 const ScrollControlsContext = createContext(null);
 
@@ -15,6 +17,7 @@ export function useScrollControls() {
 function ScrollBody({ children }) {
   const scrollRef = useRef(null);
   const isAnchoredRef = useRef(false);
+  const { revealFocusedInput, updateViewport } = useFocusedInputScroll(scrollRef);
 
   const controls = useMemo(() => {
     const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
@@ -25,18 +28,26 @@ function ScrollBody({ children }) {
     return { scrollToEnd, setAnchoredToEnd };
   }, []);
 
-  function handleResize() {
+  function keepInputInView() {
     if (isAnchoredRef.current) controls.scrollToEnd();
+    else revealFocusedInput();
+  }
+
+  function handleLayout({ nativeEvent }) {
+    updateViewport({ height: nativeEvent.layout.height });
+    keepInputInView();
   }
 
   return (
     <ScrollView
       ref={scrollRef}
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       contentContainerStyle={layout.scrollContent}
-      onLayout={handleResize}
-      onContentSizeChange={handleResize}
+      onLayout={handleLayout}
+      onContentSizeChange={keepInputInView}
+      onFocus={keepInputInView}
+      onScroll={({ nativeEvent }) => updateViewport({ offset: nativeEvent.contentOffset.y })}
     >
       <ScrollControlsContext value={controls}>{children}</ScrollControlsContext>
     </ScrollView>

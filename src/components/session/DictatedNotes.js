@@ -16,7 +16,7 @@ import StatusLabel from '../StatusLabel';
 
 const FAILURE_MESSAGES = {
   'permission-denied':
-    'Dictation needs the microphone and speech recognition, which are turned off for Matside. You can still type.',
+    'Dictation needs the microphone, which is turned off for Matside. You can still type.',
   unsupported:
     'This phone can’t transcribe without sending your voice to a server, so dictation is off. You can still type.',
   'language-missing':
@@ -25,6 +25,12 @@ const FAILURE_MESSAGES = {
   'released-early': 'Hold the mic while you speak, then let go.',
   'no-speech': 'No words were heard. Hold the mic and try again.',
   failed: 'Dictation stopped. Hold the mic to try again, or type.',
+};
+
+const PLACEHOLDERS = {
+  idle: 'Notes: type, or hold the mic',
+  starting: 'Starting the mic…',
+  listening: 'Listening…',
 };
 
 // Neither a drifting finger nor the enclosing ScrollView may end the hold.
@@ -62,23 +68,24 @@ function DictationFailure({ failure }) {
 
 function DictatedNotes({ value, error, onChange }) {
   const vocabulary = listDictationVocabulary(useSports());
-  const { isListening, failure, startListening, stopListening } = useDictation(
+  const { status, failure, startListening, stopListening } = useDictation(
     value,
     onChange,
     vocabulary,
   );
   useAnnouncement(FAILURE_MESSAGES[failure]);
+  const isHeld = status !== 'idle';
 
   // A screen reader cannot hold a button, so its activation toggles instead.
-  const toggleDictation = isListening ? stopListening : startListening;
+  const toggleDictation = isHeld ? stopListening : startListening;
 
   const micButton = (
     <IconButton
       icon="mic"
       tone="brand"
       size={52}
-      variant={isListening ? 'active' : 'raised'}
-      label={isListening ? 'Stop dictating' : 'Dictate'}
+      variant={status === 'listening' ? 'active' : 'raised'}
+      label={isHeld ? 'Stop dictating' : 'Dictate'}
       onPressIn={startListening}
       onPressOut={stopListening}
       {...HOLD_PROPS}
@@ -91,7 +98,7 @@ function DictatedNotes({ value, error, onChange }) {
   return (
     <>
       <NotesInput
-        placeholder={isListening ? 'Listening…' : 'Notes: type, or hold the mic'}
+        placeholder={PLACEHOLDERS[status]}
         value={value}
         error={error}
         trailing={micButton}

@@ -11,10 +11,13 @@ function mergeTranscript(text, previousTranscript, transcript) {
   return text.slice(0, index) + transcript + text.slice(index + previousTranscript.length);
 }
 
-/** Appends dictated words to `text` as they arrive. `failure` is a code of services/speech.js. */
+/**
+ * Appends dictated words to `text` as they arrive. `status` is 'idle', 'starting' or, once the
+ * microphone is open, 'listening'. `failure` is a code of services/speech.js.
+ */
 export function useDictation(text, onChangeText, vocabulary) {
   const { speech } = useServices();
-  const [isListening, setIsListening] = useState(false);
+  const [status, setStatus] = useState('idle');
   const [failure, setFailure] = useState(null);
   const dictationRef = useRef(null);
   const textRef = useRef(text);
@@ -34,17 +37,20 @@ export function useDictation(text, onChangeText, vocabulary) {
       onChangeText(textRef.current);
     }
 
-    playSelectionHaptic();
     setFailure(null);
-    setIsListening(true);
+    setStatus('starting');
     const dictation = speech.startDictation({
       vocabulary,
+      onStart() {
+        playSelectionHaptic();
+        setStatus('listening');
+      },
       onText: insertTranscript,
       onEnd(result) {
         insertTranscript(result.transcript);
         // The next hold can begin before this one has delivered its final text.
         if (dictationRef.current !== dictation) return;
-        setIsListening(false);
+        setStatus('idle');
         setFailure(result.failure);
       },
     });
@@ -53,8 +59,8 @@ export function useDictation(text, onChangeText, vocabulary) {
 
   function stopListening() {
     dictationRef.current?.stop();
-    setIsListening(false);
+    setStatus('idle');
   }
 
-  return { isListening, failure, startListening, stopListening };
+  return { status, failure, startListening, stopListening };
 }

@@ -2,15 +2,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { readTimeZone } from '../../services/timeZone';
 import { useAccount } from '../../state/AccountContext';
+import { useUtcOffsetMin } from '../../state/ClockContext';
 import { useSaveSettings } from '../form/useSaveSettings';
 
 /**
- * Stores the phone's time zone at launch and on foreground. It ignores changes of the user
- * document, or two phones in different zones would overwrite each other in a loop.
+ * Stores the phone's time zone at launch, on foreground and when its offset changes. It ignores
+ * the user document's changes, or two phones in different zones would overwrite each other in a loop.
  */
 export function useTimeZoneRefresh() {
   const { records } = useAccount();
   const saveSettings = useSaveSettings();
+  const utcOffsetMin = useUtcOffsetMin();
 
   const refreshTimeZone = useEffectEvent(() => {
     const { user } = records.getState();
@@ -25,5 +27,5 @@ export function useTimeZoneRefresh() {
       if (appState === 'active') refreshTimeZone();
     });
     return () => subscription.remove();
-  }, []);
+  }, [utcOffsetMin]);
 }

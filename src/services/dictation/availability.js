@@ -6,47 +6,39 @@ import { Platform } from 'react-native';
 // On API levels 31 and 32 the support check can pass, but the library uses the network recognizer.
 const MIN_ANDROID_API_LEVEL = 33;
 
+// The regions likeliest to have a model. Other languages use their own code, as in 'de-DE'.
+const MAIN_REGIONS = { en: ['US', 'GB'], zh: ['CN'] };
+
 export function isDictationSupported(recognizer) {
   if (!recognizer) return false;
   if (Platform.OS === 'ios') return true;
   return Platform.Version >= MIN_ANDROID_API_LEVEL && recognizer.supportsOnDeviceRecognition();
 }
 
-/** Returns the phone's locale without a script subtag, as iOS's recognizer lists it: 'zh-CN'. */
-function getPhoneLocale() {
+/** Returns those of `locales` that are in the phone's language, closest to the phone's first. */
+function rankLocales(locales) {
   const [{ languageCode, languageRegionCode, regionCode }] = getLocales();
-  return `${languageCode}-${languageRegionCode ?? regionCode}`;
+  const mainRegions = MAIN_REGIONS[languageCode] ?? [languageCode.toUpperCase()];
+  const preferredLocales = [languageRegionCode, regionCode, ...mainRegions]
+    .map((region) => `${languageCode}-${region}`)
+    .filter((locale) => locales.includes(locale));
+  const languageLocales = locales.filter((locale) => locale.startsWith(`${languageCode}-`));
+  return [...new Set([...preferredLocales, ...languageLocales])];
 }
 
-/** Returns the phone's locale from `locales`, else another region of its language, else undefined. */
-function findClosestLocale(locales) {
-  const phoneLocale = getPhoneLocale();
-  if (locales.includes(phoneLocale)) return phoneLocale;
-  const [language] = phoneLocale.split('-');
-  return locales.find((locale) => locale.startsWith(`${language}-`));
-}
-
-// On iOS, supportsOnDeviceRecognition() answers for the phone's locale only, so no other is used.
-function resolveIosLocale(recognizer) {
-  return recognizer.supportsOnDeviceRecognition()
-    ? { locale: getPhoneLocale() }
-    : { failure: 'language-missing' };
-}
-
-async function resolveAndroidLocale(recognizer) {
-  const { locales, installedLocales } = await recognizer.getSupportedLocales({});
-  const locale = findClosestLocale(installedLocales);
-  if (locale) return { locale };
-  return { failure: findClosestLocale(locales) ? 'model-missing' : 'unsupported' };
-}
-
-/** Resolves to { locale } if the phone has an on-device model for its language, else { failure }. */
-export async function resolveLocale(recognizer) {
-  return Platform.OS === 'ios' ? resolveIosLocale(recognizer) : resolveAndroidLocale(recognizer);
+/**
+ * Resolves to the { locales } to try in turn, or to { failure }. iOS lists every supported locale
+ * as installed, and the patched library refuses to start one that has no on-device model.
+ */
+export async function resolveLocales(recognizer) {
+  const { locales: supportedLocales, installedLocales } = await recognizer.getSupportedLocales({});
+  const locales = rankLocales(installedLocales);
+  if (locales.length > 0) return { locales };
+  return { failure: rankLocales(supportedLocales).length > 0 ? 'model-missing' : 'unsupported' };
 }
 
 /** Android only. The system may show its own dialog or schedule the download for later. */
 export async function downloadModel(recognizer) {
   const { locales } = await recognizer.getSupportedLocales({});
-  await recognizer.androidTriggerOfflineModelDownload({ locale: findClosestLocale(locales) });
+  await recognizer.androidTriggerOfflineModelDownload({ locale: rankLocales(locales)[0] });
 }

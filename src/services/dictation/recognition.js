@@ -2,6 +2,8 @@ import { AppState, Platform } from 'react-native';
 
 // Bounds the wait for 'end' after a stop or an error. One iOS error path never emits it.
 const END_TIMEOUT_MS = 3000;
+// A finger lifts during the last word, and Android drops what it has not recognized by the stop.
+const RELEASE_DELAY_MS = 600;
 
 const RECOGNITION_OPTIONS = {
   requiresOnDeviceRecognition: true,
@@ -52,18 +54,20 @@ function releaseAudioSession(recognizer) {
  * Listens until `stopSignal` aborts, the app enters the background or the recognizer ends.
  * Resolves to { transcript, failure }.
  */
-export function recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSignal }) {
+export function recognizeSpeech(recognizer, { locale, vocabulary, onStart, onText, stopSignal }) {
   return new Promise((resolve) => {
     const outcome = { transcript: '', errorCode: null, wasReleasedEarly: false };
     let finalizedText = '';
     let hasStarted = false;
     let isStopping = false;
     let endTimeoutId = null;
+    let releaseTimeoutId = null;
 
     function finishRecognition() {
       clearTimeout(endTimeoutId);
+      clearTimeout(releaseTimeoutId);
       subscriptions.forEach((subscription) => subscription.remove());
-      stopSignal.removeEventListener('abort', requestStop);
+      stopSignal.removeEventListener('abort', handleRelease);
       releaseAudioSession(recognizer);
       resolve({ transcript: outcome.transcript, failure: classifyFailure(outcome) });
     }
@@ -84,9 +88,15 @@ export function recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSi
       else outcome.wasReleasedEarly = true;
     }
 
+    function handleRelease() {
+      if (hasStarted) releaseTimeoutId = setTimeout(requestStop, RELEASE_DELAY_MS);
+      else requestStop();
+    }
+
     function handleStart() {
       hasStarted = true;
       if (isStopping) recognizer.abort();
+      else onStart();
     }
 
     // A result covers only the speech since the last final result.
@@ -122,6 +132,6 @@ export function recognizeSpeech(recognizer, { locale, vocabulary, onText, stopSi
         if (appState === 'background') requestStop();
       }),
     ];
-    stopSignal.addEventListener('abort', requestStop);
+    stopSignal.addEventListener('abort', handleRelease);
   });
 }

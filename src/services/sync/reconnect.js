@@ -1,15 +1,16 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { createTaskQueue } from './taskQueue';
 
-/** Skips Firestore's reconnection backoff, which lasts up to 60 s. Returns the unsubscribe function. */
-export function reconnectWhenOnline(db, network) {
-  const enqueue = createTaskQueue();
-  return network.subscribe((state, previousState) => {
-    if (!state.isOnline || previousState.isOnline) return;
-    enqueue(async () => {
-      // enableNetwork alone would open a second stream.
-      await disableNetwork(db);
-      await enableNetwork(db);
-    });
-  });
+/** Compares two states of the network monitor. */
+export function isNewConnection(state, previousState) {
+  if (!state.isOnline) return false;
+  return !previousState.isOnline || state.connectionId !== previousState.connectionId;
+}
+
+/**
+ * Skips the SDK's 45 s timeout of a dead stream and its backoff of up to 60 s. Every listener's
+ * query is billed again.
+ */
+export function reopenStreams(db) {
+  // The SDK runs these in order. enableNetwork alone would open a second stream.
+  return Promise.all([disableNetwork(db), enableNetwork(db)]);
 }

@@ -1,6 +1,7 @@
 import { startDownloader } from './download/downloader';
 import { isCached } from './outboxItem';
 import { createReachabilityMonitor } from './reachability';
+import { isNewConnection, reopenStreams } from './reconnect';
 import { createRetries } from './retries';
 import { createUploader } from './upload/uploader';
 
@@ -16,7 +17,7 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onChange }) {
   const context = { db, uid, cache, retries, onResponse: handleResponse };
   const uploader = createUploader({ ...context, outbox, network });
   const downloader = startDownloader({ ...context, onStale: publishStatus });
-  const unsubscribeFromNetwork = network.subscribe(retrySync);
+  const unsubscribeFromNetwork = network.subscribe(handleNetworkChange);
   let isStopped = false;
 
   function publishStatus() {
@@ -53,6 +54,15 @@ export function startSyncEngine({ db, uid, network, cache, outbox, onChange }) {
   function retrySync() {
     retries.retryAll();
     uploadPendingItems();
+  }
+
+  function handleNetworkChange(state, previousState) {
+    // A working connection is kept, because reopening the streams is billed.
+    if (isNewConnection(state, previousState) || (state.isOnline && reachability.isUnreachable())) {
+      reopenStreams(db);
+      uploader.abortRunningUploads();
+    }
+    retrySync();
   }
 
   function stopSync() {

@@ -5,8 +5,8 @@ export function createFakeRecognizer() {
   const emitter = new EventEmitter();
   return {
     supportsOnDeviceRecognition: jest.fn(() => true),
-    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    getMicrophonePermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestMicrophonePermissionsAsync: jest.fn(async () => ({ granted: true })),
     getSupportedLocales: jest.fn(async () => ({
       locales: ['de-DE', 'en-GB', 'en-US'],
       installedLocales: ['en-GB', 'en-US'],

@@ -1,19 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
-import {
-  collection,
-  disableNetwork,
-  enableNetwork,
-  getDocsFromServer,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import App from '../../../App';
 import { initializeEmulatedFirebase } from '../../../dev/emulatedFirebase';
 import { createServices } from '../../../src/services/createServices';
-import { createDeviceServices } from '../../../src/services/deviceServices';
+import { createDeviceServices } from '../../../src/deviceServices';
+import { reopenStreams } from '../../../src/services/sync/reconnect';
 import { readTimeZone } from '../../../src/services/timeZone';
 import { reopenStreamsWhileIdle } from '../../support/idleStore';
 
@@ -36,14 +30,12 @@ export function slideRpe(rpe) {
 
 function addStallRecovery(services, db) {
   // A reopened listener also starts pending uploads, which would hide a save that does not.
-  async function reopenStreams(store) {
-    if (store.getState().outboxItems.length > 0) return;
-    await disableNetwork(db);
-    await enableNetwork(db);
+  function reopenIdleStreams(store) {
+    if (store.getState().outboxItems.length === 0) reopenStreams(db);
   }
   function openRecordStore(uid) {
     const store = services.openRecordStore(uid);
-    stopFunctions.push(reopenStreamsWhileIdle(store, () => reopenStreams(store)));
+    stopFunctions.push(reopenStreamsWhileIdle(store, () => reopenIdleStreams(store)));
     return store;
   }
   return { ...services, openRecordStore };

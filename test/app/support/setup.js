@@ -10,7 +10,16 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// This package ships no mock.
+// These packages ship no mock.
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 jest.mock('expo-notifications', () => require('./fakeNotifications').library);
 
 // The picker has no mock for its import. Tests call the props that it receives.

@@ -5,10 +5,11 @@ import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'fire
 import { createStore } from 'zustand/vanilla';
 import { countMonthTotals } from '../../../src/services/createServices';
 import { createFirestoreSettings } from '../../../src/services/sync/firestoreSettings';
+import { reopenStreams } from '../../../src/services/sync/reconnect';
 import { createRecordStore } from '../../../src/services/sync/recordStore';
+import { reopenStreamsWhileIdle } from '../../support/idleStore';
 import { createDisk } from './disk';
 import { startProxy } from './proxy';
-import { reconnectWhenOnlineOrIdle } from './reconnection';
 import { PROJECT_ID } from './server';
 import { waitUntil } from './waitUntil';
 
@@ -59,7 +60,10 @@ export class Phone {
     });
     this.publishedStates = [];
     this.store.subscribe((state) => this.publishedStates.push(state));
-    this.stopReconnecting = reconnectWhenOnlineOrIdle({ db, network, store: this.store });
+    // The store is not notified of an idle reconnection, so its own recovery is still tested.
+    this.stopReconnecting = reopenStreamsWhileIdle(this.store, () => {
+      if (this.isOnline) reopenStreams(db);
+    });
     runningPhones.add(this);
     await this.waitForState((state) => state.isLoaded || state.loadError);
   }

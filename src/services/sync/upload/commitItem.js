@@ -81,12 +81,15 @@ async function commitRecord({ db, uid, transaction }, item) {
 /**
  * Merges `item` into the server's document. Resolves to a conflict as { failure }, or else to
  * { minWriteTime }: a cached copy with that `updatedAt` or a later one includes the item.
+ * No commit is sent after `signal` has aborted.
  */
-export async function commitItem({ db, uid }, item) {
+export async function commitItem({ db, uid, signal }, item) {
   const commitChanges = item.collection === USERS ? commitSettings : commitRecord;
-  const result = await runTransaction(db, (transaction) =>
-    commitChanges({ db, uid, transaction }, item),
-  );
+  const result = await runTransaction(db, async (transaction) => {
+    const outcome = await commitChanges({ db, uid, transaction }, item);
+    if (signal?.aborted) throw new Error(`The upload of ${item.key} was aborted.`);
+    return outcome;
+  });
   // No listener delivers a coach's note about another athlete, so there is no copy to wait for.
   const athleteId = item.base?.athleteId ?? item.revisions[0].changes?.athleteId ?? uid;
   return athleteId === uid ? result : { ...result, minWriteTime: 0 };

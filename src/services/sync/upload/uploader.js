@@ -11,6 +11,7 @@ function getJobName({ collection, id }) {
 /** Sends the pending outbox items while the phone is online. */
 export function createUploader({ db, uid, cache, outbox, network, retries, onResponse }) {
   const runningJobs = new Set();
+  let abortController = new AbortController();
   let isStopped = false;
 
   function isPending(item) {
@@ -21,20 +22,24 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
   }
 
   async function runJob(jobName, item) {
+    const { signal } = abortController;
     runningJobs.add(jobName);
     // Later than the server's if the document was removed with no tombstone, as with its account.
     const cachedWriteTime = cache.getWriteTime(item);
     const profileTime = cache.getIndex().profile?.updatedAt ?? 0;
     try {
-      const { minWriteTime, failure } = await uploadItem({ db, uid }, item);
+      const { minWriteTime, failure } = await uploadItem({ db, uid, signal }, item);
+      if (signal.aborted) return;
       const result = failure
         ? { failure: { ...failure, writeTime: Math.max(failure.writeTime ?? 0, cachedWriteTime) } }
         : { receipt: { minWriteTime, profileTime } };
       await outbox.setUploadResult(item, result);
+      if (signal.aborted) return;
       runningJobs.delete(jobName);
       retries.reportSuccess(jobName);
       onResponse();
     } catch (error) {
+      if (signal.aborted) return;
       runningJobs.delete(jobName);
       retries.reportFailure(jobName, error, uploadPendingItems);
       uploadPendingItems();
@@ -50,12 +55,20 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
     }
   }
 
+  /** Frees their items to be sent again, without waiting for a dead connection to time out. */
+  function abortRunningUploads() {
+    abortController.abort();
+    abortController = new AbortController();
+    runningJobs.clear();
+  }
+
   function stopUploads() {
     isStopped = true;
   }
 
   return {
     uploadPendingItems,
+    abortRunningUploads,
     stopUploads,
     hasPendingItems: () => outbox.listItems().some(isPending),
   };

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
 import { getReactNativePersistence } from 'firebase/auth';
-import { Appearance } from 'react-native';
-import NativeDatePicker from './NativeDatePicker';
-import { createNetworkMonitor } from './network';
-import { createNotificationService } from './notifications';
-import { shareText, shareView } from './sharing';
-import { createSpeechService } from './speech';
+import { AccessibilityInfo, Appearance } from 'react-native';
+import NativeDatePicker from './components/form/NativeDatePicker';
+import { subscribeToBack } from './services/backButton';
+import { createNetworkMonitor } from './services/network';
+import { createNotificationService } from './services/notifications';
+import { shareText, shareView } from './services/sharing';
+import { createSpeechService } from './services/speech';
 
 export function createDeviceServices() {
   return {
@@ -18,6 +19,8 @@ export function createDeviceServices() {
     sharing: { shareText, shareView },
     setColorScheme: Appearance.setColorScheme,
     readUses24HourClock: () => getCalendars()[0].uses24hourClock,
+    subscribeToBack,
+    focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     DatePicker: NativeDatePicker,
   };
 }
