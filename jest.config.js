@@ -4,6 +4,8 @@ function createNodeProject(name) {
     testEnvironment: 'node',
     testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
     transform: { '\\.m?js$': 'babel-jest' },
+    // Firestore's React Native build is published as ES modules.
+    transformIgnorePatterns: ['/node_modules/(?!.*\\.rn\\.js$)'],
   };
 }
 

@@ -1,13 +1,14 @@
 // The SDK neither queues nor replays a transaction. Each write also appends its revisions' ids to
 // the document's `writeIds`, so an upload that is repeated after a lost acknowledgement is skipped.
 import isDeepEqual from 'fast-deep-equal';
-import { doc, runTransaction } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import { findRecordType } from '../../../../functions/domain/records/recordTypes';
 import { mergeVersions } from '../../../domain/recordMerge';
 import { DELETIONS, getTombstoneId, USERS } from '../collections';
 import { toContent, toDocument, toRecord, toStoredFields } from '../documents';
 import { listVersions } from '../outboxItem';
 import { applySettingRevisions } from '../settings';
+import { runTransactionOnce } from './requests';
 
 // firestore.rules has the same limit.
 const MAX_WRITE_IDS = 20;
@@ -85,7 +86,7 @@ async function commitRecord({ db, uid, transaction }, item) {
  */
 export async function commitItem({ db, uid, signal }, item) {
   const commitChanges = item.collection === USERS ? commitSettings : commitRecord;
-  const result = await runTransaction(db, async (transaction) => {
+  const result = await runTransactionOnce(db, async (transaction) => {
     const outcome = await commitChanges({ db, uid, transaction }, item);
     if (signal?.aborted) throw new Error(`The upload of ${item.key} was aborted.`);
     return outcome;

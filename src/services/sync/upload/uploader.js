@@ -38,8 +38,10 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
       runningJobs.delete(jobName);
       retries.reportSuccess(jobName);
       onResponse();
-    } catch (error) {
+    } catch (cause) {
       if (signal.aborted) return;
+      // Whatever the cause, such as a lost race or a failed token refresh, the item only has to wait.
+      const error = Object.assign(new Error(cause.message, { cause }), { code: 'unavailable' });
       runningJobs.delete(jobName);
       retries.reportFailure(jobName, error, uploadPendingItems);
       uploadPendingItems();
