@@ -1,4 +1,5 @@
 // Days are numbered from 1970-01-01 here, because date-fns is too slow to call for each record.
+import { hasResult } from '../../functions/domain/competitions.js';
 import { DAYS_PER_WEEK, getMonday, toDateAtOffset } from '../../functions/domain/dates.js';
 import { BASELINE_WEEKS, computeLoad, computeUsualValue } from '../../functions/domain/load.js';
 import { compareValues, sumValues } from '../../functions/domain/math.js';
@@ -125,13 +126,12 @@ function groupByPeriod(records, dateField, firstDates) {
  * 'cardio', most minutes first.
  */
 export function summarizeLongView({ sessions, checkIns, competitions, injuries }, range, today) {
-  const pastCompetitions = competitions.filter(({ date }) => date <= today);
   const span = findSpan({ sessions, checkIns }, range, today);
   const intervals = listIntervals(span);
   const firstDates = intervals.map(({ startDay }) => fromDayNumber(startDay));
   const { totals, minutesByActivity, sumLoadBetween } = aggregateSessions(sessions, span);
   const checkInGroups = groupByPeriod(checkIns, 'date', firstDates);
-  const competitionGroups = groupByPeriod(pastCompetitions, 'date', firstDates);
+  const competitionGroups = groupByPeriod(competitions.filter(hasResult), 'date', firstDates);
   const injuryGroups = groupByPeriod(injuries, 'onsetDate', firstDates);
 
   return {

@@ -74,7 +74,7 @@ describe('periods', () => {
     expect(summarizeRange('all', { checkIns }).periods.at(-1).weightKg).toBe(64.5);
   });
 
-  test('a competition that is still ahead is not marked', () => {
+  test('a competition with no result is not marked', () => {
     const competitions = [
       createCompetition('2026-03-07', { placing: null }),
       createCompetition('2026-03-01'),
