@@ -13,7 +13,7 @@ function StartingBeltField(props) {
   return (
     <TileField
       label="Starting training belt"
-      hint="Pick the belt you wear as your log starts. From there your training belt grows with what you log, and is separate from your grade."
+      hint="Pick the belt you hold at the start of your log. Your training belt grows from there with what you log. It is not your club’s grade."
       options={OPTIONS}
       {...props}
     />

@@ -39,7 +39,8 @@ function SquadRow({ row, onPress }) {
           {isInjured && <Icon name="bandage" size={16} tone="bad" />}
         </View>
         {row.grade ? <Text variant="caption">{row.grade}</Text> : null}
-        <Caption>{`${belt} · ${lastSession ?? 'no sessions yet'}`}</Caption>
+        <Caption>{belt}</Caption>
+        <Caption>{lastSession ? `Trained ${lastSession}` : 'No sessions yet'}</Caption>
       </View>
       <View style={isNarrow ? styles.stackedFigures : styles.figures}>
         <CheckInFlag flag={row.flag} />

@@ -31,8 +31,8 @@ function ActivityHoursCard({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: '30%', maxWidth: '55%' },
-  time: { minWidth: '27%', textAlign: 'right' },
+  label: { width: '28%' },
+  time: { minWidth: 70, textAlign: 'right' },
 });
 
 export default ActivityHoursCard;

@@ -3,17 +3,20 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme/ThemeContext';
 
 /**
- * One touch target over a chart, whose columns are too narrow to be targets themselves. Screen
- * readers skip it: they reach a week through the week view's pager.
+ * One touch target over a chart, whose bars are too narrow to be targets themselves. It picks the
+ * nearest of `barIndexes`. Screen readers skip it, and reach a week through the week view's pager.
  */
-function ColumnPicker({ columns, onPick }) {
+function ColumnPicker({ columns, barIndexes, onPick }) {
   const styles = useStyles(createStyles);
   // A quick tap fires onPressIn and onPress with no render between them.
   const pressedIndexRef = useRef(null);
   const [highlightedIndex, setHighlightedIndex] = useState(null);
 
   function handlePressIn({ nativeEvent }) {
-    pressedIndexRef.current = columns.findNearestIndex(nativeEvent.locationX);
+    const getDistance = (index) => Math.abs(columns.getCenterX(index) - nativeEvent.locationX);
+    pressedIndexRef.current = barIndexes.reduce((nearestIndex, index) =>
+      getDistance(index) < getDistance(nearestIndex) ? index : nearestIndex,
+    );
     setHighlightedIndex(pressedIndexRef.current);
   }
 

@@ -40,7 +40,13 @@ function LoadChart({ summary, columns, onOpenPeriod }) {
       height={HEIGHT}
       ticks={listLoadTicks(maxLoad)}
       getY={getY}
-      overlay={<ColumnPicker columns={columns} onPick={(index) => onOpenPeriod(periods[index])} />}
+      overlay={
+        <ColumnPicker
+          columns={columns}
+          barIndexes={[...loads.keys()].filter((index) => loads[index] > 0)}
+          onPick={(index) => onOpenPeriod(periods[index])}
+        />
+      }
     >
       <Path d={buildBarPath(loads, columns, getY)} fill={palette.brand} />
       {hasUsualWeek && (

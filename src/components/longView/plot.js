@@ -13,8 +13,6 @@ export function createColumns(width, columnCount) {
     plotWidth,
     columnWidth,
     getCenterX: (index) => VALUE_AXIS_WIDTH + (index + 0.5) * columnWidth,
-    findNearestIndex: (x) =>
-      Math.min(columnCount - 1, Math.max(0, Math.floor((x - VALUE_AXIS_WIDTH) / columnWidth))),
   };
 }
 
