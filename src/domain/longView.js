@@ -153,8 +153,7 @@ export function summarizeLongView({ sessions, checkIns, competitions, injuries }
   };
 }
 
-/** Returns the Monday of the first session of `period`, or of its first day if it has none. */
-export function findOpeningMonday({ firstDate, weeklyLoad }, sessions) {
-  if (weeklyLoad === 0) return getMonday(firstDate);
+/** Returns the Monday of the first session of a period, which must have one. */
+export function findOpeningMonday({ firstDate }, sessions) {
   return getMonday(sessions.findLast(({ localDate }) => localDate >= firstDate).localDate);
 }

@@ -7,7 +7,7 @@ import CalendarScreen from '../screens/progress/CalendarScreen';
 import HomeScreen from '../screens/session/HomeScreen';
 import LogScreen from '../screens/session/LogScreen';
 import SquadScreen from '../screens/coach/SquadScreen';
-import WeeklyStatsScreen from '../screens/progress/WeeklyStatsScreen';
+import StatsScreen from '../screens/progress/StatsScreen';
 import { useRoles } from '../state/useRecords';
 import { usePalette } from '../theme/ThemeContext';
 import { TEXT_VARIANTS } from '../theme/typography';
@@ -19,7 +19,7 @@ const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
   { name: 'Log', icon: 'list', component: LogScreen },
   { name: 'Calendar', icon: 'calendar', component: CalendarScreen },
-  { name: 'Stats', icon: 'bar-chart', component: WeeklyStatsScreen },
+  { name: 'Stats', icon: 'bar-chart', component: StatsScreen },
 ];
 
 function renderTabBar(props) {

@@ -31,7 +31,7 @@ function ActivityHoursCard({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  label: { width: '28%' },
+  label: { minWidth: 80, maxWidth: '45%' },
   time: { minWidth: 70, textAlign: 'right' },
 });
 

@@ -17,7 +17,7 @@ import { toOptions } from '../../utils/options';
 const RANGE_OPTIONS = toOptions({ week: 'Week', sixMonths: '6 months', year: 'Year', all: 'All' });
 
 /** The route's `range` defaults to 'week', and its `monday` to the current week's. */
-function WeeklyStatsScreen({ navigation, route }) {
+function StatsScreen({ navigation, route }) {
   const today = useToday();
   const hasSessions = useSessions().length > 0;
   const hasCheckIns = useRecords('checkIns').length > 0;
@@ -86,4 +86,4 @@ function WeeklyStatsScreen({ navigation, route }) {
   );
 }
 
-export default WeeklyStatsScreen;
+export default StatsScreen;
