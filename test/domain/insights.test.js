@@ -175,6 +175,16 @@ describe('rest and mix', () => {
     );
   });
 
+  test('only the three largest training types are listed', () => {
+    const sessions = [
+      createSession(MONDAY, { extraTypes: ['uchikomi', 'newaza'] }),
+      createSession(MONDAY, { judoType: 'technique', durationMin: 10 }),
+    ];
+    expect(composeWeek({ sessions }).body).toContain(
+      '20 min of newaza, 20 min of randori and 20 min of uchi-komi.',
+    );
+  });
+
   test('gym minutes are split among the focuses', () => {
     const sessions = [createGymSession(MONDAY, ['hypertrophy', 'maxStrength'])];
     expect(composeWeek({ sessions }).body).toContain(

@@ -10,6 +10,7 @@ import { PRIORITY } from './priorities.js';
 // A training type or gym focus is a habit if it was trained in 3 of the 4 previous weeks.
 const HABIT_WINDOW_WEEKS = 4;
 const MIN_HABIT_WEEKS = 3;
+const MAX_LISTED_PARTS = 3;
 
 /** Returns [{ name, minutes }] for the training types in `sessions`. Sports can share a name. */
 function listTrainingParts(sessions) {
@@ -69,7 +70,9 @@ function describeMix(context, listParts, venue) {
   const missedHabit = findMissedHabit(context, listParts);
   if (missedHabit) return describeMissedHabit(missedHabit, venue);
 
-  const partTexts = parts.map(({ name, minutes }) => `${formatMinutes(minutes)} of ${name}`);
+  const partTexts = parts
+    .slice(0, MAX_LISTED_PARTS)
+    .map(({ name, minutes }) => `${formatMinutes(minutes)} of ${name}`);
   const list = formatList(partTexts);
   return {
     key: list,
