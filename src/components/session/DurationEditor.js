@@ -21,6 +21,7 @@ function DurationEditor({ draft }) {
           name="duration"
           value={draft.durationMin}
           {...LIMITS.durationMin}
+          style={layout.tightRow}
           onChange={draft.saveDuration}
         >
           <MinutesInput

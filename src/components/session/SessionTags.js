@@ -27,7 +27,9 @@ function SessionTags({ session }) {
       {listTags(session, units).map(({ focus, label }) => (
         <View key={label} style={[layout.tightRow, styles.tag]}>
           {focus && <FocusIcon focus={focus} size={16} />}
-          <Text variant="bodyStrong">{label}</Text>
+          <Text variant="bodyStrong" isCentered>
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -36,6 +38,7 @@ function SessionTags({ session }) {
 
 const createStyles = (palette) => ({
   tag: {
+    maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.chip,

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { formatCount } from '../../../functions/domain/formatting';
 import { sumMinutes } from '../../../functions/domain/load';
 import { sumBy } from '../../../functions/domain/math';
 import { layout } from '../../theme/layout';
@@ -21,9 +20,7 @@ function SessionTypesCard({ sessions }) {
           <ProgressBar progress={row.minutes / totalMinutes} />
         </View>
       ))}
-      {roundCount > 0 && (
-        <DetailRow label="In all classes" value={formatCount(roundCount, 'round')} />
-      )}
+      {roundCount > 0 && <DetailRow label="Rounds logged" value={roundCount} />}
       {sessions.some(({ extraTypes }) => extraTypes.length > 0) && (
         <Caption>A class counts under each of its types, with its time split evenly.</Caption>
       )}
