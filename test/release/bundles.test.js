@@ -27,7 +27,7 @@ afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   test('has the production entry and the device services', () => {
     expect(listBundledModules(platform)).toEqual(
-      expect.arrayContaining(['/index.js', '/App.js', '/src/services/deviceServices.js']),
+      expect.arrayContaining(['/index.js', '/App.js', '/src/deviceServices.js']),
     );
   });
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Animated, Easing } from 'react-native';
 import { playPromotionHaptic } from '../../services/haptics';
 import { useAccount, usePreference } from '../../state/AccountContext';
@@ -8,7 +8,6 @@ import { useEntranceAnimation } from '../../hooks/ui/useEntranceAnimation';
 import { layout } from '../../theme/layout';
 import { describePromotion } from '../../utils/beltText';
 import Dialog from '../feedback/Dialog';
-import TouchGuard from '../TouchGuard';
 import BeltRing from './BeltRing';
 import MilestoneIcon from './MilestoneIcon';
 
@@ -33,13 +32,10 @@ function PromotionDialog() {
   const account = useAccount();
   const { grade } = useUser();
   const [promotion, setPromotion] = usePreference('promotion');
-  const [wasClosed, setWasClosed] = useState(false);
   useEffect(() => watchPromotions(account), [account]);
-  // A double tap on Continue could otherwise save the usual session that lies beneath it.
-  if (!promotion || promotion.isAcknowledged) return wasClosed && <TouchGuard />;
+  if (!promotion || promotion.isAcknowledged) return null;
 
   function acknowledgePromotion() {
-    setWasClosed(true);
     setPromotion({ ...promotion, isAcknowledged: true });
   }
 

@@ -1,18 +1,13 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useAccountManager } from '../../state/AccountContext';
 import { FeedbackContext } from '../../state/FeedbackContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import Dialog from './Dialog';
 import Toast from './Toast';
-import TouchGuard from '../TouchGuard';
 
 function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
-  // A queue, so that no caller is left waiting on a dialog that another one replaced.
-  const [dialogQueue, setDialogQueue] = useState([]);
-  const dialog = dialogQueue[0];
-  const [closedDialogId, setClosedDialogId] = useState(null);
+  const [dialogs, setDialogs] = useState([]);
   const dialogCountRef = useRef(0);
   const closeToast = useCallback(() => setToast(null), []);
   const accountManager = useAccountManager();
@@ -24,18 +19,17 @@ function FeedbackProvider({ children }) {
       accountManager.subscribe(({ account }, previousState) => {
         if (!previousState.account || account === previousState.account) return;
         setToast(null);
-        setDialogQueue([]);
+        setDialogs([]);
       }),
     [accountManager],
   );
 
   const feedback = useMemo(() => {
     function showDialog(content) {
-      Keyboard.dismiss();
       dialogCountRef.current += 1;
       const id = dialogCountRef.current;
       return new Promise((resolve) =>
-        setDialogQueue((queue) => [...queue, { id, content, resolve }]),
+        setDialogs((openDialogs) => [...openDialogs, { id, content, resolve }]),
       );
     }
 
@@ -55,9 +49,8 @@ function FeedbackProvider({ children }) {
     return { showToast: setToast, showDialog, confirmAction };
   }, []);
 
-  function closeDialog(value) {
-    setDialogQueue((queue) => queue.filter(({ id }) => id !== dialog.id));
-    setClosedDialogId(dialog.id);
+  function closeDialog(dialog, value) {
+    setDialogs((openDialogs) => openDialogs.filter(({ id }) => id !== dialog.id));
     dialog.resolve(value);
   }
 
@@ -65,8 +58,13 @@ function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {toast && <Toast toast={toast} onClose={closeToast} />}
-      {closedDialogId && <TouchGuard key={`guard-${closedDialogId}`} />}
-      {dialog && <Dialog key={dialog.id} {...dialog.content} onClose={closeDialog} />}
+      {dialogs.map((dialog) => (
+        <Dialog
+          key={dialog.id}
+          {...dialog.content}
+          onClose={(value) => closeDialog(dialog, value)}
+        />
+      ))}
     </FeedbackContext>
   );
 }

@@ -33,7 +33,7 @@ function ModalLayer({ label, content, isClosing = false, onClose }) {
       onAccessibilityEscape={() => onClose()}
     >
       <IsClosingContext value={isClosing}>{content}</IsClosingContext>
-      <TouchGuard key={isClosing ? 'closing' : 'opening'} />
+      <TouchGuard />
     </View>
   );
 }
@@ -45,6 +45,8 @@ function ModalLayer({ label, content, isClosing = false, onClose }) {
 function ModalHost({ children }) {
   const [queue, setQueue] = useState([]);
   const modal = queue[0];
+  // Restarts the guard that keeps a double tap on a modal from reaching the screen beneath.
+  const [closeCount, setCloseCount] = useState(0);
 
   const queueControls = useMemo(() => {
     function putModal(nextModal) {
@@ -56,6 +58,7 @@ function ModalHost({ children }) {
     }
 
     function closeModal(modalId) {
+      setCloseCount((count) => count + 1);
       setQueue((modals) => {
         const [shownModal, ...waitingModals] = modals;
         return shownModal?.id === modalId && shownModal.exitMs > 0
@@ -84,6 +87,7 @@ function ModalHost({ children }) {
         {children}
       </View>
       {modal && <ModalLayer key={modal.id} {...modal} />}
+      {closeCount > 0 && <TouchGuard key={closeCount} />}
     </ModalQueueContext>
   );
 }
