@@ -28,7 +28,7 @@ module.exports = defineConfig([
   },
   {
     files: ['App.js', 'src/**', 'functions/domain/**'],
-    ignores: ['src/services/**', 'src/deviceServices.js'],
+    ignores: ['src/services/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^@?firebase' }] }],
     },

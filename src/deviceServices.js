@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
-import { getReactNativePersistence } from 'firebase/auth';
 import { AccessibilityInfo, Appearance } from 'react-native';
 import NativeDatePicker from './components/form/NativeDatePicker';
+import { createAuthPersistence } from './services/authPersistence';
 import { subscribeToBack } from './services/backButton';
 import { createNetworkMonitor } from './services/network';
 import { createNotificationService } from './services/notifications';
@@ -12,7 +12,7 @@ import { createSpeechService } from './services/speech';
 export function createDeviceServices() {
   return {
     storage: AsyncStorage,
-    authPersistence: getReactNativePersistence(AsyncStorage),
+    authPersistence: createAuthPersistence(),
     network: createNetworkMonitor(),
     notifications: createNotificationService(),
     speech: createSpeechService(),
