@@ -17,7 +17,7 @@ async function deleteSurplusSessions(db, { uid: athleteId, sessions }) {
 
   for (const sessionId of surplusIds) {
     await db.runTransaction(async (transaction) =>
-      deleteWithTombstone({ db, transaction, athleteId }, 'sessions', sessionId),
+      deleteWithTombstone({ db, writer: transaction, athleteId }, 'sessions', sessionId),
     );
     await deleteNotesBySession(db, { athleteId, sessionId });
   }
