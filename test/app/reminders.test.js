@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getApps } from 'firebase/app';
 import { getAuth, signOut } from 'firebase/auth';
-import { doc, getFirestore, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, getFirestore, runTransaction, serverTimestamp } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { toLocalDate } from '../../functions/domain/dates';
 import { getCheckInId } from '../../functions/domain/wellness';
@@ -81,8 +81,10 @@ test('a check-in that arrives from the server withdraws its delivered reminder',
   notificationCenter.deliverRequest({ ...request, identifier: `checkIn_${date}` });
 
   const reference = doc(getFirestore(getFirebaseApp()), 'checkIns', getCheckInId(uid, date));
+  const checkIn = createCheckIn(date, { athleteId: uid, updatedAt: serverTimestamp() });
+  // Unlike setDoc, a transaction reaches this phone's listeners only through the server.
   await act(() =>
-    setDoc(reference, createCheckIn(date, { athleteId: uid, updatedAt: serverTimestamp() })),
+    runTransaction(reference.firestore, async (transaction) => transaction.set(reference, checkIn)),
   );
 
   await waitFor(() => expect(notificationCenter.listDelivered()).toEqual([]));

@@ -10,10 +10,10 @@ function findOutboxItem(change) {
   return change.phone.state.outboxItems.find((item) => isSameRecord(item, change));
 }
 
-function isOnServer({ field, value, viewedValues }, serverValues) {
-  if (field) return serverValues?.[field] === value;
+function isPresentIn({ field, value, viewedValues }, values) {
+  if (field) return values?.[field] === value;
   // A check-in can be created again, so a delete holds while none of the values that it saw remains.
-  return Object.entries(viewedValues).every(([name, viewed]) => serverValues?.[name] !== viewed);
+  return Object.entries(viewedValues).every(([name, viewed]) => values?.[name] !== viewed);
 }
 
 export function createHistory() {
@@ -44,21 +44,29 @@ export function createHistory() {
   /** Records that the athlete gave up those of the phone's `localValues` that `keptValues` lacks. */
   function withdrawChanges(phone, record, { localValues, keptValues }) {
     for (const change of listChanges(record).filter((candidate) => candidate.phone === phone)) {
-      const isWithdrawn = isOnServer(change, localValues) && !isOnServer(change, keptValues);
+      const isWithdrawn = isPresentIn(change, localValues) && !isPresentIn(change, keptValues);
       if (isWithdrawn) change.outcome ??= 'withdrawn';
     }
   }
 
+  /** Returns `change`, the change whose value it had in view, and so on. */
+  function listAncestry(change) {
+    const parent = listChanges(change).find((other) => isPresentIn(other, change.viewedValues));
+    return parent ? [change, ...listAncestry(parent)] : [change];
+  }
+
   // A setting never asks, so it may lose to one that the other phone changed concurrently.
   function isOutrankedSetting(change, serverValues) {
-    const winner = listChanges(change).find((other) => isOnServer(other, serverValues));
-    return (
-      change.collection === 'users' && winner && winner.phone !== change.phone && !winner.outcome
+    const winner = listChanges(change).find((other) => isPresentIn(other, serverValues));
+    if (change.collection !== 'users' || !winner || winner.outcome) return false;
+    const ancestry = listAncestry(change);
+    return listAncestry(winner).some(
+      (other) => other.phone !== change.phone && !ancestry.includes(other),
     );
   }
 
   function getOutcome(change, serverValues) {
-    if (isOnServer(change, serverValues)) return 'onServer';
+    if (isPresentIn(change, serverValues)) return 'onServer';
     if (change.outcome) return change.outcome;
     if (isOutrankedSetting(change, serverValues)) return 'outrankedSetting';
     return findOutboxItem(change)?.failure ? 'shown' : 'lost';
@@ -76,7 +84,7 @@ export function createHistory() {
   function listUnconfirmedDocuments(documents) {
     const isConfirmed = (document, field) =>
       listChanges(document).some(
-        (change) => change.field === field && isOnServer(change, document.values),
+        (change) => change.field === field && isPresentIn(change, document.values),
       );
     return documents.filter(
       (document) => !Object.keys(document.values).every((field) => isConfirmed(document, field)),

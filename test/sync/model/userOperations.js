@@ -69,9 +69,11 @@ export async function saveRecord(context, collection, { viewedRecord, fields }) 
 }
 
 async function saveSetting(context, { choice }) {
+  // No screen offers a setting until the user is known.
+  if (!context.phone.state.user) return;
   const id = pickElement(SETTING_FIELDS, choice);
   const settings = TRACKED_FIELDS.users[id](context.createSerial());
-  const viewedRecord = { id, [id]: context.phone.state.user?.[id] };
+  const viewedRecord = { id, [id]: context.phone.state.user[id] };
   if (await isConfirmed(context.phone.store.saveSettings(settings))) {
     trackChange(context, 'users', { viewedRecord, record: { id, ...settings } });
   }
