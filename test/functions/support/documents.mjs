@@ -1,5 +1,8 @@
 // Builders of valid documents, without `updatedAt`. Both Firestore SDKs store a Date as a Timestamp.
 import { computeLoad } from '../../../functions/domain/load.js';
+import { COACH_NOTE } from '../../../functions/domain/records/coachNote.js';
+import { COMPETITION } from '../../../functions/domain/records/competition.js';
+import { applyFieldDefaults } from '../../../functions/domain/records/fields.js';
 import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes.js';
 
 export const DEFAULT_DATE = '2025-06-04';
@@ -36,8 +39,9 @@ export function buildInjury(athleteId, overrides = {}) {
 
 export const NO_RESULT = { placing: null, wins: null, losses: null };
 
+/** Like buildCoachNote, it leaves names as given, so that a test can send an invalid one. */
 export function buildCompetition(athleteId, overrides = {}) {
-  return applyRecordDefaults('competitions', {
+  return applyFieldDefaults(COMPETITION.fields, {
     athleteId,
     name: 'Regional Open',
     date: DEFAULT_DATE,
@@ -62,7 +66,7 @@ export function buildCheckIn(athleteId, overrides = {}) {
 
 /** `fields` must include sessionId, athleteId and coachId. */
 export function buildCoachNote(fields) {
-  return applyRecordDefaults('coachNotes', {
+  return applyFieldDefaults(COACH_NOTE.fields, {
     coachName: 'Sensei',
     body: 'Good grips.',
     createdAt: new Date(DEFAULT_DATE),
