@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { handleUserUpdate } from '../../functions/accounts/handleUserUpdate.js';
+import { RECORD_TYPES } from '../../functions/domain/records/recordTypes.js';
 import { runInsightSchedule } from '../../functions/insights/runInsightSchedule.js';
 import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
@@ -106,9 +107,25 @@ test('the declared composite indexes are exactly those that the queries need', (
   expect(new Set(indexes.map(formatIndex))).toEqual(new Set(requiredIndexes.map(formatIndex)));
 });
 
+// An index of a field that only increases caps its collection at 500 writes a second.
+test.each(RECORD_TYPES)(
+  '$collection has no index of a time alone',
+  ({ collection, sortFields }) => {
+    for (const fieldPath of ['updatedAt', ...sortFields]) {
+      expect(fieldOverrides).toContainEqual({
+        collectionGroup: collection,
+        fieldPath,
+        indexes: [],
+      });
+    }
+  },
+);
+
+// An exemption does not affect composite indexes.
 test.each(fieldOverrides)('no query uses the unindexed $collectionGroup $fieldPath', (override) => {
   const conflictingClauses = shapes
     .filter(({ collection }) => collection === override.collectionGroup)
+    .filter((shape) => !findRequiredIndex(shape))
     .flatMap(({ clauses }) => clauses)
     .filter(({ field }) => [field, '*'].includes(override.fieldPath));
   expect(conflictingClauses).toEqual([]);
