@@ -1,15 +1,19 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { addRole as addUserRole } from './accounts/addRole.js';
 import { createAccountForAuthUser } from './accounts/createAccount.js';
 import { deleteAccount as deleteUserAccount } from './accounts/deleteAccount.js';
 import { handleUserUpdate } from './accounts/handleUserUpdate.js';
+import { updateEmailStatus as updateUserEmailStatus } from './accounts/updateEmailStatus.js';
 import { defineCallable } from './callables/defineCallable.js';
 import { SCHEMAS } from './callables/schemas.js';
+import { authorizeDeletion } from './callables/signIn.js';
 import { ATHLETE_RECORD_TYPES } from './domain/records/recordTypes.js';
+import { FUNCTIONS_REGION } from './domain/region.js';
 import { runInsightSchedule } from './insights/runInsightSchedule.js';
 import { handleRecordWrite } from './profiles/handleRecordWrite.js';
 import { setStartingBelt as setAthleteStartingBelt } from './profiles/setStartingBelt.js';
@@ -17,13 +21,19 @@ import * as membership from './teams/membership.js';
 import * as teams from './teams/teams.js';
 
 const LONG_TIMEOUT_SECONDS = 540;
+const MAX_INSTANCES_PER_FUNCTION = 10;
+
+setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCES_PER_FUNCTION });
 
 const app = initializeApp();
 const auth = getAuth(app);
 const db = getFirestore(app);
 
-export const setUpAccount = defineCallable(SCHEMAS.setUpAccount, (uid, account) =>
-  createAccountForAuthUser(db, auth, { ...account, uid }),
+export const setUpAccount = defineCallable(SCHEMAS.setUpAccount, (uid, account, signIn) =>
+  createAccountForAuthUser(db, signIn, account),
+);
+export const updateEmailStatus = defineCallable(SCHEMAS.updateEmailStatus, (uid, args, signIn) =>
+  updateUserEmailStatus(db, signIn),
 );
 export const addRole = defineCallable(SCHEMAS.addRole, (uid, { role, startingBelt }) =>
   addUserRole(db, { uid, role, startingBelt }),
@@ -33,7 +43,10 @@ export const setStartingBelt = defineCallable(SCHEMAS.setStartingBelt, (uid, { s
 );
 export const deleteAccount = defineCallable(
   SCHEMAS.deleteAccount,
-  (uid) => deleteUserAccount(db, auth, uid),
+  async (uid, args, signIn) => {
+    await authorizeDeletion(db, signIn, Date.now());
+    await deleteUserAccount(db, auth, uid);
+  },
   { timeoutSeconds: LONG_TIMEOUT_SECONDS },
 );
 

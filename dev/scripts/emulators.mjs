@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { FUNCTIONS_REGION } from '../../functions/domain/region.js';
 import {
   EMULATOR_ENVIRONMENT,
   EMULATOR_HOST,
@@ -52,7 +53,7 @@ async function waitUntilReady(exitSignal) {
 
 /** The CLI reports ready even if the functions failed to load. A loaded callable answers 401. */
 async function verifyFunctionsLoaded() {
-  const url = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1/leaveTeam`;
+  const url = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/leaveTeam`;
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

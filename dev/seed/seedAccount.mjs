@@ -43,6 +43,7 @@ export async function seedAccount({ auth, db }, options) {
     focusTargets,
     sports,
     units,
+    grade,
     timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
     utcOffsetMin = createStart(Date.now()).utcOffsetMin,
     insightWeeks = [],
@@ -53,6 +54,7 @@ export async function seedAccount({ auth, db }, options) {
   await createAccount(db, {
     uid,
     email: user.email,
+    isEmailVerified: true,
     displayName,
     isAthlete,
     isCoach,
@@ -61,7 +63,7 @@ export async function seedAccount({ auth, db }, options) {
     utcOffsetMin,
   });
   const userRef = db.collection('users').doc(uid);
-  for (const [setting, value] of Object.entries({ theme, focusTargets, sports, units })) {
+  for (const [setting, value] of Object.entries({ theme, focusTargets, sports, units, grade })) {
     if (value) await userRef.update({ [setting]: value });
   }
 

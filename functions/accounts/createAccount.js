@@ -10,6 +10,7 @@ export function createAccount(db, account) {
   const userRef = db.doc(`users/${uid}`);
   const user = {
     email,
+    isEmailVerified: account.isEmailVerified === true,
     displayName,
     isAthlete,
     isCoach,
@@ -31,10 +32,10 @@ export function createAccount(db, account) {
 }
 
 /** An ID token outlives its Auth user by up to an hour, and must not recreate the account. */
-export async function createAccountForAuthUser(db, auth, account) {
-  const { users } = await auth.getUsers([{ uid: account.uid }]);
-  if (users.length === 0) {
-    throw createCallableError('signed-out', `Auth user ${account.uid} no longer exists.`);
+export async function createAccountForAuthUser(db, signIn, account) {
+  const { uid, email, isEmailVerified, hasAuthUser } = signIn;
+  if (!hasAuthUser) {
+    throw createCallableError('signed-out', `Auth user ${uid} no longer exists.`);
   }
-  await createAccount(db, { ...account, email: users[0].email });
+  await createAccount(db, { ...account, uid, email, isEmailVerified });
 }

@@ -1,6 +1,8 @@
+import { getAuth } from 'firebase-admin/auth';
 import { onCall } from 'firebase-functions/https';
 import * as v from 'valibot';
 import { createCallableError } from '../shared/errors.js';
+import { verifySignIn } from './signIn.js';
 
 function parseArguments(schema, data) {
   const { success, output, issues } = v.safeParse(schema, data);
@@ -12,11 +14,16 @@ function parseArguments(schema, data) {
   );
 }
 
-/** Defines a callable that runs `handleCall(uid, args)` for a signed-in caller with valid data. */
+/**
+ * Defines a callable that runs `handleCall(uid, args, signIn)` for a signed-in caller with valid
+ * data. The app repeats a call whose reply is lost, so `handleCall` must be safe to repeat.
+ */
 export function defineCallable(schema, handleCall, options = {}) {
   return onCall(options, async ({ auth, data }) => {
     if (!auth) throw createCallableError('signed-out', 'The request has no ID token.');
-    const result = await handleCall(auth.uid, parseArguments(schema, data));
+    const args = parseArguments(schema, data);
+    const signIn = await verifySignIn(getAuth(), auth.token);
+    const result = await handleCall(auth.uid, args, signIn);
     return result ?? {};
   });
 }

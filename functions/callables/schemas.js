@@ -37,6 +37,7 @@ export const SCHEMAS = {
     startingBelt: v.nullable(belt),
   }),
   setStartingBelt: v.strictObject({ startingBelt: belt }),
+  updateEmailStatus: v.strictObject({}),
   deleteAccount: v.strictObject({}),
   createTeam: v.strictObject({ name: teamName }),
   renameTeam: v.strictObject({ teamId: documentId, name: teamName }),

@@ -112,6 +112,10 @@ export function parseEmail(text) {
     : { error: 'Enter an email address, like name@example.com.' };
 }
 
+export function parsePassword(text) {
+  return text === '' ? { error: 'Enter your password.' } : { value: text };
+}
+
 export function parseNewPassword(text) {
   const { min } = LIMITS.password;
   return text.length >= min ? { value: text } : { error: `Use at least ${min} characters.` };

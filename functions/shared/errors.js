@@ -4,12 +4,14 @@ const CODES_BY_REASON = {
   'signed-out': 'unauthenticated',
   'invalid-argument': 'invalid-argument',
   'no-account': 'failed-precondition',
+  'sign-in-not-recent': 'failed-precondition',
   'not-an-athlete': 'permission-denied',
   'not-a-coach': 'permission-denied',
   'not-team-coach': 'permission-denied',
   'not-a-member': 'permission-denied',
   'already-member': 'failed-precondition',
   'code-not-found': 'not-found',
+  'too-many-teams': 'resource-exhausted',
   'too-many-attempts': 'resource-exhausted',
 };
 

@@ -3,6 +3,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { readActiveUser, requireAthleteProfile, requireCoach } from '../shared/guards.js';
 import { MS_PER_MINUTE } from '../domain/dates.js';
+import { normalizeNames } from '../domain/names.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
 
@@ -24,7 +25,9 @@ async function readTeamByCode(db, transaction, code) {
   const team = await transaction.get(db.doc(`teams/${reservation.get('teamId')}`));
   const { name, coachId } = team.data();
   const coach = await readActiveUser(db, transaction, coachId);
-  return coach && { teamId: team.id, teamName: name, coachId, coachName: coach.displayName };
+  if (!coach) return null;
+  const fields = { teamId: team.id, teamName: name, coachId, coachName: coach.displayName };
+  return normalizeNames('athleteProfiles', fields);
 }
 
 async function readRecentFailures(transaction, attemptsRef, now) {
@@ -33,13 +36,11 @@ async function readRecentFailures(transaction, attemptsRef, now) {
   return failureInstants.filter((instant) => instant > windowStart);
 }
 
+/** Idempotent: the code of the athlete's current team changes nothing. */
 export async function joinTeam(db, { athleteId, code, now = Date.now() }) {
   const attemptsRef = db.doc(`joinAttempts/${athleteId}`);
   const joinedTeam = await db.runTransaction(async (transaction) => {
     const profile = await requireAthleteProfile(db, transaction, athleteId);
-    if (profile.get('teamId') !== null) {
-      throw createCallableError('already-member', `Athlete ${athleteId} is already in a team.`);
-    }
     const failureInstants = await readRecentFailures(transaction, attemptsRef, now);
     if (failureInstants.length >= MAX_FAILED_JOINS) {
       throw createCallableError(
@@ -49,11 +50,13 @@ export async function joinTeam(db, { athleteId, code, now = Date.now() }) {
     }
 
     const team = await readTeamByCode(db, transaction, code);
-    if (team) {
+    if (!team) {
+      transaction.set(attemptsRef, { failureInstants: [...failureInstants, now] });
+    } else if (profile.get('teamId') === null) {
       const joinedAt = FieldValue.serverTimestamp();
       transaction.update(profile.ref, addUpdatedAt({ ...team, joinedAt }));
-    } else {
-      transaction.set(attemptsRef, { failureInstants: [...failureInstants, now] });
+    } else if (profile.get('teamId') !== team.teamId) {
+      throw createCallableError('already-member', `Athlete ${athleteId} is in another team.`);
     }
     return team;
   });
@@ -71,10 +74,12 @@ export function leaveTeam(db, { athleteId }) {
   });
 }
 
+/** Idempotent, like leaveTeam. */
 export function removeMember(db, { coachId, athleteId }) {
   return db.runTransaction(async (transaction) => {
     await requireCoach(db, transaction, coachId);
     const profile = await transaction.get(db.doc(`athleteProfiles/${athleteId}`));
+    if (profile.get('coachId') === null) return;
     if (profile.get('coachId') !== coachId) {
       throw createCallableError(
         'not-a-member',

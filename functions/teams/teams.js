@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { requireCoach } from '../shared/guards.js';
 import { TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from '../domain/constants.js';
+import { MAX_TEAMS_PER_COACH } from '../domain/teams.js';
 import { addUpdatedAt } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
 import { NO_TEAM } from './membership.js';
@@ -41,6 +42,12 @@ export function createTeam(db, { coachId, name }) {
     const ownTeams = await transaction.get(queryByCoach(db, 'teams', coachId));
     const existingTeam = ownTeams.docs.find((team) => team.get('name') === name);
     if (existingTeam) return { teamId: existingTeam.id, code: existingTeam.get('code') };
+    if (ownTeams.size >= MAX_TEAMS_PER_COACH) {
+      throw createCallableError(
+        'too-many-teams',
+        `Coach ${coachId} has reached the limit of ${MAX_TEAMS_PER_COACH} teams.`,
+      );
+    }
 
     const code = await reserveCode(db, transaction, teamRef.id);
     transaction.create(teamRef, { name, coachId, code, createdAt: FieldValue.serverTimestamp() });

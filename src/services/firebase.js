@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../../functions/domain/region';
 import { createFirestoreSettings } from './sync/firestoreSettings';
 
 export function initializeFirebase(config, authPersistence) {
@@ -10,6 +11,6 @@ export function initializeFirebase(config, authPersistence) {
     app,
     auth: initializeAuth(app, { persistence: authPersistence }),
     db: initializeFirestore(app, createFirestoreSettings()),
-    functions: getFunctions(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

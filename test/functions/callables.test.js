@@ -16,6 +16,7 @@ const WELL_FORMED_ARGUMENTS = {
   setUpAccount: ACCOUNT_SETTINGS,
   addRole: { role: 'coach', startingBelt: null },
   setStartingBelt: { startingBelt: 'green' },
+  updateEmailStatus: {},
   deleteAccount: {},
   createTeam: { name: 'Juniors' },
   renameTeam: { teamId: 'team', name: 'Juniors' },
@@ -78,6 +79,7 @@ describe('guards', () => {
   test.each([
     ['setUpAccount', 'displayName', '   '],
     ['setUpAccount', 'displayName', '🥋'.repeat(61)],
+    ['setUpAccount', 'displayName', '\u200b'],
     ['setUpAccount', 'isCoach', 'yes'],
     ['setUpAccount', 'isAthlete', false],
     ['setUpAccount', 'startingBelt', 'purple'],
@@ -86,6 +88,7 @@ describe('guards', () => {
     ['addRole', 'role', 'admin'],
     ['setStartingBelt', 'startingBelt', null],
     ['createTeam', 'name', 'J'],
+    ['createTeam', 'name', '\u3164\u3164'],
     ['renameTeam', 'name', 'J'.repeat(41)],
     ['regenerateTeamCode', 'teamId', 'teams/nested'],
     ['joinTeam', 'code', 'ABC23'],

@@ -2,7 +2,8 @@ import { randomInt } from 'node:crypto';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { TEAM_CODE_ALPHABET } from '../../functions/domain/constants.js';
 import { MS_PER_MINUTE } from '../../functions/domain/dates.js';
-import { joinTeam, leaveTeam, NO_TEAM } from '../../functions/teams/membership.js';
+import { MAX_TEAMS_PER_COACH } from '../../functions/domain/teams.js';
+import { joinTeam, leaveTeam, NO_TEAM, removeMember } from '../../functions/teams/membership.js';
 import { createTeam, regenerateTeamCode } from '../../functions/teams/teams.js';
 import { openProject } from './support/project.mjs';
 import { readProfile, seedMember, seedTeam, seedUser } from './support/seeding.mjs';
@@ -89,9 +90,38 @@ describe('joining', () => {
     expect(await attemptJoin()).toBe('joined');
   });
 
+  test('a repeated join succeeds and changes nothing', async () => {
+    await attemptJoin();
+    const profile = await readProfile(db, athleteId);
+    expect(await attemptJoin()).toBe('joined');
+    expect(await readProfile(db, athleteId)).toEqual(profile);
+  });
+
   test('a coach may join their own team', async () => {
     const { coachId, code } = await seedTeam(db, { isAthlete: true });
     expect(await attemptJoin({ athleteId: coachId, code })).toBe('joined');
+  });
+});
+
+test('a repeated removal succeeds', async () => {
+  await attemptJoin();
+  await removeMember(db, { coachId: team.coachId, athleteId });
+  await expect(removeMember(db, { coachId: team.coachId, athleteId })).resolves.toBeUndefined();
+});
+
+describe('a coach at the limit on teams', () => {
+  const addTeam = (name) => createTeam(db, { coachId: team.coachId, name });
+
+  beforeEach(async () => {
+    for (let count = 2; count <= MAX_TEAMS_PER_COACH; count += 1) await addTeam(`Team ${count}`);
+  });
+
+  test('is refused another team', async () => {
+    await expect(addTeam('Extra')).rejects.toMatchObject({ details: { reason: 'too-many-teams' } });
+  });
+
+  test('can repeat the creation of an existing team', async () => {
+    expect(await addTeam('Seniors')).toEqual({ teamId: team.teamId, code: team.code });
   });
 });
 

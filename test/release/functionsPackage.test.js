@@ -1,8 +1,11 @@
-// A deploy uploads functions/ alone and installs its dependencies without the root lockfile.
+// A deploy uploads functions/ alone and installs its dependencies from its own lockfile.
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dependencies } from '../../functions/package.json';
+import { FUNCTIONS_REGION } from '../../functions/domain/region.js';
+import functionsLockfile from '../../functions/package-lock.json';
+import { dependencies, engines } from '../../functions/package.json';
+import rootLockfile from '../../package-lock.json';
 import { PROJECT_DIRECTORY, runNode } from './support/commands';
 
 const deployDirectory = mkdtempSync(path.join(tmpdir(), 'matside-functions-'));
@@ -24,13 +27,57 @@ beforeAll(() => {
 
 afterAll(() => rmSync(deployDirectory, { recursive: true }));
 
-test('loads outside the repository with only its declared dependencies', async () => {
-  const script = "console.log(JSON.stringify(Object.keys(await import('./index.js'))))";
+/** Resolves to { [name]: endpoint }: what the Firebase CLI deploys. */
+async function loadEndpoints() {
+  const script = `
+    const entries = Object.entries(await import('./index.js'));
+    console.log(JSON.stringify(entries.map(([name, { __endpoint }]) => [name, __endpoint])));`;
   const output = await runNode(['--input-type=module', '--eval', script], {
     cwd: deployDirectory,
     env: { GCLOUD_PROJECT: 'demo-release' },
   });
-  expect(JSON.parse(output)).toEqual(
+  return Object.fromEntries(JSON.parse(output));
+}
+
+function listLockedPackages({ packages }) {
+  return Object.entries(packages)
+    .filter(([location]) => location.includes('node_modules/'))
+    .map(
+      ([location, { version, integrity }]) =>
+        `${location.split('node_modules/').at(-1)}@${version} ${integrity}`,
+    );
+}
+
+test('every function has the region that the app calls, and a cap on instances', async () => {
+  for (const endpoint of Object.values(await loadEndpoints())) {
+    expect(endpoint).toMatchObject({ region: [FUNCTIONS_REGION], maxInstances: 10 });
+  }
+});
+
+describe('the lockfile that `npm run lock:functions` writes', () => {
+  test('matches functions/package.json', () => {
+    expect(functionsLockfile.packages['']).toEqual(
+      expect.objectContaining({ dependencies, engines }),
+    );
+  });
+
+  test('has only versions of the root lockfile, which the tests ran with', () => {
+    const testedPackages = new Set(listLockedPackages(rootLockfile));
+    const lockedPackages = listLockedPackages(functionsLockfile);
+    expect(lockedPackages.length).toBeGreaterThan(Object.keys(dependencies).length);
+    expect(lockedPackages.filter((entry) => !testedPackages.has(entry))).toEqual([]);
+  });
+});
+
+test.each([
+  ['root', rootLockfile],
+  ['functions', functionsLockfile],
+])('the %s lockfile names no registry host', (_, { packages }) => {
+  expect(Object.values(packages).filter(({ resolved, link }) => resolved && !link)).toEqual([]);
+});
+
+test('loads outside the repository with only its declared dependencies', async () => {
+  expect(Object.keys(await loadEndpoints())).toEqual(
     expect.arrayContaining([
       'deleteAccount',
       'joinTeam',

@@ -4,6 +4,7 @@ import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'fi
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../../../dev/emulatorConfig.js';
+import { FUNCTIONS_REGION } from '../../../functions/domain/region.js';
 import { createId } from './project.mjs';
 
 const openApps = [];
@@ -13,7 +14,7 @@ export function openClient() {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo-api-key' }, createId('client'));
   const auth = getAuth(app);
   const db = getFirestore(app);
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, FUNCTIONS_REGION);
   const authUrl = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`;
   connectAuthEmulator(auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(db, EMULATOR_HOST, EMULATOR_PORTS.firestore);

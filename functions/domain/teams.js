@@ -1,0 +1,1 @@
+export const MAX_TEAMS_PER_COACH = 20;
