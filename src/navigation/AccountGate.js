@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useLinkWhileSignedIn } from '../hooks/account/useLinkWhileSignedIn';
 import AccountDeletedScreen from '../screens/account/AccountDeletedScreen';
 import AccountLoadingScreen from '../screens/account/AccountLoadingScreen';
 import RoleSetupScreen from '../screens/account/RoleSetupScreen';
-import { useAccount } from '../state/AccountContext';
+import SignInReviewScreen from '../screens/account/SignInReviewScreen';
+import { useAccount, useAccountManager } from '../state/AccountContext';
 import { useRecordState } from '../state/useRecords';
 import SignedInStack from './SignedInStack';
 
@@ -25,11 +27,18 @@ function AccountGate() {
   const status = useRecordState(selectAccountStatus);
   const isLiveLoaded = useStore(live, selectIsLoaded);
   const arePreferencesLoaded = useStore(preferences, selectIsLoaded);
+  const unreviewedSignIn = useStore(
+    useAccountManager().device,
+    (state) => state.value.unreviewedSignIn,
+  );
   const [isNewCoach, setIsNewCoach] = useState(false);
+  const isLoaded = status !== 'loading' && isLiveLoaded && arePreferencesLoaded;
+  useLinkWhileSignedIn(isLoaded);
 
-  if (status === 'loading' || !isLiveLoaded || !arePreferencesLoaded) return null;
+  if (!isLoaded) return null;
   if (status === 'deleted') return <AccountDeletedScreen />;
   if (status === 'unknown') return <AccountLoadingScreen />;
+  if (unreviewedSignIn) return <SignInReviewScreen signIn={unreviewedSignIn} />;
   if (status === 'needsSetup')
     return <RoleSetupScreen onRolesChosen={({ isCoach }) => setIsNewCoach(isCoach)} />;
   return <SignedInStack isNewCoach={isNewCoach} />;

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
+import { useSignInLink } from '../hooks/account/useSignInLink';
 import { useReminderSchedule } from '../hooks/reminders/useReminderSchedule';
 import DeletingAccountScreen from '../screens/account/DeletingAccountScreen';
 import { AccountContext, useAccountManager } from '../state/AccountContext';
 import AccountGate from './AccountGate';
 import SignedOutStack from './SignedOutStack';
-import { useSignInLink } from './useSignInLink';
 
 function RootNavigator() {
   const { account, isDeleting } = useStore(useAccountManager());
@@ -14,10 +14,9 @@ function RootNavigator() {
   if (account === undefined) return null;
   if (account === null)
     return <SignedOutStack key={signInLink?.receivedAt} signInUrl={signInLink?.url} />;
-  if (isDeleting) return <DeletingAccountScreen />;
   return (
     <AccountContext key={account.uid} value={account}>
-      <AccountGate />
+      {isDeleting ? <DeletingAccountScreen /> : <AccountGate />}
     </AccountContext>
   );
 }

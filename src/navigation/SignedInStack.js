@@ -1,5 +1,6 @@
 import PromotionDialog from '../components/belt/PromotionDialog';
 import AccountSettingsScreen from '../screens/account/AccountSettingsScreen';
+import ChangeEmailScreen from '../screens/account/ChangeEmailScreen';
 import ConflictScreen from '../screens/account/ConflictScreen';
 import AthleteScreen from '../screens/coach/AthleteScreen';
 import AthleteSessionScreen from '../screens/coach/AthleteSessionScreen';
@@ -29,6 +30,7 @@ import StartingBeltScreen from '../screens/progress/StartingBeltScreen';
 import TeamFormScreen from '../screens/coach/TeamFormScreen';
 import TeamScreen from '../screens/coach/TeamScreen';
 import TrophyRoomScreen from '../screens/progress/TrophyRoomScreen';
+import { useEmailStatusRefresh } from '../hooks/account/useEmailStatusRefresh';
 import { useLiveSessionMonitor } from '../hooks/session/useLiveSessionMonitor';
 import { useTimeZoneRefresh } from '../hooks/ui/useTimeZoneRefresh';
 import MainTabs from './MainTabs';
@@ -46,6 +48,7 @@ const SCREENS = {
   Athlete: AthleteScreen,
   AthleteSession: AthleteSessionScreen,
   Belt: BeltScreen,
+  ChangeEmail: ChangeEmailScreen,
   CheckIn: CheckInScreen,
   CheckIns: CheckInsScreen,
   CompetitionForm: CompetitionFormScreen,
@@ -78,6 +81,7 @@ const SCREENS = {
 function SignedInStack({ isNewCoach }) {
   useTimeZoneRefresh();
   useLiveSessionMonitor();
+  useEmailStatusRefresh();
   return (
     <>
       <StackNavigator screens={SCREENS} pushedRoute={isNewCoach && { name: 'TeamForm' }} />

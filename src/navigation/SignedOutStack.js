@@ -1,5 +1,6 @@
 import CreateAccountScreen from '../screens/account/CreateAccountScreen';
 import OpenLinkScreen from '../screens/account/OpenLinkScreen';
+import PasteLinkScreen from '../screens/account/PasteLinkScreen';
 import RequestLinkScreen from '../screens/account/RequestLinkScreen';
 import ResetPasswordScreen from '../screens/account/ResetPasswordScreen';
 import SignInScreen from '../screens/account/SignInScreen';
@@ -9,6 +10,7 @@ const SCREENS = {
   SignIn: SignInScreen,
   CreateAccount: CreateAccountScreen,
   RequestLink: RequestLinkScreen,
+  PasteLink: PasteLinkScreen,
   OpenLink: OpenLinkScreen,
   ResetPassword: ResetPasswordScreen,
 };

@@ -1,8 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_THEME } from '../../functions/domain/constants';
+import { needsSignInReview } from '../domain/signInReview';
+import { createLinkStore } from './linkStore';
 import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
 import { listRetainedAccounts, removeAccountKeys } from './retainedAccounts';
 import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
+
+const NO_DELETION = { isDeleting: false, deletionError: null };
 
 /**
  * Opens and wipes an account's stores as the signed-in user changes. In the state, `account` is
@@ -10,8 +14,25 @@ import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
  */
 export function createAccountManager({ api, auth, storage, openRecordStore }) {
   const device = createDeviceStore(storage);
-  const store = createStore(() => ({ account: undefined, isDeleting: false }));
+  const links = createLinkStore();
+  const store = createStore(() => ({ account: undefined, ...NO_DELETION }));
+  let transitionQueue;
   let isSignOutRequested = false;
+
+  async function finishReview() {
+    await device.updateValue({ unreviewedSignIn: null });
+    store.getState().account?.records.setUploadsPaused(false);
+  }
+
+  /** Uploads nothing until the user has reviewed the sign-in, or the account shows no need to. */
+  function beginReview(records, signIn) {
+    records.setUploadsPaused(true);
+    const unsubscribe = records.subscribe(({ user, profile }) => {
+      if (user === undefined || profile === undefined) return;
+      unsubscribe();
+      if (!needsSignInReview(signIn, { user, profile })) finishReview();
+    });
+  }
 
   function openAccount(identity) {
     const records = openRecordStore(identity.uid);
@@ -23,6 +44,8 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     records.subscribe(({ user }) => {
       if (user && user.theme !== device.getValue().theme) device.updateValue({ theme: user.theme });
     });
+    const { unreviewedSignIn } = device.getValue();
+    if (unreviewedSignIn) beginReview(records, unreviewedSignIn);
     return { ...identity, records, live, preferences };
   }
 
@@ -43,7 +66,7 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     if (account?.uid === identity?.uid) return;
 
     if (account) {
-      store.setState({ account: null, isDeleting: false });
+      store.setState({ account: null, ...NO_DELETION });
       // Firebase Auth can end a revoked sign-in before the first read has finished.
       await account.live.loadValue();
       // Like an outbox item, a running session stays until this account signs in again.
@@ -58,14 +81,20 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
       const retainedAccounts = device
         .getValue()
         .retainedAccounts.filter(({ uid }) => uid !== identity.uid);
-      await device.updateValue({ identity, linkEmail: null, retainedAccounts });
+      const signIn = device.getValue().unreviewedSignIn;
+      // Whoever signs in to an unverified address has the password that it was registered with.
+      const unreviewedSignIn =
+        identity.isEmailVerified && signIn?.email === identity.email ? signIn : null;
+      await device.updateValue({ identity, linkEmail: null, retainedAccounts, unreviewedSignIn });
+      links.clearLink();
       store.setState({ account: openAccount(identity) });
     }
   }
 
   /** Opens the cached account without waiting for Firebase Auth. Returns the stop function. */
   function startWatching() {
-    let transitionQueue = device.loadValue().then(() => {
+    const stopWatchingLinks = links.startWatching();
+    transitionQueue = device.loadValue().then(() => {
       const { identity } = device.getValue();
       store.setState({ account: identity && openAccount(identity) });
     });
@@ -75,14 +104,30 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
         .catch((storageError) => device.setState({ storageError }));
     });
     return () => {
+      stopWatchingLinks();
       unsubscribe();
       store.getState().account?.records.close();
     };
   }
 
-  function signOut() {
+  // A sign-in is stored before it is sent, so that no kill can skip its review.
+  async function signInWithPassword({ email, password }) {
+    await device.updateValue({ unreviewedSignIn: { email, isLink: false } });
+    await auth.signIn({ email, password });
+  }
+
+  async function signInWithLink({ email, url }) {
+    await device.updateValue({ unreviewedSignIn: { email, isLink: true } });
+    const { isNewUser } = await auth.signInWithLink({ email, url });
+    await transitionQueue;
+    if (isNewUser) await finishReview();
+  }
+
+  /** Resolves once the account's stores are closed and wiped. */
+  async function signOut() {
     isSignOutRequested = true;
-    return auth.signOut();
+    await auth.signOut();
+    await transitionQueue;
   }
 
   /** Removes all of `account` from this phone, and signs out. */
@@ -96,25 +141,36 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     await refreshRetainedAccounts();
   }
 
+  /** Never rejects: a failure stays in the state as `deletionError` until closeDeletion. */
   async function deleteAccount() {
     const { account } = store.getState();
-    store.setState({ isDeleting: true });
+    store.setState({ isDeleting: true, deletionError: null });
     try {
       await api.deleteAccount();
       await eraseAccount(account);
-    } catch (error) {
-      store.setState({ isDeleting: false });
-      throw error;
+    } catch (deletionError) {
+      store.setState({ deletionError });
     }
+  }
+
+  /** Does nothing if the user has closed the deletion meanwhile, or it is already running. */
+  async function retryDeletion() {
+    if (store.getState().deletionError) await deleteAccount();
   }
 
   return {
     ...store,
     device,
+    links,
     startWatching,
+    signInWithPassword,
+    signInWithLink,
+    finishReview,
     signOut,
     eraseAccount,
     eraseRetainedAccount,
     deleteAccount,
+    retryDeletion,
+    closeDeletion: () => store.setState(NO_DELETION),
   };
 }

@@ -34,13 +34,15 @@ function createLocalStore(storage, key, defaultValue) {
 
 export function createDeviceStore(storage) {
   return createLocalStore(storage, 'device', {
-    // { uid, email } of the signed-in account.
+    // { uid, email, isEmailVerified } of the signed-in account, as of its sign-in.
     identity: null,
     theme: DEFAULT_THEME,
     // { email, displayName } from the sign-up form, until role setup sends the name.
     signUpDetails: null,
     // The address that the last sign-in link was sent to.
     linkEmail: null,
+    // { email, isLink } of a sign-in, until it has been reviewed or needs no review.
+    unreviewedSignIn: null,
     // A { uid, email, wasRevoked, entryCount } for each signed-out account with unsynced entries.
     retainedAccounts: [],
   });

@@ -8,6 +8,11 @@ export function selectUnsyncedCount({ outboxItems, unreadableItemCount }) {
   return outboxItems.length + unreadableItemCount;
 }
 
+/** Counts what only this phone has of an account: its unsynced items and its running session. */
+export function countLocalEntries({ records, live }) {
+  return selectUnsyncedCount(records.getState()) + (live.getValue().session ? 1 : 0);
+}
+
 export function useFailedItem(recordId) {
   return useRecordState((state) => selectFailedItem(state, recordId));
 }

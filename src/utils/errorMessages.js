@@ -1,9 +1,12 @@
+import { MAX_TEAMS_PER_COACH } from '../../functions/domain/teams';
+
 export const OFFLINE_MESSAGE = 'This needs a connection. Try again when you’re online.';
 export const STORAGE_MESSAGE = 'This phone couldn’t store that. Free some space and try again.';
 export const PARTLY_DELETED_MESSAGE =
   'This account is partly deleted. Delete it again in Settings to finish.';
 
-const UNREACHABLE_MESSAGE = 'Can’t reach Matside. Check your connection and try again.';
+const SERVER_ERROR_MESSAGE = 'Something went wrong on Matside’s side. Try again in a few minutes.';
+const UNAVAILABLE_MESSAGE = 'Matside’s server can’t do this right now. Try again later.';
 const WRONG_CREDENTIALS_MESSAGE = 'Wrong email or password.';
 const INCOMPLETE_LINK_MESSAGE =
   'This link is incomplete. Open it from the email again, or get a new one.';
@@ -17,11 +20,22 @@ const MESSAGES = {
   'already-member': 'Leave your current team before you join another.',
   'no-account': PARTLY_DELETED_MESSAGE,
   'not-a-member': 'No longer a member',
-  'functions/internal': UNREACHABLE_MESSAGE,
-  'functions/unavailable': UNREACHABLE_MESSAGE,
-  'functions/deadline-exceeded': UNREACHABLE_MESSAGE,
+  'too-many-teams': `You can coach up to ${MAX_TEAMS_PER_COACH} teams. Rename and reuse one that you have.`,
+  'no-reply':
+    'Matside’s answer didn’t arrive, so this may have gone through. It’s safe to try again.',
+  'wrong-recipient': 'This link was sent to another address.',
+  'functions/internal': SERVER_ERROR_MESSAGE,
+  'functions/unknown': SERVER_ERROR_MESSAGE,
+  'functions/resource-exhausted': 'Matside is too busy right now. Try again in a few minutes.',
+  'functions/unavailable': UNAVAILABLE_MESSAGE,
+  'functions/not-found': UNAVAILABLE_MESSAGE,
+  'functions/permission-denied': 'Matside’s server refused this.',
   'functions/unauthenticated': 'Your sign-in has ended. Sign out, then sign in again.',
-  'auth/network-request-failed': UNREACHABLE_MESSAGE,
+  'auth/network-request-failed': 'Can’t reach Matside. Check your connection and try again.',
+  'auth/internal-error': SERVER_ERROR_MESSAGE,
+  'auth/operation-not-allowed': UNAVAILABLE_MESSAGE,
+  'auth/quota-exceeded': 'Matside has reached its limit for this. Try again later, or tomorrow.',
+  'auth/user-token-expired': 'Your sign-in has ended. Sign in again.',
   'auth/invalid-credential': WRONG_CREDENTIALS_MESSAGE,
   'auth/wrong-password': WRONG_CREDENTIALS_MESSAGE,
   'auth/user-not-found': WRONG_CREDENTIALS_MESSAGE,

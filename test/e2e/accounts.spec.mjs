@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulatorConfig.js';
+import {
+  AUTH_REFUSAL_PATTERN,
+  listSentEmails,
+  requestSignInLink,
+  submitCredentials,
+} from './support/auth.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   findControl,
@@ -10,30 +15,11 @@ import {
   tapControls,
 } from './support/ui.mjs';
 
-const AUTH_REFUSAL_PATTERN = /400.*identitytoolkit/;
-
 let email;
 
 test.beforeEach(() => {
   email = `new-${randomUUID().slice(0, 8)}@matside.test`;
 });
-
-/** Returns the emails that the Auth emulator would have sent to `address`. */
-async function listSentEmails(address) {
-  const response = await fetch(
-    `http://${EMULATOR_HOST}:${EMULATOR_PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
-  );
-  return (await response.json()).oobCodes.filter((message) => message.email === address);
-}
-
-/** Requests a sign-in link through the app, and returns its path and query. */
-async function requestSignInLink(page, address) {
-  await findInput(page, 'Email').fill(address);
-  await tapControls(page, 'Email me a link', 'Send link');
-  await expect(findHeading(page, 'Check your email')).toBeVisible();
-  const [{ oobLink }] = await listSentEmails(address);
-  return `/__/auth/links?link=${encodeURIComponent(oobLink)}`;
-}
 
 async function signUp(page) {
   await tapControls(page, 'Create an account');
@@ -41,12 +27,6 @@ async function signUp(page) {
   await findInput(page, 'Email').fill(` ${email.toUpperCase()} `);
   await findInput(page, 'Password').fill('long enough');
   await tapControls(page, 'Create account');
-}
-
-async function submitCredentials(page, credentials) {
-  await findInput(page, 'Email').fill(credentials.email);
-  await findInput(page, 'Password').fill(credentials.password);
-  await tapControls(page, 'Sign in');
 }
 
 test.describe('sign-up', () => {

@@ -5,7 +5,7 @@ import { useFeedback } from '../../state/FeedbackContext';
 import { useIsOnline } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useServerAction } from '../../hooks/ui/useServerAction';
-import { selectUnsyncedCount } from '../../state/useSyncState';
+import { countLocalEntries } from '../../state/useSyncState';
 import Button from '../Button';
 
 const DELETE_CONFIRMATION = {
@@ -33,16 +33,15 @@ function describeSignOut({ unsyncedCount, isOnline }) {
 }
 
 export function SignOutButton({ variant = 'outline' }) {
-  const { records, live } = useAccount();
+  const account = useAccount();
   const { confirmAction } = useFeedback();
   const isOnline = useIsOnline();
   const [signOut, isSigningOut] = useAsyncAction(useAccountManager().signOut);
 
   async function confirmSignOut() {
-    const state = records.getState();
     const confirmation = describeSignOut({
-      unsyncedCount: selectUnsyncedCount(state) + (live.getValue().session ? 1 : 0),
-      isOnline: isOnline && !state.isUnreachable,
+      unsyncedCount: countLocalEntries(account),
+      isOnline: isOnline && !account.records.getState().isUnreachable,
     });
     if (!confirmation || (await confirmAction(confirmation))) await signOut();
   }

@@ -6,8 +6,11 @@ import FormFooter from '../form/FormFooter';
 import Screen from '../screen/Screen';
 import EmailField from './EmailField';
 
-/** Asks for an address, calls `sendEmail(email)`, then says `describeSent(email)`. */
-function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeSent }) {
+/**
+ * Asks for an address, calls `sendEmail(email)`, then says `describeSent(email)`. `children` is an
+ * alternative action, offered before and after.
+ */
+function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeSent, children }) {
   const [sentEmail, setSentEmail] = useState(null);
   const form = useForm({
     initialValues: { email: initialEmail },
@@ -20,7 +23,7 @@ function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeS
 
   if (sentEmail) {
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={children}>
         <EmptyState
           icon="mail-outline"
           title="Check your email"
@@ -40,6 +43,7 @@ function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeS
         onSubmitEditing={form.submit}
         {...form.bindField('email')}
       />
+      {children}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ const ERASE_CONFIRMATION = {
 
 function describeAccount({ email = 'an earlier account', wasRevoked }) {
   return wasRevoked
-    ? `You were signed out of ${email}: the account was deleted, or its password changed. If it still exists, sign in to sync.`
+    ? `You were signed out of ${email}: the account was deleted, or its email or password changed. If it still exists, sign in to sync.`
     : `Kept on this phone for ${email}. Sign in to it to sync.`;
 }
 

@@ -12,7 +12,7 @@ function LoadingState({ error, onRetry }) {
       <EmptyState
         icon="alert-circle-outline"
         title="This didn’t load"
-        message="Nothing is lost. Check your connection and try again."
+        message="Nothing is lost. Try again in a moment."
         actionLabel="Try again"
         onAction={onRetry}
       />

@@ -25,7 +25,7 @@ function validateRoleSetup({ displayName, roles, sports, startingBelt, code }) {
 /** `onRolesChosen({ isCoach })` runs before the account exists, since that closes the screen. */
 export function useRoleSetupForm(onRolesChosen) {
   const { api } = useServices();
-  const { email } = useAccount();
+  const { email, records } = useAccount();
   const { showDialog } = useFeedback();
   const saveSettings = useSaveSettings();
   const signUpDetails = useStore(useAccountManager().device, (state) => state.value.signUpDetails);
@@ -33,8 +33,9 @@ export function useRoleSetupForm(onRolesChosen) {
 
   // A wrong code must not block the setup.
   function reportJoinFailure(error) {
+    if (records.getState().profile?.teamId) return;
     showDialog({
-      title: 'Team not joined',
+      title: error.code === 'no-reply' ? 'Team not confirmed' : 'Team not joined',
       message: `${describeError(error)}\n\nYour account is ready. You can enter a code in Settings.`,
       actions: [{ label: 'OK', variant: 'primary' }],
     });

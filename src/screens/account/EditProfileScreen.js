@@ -1,10 +1,9 @@
 import { parseDisplayName } from '../../../functions/domain/parsing';
 import { combineResults } from '../../../functions/domain/validation';
+import EmailCard from '../../components/account/EmailCard';
 import NameField from '../../components/account/NameField';
-import Field from '../../components/form/Field';
 import FormFooter from '../../components/form/FormFooter';
 import Screen from '../../components/screen/Screen';
-import Text from '../../components/Text';
 import { useAccount } from '../../state/AccountContext';
 import { useUser } from '../../state/useRecords';
 import { useScreenForm } from '../../hooks/form/useScreenForm';
@@ -21,9 +20,7 @@ function EditProfileScreen() {
   return (
     <Screen title="Profile" footer={<FormFooter form={form} />}>
       <NameField onSubmitEditing={form.submit} {...form.bindField('displayName')} />
-      <Field label="Email" hint="You sign in with it. No one else sees it.">
-        <Text>{user.email}</Text>
-      </Field>
+      <EmailCard />
     </Screen>
   );
 }

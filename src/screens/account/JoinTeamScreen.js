@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { parseTeamCode } from '../../../functions/domain/parsing';
 import { combineResults } from '../../../functions/domain/validation';
 import TeamCodeField from '../../components/account/TeamCodeField';
@@ -5,22 +6,34 @@ import Button from '../../components/Button';
 import Screen from '../../components/screen/Screen';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
+import { useProfile } from '../../state/useRecords';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useScreenForm } from '../../hooks/form/useScreenForm';
 
 function JoinTeamScreen() {
   const { api } = useServices();
   const { showToast } = useFeedback();
+  const joinedTeamName = useProfile()?.teamName;
+  const announceTeam = (teamName) => showToast({ message: `You joined ${teamName}`, tone: 'good' });
   const form = useScreenForm({
     initialValues: { code: '' },
     validate: ({ code }) => combineResults({ code: parseTeamCode(code) }),
     async onSubmit({ code }) {
       const { teamName } = await api.joinTeam({ code });
-      showToast({ message: `You joined ${teamName}`, tone: 'good' });
+      announceTeam(teamName);
     },
   });
   const error = form.errors.code ?? form.submitError;
   useAnnouncement(error);
+
+  // The profile's listener reports a join whose reply is late or lost.
+  const finishJoin = useEffectEvent(() => {
+    announceTeam(joinedTeamName);
+    form.leaveScreen();
+  });
+  useEffect(() => {
+    if (joinedTeamName) finishJoin();
+  }, [joinedTeamName]);
 
   return (
     <Screen

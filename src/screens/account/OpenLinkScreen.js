@@ -4,36 +4,38 @@ import EmailField from '../../components/account/EmailField';
 import Button from '../../components/Button';
 import FormFooter from '../../components/form/FormFooter';
 import Screen from '../../components/screen/Screen';
+import Text from '../../components/Text';
+import { readLinkRecipient } from '../../services/signInLinks';
 import { useAccountManager } from '../../state/AccountContext';
-import { useServices } from '../../state/ServicesContext';
 import { useForm } from '../../hooks/form/useForm';
 
 /** Completes an email-link sign-in. It asks for the address if another device requested the link. */
 function OpenLinkScreen({ navigation, route }) {
   const { url } = route.params;
-  const { auth } = useServices();
-  const { device } = useAccountManager();
+  const { device, signInWithLink } = useAccountManager();
   const [linkEmail] = useState(() => device.getValue().linkEmail);
+  const recipient = readLinkRecipient(url);
+  const isRequestedHere = linkEmail !== null && (recipient === null || recipient === linkEmail);
   const form = useForm({
-    initialValues: { email: linkEmail ?? '' },
+    initialValues: { email: isRequestedHere ? linkEmail : '' },
     validate: validateEmailForm,
-    onSubmit: ({ email }) => auth.signInWithLink({ email, url }),
+    onSubmit: ({ email }) => signInWithLink({ email, url }),
   });
 
   const submitForm = useEffectEvent(() => form.submit());
   useEffect(() => {
-    if (linkEmail) submitForm();
-  }, [linkEmail, url]);
+    if (isRequestedHere) submitForm();
+  }, [isRequestedHere, url]);
 
   return (
-    <Screen title="Finish signing in">
+    <Screen title="Finish signing in" footer={<FormFooter form={form} label="Continue" />}>
+      {recipient && <Text>{`This link is for ${recipient}.`}</Text>}
       <EmailField
-        hint="Confirm the address that the link was sent to."
+        hint="Enter your own address, to confirm that the link is yours."
         returnKeyType="go"
         onSubmitEditing={form.submit}
         {...form.bindField('email')}
       />
-      <FormFooter form={form} label="Continue" />
       <Button
         variant="link"
         label="Get a new link"

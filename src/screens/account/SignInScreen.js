@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { parseEmail } from '../../../functions/domain/parsing';
+import { parseEmail, parsePassword } from '../../../functions/domain/parsing';
 import { combineResults } from '../../../functions/domain/validation';
 import EmailField from '../../components/account/EmailField';
 import PasswordField from '../../components/account/PasswordField';
@@ -9,29 +9,29 @@ import Wordmark from '../../components/account/Wordmark';
 import Button from '../../components/Button';
 import FormFooter from '../../components/form/FormFooter';
 import Screen from '../../components/screen/Screen';
-import { useServices } from '../../state/ServicesContext';
+import { useAccountManager } from '../../state/AccountContext';
 import { useForm } from '../../hooks/form/useForm';
 import { layout } from '../../theme/layout';
 
 function validateCredentials({ email, password }) {
   return combineResults({
     email: parseEmail(email),
-    password: password === '' ? { error: 'Enter your password.' } : { value: password },
+    password: parsePassword(password),
   });
 }
 
 function SignInScreen({ navigation }) {
-  const { auth } = useServices();
+  const { signInWithPassword } = useAccountManager();
   const passwordRef = useRef(null);
   const form = useForm({
     initialValues: { email: '', password: '' },
     validate: validateCredentials,
-    onSubmit: auth.signIn,
+    onSubmit: signInWithPassword,
   });
   const openScreen = (screenName) => navigation.navigate(screenName, { email: form.values.email });
 
   return (
-    <Screen>
+    <Screen footer={<FormFooter form={form} label="Sign in" />}>
       <Wordmark />
       <RetainedEntries />
       <EmailField
@@ -47,7 +47,6 @@ function SignInScreen({ navigation }) {
         onSubmitEditing={form.submit}
         {...form.bindField('password')}
       />
-      <FormFooter form={form} label="Sign in" />
       <View style={layout.spacedRow}>
         <Button variant="link" label="Email me a link" onPress={() => openScreen('RequestLink')} />
         <Button
@@ -57,7 +56,7 @@ function SignInScreen({ navigation }) {
         />
       </View>
       <Button
-        variant="outline"
+        variant="link"
         label="Create an account"
         onPress={() => openScreen('CreateAccount')}
       />

@@ -37,6 +37,7 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
   let recentDataLoad = null;
   let syncEngine = null;
   let isClosed = false;
+  let areUploadsPaused = false;
 
   function publishState(patch) {
     if (isClosed) return;
@@ -66,7 +67,15 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
       await loadOlderMonths(cache);
       publishState({ isCacheLoaded: true });
       if (isClosed) return;
-      syncEngine = startSyncEngine({ db, uid, network, cache, outbox, onChange: publishState });
+      syncEngine = startSyncEngine({
+        db,
+        uid,
+        network,
+        cache,
+        outbox,
+        canUpload: () => !areUploadsPaused,
+        onChange: publishState,
+      });
     } catch (loadError) {
       if (!isClosed) console.warn(`Failed to load the records of uid ${uid}.`, loadError);
       publishState({ loadError });
@@ -80,6 +89,11 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
       openStore();
     }
     syncEngine?.retrySync();
+  }
+
+  function setUploadsPaused(isPaused) {
+    areUploadsPaused = isPaused;
+    syncEngine?.uploadPendingItems();
   }
 
   function closeStore() {
@@ -102,5 +116,13 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
 
   openStore();
   const commands = createCommands({ db, uid, outbox, view, waitUntilLoaded: () => recentDataLoad });
-  return { ...store, ...commands, retrySync, close: closeStore, clearCache, clearAll };
+  return {
+    ...store,
+    ...commands,
+    retrySync,
+    setUploadsPaused,
+    close: closeStore,
+    clearCache,
+    clearAll,
+  };
 }

@@ -11,11 +11,11 @@ const FLUSH_JOB = 'flush';
  * Runs the uploader and the downloader, which do not wait for each other, and writes their results
  * to disk. Calls `onChange({ syncError, isUnreachable })` after every change.
  */
-export function startSyncEngine({ db, uid, network, cache, outbox, onChange }) {
+export function startSyncEngine({ db, uid, network, cache, outbox, canUpload, onChange }) {
   const retries = createRetries({ onChange: publishStatus });
   const reachability = createReachabilityMonitor({ onChange: publishStatus });
   const context = { db, uid, cache, retries, onResponse: handleResponse };
-  const uploader = createUploader({ ...context, outbox, network });
+  const uploader = createUploader({ ...context, outbox, network, canUpload });
   const downloader = startDownloader({ ...context, onStale: publishStatus });
   const unsubscribeFromNetwork = network.subscribe(handleNetworkChange);
   let isStopped = false;

@@ -27,6 +27,7 @@ export const SCREENS_BY_LOGIN = {
     'Sign in': [],
     'Create account': ['Create an account'],
     'Request link': ['Email me a link'],
+    'Paste link': ['Email me a link', 'Paste a link'],
     'Reset password': ['Forgot password?'],
   },
   athlete: {
@@ -45,6 +46,7 @@ export const SCREENS_BY_LOGIN = {
     'Injury form': ['Injuries', /Since/],
     'Competition form': ['Competitions', /won/],
     Profile: ['Settings', /@matside/],
+    'Change email': ['Settings', /@matside/, 'Change email'],
     Reminders: ['Settings', /^Reminders/],
     Sync: ['Settings', /^Sync/],
     Privacy: ['Settings', /^Privacy/],

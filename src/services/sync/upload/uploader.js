@@ -8,8 +8,17 @@ function getJobName({ collection, id }) {
   return collection === USERS ? 'upload settings' : `upload ${collection}/${id}`;
 }
 
-/** Sends the pending outbox items while the phone is online. */
-export function createUploader({ db, uid, cache, outbox, network, retries, onResponse }) {
+/** Sends the pending outbox items while the phone is online and `canUpload()` is true. */
+export function createUploader({
+  db,
+  uid,
+  cache,
+  outbox,
+  network,
+  retries,
+  canUpload,
+  onResponse,
+}) {
   const runningJobs = new Set();
   let abortController = new AbortController();
   let isStopped = false;
@@ -19,6 +28,10 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
     // A conflict is merged again when the record changes, so that it shows the current version.
     if (failure?.reason === 'conflict') return cache.getWriteTime(item) > failure.writeTime;
     return !receipt && !failure;
+  }
+
+  function listPendingItems() {
+    return canUpload() ? outbox.listItems().filter(isPending) : [];
   }
 
   async function runJob(jobName, item) {
@@ -50,7 +63,7 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
 
   function uploadPendingItems() {
     if (isStopped || !network.getState().isOnline) return;
-    for (const item of outbox.listItems().filter(isPending)) {
+    for (const item of listPendingItems()) {
       if (runningJobs.size >= MAX_CONCURRENT_UPLOADS) return;
       const jobName = getJobName(item);
       if (!runningJobs.has(jobName) && !retries.isBackingOff(jobName)) runJob(jobName, item);
@@ -72,6 +85,6 @@ export function createUploader({ db, uid, cache, outbox, network, retries, onRes
     uploadPendingItems,
     abortRunningUploads,
     stopUploads,
-    hasPendingItems: () => outbox.listItems().some(isPending),
+    hasPendingItems: () => listPendingItems().length > 0,
   };
 }
