@@ -137,3 +137,15 @@ test("a coach's note about another athlete leaves the coach's phone once sent", 
   expect(phone.state.coachNotes).toEqual([]);
   expect([...phone.disk.values.values()].join()).not.toContain(note.body);
 });
+
+test('a competition that 1.0.0 stored with line breaks in its name can be edited', async () => {
+  await writeRecords('competitions', [{ ...buildCompetition(uid), name: 'County\n\nOpen' }]);
+  await phone.waitForState((state) => state.competitions.length === 1);
+
+  await phone.store.saveRecord('competitions', { ...phone.state.competitions[0], notes: 'Edited' });
+  await phone.waitUntilSettled();
+
+  expect(phone.state.competitions).toMatchObject([
+    { name: 'County Open', notes: 'Edited', syncState: 'synced' },
+  ]);
+});
