@@ -16,8 +16,8 @@ export function formatWeight(weightKg, units) {
  * Returns { text, unit } for the weight input. Until an edit sets `weightUnit`, the form holds the
  * stored kilograms and only their display is converted, so a save leaves them exact.
  */
-export function getWeightInput({ weightKg: text, weightUnit }, units) {
+export function getWeightInput({ weightKg: text, weightUnit }, displayUnit) {
   if (weightUnit) return { text, unit: weightUnit };
-  const unit = UNITS_BY_SYSTEM[units].weight;
-  return { text: text === '' ? '' : String(roundWeight(Number(text), unit)), unit };
+  const displayText = text === '' ? '' : String(roundWeight(Number(text), displayUnit));
+  return { text: displayText, unit: displayUnit };
 }

@@ -31,8 +31,8 @@ describe('parseWeightKg', () => {
 describe('a stored weight', () => {
   const values = toCheckInValues(createCheckIn('2026-03-02', { weightKg: 63.4 }));
 
-  test('is shown in the units of the setting', () => {
-    expect(getWeightInput(values, 'imperial')).toEqual({ text: '139.8', unit: 'lb' });
+  test('is converted to the display unit', () => {
+    expect(getWeightInput(values, 'lb')).toEqual({ text: '139.8', unit: 'lb' });
   });
 
   test('is saved unchanged unless it is edited', () => {

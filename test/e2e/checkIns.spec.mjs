@@ -37,6 +37,22 @@ test('earlier check-ins are corrected, deleted and filled in offline', async ({
     ]);
 });
 
+test('a stored weight that is viewed in pounds is saved unchanged', async ({
+  createAccount,
+  openPhone,
+  readRecords,
+}) => {
+  const athlete = await createAccount({ checkIns: [{ date: '2026-03-05', weightKg: 63.4 }] });
+  const { page } = await openPhone(athlete, THURSDAY_EVENING);
+  await tapControls(page, /^Checked in today/, 'pounds');
+  await expect(findInput(page, 'Body weight in lb')).toHaveValue('139.8');
+  await tapControls(page, 'Mood 3', 'Save');
+
+  await expect
+    .poll(() => readRecords('checkIns', athlete))
+    .toMatchObject([{ mood: 3, weightKg: 63.4 }]);
+});
+
 test('a check-in opened at 23:59 and saved after midnight is shown as yesterday’s', async ({
   createAccount,
   openPhone,

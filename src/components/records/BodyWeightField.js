@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { splitWeightText } from '../../../functions/domain/bodyWeight';
-import { WEIGHT_UNITS } from '../../../functions/domain/units';
+import { UNITS_BY_SYSTEM, WEIGHT_UNITS } from '../../../functions/domain/units';
 import { useUnits } from '../../state/useRecords';
 import { getWeightInput } from '../../utils/weightText';
 import Field from '../form/Field';
@@ -12,7 +13,8 @@ const UNIT_OPTIONS = Object.entries(WEIGHT_UNITS).map(([unit, { name }]) => ({
 }));
 
 function BodyWeightField({ form }) {
-  const { text, unit } = getWeightInput(form.values, useUnits());
+  const [displayUnit, setDisplayUnit] = useState(UNITS_BY_SYSTEM[useUnits()].weight);
+  const { text, unit } = getWeightInput(form.values, displayUnit);
   const typedWeight = splitWeightText(text, unit);
   const error = form.errors.weightKg;
 
@@ -21,8 +23,10 @@ function BodyWeightField({ form }) {
     form.setField('weightUnit', nextUnit);
   }
 
+  // A typed number takes the new unit. A stored weight is converted, and keeps its value.
   function chooseUnit(nextUnit) {
-    if (nextUnit !== typedWeight.unit) setWeight(typedWeight.numberText || text, nextUnit);
+    if (form.values.weightUnit) setWeight(typedWeight.numberText || text, nextUnit);
+    else setDisplayUnit(nextUnit);
   }
 
   return (

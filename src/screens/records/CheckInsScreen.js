@@ -46,14 +46,16 @@ function CheckInsScreen({ navigation }) {
         items={days}
         renderItem={renderDay}
         header={
-          <View style={layout.centeredRow}>
-            <DateChip
-              label="Date"
-              placeholder="Fill in a missed day"
-              value={null}
-              onChange={openCheckIn}
-            />
-          </View>
+          days.length > 0 && (
+            <View style={layout.centeredRow}>
+              <DateChip
+                label="Date"
+                placeholder="Fill in a missed day"
+                value={null}
+                onChange={openCheckIn}
+              />
+            </View>
+          )
         }
         emptyState={
           <HistoryEmptyState
