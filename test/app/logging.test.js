@@ -24,9 +24,12 @@ async function finishGymSession() {
   await pressControl('button', 'Keep');
 }
 
+/** On iOS the picker is in a sheet, which opens only after the previous one has slid out. */
 async function pickInNativePicker(date) {
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  const picker = await waitFor(() => screen.UNSAFE_getByType(DateTimePicker));
+  fireEvent(picker, 'valueChange', {}, date);
   if (Platform.OS === 'ios') await pressControl('button', 'Done');
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(DateTimePicker).length).toBe(0));
 }
 
 beforeEach(async () => {
