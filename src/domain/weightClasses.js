@@ -1,4 +1,5 @@
 import { isBodyWeight } from '../../functions/domain/bodyWeight.js';
+import { findNextCompetition } from '../../functions/domain/competitions.js';
 import { normalizeInput } from '../../functions/domain/parsing.js';
 import { convertToKg, findUnit, WEIGHT_UNITS } from '../../functions/domain/units.js';
 
@@ -6,8 +7,8 @@ const UNLIMITED_PATTERN = /^(\+|>|o|over|plus|above)$/i;
 const MINUS_PATTERN = /^[-−–—]$/;
 // A number, with the word or sign on each side of it.
 const NUMBER_PATTERN = /([a-z]+|[-−–—+>])?\s*(\d+(?:[.,]\d+)?)(?=\s*([a-z]*)(\+?))/gi;
-// The heaviest judo limit. Adult classes in pounds start above it.
-const MAX_UNITLESS_KG = 100;
+// As a fraction of body weight. No number is this close in both kilograms and pounds.
+const MAX_UNITLESS_DEVIATION = 0.35;
 
 function listNumbers(text) {
   return [...normalizeInput(text).matchAll(NUMBER_PATTERN)].map(
@@ -20,20 +21,40 @@ function listNumbers(text) {
   );
 }
 
+/** Returns the unit in which `value` is close to `bodyWeightKg`, or undefined. */
+function inferUnit(value, bodyWeightKg) {
+  return Object.keys(WEIGHT_UNITS).find(
+    (unit) => Math.abs(convertToKg(value, unit) / bodyWeightKg - 1) <= MAX_UNITLESS_DEVIATION,
+  );
+}
+
 /**
  * Returns the upper limit of a free-text weight class, or null if it has none, as in '+78 kg'.
- * With the `units` setting 'imperial', a number over MAX_UNITLESS_KG with no unit is in pounds.
+ * A number with no unit counts only if it is close to `bodyWeightKg` in kilograms or in pounds.
  */
-export function parseClassLimitKg(weightClass, units) {
+export function parseClassLimitKg(weightClass, bodyWeightKg) {
   const numbers = listNumbers(weightClass);
-  // An age group may be part of the text, as in 'U21 −63 kg'.
+  // An age group may be part of the text, as in '63 U21'.
+  const plausibleNumbers = numbers
+    .map((number) => ({ ...number, unit: inferUnit(number.value, bodyWeightKg) }))
+    .filter(({ unit }) => unit);
   const limit =
     numbers.findLast(({ unit }) => unit) ??
-    numbers.findLast(({ hasMinus }) => hasMinus) ??
-    numbers.at(-1);
+    plausibleNumbers.findLast(({ hasMinus }) => hasMinus) ??
+    plausibleNumbers.at(-1);
   if (!limit || limit.isUnlimited) return null;
 
-  const defaultUnit = units === 'imperial' && limit.value > MAX_UNITLESS_KG ? 'lb' : 'kg';
-  const limitKg = convertToKg(limit.value, limit.unit ?? defaultUnit);
+  const limitKg = convertToKg(limit.value, limit.unit);
   return isBodyWeight(limitKg) ? limitKg : null;
+}
+
+/** Returns the { name, limitKg } of the next competition that has a class limit, or undefined. */
+export function findNextClassLimit(competitions, today, bodyWeightKg) {
+  const limitedCompetitions = competitions
+    .map((competition) => ({
+      ...competition,
+      limitKg: parseClassLimitKg(competition.weightClass, bodyWeightKg),
+    }))
+    .filter(({ limitKg }) => limitKg !== null);
+  return findNextCompetition(limitedCompetitions, today);
 }

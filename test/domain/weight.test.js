@@ -1,8 +1,8 @@
 import { parseWeightKg } from '../../functions/domain/bodyWeight';
 import { toCheckInValues, validateCheckIn } from '../../functions/domain/records/checkIn';
-import { parseClassLimitKg } from '../../src/domain/weightClasses';
+import { findNextClassLimit, parseClassLimitKg } from '../../src/domain/weightClasses';
 import { formatWeight, getWeightInput } from '../../src/utils/weightText';
-import { createCheckIn } from './support/records';
+import { createCheckIn, createCompetition } from './support/records';
 
 describe('parseWeightKg', () => {
   test.each([
@@ -45,25 +45,59 @@ test('a weight typed in pounds reads back as typed', () => {
 });
 
 describe('parseClassLimitKg', () => {
-  test.each(['−63 kg', '-63', 'u63', 'Under 63kg', '63', '57-63 kg', 'U21 −63 kg', '-63 U21'])(
-    'reads %j as 63 kg',
-    (weightClass) => {
-      expect(parseClassLimitKg(weightClass, 'imperial')).toBe(63);
-    },
-  );
+  const BODY_WEIGHT_KG = 65;
 
   test.each([
-    ['145 lb', 'metric'],
-    ['Featherweight (145 lbs)', 'metric'],
-    ['145', 'imperial'],
-  ])('reads %j with %s units as pounds', (weightClass, units) => {
-    expect(parseClassLimitKg(weightClass, units)).toBeCloseTo(65.77);
+    '−63 kg',
+    '-63',
+    'u63',
+    'Under 63kg',
+    '63',
+    '57-63 kg',
+    'U21 −63 kg',
+    '-63 U21',
+    '63 U21',
+    '-63 Masters 50',
+  ])('reads %j as 63 kg', (weightClass) => {
+    expect(parseClassLimitKg(weightClass, BODY_WEIGHT_KG)).toBe(63);
   });
 
-  test.each(['+78', '+100 kg', '78+', '78kg+', 'o78', 'Over 78 kg', 'U21 +78', 'Open', 'U18', ''])(
-    'finds no limit in %j',
-    (weightClass) => {
-      expect(parseClassLimitKg(weightClass, 'metric')).toBeNull();
-    },
-  );
+  test.each(['145 lb', 'Featherweight (145 lbs)', '145'])('reads %j as pounds', (weightClass) => {
+    expect(parseClassLimitKg(weightClass, BODY_WEIGHT_KG)).toBeCloseTo(65.77);
+  });
+
+  test.each([
+    [60, 56.7],
+    [118, 125],
+  ])("reads '125' at a body weight of %d kg as %d kg", (bodyWeightKg, expected) => {
+    expect(parseClassLimitKg('125', bodyWeightKg)).toBeCloseTo(expected);
+  });
+
+  test.each([
+    '+78',
+    '+100 kg',
+    '78+',
+    '78kg+',
+    'o78',
+    'Over 78 kg',
+    'U21 +78',
+    'Open',
+    'U18',
+    'U21',
+    'Masters 40',
+    '',
+  ])('finds no limit in %j', (weightClass) => {
+    expect(parseClassLimitKg(weightClass, BODY_WEIGHT_KG)).toBeNull();
+  });
+});
+
+test('an earlier competition with no class limit does not hide a later limit', () => {
+  const competitions = [
+    createCompetition('2026-04-11', { name: 'Nationals', weightClass: '−63 kg', placing: null }),
+    createCompetition('2026-03-14', { weightClass: 'Open', placing: null }),
+  ];
+  expect(findNextClassLimit(competitions, '2026-03-05', 65)).toMatchObject({
+    name: 'Nationals',
+    limitKg: 63,
+  });
 });

@@ -1,28 +1,27 @@
-import { findNextCompetition } from '../../../functions/domain/competitions';
 import { formatDecimal } from '../../../functions/domain/formatting';
 import { convertFromKg, UNITS_BY_SYSTEM } from '../../../functions/domain/units';
-import { parseClassLimitKg } from '../../domain/weightClasses';
+import { findNextClassLimit } from '../../domain/weightClasses';
 import { usePalette } from '../../theme/ThemeContext';
 import { describeSeries } from '../../utils/longViewText';
 import { formatWeight } from '../../utils/weightText';
 import LineChart from './LineChart';
 
-/** The dashed line is the class limit of the next competition, if it has one. */
+/** The dashed line is the class limit of the next competition that has one. */
 function WeightChart({ summary, columns, competitions, today, units }) {
   const palette = usePalette();
   const unit = UNITS_BY_SYSTEM[units].weight;
   const weights = summary.periods.map(({ weightKg }) => weightKg && convertFromKg(weightKg, unit));
-  const competition = findNextCompetition(competitions, today);
-  const limitKg = competition ? parseClassLimitKg(competition.weightClass, units) : null;
-  const limit = limitKg && {
-    value: convertFromKg(limitKg, unit),
-    label: `class limit, ${formatWeight(limitKg, units)}`,
+  const latestWeightKg = summary.periods.findLast(({ weightKg }) => weightKg).weightKg;
+  const classLimit = findNextClassLimit(competitions, today, latestWeightKg);
+  const limit = classLimit && {
+    value: convertFromKg(classLimit.limitKg, unit),
+    label: `class limit, ${formatWeight(classLimit.limitKg, units)}`,
   };
   const plottedValues = [...weights, limit?.value].filter(Boolean);
   const min = Math.floor(Math.min(...plottedValues));
   const max = Math.max(min + 1, Math.ceil(Math.max(...plottedValues)));
   const seriesText = describeSeries(summary, weights, (value) => `${formatDecimal(value)} ${unit}`);
-  const limitText = limit ? ` ${competition.name}: ${limit.label}.` : '';
+  const limitText = limit ? ` ${classLimit.name}: ${limit.label}.` : '';
 
   return (
     <LineChart
