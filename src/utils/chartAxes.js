@@ -1,5 +1,5 @@
 // The ticks and labels of the long view's axes.
-import { countDaysBetween, DAYS_PER_WEEK, shiftMonth } from '../../functions/domain/dates';
+import { countDaysBetween, DAYS_PER_WEEK, shiftMonth, toMonth } from '../../functions/domain/dates';
 import { formatDate } from './dateText';
 
 const MONTHS_PER_YEAR = 12;
@@ -27,13 +27,15 @@ export function listLoadTicks(maxLoad) {
  */
 export function listTimeLabels({ unit, periods }, plotWidth) {
   const { firstDate } = periods[0];
+  // The first month has a whole column, although its period starts at the first record.
+  const axisStart = unit === 'week' ? firstDate : `${toMonth(firstDate)}-01`;
   const dayCount = periods.length * (unit === 'week' ? DAYS_PER_WEEK : DAYS_PER_MONTH);
   const dayWidth = plotWidth / dayCount;
   const minStep = TIME_LABEL_WIDTH / (dayWidth * DAYS_PER_MONTH);
   const monthStep =
     SUB_YEAR_STEPS.find((step) => step >= minStep) ??
     Math.ceil(minStep / MONTHS_PER_YEAR) * MONTHS_PER_YEAR;
-  const getCenterX = (month) => countDaysBetween(firstDate, `${month}-15`) * dayWidth;
+  const getCenterX = (month) => countDaysBetween(axisStart, `${month}-15`) * dayWidth;
 
   const labels = [];
   let month = `${firstDate.slice(0, 4)}-01`;

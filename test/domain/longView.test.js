@@ -1,5 +1,6 @@
 import { listMondays, shiftDate } from '../../functions/domain/dates';
 import { summarizeWeek } from '../../functions/domain/load';
+import { listIsolatedPoints } from '../../src/components/longView/plot';
 import { findOpeningMonday, summarizeLongView } from '../../src/domain/longView';
 import { listLoadTicks, listTimeLabels, TIME_LABEL_WIDTH } from '../../src/utils/chartAxes';
 import { describeLoadChart, listActivityRows } from '../../src/utils/longViewText';
@@ -134,6 +135,11 @@ test("the load chart's text names its extremes, competitions and injuries", () =
   );
 });
 
+test('a point is isolated only if both of its neighbours are missing', () => {
+  const points = ['0 1', null, '2 1', '3 1', null, '5 1'];
+  expect(listIsolatedPoints(points)).toEqual(['0 1', '5 1']);
+});
+
 describe('axes', () => {
   test.each([
     [0.2, ['0']],
@@ -143,6 +149,14 @@ describe('axes', () => {
     [42_000, ['0', '20k', '40k']],
   ])('a highest load of %d has the ticks %j', (maxLoad, expected) => {
     expect(listLoadTicks(maxLoad).map(({ label }) => label)).toEqual(expected);
+  });
+
+  test("a month's label is below its own column if the log starts late in a month", () => {
+    const summary = summarizeRange('all', { sessions: [createSession('2024-12-28')] });
+    const labels = listTimeLabels(summary, SMALL_PHONE_PLOT_WIDTH);
+    const { x } = labels.find(({ label }) => label === 'Apr');
+    const columnIndex = Math.floor((x / SMALL_PHONE_PLOT_WIDTH) * summary.periods.length);
+    expect(summary.periods[columnIndex].firstDate).toBe('2025-04-01');
   });
 
   test.each([1, 100, 182, 360, 400, 900, 3500, 20_000])(

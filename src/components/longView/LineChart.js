@@ -1,19 +1,25 @@
 import { Path } from 'react-native-svg';
 import ChartFrame from './ChartFrame';
-import { buildLinePath, createValueScale, listPoints, VALUE_AXIS_WIDTH } from './plot';
+import {
+  buildLinePath,
+  createValueScale,
+  listIsolatedPoints,
+  listPoints,
+  VALUE_AXIS_WIDTH,
+} from './plot';
 import ReferenceLine from './ReferenceLine';
 
 const HEIGHT = 68;
-// Dots show where a sparse line has its values.
-const MAX_DOT_COUNT = 13;
+const GAP_OPACITY = 0.25;
 
 /**
  * `values` has a number or null for each column, within the { min, max } of `range`.
- * `reference` is the { value, label } of a dashed line, or null.
+ * The line is faint across a null. `reference` is the optional { value, label } of a dashed line.
  */
 function LineChart({ title, description, columns, values, range, color, reference }) {
   const getY = createValueScale(range, HEIGHT);
-  const points = listPoints(values, columns, getY).filter(Boolean);
+  const points = listPoints(values, columns, getY);
+  const dots = listIsolatedPoints(points).map((point) => `M${point}h0.1`);
   const strokeProps = {
     fill: 'none',
     stroke: color,
@@ -34,14 +40,13 @@ function LineChart({ title, description, columns, values, range, color, referenc
       {reference && (
         <ReferenceLine path={`M${VALUE_AXIS_WIDTH} ${getY(reference.value)}H${columns.width}`} />
       )}
+      <Path
+        d={buildLinePath(points.filter(Boolean))}
+        strokeOpacity={GAP_OPACITY}
+        {...strokeProps}
+      />
       <Path d={buildLinePath(points)} strokeWidth={2} {...strokeProps} />
-      {points.length <= MAX_DOT_COUNT && (
-        <Path
-          d={points.map((point) => `M${point}h0.1`).join('')}
-          strokeWidth={6}
-          {...strokeProps}
-        />
-      )}
+      {dots.length > 0 && <Path d={dots.join('')} strokeWidth={5} {...strokeProps} />}
     </ChartFrame>
   );
 }

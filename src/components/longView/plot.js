@@ -35,3 +35,8 @@ export function buildLinePath(points) {
     .map((point, index) => (point ? `${points[index - 1] ? 'L' : 'M'}${point}` : ''))
     .join('');
 }
+
+/** Returns those of `points` that buildLinePath joins to no other. */
+export function listIsolatedPoints(points) {
+  return points.filter((point, index) => point && !points[index - 1] && !points[index + 1]);
+}
