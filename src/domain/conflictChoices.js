@@ -41,13 +41,13 @@ export function listQuestions(conflict) {
 }
 
 /** `choices` has a choice for the name of each question. Returns { value: record } or { error }. */
-export function applyChoices(conflict, choices) {
+export function applyChoices(conflict, choices, today) {
   const { recordType } = conflict;
   const chosenFields = listQuestions(conflict).map(
     ({ name, fieldsByChoice }) => fieldsByChoice[choices[name]],
   );
   const { merged } = mergeVersions(recordType, conflict);
   const value = deriveFields(recordType, Object.assign({}, merged, ...chosenFields));
-  const error = findCombinationError(recordType, value, conflict);
+  const error = findCombinationError(recordType, value, { ...conflict, today });
   return error ? { error } : { value };
 }

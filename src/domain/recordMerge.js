@@ -1,6 +1,7 @@
 // Merges two versions of a record that both descend from `base`. A version is a record's content,
 // or null if the record does not exist. A unit is { name, fields }: fields that merge as one.
 import isDeepEqual from 'fast-deep-equal';
+import { findLatestDate } from '../../functions/domain/dates.js';
 
 /** The `clock` of validateRecord under which no date is in the future. */
 export const UNLIMITED_CLOCK = { now: Infinity, today: '9999-12-31' };
@@ -51,10 +52,11 @@ function findErrors(recordType, version, clock) {
 /**
  * Returns a message for the user if `combined` has an error that neither of its sources has. An
  * error of a source is a value of a later release, which the server has accepted.
+ * Without `today`, only the dates that the sources show to have come count as past.
  */
-export function findCombinationError(recordType, combined, { local, remote }) {
-  const today = recordType.findLatestPastDate?.([local, remote]) ?? UNLIMITED_CLOCK.today;
-  const clock = { ...UNLIMITED_CLOCK, today };
+export function findCombinationError(recordType, combined, { local, remote, today }) {
+  const pastDate = recordType.findLatestPastDate?.([local, remote]) ?? UNLIMITED_CLOCK.today;
+  const clock = { ...UNLIMITED_CLOCK, today: findLatestDate([pastDate, today]) };
   const sourceErrors = {
     ...findErrors(recordType, local, clock),
     ...findErrors(recordType, remote, clock),
@@ -69,7 +71,7 @@ export function isJoinable(recordType, unit) {
 }
 
 function mergeEdits(recordType, { base, local, remote }) {
-  const isChangedIn = (version, unit) => hasChanged(unit, base, version);
+  const isChangedIn = (version, unit) => hasChanged(unit, base ?? recordType.creationBase, version);
   const differingUnits = listChangedUnits(recordType, remote, local);
   const localUnits = differingUnits.filter((unit) => isChangedIn(local, unit));
   const contestedUnits = localUnits.filter((unit) => isChangedIn(remote, unit));

@@ -52,6 +52,21 @@ test('a result conflicts with a postponement on the other phone', () => {
   expect(listConflictNames(COMPETITION, changes)).toEqual(['date', 'placing']);
 });
 
+describe('the choice of a result and the postponed date', () => {
+  const changes = { base: NO_RESULT, local: { placing: '1' }, remote: { date: '2025-07-01' } };
+  const conflict = createConflict(COMPETITION, changes);
+  const choices = { date: 'remote', placing: 'local' };
+
+  test('is refused before that date', () => {
+    expect(applyChoices(conflict, choices, '2025-06-30').error).toContain('in the future');
+  });
+
+  test('is accepted from that date', () => {
+    const { value } = applyChoices(conflict, choices, '2025-07-01');
+    expect(value).toMatchObject({ date: '2025-07-01', placing: '1' });
+  });
+});
+
 test('a result combines with an earlier date from the other phone', () => {
   const changes = { base: NO_RESULT, local: { placing: '1' }, remote: { date: '2025-06-01' } };
   expect(listConflictNames(COMPETITION, changes)).toEqual([]);
@@ -66,6 +81,20 @@ test('a check-in created on both phones conflicts', () => {
   const conflict = { ...createConflict(CHECK_IN, { remote: { sleep: 1 } }), base: null };
   expect(mergeVersions(CHECK_IN, conflict).hasConflict).toBe(true);
 });
+
+test.each(['local', 'remote'])(
+  'a check-in created on both phones keeps the weight that only the %s one has',
+  (side) => {
+    const conflict = {
+      ...createConflict(CHECK_IN, { base: { weightKg: null }, [side]: { weightKg: 63.4 } }),
+      base: null,
+    };
+    expect(mergeVersions(CHECK_IN, conflict)).toMatchObject({
+      hasConflict: false,
+      merged: { weightKg: 63.4 },
+    });
+  },
+);
 
 test('a value of a later release does not make another change a conflict', () => {
   expect(

@@ -18,6 +18,7 @@ export const CHECK_IN = {
     weightKg: { default: null },
   },
   mergeGroups: { scores: WELLNESS_ITEMS },
+  creationBase: { weightKg: null },
   sortFields: ['date'],
   validateRecord: (checkIn, { today }) => validateCheckIn(toCheckInValues(checkIn), today),
 };

@@ -6,6 +6,7 @@
 // - sortFields: the sort order, newest first. The first field is the record's date or instant
 // Unless the server writes it, it also has:
 // - mergeGroups: { [name]: fields } for fields that depend on each other, and so merge as one
+// - creationBase, optional: the values that count as unchanged if two phones create the same id
 // - validateRecord(record, { now, today }): returns { value } or { errors }
 // - findLatestPastDate(versions), optional: the latest date that valid `versions` show to have come,
 //   or null. A merge of them is validated as of that date

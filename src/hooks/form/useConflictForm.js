@@ -1,5 +1,6 @@
 import { applyChoices, listQuestions, toConflict } from '../../domain/conflictChoices';
 import { useAccount } from '../../state/AccountContext';
+import { useToday } from '../../state/ClockContext';
 import { useUser } from '../../state/useRecords';
 import { describeKeptVersion, formatUnitValue, getUnitLabel } from '../../utils/conflictText';
 import { useForm } from './useForm';
@@ -34,6 +35,7 @@ function createDeletionField(conflict, units) {
 export function useConflictForm(item) {
   const { records } = useAccount();
   const { units } = useUser();
+  const today = useToday();
   const conflict = toConflict(item);
   const hasTwoEdits = Boolean(conflict.local && conflict.remote);
   const fields = hasTwoEdits
@@ -47,7 +49,7 @@ export function useConflictForm(item) {
       return { errors: { choices: `Choose above: ${labels.join(', ')}` } };
     }
     if (!hasTwoEdits) return { value: conflict[choices.version] };
-    const { value, error } = applyChoices(conflict, choices);
+    const { value, error } = applyChoices(conflict, choices, today);
     return error ? { errors: { choices: error } } : { value };
   }
 
