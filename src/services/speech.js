@@ -14,22 +14,28 @@ function createRefusal(failure) {
   return { transcript: '', failure };
 }
 
+/** iOS reports that a locale has no on-device model only when asked to start with it. */
+async function recognizeInLocales(recognizer, locales, options) {
+  // With Dictation turned off, every locale fails after its start, which can outlast the hold.
+  let hasFailedAfterStart = false;
+  for (const locale of locales) {
+    const isReleased = options.stopSignal.aborted || AppState.currentState === 'background';
+    const { hasStarted, ...result } = isReleased
+      ? createRefusal('released-early')
+      : await recognizeSpeech(recognizer, { ...options, locale });
+    if (result.failure === 'released-early' && hasFailedAfterStart) break;
+    if (result.failure !== 'language-missing' || result.transcript) return result;
+    hasFailedAfterStart ||= hasStarted;
+  }
+  return createRefusal('language-missing');
+}
+
 async function runDictation(recognizer, options) {
   if (!isDictationSupported(recognizer)) return createRefusal('unsupported');
   if (!(await obtainPermission(recognizer))) return createRefusal('permission-denied');
 
   const { locales, failure } = await resolveLocales(recognizer);
-  if (failure) return createRefusal(failure);
-
-  // iOS reports that a locale has no on-device model only when asked to start with it.
-  for (const locale of locales) {
-    if (options.stopSignal.aborted || AppState.currentState === 'background') {
-      return createRefusal('released-early');
-    }
-    const result = await recognizeSpeech(recognizer, { ...options, locale });
-    if (result.failure !== 'language-missing' || result.transcript) return result;
-  }
-  return createRefusal('language-missing');
+  return failure ? createRefusal(failure) : recognizeInLocales(recognizer, locales, options);
 }
 
 /** Dictation that runs on the phone or not at all. No audio is stored or uploaded. */

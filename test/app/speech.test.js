@@ -265,6 +265,23 @@ if (Platform.OS === 'ios') {
       await expectEnd(dictation, '', 'language-missing');
     });
 
+    test('reports that Dictation is off after a release during a later region', async () => {
+      const dictation = await startListening();
+      emitErrorAndEnd('service-not-allowed');
+      await flushPromises();
+      dictation.stop();
+      recognizer.emit('start');
+      emitErrorAndEnd('aborted');
+      await expectEnd(dictation, '', 'language-missing');
+    });
+
+    test('reports an early release if no region has opened the microphone', async () => {
+      const dictation = await holdMicrophone();
+      dictation.stop();
+      emitErrorAndEnd('language-not-supported');
+      await expectEnd(dictation, '', 'released-early');
+    });
+
     test('deactivates the audio session at the end', async () => {
       await startListening();
       recognizer.emit('end');

@@ -52,7 +52,7 @@ function releaseAudioSession(recognizer) {
 
 /**
  * Listens until `stopSignal` aborts, the app enters the background or the recognizer ends.
- * Resolves to { transcript, failure }.
+ * Resolves to { transcript, failure, hasStarted }. `hasStarted` is true if the microphone opened.
  */
 export function recognizeSpeech(recognizer, { locale, vocabulary, onStart, onText, stopSignal }) {
   return new Promise((resolve) => {
@@ -69,7 +69,7 @@ export function recognizeSpeech(recognizer, { locale, vocabulary, onStart, onTex
       subscriptions.forEach((subscription) => subscription.remove());
       stopSignal.removeEventListener('abort', handleRelease);
       releaseAudioSession(recognizer);
-      resolve({ transcript: outcome.transcript, failure: classifyFailure(outcome) });
+      resolve({ transcript: outcome.transcript, failure: classifyFailure(outcome), hasStarted });
     }
 
     function startEndTimeout() {
