@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { appendNote, findLastNotedSession } from '../../domain/lastNote';
-import { useIsKeyboardVisible } from '../../hooks/ui/useIsKeyboardVisible';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { useKeyboardTop } from '../../hooks/ui/useKeyboardTop';
 import { useToday } from '../../state/ClockContext';
 import { useRecordState } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
@@ -24,7 +24,7 @@ function joinLines(text) {
 function LastNote({ form, sessionId }) {
   const today = useToday();
   const isNarrow = useIsNarrow();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardTop() !== null;
   const [isExpanded, setIsExpanded] = useState(false);
   const lastSession = useRecordState(({ sessions }) =>
     findLastNotedSession(sessions, { ...form.values, id: sessionId }),
