@@ -59,7 +59,16 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     await device.updateValue({ retainedAccounts });
   }
 
+  /** Follows a change of the open account's address. Ignores the `identity` of another account. */
+  async function updateIdentity(identity) {
+    const { account } = store.getState();
+    if (account?.uid !== identity.uid || account.email === identity.email) return;
+    store.setState({ account: { ...account, ...identity } });
+    await device.updateValue({ identity });
+  }
+
   async function switchAccount(identity) {
+    if (identity) await updateIdentity(identity);
     const { account } = store.getState();
     // Release 1.0.0 left entries without listing their account.
     if (!account && !identity) await refreshRetainedAccounts();
@@ -166,6 +175,7 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     signInWithPassword,
     signInWithLink,
     finishReview,
+    updateIdentity,
     signOut,
     eraseAccount,
     eraseRetainedAccount,

@@ -32,6 +32,10 @@ function ignoreUnknownUser(error) {
   if (error.code !== 'auth/user-not-found') throw error;
 }
 
+function toIdentity(user) {
+  return { uid: user.uid, email: user.email, isEmailVerified: user.emailVerified };
+}
+
 export function createAuthService(auth) {
   // The app opens an account before Firebase Auth has restored its user.
   async function waitForUser() {
@@ -46,9 +50,7 @@ export function createAuthService(auth) {
   return {
     /** `listener` receives { uid, email, isEmailVerified } or null. Returns the unsubscribe function. */
     subscribeToAccount: (listener) =>
-      onAuthStateChanged(auth, (user) =>
-        listener(user && { uid: user.uid, email: user.email, isEmailVerified: user.emailVerified }),
-      ),
+      onAuthStateChanged(auth, (user) => listener(user && toIdentity(user))),
 
     signIn: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
 
@@ -57,11 +59,11 @@ export function createAuthService(auth) {
     sendVerificationEmail: async () => sendEmailVerification(await waitForUser()),
 
     /** Also renews the ID token of a verified user, because the server reads the status from it. */
-    async checkEmailVerified() {
+    async reloadIdentity() {
       const user = await waitForUser();
       await reload(user);
       if (user.emailVerified) await getIdToken(user, true);
-      return user.emailVerified;
+      return toIdentity(user);
     },
 
     requestEmailChange: async (email) => verifyBeforeUpdateEmail(await waitForUser(), email),

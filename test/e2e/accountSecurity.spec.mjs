@@ -228,6 +228,20 @@ test.describe('the profile of an unverified account', () => {
       .poll(async () => (await admin.db.doc(`users/${athlete.uid}`).get()).data())
       .toMatchObject({ email, isEmailVerified: true });
   });
+
+  test('shows an address that was corrected while signed in', async () => {
+    const { page } = phone;
+    const email = `corrected-${athlete.email}`;
+    await tapControls(page, 'Change email');
+    await findInput(page, 'New email').fill(email);
+    await tapControls(page, 'Send link');
+    await expect(findHeading(page, 'Check your email')).toBeVisible();
+    await fetch(await readLatestLink(athlete.email));
+
+    await tapControls(page, 'Done', 'Back', /@matside/);
+
+    await expect(findText(page, email)).toBeVisible();
+  });
 });
 
 test('a reset of an unknown address blames no password', async ({ openPhone }) => {

@@ -16,17 +16,17 @@ const DELETE_CONFIRMATION = {
 };
 
 /** Returns the question to ask before signing out, or null if there is nothing to warn of. */
-function describeSignOut({ unsyncedCount, isOnline }) {
-  if (unsyncedCount === 0 && isOnline) return null;
+function describeSignOut({ unsyncedCount, isReachable }) {
+  if (unsyncedCount === 0 && isReachable) return null;
   return {
     title:
       unsyncedCount > 0
         ? `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`
-        : 'Sign out while offline?',
+        : 'Sign out now?',
     message: joinSentences([
       unsyncedCount > 0 &&
         'Anything unsynced or still running stays on this phone, for your account only, until you next sign in here.',
-      !isOnline && 'You can’t sign in again, or log anything, until you have a connection.',
+      !isReachable && 'You can’t open your log again, or add to it, until Matside can be reached.',
     ]),
     confirmLabel: 'Sign out',
   };
@@ -41,7 +41,7 @@ export function SignOutButton({ variant = 'outline' }) {
   async function confirmSignOut() {
     const confirmation = describeSignOut({
       unsyncedCount: countLocalEntries(account),
-      isOnline: isOnline && !account.records.getState().isUnreachable,
+      isReachable: isOnline && !account.records.getState().isUnreachable,
     });
     if (!confirmation || (await confirmAction(confirmation))) await signOut();
   }

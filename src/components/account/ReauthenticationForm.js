@@ -51,6 +51,12 @@ function ReauthenticationForm({ purpose, submitLabel, submitVariant, onConfirmed
             label="Use my password"
             onPress={() => form.setField('usesLink', false)}
           />
+          <Button
+            variant="link"
+            label="Get a new link"
+            isBusy={form.isSendingLink}
+            onPress={form.sendLink}
+          />
         </View>
       </Screen>
     );

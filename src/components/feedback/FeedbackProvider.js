@@ -17,7 +17,7 @@ function FeedbackProvider({ children }) {
   useEffect(
     () =>
       accountManager.subscribe(({ account }, previousState) => {
-        if (!previousState.account || account === previousState.account) return;
+        if (!previousState.account || account?.uid === previousState.account.uid) return;
         setToast(null);
         setDialogs([]);
       }),

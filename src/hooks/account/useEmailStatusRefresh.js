@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { hasVerifiedEmail } from '../../domain/signInReview';
-import { useAccount } from '../../state/AccountContext';
+import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useIsOnline, useServices } from '../../state/ServicesContext';
 
 /** Copies the address and its status from Firebase Auth to the user document, until it is verified. */
 export function useEmailStatusRefresh() {
   const { api, auth } = useServices();
   const { email, records } = useAccount();
+  const { updateIdentity } = useAccountManager();
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -15,8 +16,11 @@ export function useEmailStatusRefresh() {
       const { user } = records.getState();
       if (!isOnline || !user || user.isDeleting || hasVerifiedEmail(user, email)) return;
       try {
-        const isVerified = await auth.checkEmailVerified();
-        if (isVerified || user.isEmailVerified === undefined) await api.updateEmailStatus();
+        const identity = await auth.reloadIdentity();
+        if (identity.isEmailVerified || user.isEmailVerified === undefined) {
+          await api.updateEmailStatus();
+        }
+        await updateIdentity(identity);
       } catch (error) {
         console.warn('Failed to refresh the email status.', error);
       }
@@ -28,5 +32,5 @@ export function useEmailStatusRefresh() {
       if (appState === 'active') refreshEmailStatus();
     });
     return () => subscription.remove();
-  }, [api, auth, email, records, isOnline]);
+  }, [api, auth, email, records, isOnline, updateIdentity]);
 }

@@ -9,7 +9,7 @@ import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
-import { useProfile } from '../../state/useRecords';
+import { useProfile, useUser } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 
 function TeamCard({ profile }) {
@@ -38,7 +38,7 @@ function PasswordCard() {
   return (
     <Card title="Password">
       <Text tone="subtle">
-        The old password is gone, unless you had already verified this address. Sign in by link next
+        Any old password is gone, unless you had already verified this address. Sign in by link next
         time, or set a new one.
       </Text>
       <View style={layout.wrappingRow}>
@@ -76,6 +76,9 @@ function SignInReviewScreen({ signIn }) {
   const { finishReview } = useAccountManager();
   const profile = useProfile();
   const hasTeam = Boolean(profile?.teamId);
+  // Unknown before role setup and for an account of release 1.0.0, which a link may have created.
+  const isEmailStatusKnown = useUser()?.isEmailVerified !== undefined;
+  const verb = isEmailStatusKnown ? 'was' : 'may have been';
   const header = (
     <TabHeader title="Before you start">
       <SignOutButton variant="quiet" />
@@ -87,7 +90,7 @@ function SignInReviewScreen({ signIn }) {
       header={header}
       footer={hasTeam ? <TeamChoice /> : <Button label="Continue" onPress={finishReview} />}
     >
-      <Text>{`This account was made before ${signIn.email} was verified.`}</Text>
+      <Text>{`This account ${verb} made before ${signIn.email} was verified.`}</Text>
       {hasTeam && <TeamCard profile={profile} />}
       {signIn.isLink && <PasswordCard />}
     </Screen>
