@@ -11,13 +11,13 @@ const MAX_SIGN_IN_AGE_MIN = 5;
 export async function verifySignIn(auth, token) {
   const { uid } = token;
   const [authUser] = (await auth.getUsers([{ uid }])).users;
-  const signedInAt = token.auth_time * 1000;
-  if (authUser?.disabled || signedInAt < Date.parse(authUser?.tokensValidAfterTime)) {
+  // A revoked sign-in gets no new token, so each of its tokens was issued before the revocation.
+  if (authUser?.disabled || token.iat * 1000 < Date.parse(authUser?.tokensValidAfterTime)) {
     throw createCallableError('signed-out', `The sign-in of user ${uid} was revoked.`);
   }
   return {
     uid,
-    signedInAt,
+    signedInAt: token.auth_time * 1000,
     hasAuthUser: authUser !== undefined,
     email: token.email,
     isEmailVerified: token.email_verified === true,
