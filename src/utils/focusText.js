@@ -8,6 +8,6 @@ export function describeFocusStatus({ target, sessionCount, lastDate }, today) {
 }
 
 export function describeOverdueFocus({ focus, lastDate }, today) {
-  if (!lastDate) return `${FOCUS_LABELS[focus]} has a target, and no gym session yet.`;
+  if (!lastDate) return `${FOCUS_LABELS[focus]} has a target, but isn’t in your gym log yet.`;
   return `Longest gap: ${FOCUS_LABELS[focus].toLowerCase()}, last trained ${formatDaysAgo(lastDate, today).toLowerCase()}.`;
 }
