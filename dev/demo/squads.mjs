@@ -14,7 +14,7 @@ import {
   MULTI_SPORT_TIMETABLE,
 } from './timetables.mjs';
 
-/** One athlete for each state of a dashboard row: loaded, flagged, injured, absent and new. */
+/** One athlete for each state of a dashboard row: steady, flagged and overloaded, injured, absent and new. */
 export function buildSeniorSquad() {
   const pick = createPicker(81);
   const today = getDateDaysAgo(0);
@@ -49,7 +49,20 @@ export function buildSeniorSquad() {
       displayName: 'Sofía Álvarez',
       startingBelt: 'green',
       grade: '3rd kyu',
-      sessions: generateSessions({ timetable: COMPETITOR_TIMETABLE, firstDaysAgo: 41, pick }),
+      sessions: [
+        ...generateSessions({ timetable: CLUB_TIMETABLE, firstDaysAgo: 48, pick }),
+        ...[4, 3, 2].map((daysAgo) => ({
+          localDate: getDateDaysAgo(daysAgo),
+          time: '10:00',
+          durationMin: 70,
+          rpe: 7,
+          notes: 'Regional training camp.',
+        })),
+      ],
+      competitions: [
+        { name: 'Riverside Open', date: getSaturdayWeeksAgo(1), wins: 3, losses: 1, placing: '2' },
+        { name: 'Nationals', date: getSaturdayWeeksAgo(-6), level: 'national', placing: null },
+      ],
       checkIns: [
         { date: today, sleep: 2, energy: 2, soreness: 5, mood: 3, stress: 4 },
         ...generateCheckIns({ dayCount: 14, pick }),

@@ -1,4 +1,7 @@
 import { UNSIDED_BODY_PARTS } from './constants.js';
+import { compareValues } from './math.js';
+
+const INJURY_URGENCIES = ['offMat', 'significantInjury', 'minorInjury', 'healed'];
 
 /** Status 'recovering' counts as active. */
 export function isInjuryActive(injury) {
@@ -15,4 +18,21 @@ export function wasInjuredBetween(injuries, firstDate, lastDate) {
     (injury) =>
       injury.onsetDate <= lastDate && (isInjuryActive(injury) || injury.healedDate >= firstDate),
   );
+}
+
+/** Returns one of INJURY_URGENCIES. */
+export function getInjuryUrgency(injury) {
+  if (!isInjuryActive(injury)) return 'healed';
+  if (injury.availability === 'off') return 'offMat';
+  const isSignificant =
+    ['head', 'neck'].includes(injury.bodyPart) ||
+    injury.severity !== 'minor' ||
+    injury.availability === 'modified';
+  return isSignificant ? 'significantInjury' : 'minorInjury';
+}
+
+/** Sort comparator: the most urgent first, then the latest onset. */
+export function compareInjuryUrgency(first, second) {
+  const getRank = (injury) => INJURY_URGENCIES.indexOf(getInjuryUrgency(injury));
+  return getRank(first) - getRank(second) || compareValues(second.onsetDate, first.onsetDate);
 }

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { updateAthleteState } from '../profiles/athleteState.js';
 import { rebuildAthlete } from '../profiles/rebuildAthlete.js';
+import { upgradeProfiles } from '../profiles/upgradeProfiles.js';
 import { recordRefreshFailure, refreshInsights } from './refreshInsights.js';
 import { isWeekDue } from './scheduleTimes.js';
 
@@ -38,7 +39,10 @@ async function processAthlete(db, scheduleSnapshot, now) {
   }
 }
 
-/** Repairs the derived state and writes the insights of every athlete who is due at `now`. */
+/**
+ * Repairs the derived state and writes the insights of every athlete who is due at `now`, then
+ * upgrades outdated profiles.
+ */
 export async function runInsightSchedule(db, now) {
   const dueQuery = db
     .collection('insightSchedules')
@@ -51,4 +55,5 @@ export async function runInsightSchedule(db, now) {
     await Promise.all(page.docs.map((snapshot) => processAthlete(db, snapshot, now)));
     page = await dueQuery.startAfter(page.docs.at(-1)).get();
   }
+  await upgradeProfiles(db, now);
 }

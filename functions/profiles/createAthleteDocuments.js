@@ -1,4 +1,5 @@
 import { BELTS, countBeltTotals } from '../domain/belts.js';
+import { PROFILE_VERSION } from '../domain/profile.js';
 import { applySettingDefaults } from '../domain/records/settings.js';
 import { createSchedule, getUpcomingWeekStart } from '../insights/scheduleTimes.js';
 import { addUpdatedAt } from '../shared/documents.js';
@@ -10,6 +11,7 @@ import { computeBeltFields } from './profileFields.js';
 export function createAthleteDocuments({ db, transaction, athleteId }, user, startingBelt) {
   const beltTotals = countBeltTotals({ sessions: [], competitions: [] });
   const profile = {
+    version: PROFILE_VERSION,
     userId: athleteId,
     displayName: user.displayName,
     grade: applySettingDefaults(user).grade,
@@ -20,6 +22,9 @@ export function createAthleteDocuments({ db, transaction, athleteId }, user, sta
     lastSessionDate: null,
     activeInjuryCount: 0,
     latestCheckIn: null,
+    previousCheckIn: null,
+    injuries: [],
+    competitions: [],
   };
   const schedule = createSchedule(user, getUpcomingWeekStart(user, Date.now()));
 

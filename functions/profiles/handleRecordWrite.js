@@ -15,16 +15,17 @@ import { readFirstSessions, refreshEntry, refreshSessionPrefix } from './journey
 import {
   computeBeltFields,
   readBeltTotals,
+  readCheckInFields,
   readLastSessionDate,
-  readLatestCheckIn,
-  readLoadByDate,
+  refreshLoadByDate,
 } from './profileFields.js';
+import { readCompetitionSummaries, readInjurySummaries } from './recordSummaries.js';
 
 async function readSessionChanges(scope, { profile, ledger }, { recordId, changedDates, now }) {
   const [beltTotals, loadByDate, lastSessionDate, sessionPrefix, firstSessions] = await Promise.all(
     [
       readBeltTotals(scope),
-      readLoadByDate(scope, { loadByDate: profile.loadByDate, changedDates, now }),
+      refreshLoadByDate(scope, { loadByDate: profile.loadByDate, changedDates, now }),
       readLastSessionDate(scope),
       refreshSessionPrefix(scope, ledger.sessionPrefix, recordId),
       readFirstSessions(scope),
@@ -39,7 +40,10 @@ async function readSessionChanges(scope, { profile, ledger }, { recordId, change
 
 async function readCompetitionChanges(scope, { profile, ledger }, event) {
   return {
-    profile: computeBeltFields(profile.startingBelt, await readBeltTotals(scope)),
+    profile: {
+      ...computeBeltFields(profile.startingBelt, await readBeltTotals(scope)),
+      competitions: await readCompetitionSummaries(scope, event.now),
+    },
     ledger: { competitions: await refreshEntry(scope, ledger.competitions, event) },
   };
 }
@@ -47,13 +51,16 @@ async function readCompetitionChanges(scope, { profile, ledger }, event) {
 async function readInjuryChanges(scope, { ledger }, event) {
   const injuries = await refreshEntry(scope, ledger.injuries, event);
   return {
-    profile: { activeInjuryCount: injuries.filter(isInjuryActive).length },
+    profile: {
+      activeInjuryCount: injuries.filter(isInjuryActive).length,
+      injuries: await readInjurySummaries(scope, event.now),
+    },
     ledger: { injuries },
   };
 }
 
 async function readCheckInChanges(scope) {
-  return { profile: { latestCheckIn: await readLatestCheckIn(scope) } };
+  return { profile: await readCheckInFields(scope) };
 }
 
 const CHANGE_READERS = {

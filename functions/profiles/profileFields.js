@@ -3,8 +3,10 @@ import { AggregateField } from 'firebase-admin/firestore';
 import { computeBeltStanding, toStoredTotals } from '../domain/belts.js';
 import { MEDAL_PLACINGS, PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
 import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
+import { getBaselineStart, sumLoadByDate } from '../domain/load.js';
 import { BASELINE_DAYS, computeCheckInFlag } from '../domain/wellness.js';
 import { queryByAthlete, querySessions } from '../shared/documents.js';
+import { getFirstDashboardDate } from './recordSummaries.js';
 
 async function readAggregate(query, aggregateField) {
   const snapshot = await query.aggregate({ value: aggregateField }).get();
@@ -29,21 +31,36 @@ export async function readBeltTotals({ db, athleteId }) {
   return { minutes, competitionCount, medalCount };
 }
 
-/** Returns every date that a rolling 7-day load can include at `now`, in any time zone. */
-export function listRecentDates(now) {
-  const latestDate = shiftDate(toDateAtOffset(now, 0), 1);
-  return Array.from({ length: DAYS_PER_WEEK + 2 }, (_, index) => shiftDate(latestDate, -index));
+/** Returns the dates that this week, last week and their baselines span at `now`, in any time zone. */
+function getLoadDateRange(now) {
+  const earliestSunday = shiftDate(getFirstDashboardDate(now), DAYS_PER_WEEK - 1);
+  return {
+    firstDate: getBaselineStart(earliestSunday),
+    lastDate: shiftDate(toDateAtOffset(now, 0), 1),
+  };
+}
+
+export async function readLoadByDate({ db, athleteId }, now) {
+  const { firstDate, lastDate } = getLoadDateRange(now);
+  const { docs } = await querySessions(db, athleteId, 'asc')
+    .where('localDate', '>=', firstDate)
+    .where('localDate', '<=', lastDate)
+    .select('localDate', 'durationMin', 'rpe')
+    .get();
+  return sumLoadByDate(docs.map((snapshot) => snapshot.data()));
 }
 
 /** Recomputes `changedDates` in `loadByDate`, and drops the dates that are no longer recent. */
-export async function readLoadByDate({ db, athleteId }, { loadByDate, changedDates, now }) {
+export async function refreshLoadByDate({ db, athleteId }, { loadByDate, changedDates, now }) {
   const readLoad = (date) =>
     readAggregate(
       queryByAthlete(db, 'sessions', athleteId).where('localDate', '==', date),
       AggregateField.sum('load'),
     );
+  const { firstDate, lastDate } = getLoadDateRange(now);
   const recentLoadByDate = {};
-  for (const date of listRecentDates(now)) {
+  for (const date of new Set([...Object.keys(loadByDate), ...changedDates])) {
+    if (date < firstDate || date > lastDate) continue;
     const load = changedDates.includes(date) ? await readLoad(date) : loadByDate[date];
     if (load > 0) recentLoadByDate[date] = load;
   }
@@ -55,11 +72,15 @@ export async function readLastSessionDate({ db, athleteId }) {
   return docs[0]?.get('localDate') ?? null;
 }
 
-export async function readLatestCheckIn({ db, athleteId }) {
+/** Returns the last two check-ins with their flags: yesterday's Watch outlasts today's check-in. */
+export async function readCheckInFields({ db, athleteId }) {
   const query = queryByAthlete(db, 'checkIns', athleteId)
     .orderBy('date', 'desc')
-    .limit(1 + BASELINE_DAYS);
+    .limit(2 + BASELINE_DAYS);
   const { docs } = await query.select('date', 'weightKg', ...WELLNESS_ITEMS).get();
-  const [checkIn, ...earlierCheckIns] = docs.map((snapshot) => snapshot.data());
-  return checkIn ? { ...checkIn, flag: computeCheckInFlag(checkIn, earlierCheckIns) } : null;
+  const checkIns = docs.map((snapshot) => snapshot.data());
+  const [latestCheckIn = null, previousCheckIn = null] = checkIns
+    .slice(0, 2)
+    .map((checkIn) => ({ ...checkIn, flag: computeCheckInFlag(checkIn, checkIns) }));
+  return { latestCheckIn, previousCheckIn };
 }

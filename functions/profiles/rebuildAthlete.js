@@ -1,31 +1,45 @@
 import { isInjuryActive } from '../domain/injuries.js';
+import { PROFILE_VERSION } from '../domain/profile.js';
 import { deleteOrphanedNotes } from '../notes/deleteNotes.js';
 import { updateAthleteState } from './athleteState.js';
 import { repairJourney } from './journeyEvents.js';
 import { readLedger } from './journeyLedger.js';
 import {
   computeBeltFields,
-  listRecentDates,
   readBeltTotals,
+  readCheckInFields,
   readLastSessionDate,
-  readLatestCheckIn,
   readLoadByDate,
 } from './profileFields.js';
+import { readCompetitionSummaries, readInjurySummaries } from './recordSummaries.js';
 import { readCoachName, readUserChanges } from './userFields.js';
 
 async function readProfileFields(scope, { profile, ledger, now }) {
-  const [beltTotals, loadByDate, lastSessionDate, latestCheckIn, coachName] = await Promise.all([
+  const [
+    beltTotals,
+    loadByDate,
+    lastSessionDate,
+    checkInFields,
+    injuries,
+    competitions,
+    coachName,
+  ] = await Promise.all([
     readBeltTotals(scope),
-    readLoadByDate(scope, { loadByDate: {}, changedDates: listRecentDates(now), now }),
+    readLoadByDate(scope, now),
     readLastSessionDate(scope),
-    readLatestCheckIn(scope),
+    readCheckInFields(scope),
+    readInjurySummaries(scope, now),
+    readCompetitionSummaries(scope, now),
     readCoachName(scope, profile.coachId),
   ]);
   return {
+    version: PROFILE_VERSION,
     ...computeBeltFields(profile.startingBelt, beltTotals),
     loadByDate,
     lastSessionDate,
-    latestCheckIn,
+    ...checkInFields,
+    injuries,
+    competitions,
     coachName,
     activeInjuryCount: ledger.injuries.filter(isInjuryActive).length,
   };

@@ -5,7 +5,7 @@ import IconButton from './IconButton';
 import Text from './Text';
 
 /** Steps through weeks or months. `onStep` receives -1 or 1. */
-function PeriodPager({ title, unit, hasNext, onStep }) {
+function PeriodPager({ title, unit, hasPrevious = true, hasNext, onStep }) {
   useAnnouncement(title);
   return (
     <View style={layout.row}>
@@ -13,6 +13,7 @@ function PeriodPager({ title, unit, hasNext, onStep }) {
         icon="chevron-back"
         variant="raised"
         label={`Previous ${unit}`}
+        isDisabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
       <Text role="heading" variant="figure" isCentered style={layout.fill}>

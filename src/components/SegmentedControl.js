@@ -23,6 +23,7 @@ function SegmentedControl({ label, options, value, onChange }) {
             <Touchable
               key={option.value}
               role={SEGMENT_ROLE}
+              label={option.accessibleLabel}
               aria-selected={isSelected}
               style={[styles.segment, !isDense && equalWidth, isSelected && styles.selected]}
               onPress={() => onChange(option.value)}

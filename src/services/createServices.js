@@ -2,6 +2,7 @@ import { countBeltTotals, toStoredTotals } from '../../functions/domain/belts';
 import { createApi } from './api';
 import { createAuthService } from './auth';
 import { createQueries } from './queries';
+import { createStreamMonitor } from './streamMonitor';
 import { createRecordStore } from './sync/recordStore';
 
 /** Belt points need every month at launch, before the older ones have been read from disk. */
@@ -19,6 +20,7 @@ export function createServices({ firebase, ...deviceServices }) {
     auth: createAuthService(auth),
     api: createApi(functions, network),
     queries: createQueries(db),
+    streamMonitor: createStreamMonitor(db),
     openRecordStore: (uid) => createRecordStore({ uid, db, storage, network, countMonthTotals }),
   };
 }

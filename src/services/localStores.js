@@ -61,6 +61,7 @@ export function createPreferenceStore(storage, uid) {
   return createLocalStore(storage, getAccountKey(uid, 'preferences'), {
     homeMode: 'training',
     selectedTeamId: null,
+    squadSort: { column: 'attention', isReversed: false },
     dismissedSlotKeys: [],
     answeredPromptKeys: [],
     formDrafts: [],

@@ -90,12 +90,18 @@ export function createQueries(db) {
     watchCoachNotes: createListWatcher(({ athleteId, coachId }) =>
       buildAthleteQuery('coachNotes', athleteId, where('coachId', '==', coachId)),
     ),
-    watchMonthSessions: createListWatcher(({ athleteId, month }) =>
+    watchCheckIns: createListWatcher(({ athleteId }) =>
+      buildAthleteQuery('checkIns', athleteId, orderBy('date', 'desc')),
+    ),
+    watchAllSessions: createListWatcher(({ athleteId }) =>
+      buildAthleteQuery('sessions', athleteId, ...NEWEST_FIRST),
+    ),
+    watchSessionsBetween: createListWatcher(({ athleteId, firstDate, lastDate }) =>
       buildAthleteQuery(
         'sessions',
         athleteId,
-        where('localDate', '>=', `${month}-01`),
-        where('localDate', '<=', `${month}-31`),
+        where('localDate', '>=', firstDate),
+        where('localDate', '<=', lastDate),
         ...NEWEST_FIRST,
       ),
     ),

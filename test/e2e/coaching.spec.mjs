@@ -1,3 +1,4 @@
+import { EMULATOR_PORTS } from '../../dev/emulatorConfig.js';
 import { getDateDaysAgo } from '../../dev/seed/records.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { setWritesRejected } from './support/scenarios.mjs';
@@ -39,7 +40,7 @@ test.describe('a squad of two', () => {
     phone = await openPhone(coach, { now: Date.now() });
     page = phone.page;
     rows = findControl(page, /7-day load \d/);
-    await expect(rows).toHaveText([/Ana.*Watch.*120/, /Ben.*None.*540/]);
+    await expect(rows).toHaveText([/Ana.*Watch.*120/, /Ben.*No check-in.*540/]);
   });
 
   test('sorts by a column, and reverses on a second pick', async () => {
@@ -51,9 +52,24 @@ test.describe('a squad of two', () => {
   });
 
   test('ages the load and the flag while nothing is logged', async () => {
-    await page.clock.fastForward('24:00:00');
-    await expect(findControl(page, /^Ana.*7-day load 120, check-in None/)).toBeVisible();
-    await expect(findControl(page, /^Ben.*7-day load 0, check-in None, injured/)).toBeVisible();
+    await page.clock.fastForward('48:00:00');
+    await expect(findControl(page, /^Ana.*7-day load 120, no check-in/)).toBeVisible();
+    await expect(findControl(page, /^Ben, Injured.*7-day load 0, no check-in/)).toBeVisible();
+  });
+
+  test('reports a connection that hangs, and recovers on Retry', async () => {
+    phone.allowConsoleErrors(/Could not reach Cloud Firestore backend/);
+    let isHanging = true;
+    await phone.context.route(
+      ({ port }) => Number(port) === EMULATOR_PORTS.firestore,
+      (route) => isHanging || route.continue(),
+    );
+    await expect(findText(page, 'Can’t reach Matside')).toBeVisible({ timeout: 30_000 });
+    await expect(findText(page, /^Figures from \d\d:\d\d/)).toBeVisible();
+
+    isHanging = false;
+    await tapControls(page, 'Retry');
+    await expect(findText(page, 'Can’t reach Matside')).toHaveCount(0);
   });
 
   test('explains a Watch flag in the athlete view', async () => {

@@ -34,6 +34,10 @@ test("a new athlete's profile starts at the floor of the starting belt", async (
     lastSessionDate: null,
     activeInjuryCount: 0,
     latestCheckIn: null,
+    previousCheckIn: null,
+    injuries: [],
+    competitions: [],
+    version: 2,
     updatedAt: expect.any(Number),
   });
 });

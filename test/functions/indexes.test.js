@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { handleUserUpdate } from '../../functions/accounts/handleUserUpdate.js';
+import { toDateAtOffset } from '../../functions/domain/dates.js';
 import { RECORD_TYPES } from '../../functions/domain/records/recordTypes.js';
 import { runInsightSchedule } from '../../functions/insights/runInsightSchedule.js';
 import { writeInsight } from '../../functions/insights/writeInsight.js';
@@ -37,6 +38,8 @@ async function runServerQueries() {
   const uid = team.coachId;
   await renameTeam(db, { ...team, name: 'Cadets' });
   await handleUserUpdate(db, { uid, before: {}, after: { displayName: 'Renamed' } });
+  const localDate = toDateAtOffset(Date.now(), 0);
+  await writeAndTrigger(db, 'sessions/recent', buildSession(uid, { localDate }));
   await writeAndTrigger(db, 'sessions/record', buildSession(uid));
   await rebuildAthlete(db, uid);
   await writeInsight(db, { athleteId: uid, weekStart: '2025-06-02' });

@@ -1,6 +1,7 @@
 // The triggers and the schedule on the documents that release 1.0.0 stored.
 import { Timestamp } from 'firebase-admin/firestore';
 import { handleUserUpdate } from '../../functions/accounts/handleUserUpdate.js';
+import { PROFILE_VERSION } from '../../functions/domain/profile.js';
 import firestoreSample from '../sync/samples/firestore-v1.json';
 import { expectFreshCount } from './support/derivedState';
 import { buildSession } from './support/documents.mjs';
@@ -55,6 +56,22 @@ test("a new name reaches the profile as the athlete's and the coach's", async ()
 
   const profile = await readProfile(db, UID);
   expect(profile).toMatchObject({ displayName: 'Renamed', coachName: 'Renamed' });
+});
+
+test('a record write does not mark the profile as current', async () => {
+  await writeAndTrigger(db, 'sessions/new', buildSession(UID, { localDate: TODAY }), NOW);
+  expect(await readProfile(db, UID)).not.toHaveProperty('version');
+});
+
+test('a midweek run of the schedule rebuilds the profile', async () => {
+  const { localDate, load } = documentsByPath['sessions/session'];
+  await db.doc(`athleteProfiles/${UID}`).update({ loadByDate: {} });
+  await runScheduleAt('2025-03-05T09:00Z');
+  expect(await readProfile(db, UID)).toMatchObject({
+    version: PROFILE_VERSION,
+    loadByDate: { [localDate]: load },
+    injuries: [{ id: 'injury' }],
+  });
 });
 
 describe('the first weekly run', () => {

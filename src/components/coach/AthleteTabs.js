@@ -1,4 +1,4 @@
-// The four tabs of the coach's athlete view. Each scrolls `header` above the athlete's own components.
+// The record tabs of the coach's athlete view. Each scrolls `header` above the athlete's own components.
 import { useState } from 'react';
 import { toMonth } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
@@ -7,18 +7,18 @@ import { useLiveQuery } from '../../state/useLiveQuery';
 import { useAuthoredNotes } from '../../hooks/coach/useSquad';
 import TrainingCalendar from '../calendar/TrainingCalendar';
 import EmptyState from '../feedback/EmptyState';
-import LoadingState from '../feedback/LoadingState';
 import CompetitionList from '../records/CompetitionList';
 import CompetitionRecord from '../records/CompetitionRecord';
 import InjuryList from '../records/InjuryList';
 import ScrollBody from '../screen/ScrollBody';
 import SessionList from '../session/SessionList';
 import Text from '../Text';
+import TabLoadingState from './TabLoadingState';
 
 const NO_RECORDS = [];
 
 function QueryEmptyState({ query, ...emptyStateProps }) {
-  if (!query.data) return <LoadingState error={query.error} onRetry={query.retry} />;
+  if (!query.data) return <TabLoadingState query={query} />;
   return <EmptyState message="They appear here as the athlete logs them." {...emptyStateProps} />;
 }
 
@@ -39,9 +39,11 @@ export function SessionsTab({ athleteId, header, onOpenSession }) {
 export function CalendarTab({ athleteId, header, onOpenSession }) {
   const { queries } = useServices();
   const [selectedDate, setSelectedDate] = useState(useToday());
-  const sessions = useLiveQuery(queries.watchMonthSessions, {
+  const month = toMonth(selectedDate);
+  const sessions = useLiveQuery(queries.watchSessionsBetween, {
     athleteId,
-    month: toMonth(selectedDate),
+    firstDate: `${month}-01`,
+    lastDate: `${month}-31`,
   });
   const competitions = useLiveQuery(queries.watchCompetitions, { athleteId });
   const injuries = useLiveQuery(queries.watchInjuries, { athleteId });
@@ -59,7 +61,7 @@ export function CalendarTab({ athleteId, header, onOpenSession }) {
         selectedDate={selectedDate}
         emptyDay={
           pendingQuery ? (
-            <LoadingState error={pendingQuery.error} onRetry={pendingQuery.retry} />
+            <TabLoadingState query={pendingQuery} />
           ) : (
             <Text tone="subtle">Nothing logged on this day.</Text>
           )

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { WELLNESS_ITEMS } from '../../../functions/domain/constants';
 import { WELLNESS_LABELS } from '../../../functions/domain/labels';
-import { buildSquadRow } from '../../domain/squad';
 import { listPoorItems } from '../../../functions/domain/wellness';
-import { useNow } from '../../state/ClockContext';
 import { useUnits } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { describeWatchCause } from '../../utils/checkInText';
@@ -16,8 +14,7 @@ import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 import CheckInFlag from './CheckInFlag';
 
-function LatestCheckInCard({ profile }) {
-  const { latestCheckIn: checkIn, today } = buildSquadRow(profile, useNow());
+function LatestCheckInCard({ checkIn, today, needsAttention }) {
   const units = useUnits();
   if (!checkIn) return <StatusLabel icon="heart-outline">No check-in yet</StatusLabel>;
 
@@ -26,7 +23,7 @@ function LatestCheckInCard({ profile }) {
     <Card isCompact style={layout.tightStack}>
       <View style={layout.spacedRow}>
         <Overline>Check-in · {formatDaysAgo(checkIn.date, today)}</Overline>
-        <CheckInFlag flag={checkIn.flag} />
+        <CheckInFlag flag={checkIn.flag} needsAttention={needsAttention} />
       </View>
       <View style={layout.spacedRow}>
         {WELLNESS_ITEMS.map((item) => (

@@ -1,7 +1,7 @@
 import { useRosterQuery } from '../../hooks/coach/useSquad';
 import EmptyState from '../feedback/EmptyState';
-import LoadingState from '../feedback/LoadingState';
 import Screen from '../screen/Screen';
+import CoachLoadingState from './CoachLoadingState';
 
 /**
  * Renders `children(profile)` only while `athleteId` is on the coach's roster. Listeners on the
@@ -21,7 +21,7 @@ function MembershipGate({ athleteId, children }) {
           message="This athlete has left your team, so their log is private again."
         />
       ) : (
-        <LoadingState error={error} onRetry={retry} />
+        <CoachLoadingState error={error} onRetry={retry} />
       )}
     </Screen>
   );

@@ -1,65 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { isHighLoad } from '../../domain/squad';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatGrade, formatTrainingBelt } from '../../utils/beltText';
 import { formatDaysAgo } from '../../utils/dateText';
+import { describeAlert, OUTDATED_PROFILE_TEXT } from '../../utils/squadText';
+import { formatRatio } from '../../utils/weekText';
 import BeltIcon from '../belt/BeltIcon';
 import Caption from '../Caption';
 import Card from '../Card';
-import Icon from '../Icon';
 import Text from '../Text';
-import CheckInFlag, { getFlagLabel } from './CheckInFlag';
+import AlertList from './AlertList';
+import CheckInFlag, { describeFlag } from './CheckInFlag';
+
+/** Returns null if there is no load or no usual week, or if an alert already gives the ratio. */
+function describeUsualLoad({ isOutdated, ratio }) {
+  if (isOutdated) return OUTDATED_PROFILE_TEXT;
+  return ratio > 0 && !isHighLoad(ratio) ? `${formatRatio(ratio)} usual` : null;
+}
 
 /** `row` is a result of buildSquadRow. */
-function SquadRow({ row, onPress }) {
-  const isNarrow = useIsNarrow();
+function SquadRow({ row }) {
+  const navigation = useNavigation();
   const belt = formatTrainingBelt(row.belt);
   const load = formatInteger(row.rollingLoad);
-  const isInjured = row.activeInjuryCount > 0;
+  const usualLoadText = describeUsualLoad(row);
   const lastSession =
     row.lastSessionDate && formatDaysAgo(row.lastSessionDate, row.today).toLowerCase();
   const label = [
     row.displayName,
+    ...row.alerts.map((alert) => describeAlert(alert, row.today)),
     belt,
-    ...(row.grade ? [formatGrade(row.grade)] : []),
+    row.grade && formatGrade(row.grade),
     `7-day load ${load}`,
-    `check-in ${getFlagLabel(row.flag)}`,
-    ...(isInjured ? ['injured'] : []),
+    usualLoadText,
+    describeFlag(row.flag),
     lastSession ? `last session ${lastSession}` : 'no sessions yet',
-  ].join(', ');
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
-    <Card isCompact label={label} style={[layout.row, styles.card]} onPress={onPress}>
-      <BeltIcon belt={row.belt} width={38} />
-      <View style={layout.fill}>
-        <View style={layout.tightRow}>
+    <Card
+      isCompact
+      label={label}
+      style={styles.card}
+      onPress={() => navigation.navigate('Athlete', { athleteId: row.id })}
+    >
+      <View style={layout.row}>
+        <BeltIcon belt={row.belt} width={38} />
+        <View style={layout.fill}>
           <Text variant="bodyStrong">{row.displayName}</Text>
-          {isInjured && <Icon name="bandage" size={16} tone="bad" />}
+          <Caption>{row.grade ? `${row.grade} · ${belt}` : belt}</Caption>
+          <View style={layout.legend}>
+            {row.flag !== 'watch' && (
+              <CheckInFlag flag={row.flag} needsAttention={row.needsAttention} />
+            )}
+            {usualLoadText && <Caption>{usualLoadText}</Caption>}
+          </View>
         </View>
-        {row.grade ? <Text variant="caption">{row.grade}</Text> : null}
-        <Caption>{belt}</Caption>
-        <Caption>{lastSession ? `Trained ${lastSession}` : 'No sessions yet'}</Caption>
+        <View style={styles.figures}>
+          <Text variant="figure">{lastSession ? load : '–'}</Text>
+          <Caption style={styles.lastSession}>{lastSession ?? 'no sessions'}</Caption>
+        </View>
       </View>
-      <View style={isNarrow ? styles.stackedFigures : styles.figures}>
-        <CheckInFlag flag={row.flag} />
-        <Text variant="figure">{lastSession ? load : '–'}</Text>
-      </View>
+      <AlertList row={row} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.md },
-  figures: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    minWidth: 128,
-  },
-  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  card: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  figures: { alignItems: 'flex-end', maxWidth: '35%' },
+  lastSession: { textAlign: 'right' },
 });
 
 export default SquadRow;

@@ -6,8 +6,10 @@ import ChipGroup from '../ChipGroup';
 import Sheet from '../Sheet';
 
 const COLUMN_LABELS = {
+  attention: 'Attention',
   flag: 'Check-in',
   load: '7-day load',
+  ratio: 'Against usual',
   injury: 'Injury',
   lastSession: 'Last session',
   belt: 'Training belt',

@@ -1,66 +1,84 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildSquadRow, sortSquadRows } from '../../domain/squad';
-import { useNow } from '../../state/ClockContext';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { sortSquadRows, SQUAD_FILTERS } from '../../domain/squad';
+import { usePreference } from '../../state/AccountContext';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { listSearchTerms, normalizeText } from '../../utils/textSearch';
 import Caption from '../Caption';
+import EmptyState from '../feedback/EmptyState';
+import Overline from '../Overline';
 import List from '../screen/List';
-import StatTiles from '../StatTiles';
+import SquadFilters from './SquadFilters';
 import SquadRow from './SquadRow';
 import SquadSortButton from './SquadSortButton';
 
-/** `children` scroll above the table. */
-function SquadTable({ members, children }) {
-  const navigation = useNavigation();
-  const now = useNow();
-  const isNarrow = useIsNarrow();
-  const [sort, setSort] = useState({ column: 'flag', isReversed: false });
-  const rows = useMemo(
-    () =>
-      sortSquadRows(
-        members.map((profile) => buildSquadRow(profile, now)),
-        sort,
-      ),
-    [members, now, sort],
+const NO_FILTER = { name: 'all', searchText: null };
+
+function filterRows(rows, { name, searchText }) {
+  const terms = listSearchTerms(searchText ?? '');
+  return rows
+    .filter(SQUAD_FILTERS[name])
+    .filter(({ displayName }) => terms.every((term) => normalizeText(displayName).includes(term)));
+}
+
+/** Inserts a { key, heading } item before each group of `rows`, which are sorted by attention. */
+function insertHeadings(rows) {
+  if (!rows.some((row) => row.needsAttention)) return rows;
+  return rows.flatMap((row, index) => {
+    if (row.needsAttention === rows[index - 1]?.needsAttention) return [row];
+    const heading = row.needsAttention ? 'Needs attention' : 'Everyone else';
+    return [{ key: heading, heading }, row];
+  });
+}
+
+function renderItem(item) {
+  if (!item.heading) return <SquadRow row={item} />;
+  return (
+    <Overline role="heading" style={styles.heading}>
+      {item.heading}
+    </Overline>
   );
+}
+
+/** The dashboard's Today. `rows` are results of buildSquadRow, and `children` scroll above them. */
+function SquadTable({ rows, children }) {
+  const [sort, setSort] = usePreference('squadSort');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const visibleRows = sortSquadRows(filterRows(rows, filter), sort);
 
   const header = (
     <>
       {children}
-      <StatTiles
-        stats={[
-          { label: rows.length === 1 ? 'Athlete' : 'Athletes', value: rows.length },
-          { label: 'To watch', value: rows.filter((row) => row.flag === 'watch').length },
-          { label: 'Injured', value: rows.filter((row) => row.activeInjuryCount > 0).length },
-        ]}
-      />
+      <SquadFilters rows={rows} filter={filter} onChange={setFilter} />
       <View style={[layout.spacedRow, styles.columns]}>
         <SquadSortButton sort={sort} onChange={setSort} />
-        <View aria-hidden style={[layout.row, styles.columnNames]}>
-          {!isNarrow && <Caption>Check-in</Caption>}
-          <Caption>7-day load</Caption>
-        </View>
+        <Caption aria-hidden>7-day load</Caption>
       </View>
     </>
   );
 
   return (
     <List
-      items={rows}
+      items={sort.column === 'attention' ? insertHeadings(visibleRows) : visibleRows}
       header={header}
-      renderItem={(row) => (
-        <SquadRow row={row} onPress={() => navigation.navigate('Athlete', { athleteId: row.id })} />
-      )}
+      renderItem={renderItem}
+      emptyState={
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message="No athlete fits this filter."
+          actionLabel="Show all"
+          onAction={() => setFilter(NO_FILTER)}
+        />
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { marginVertical: -SPACING.sm, paddingRight: SPACING.md },
-  columnNames: { marginLeft: 'auto' },
+  columns: { marginVertical: -SPACING.sm, marginLeft: -SPACING.sm, paddingRight: SPACING.md },
+  heading: { paddingTop: SPACING.xs },
 });
 
 export default SquadTable;

@@ -6,13 +6,12 @@ import {
   computeUsualPattern,
   sumLoadByDate,
 } from '../../../functions/domain/load';
-import { useIsHistoryComplete, useSessions } from '../../state/useRecords';
+import { usePronouns } from '../../state/PronounContext';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
-import { describeMissingBaseline, describeRatio } from '../../utils/weekText';
+import { describeMissingBaseline, describeRatio, formatRatio } from '../../utils/weekText';
 import Caption from '../Caption';
 import Card from '../Card';
-import Skeleton from '../feedback/Skeleton';
 import Text from '../Text';
 
 function Metric({ label, value, usualValue = null, formatValue, explanation }) {
@@ -52,22 +51,20 @@ function PatternMetrics({ pattern, usualPattern }) {
 }
 
 /** `summary` comes from summarizeWeek, and `lastDate` from findLastComparedDate. */
-function LoadPatternCard({ summary, lastDate, isWeekInProgress }) {
-  const sessions = useSessions();
+function LoadPatternCard({ sessions, summary, lastDate, isWeekInProgress }) {
+  const { possessive } = usePronouns();
   const loadByDate = useMemo(() => sumLoadByDate(sessions), [sessions]);
-  if (!useIsHistoryComplete()) return <Skeleton rowCount={1} />;
-
   const comparison = compareWithUsualWeek(loadByDate, lastDate);
   return (
     <Card title="Load pattern">
       <Metric
-        label="Against your usual week"
+        label={`Against ${possessive} usual week`}
         value={comparison.ratio}
-        formatValue={(ratio) => `${formatDecimal(ratio)}×`}
+        formatValue={formatRatio}
         explanation={
           comparison.ratio === null
-            ? describeMissingBaseline(sessions, lastDate)
-            : describeRatio(comparison, { lastDate, isWeekInProgress })
+            ? describeMissingBaseline(sessions, lastDate, possessive)
+            : describeRatio(comparison, { lastDate, isWeekInProgress, possessive })
         }
       />
       {!isWeekInProgress && (

@@ -5,11 +5,11 @@ import {
   compareWithPreviousWeek,
   findLastComparedDate,
 } from '../../../functions/domain/weekComparison';
-import { useToday } from '../../state/ClockContext';
-import { useRecords, useSessions } from '../../state/useRecords';
+import { usePronouns } from '../../state/PronounContext';
 import { formatWeek } from '../../utils/dateText';
 import { describeComparison } from '../../utils/weekText';
 import Card from '../Card';
+import Skeleton from '../feedback/Skeleton';
 import StatTiles from '../StatTiles';
 import Text from '../Text';
 import DailyLoadChart from './DailyLoadChart';
@@ -18,10 +18,9 @@ import LoadPatternCard from './LoadPatternCard';
 import SessionTypesCard from './SessionTypesCard';
 import TrendCard from './TrendCard';
 
-function WeekReport({ monday }) {
-  const today = useToday();
-  const sessions = useSessions();
-  const injuries = useRecords('injuries');
+/** Stats for the week of `monday`, from any athlete's records. */
+function WeekReport({ monday, today, sessions, injuries, isBaselineLoaded = true }) {
+  const { possessive } = usePronouns();
   const sunday = shiftDate(monday, 6);
   const isWeekInProgress = today <= sunday;
   const lastDate = findLastComparedDate(sessions, monday, today);
@@ -33,7 +32,7 @@ function WeekReport({ monday }) {
       <Card>
         <LoadFigure title={formatWeek(monday, today)} summary={summary} />
         {comparison && (
-          <Text>{describeComparison(comparison, { lastDate, isWeekInProgress })}</Text>
+          <Text>{describeComparison(comparison, { lastDate, isWeekInProgress, possessive })}</Text>
         )}
         <DailyLoadChart
           monday={monday}
@@ -56,7 +55,16 @@ function WeekReport({ monday }) {
         <SessionTypesCard sessions={filterSessionsBetween(sessions, monday, sunday)} />
       )}
       <TrendCard sessions={sessions} monday={monday} />
-      <LoadPatternCard summary={summary} lastDate={lastDate} isWeekInProgress={isWeekInProgress} />
+      {isBaselineLoaded ? (
+        <LoadPatternCard
+          sessions={sessions}
+          summary={summary}
+          lastDate={lastDate}
+          isWeekInProgress={isWeekInProgress}
+        />
+      ) : (
+        <Skeleton rowCount={1} />
+      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
 
 /** The first that applies of: failed or unreadable items, no connection, an error, the first download. */
-function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this phone.' }) {
+function SyncNotice() {
   const navigation = useNavigation();
   const { records } = useAccount();
   const isOnline = useIsOnline();
@@ -53,7 +53,7 @@ function SyncNotice({ offlineMessage = 'Offline. What you log is safe on this ph
   if (!isOnline) {
     const message = isDownloadingHistory
       ? 'Offline. Part of your history isn’t on this phone yet.'
-      : offlineMessage;
+      : 'Offline. What you log is safe on this phone.';
     return <StatusLabel icon="cloud-offline-outline">{message}</StatusLabel>;
   }
   if (syncError?.code === 'storage') {

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChipGroup from '../../components/ChipGroup';
-import SquadTable from '../../components/coach/SquadTable';
+import CoachLoadingState from '../../components/coach/CoachLoadingState';
+import ConnectionNotice from '../../components/coach/ConnectionNotice';
+import SquadDashboard from '../../components/coach/SquadDashboard';
 import TeamCodeCard from '../../components/coach/TeamCodeCard';
 import EmptyState from '../../components/feedback/EmptyState';
-import LoadingState from '../../components/feedback/LoadingState';
 import HomeBar from '../../components/home/HomeBar';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/screen/Screen';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { usePreference } from '../../state/AccountContext';
+import { useConnectionStatus } from '../../hooks/coach/useConnection';
 import { useSquadQuery } from '../../hooks/coach/useSquad';
 
 /** The coach dashboard. */
@@ -16,6 +18,7 @@ function SquadScreen() {
   const navigation = useNavigation();
   const [selectedTeamId, setSelectedTeamId] = usePreference('selectedTeamId');
   const { data, error, retry } = useSquadQuery(selectedTeamId);
+  const isConnected = useConnectionStatus() === 'connected';
 
   if (!data?.team) {
     return (
@@ -29,7 +32,7 @@ function SquadScreen() {
             onAction={() => navigation.navigate('TeamForm')}
           />
         ) : (
-          <LoadingState error={error} onRetry={retry} />
+          <CoachLoadingState error={error} onRetry={retry} />
         )}
       </Screen>
     );
@@ -37,18 +40,21 @@ function SquadScreen() {
 
   const { teams, team, members } = data;
   const header = (
-    <HomeBar title={team.name}>
-      <IconButton
-        icon="people-outline"
-        tone="subtle"
-        label="Manage team"
-        onPress={() => navigation.navigate('Team', { teamId: team.id })}
-      />
-    </HomeBar>
+    <>
+      <HomeBar title={team.name}>
+        <IconButton
+          icon="people-outline"
+          tone="subtle"
+          label="Manage team"
+          onPress={() => navigation.navigate('Team', { teamId: team.id })}
+        />
+      </HomeBar>
+      <ConnectionNotice />
+    </>
   );
   const controls = (
     <>
-      <SyncNotice offlineMessage="Offline. These figures may be out of date." />
+      {isConnected && <SyncNotice />}
       {teams.length > 1 && (
         <ChipGroup
           label="Team"
@@ -75,7 +81,7 @@ function SquadScreen() {
   }
   return (
     <Screen header={header} hasList>
-      <SquadTable members={members}>{controls}</SquadTable>
+      <SquadDashboard members={members}>{controls}</SquadDashboard>
     </Screen>
   );
 }

@@ -1,25 +1,24 @@
-import { DAYS_PER_WEEK, getMonday, shiftDate } from '../../../functions/domain/dates';
+import { getMonday } from '../../../functions/domain/dates';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import OwnLongView from '../../components/longView/OwnLongView';
-import PeriodPager from '../../components/PeriodPager';
 import Screen from '../../components/screen/Screen';
 import TabHeader from '../../components/screen/TabHeader';
-import SegmentedControl from '../../components/SegmentedControl';
+import RangeControl from '../../components/stats/RangeControl';
+import WeekPager from '../../components/stats/WeekPager';
 import WeekReport from '../../components/stats/WeekReport';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useToday } from '../../state/ClockContext';
-import { useRecords, useSessions } from '../../state/useRecords';
-import { formatWeekRange } from '../../utils/dateText';
-import { toOptions } from '../../utils/options';
-
-const RANGE_OPTIONS = toOptions({ week: 'Week', sixMonths: '6 months', year: 'Year', all: 'All' });
+import { useIsHistoryComplete, useRecords, useSessions } from '../../state/useRecords';
 
 /** The route's `range` defaults to 'week', and its `monday` to the current week's. */
 function StatsScreen({ navigation, route }) {
   const today = useToday();
-  const hasSessions = useSessions().length > 0;
+  const sessions = useSessions();
+  const injuries = useRecords('injuries');
+  const isHistoryComplete = useIsHistoryComplete();
+  const hasSessions = sessions.length > 0;
   const hasCheckIns = useRecords('checkIns').length > 0;
   const currentMonday = getMonday(today);
   const range = route.params?.range ?? 'week';
@@ -47,9 +46,7 @@ function StatsScreen({ navigation, route }) {
       {hasLongView && (
         <>
           <SyncNotice />
-          <SegmentedControl
-            label="Period"
-            options={RANGE_OPTIONS}
+          <RangeControl
             value={range}
             onChange={(nextRange) => navigation.setParams({ range: nextRange })}
           />
@@ -58,13 +55,14 @@ function StatsScreen({ navigation, route }) {
       {!isWeekView && <OwnLongView range={range} onOpenWeek={openWeek} />}
       {isWeekView && hasSessions && (
         <>
-          <PeriodPager
-            title={formatWeekRange(monday, today)}
-            unit="week"
-            hasNext={monday < currentMonday}
-            onStep={(step) => openWeek(shiftDate(monday, step * DAYS_PER_WEEK))}
+          <WeekPager monday={monday} today={today} onChange={openWeek} />
+          <WeekReport
+            monday={monday}
+            today={today}
+            sessions={sessions}
+            injuries={injuries}
+            isBaselineLoaded={isHistoryComplete}
           />
-          <WeekReport monday={monday} />
           <ListRow
             icon="barbell-outline"
             title="Focus balance"

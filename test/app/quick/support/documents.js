@@ -1,5 +1,6 @@
 // The server's documents, by path, as its functions would have written them.
 import { computeLoad } from '../../../../functions/domain/load';
+import { createProfile } from '../../../domain/support/profiles';
 import {
   createCheckIn,
   createCompetition,
@@ -40,23 +41,17 @@ function buildUser(roles) {
 }
 
 function buildProfile(fields) {
-  return {
-    utcOffsetMin: 0,
+  return createProfile({
     startingBelt: 'white',
     belt: 'white',
-    beltPoints: 0,
     beltTotals: { minutes: 0, competitions: 0, medals: 0 },
     teamId: null,
     teamName: null,
     coachId: null,
     coachName: null,
     joinedAt: null,
-    latestCheckIn: null,
-    loadByDate: {},
-    activeInjuryCount: 0,
-    lastSessionDate: null,
     ...fields,
-  };
+  });
 }
 
 export const NEW_ATHLETE = {

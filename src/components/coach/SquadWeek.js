@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getMonday, listMondays } from '../../../functions/domain/dates';
+import { sortSquadRows } from '../../domain/squad';
+import { listUpcomingEvents, listWeekInjuries, listWeekResults } from '../../domain/squadWeek';
+import { useToday } from '../../state/ClockContext';
+import { SPACING } from '../../theme/metrics';
+import { formatWeek } from '../../utils/dateText';
+import { abbreviateNames } from '../../utils/squadText';
+import Caption from '../Caption';
+import Overline from '../Overline';
+import List from '../screen/List';
+import WeekPager from '../stats/WeekPager';
+import { NewInjuryRow, ResultRow, UpcomingEventRow } from './WeekEventRows';
+import { WeekGridFooter, WeekGridHeader, WeekGridRow } from './WeekGrid';
+
+function SectionHeading({ title, emptyText, isEmpty, isIncomplete }) {
+  return (
+    <View style={styles.heading}>
+      <Overline role="heading">{title}</Overline>
+      {isIncomplete && <Caption>Athletes whose figures are updating aren’t included yet.</Caption>}
+      {isEmpty && !isIncomplete && <Caption>{emptyText}</Caption>}
+    </View>
+  );
+}
+
+function renderElement(element) {
+  return element;
+}
+
+/** The dashboard's Week. `rows` are results of buildSquadRow, and `children` scroll above them. */
+function SquadWeek({ rows, children }) {
+  const today = useToday();
+  const [isCurrentWeek, setIsCurrentWeek] = useState(true);
+  const [previousMonday, currentMonday] = listMondays(getMonday(today), 2);
+  const monday = isCurrentWeek ? currentMonday : previousMonday;
+  const sortedRows = sortSquadRows(rows, { column: 'name' });
+  const shortNames = abbreviateNames(sortedRows.map(({ displayName }) => displayName));
+  const isIncomplete = rows.some((row) => row.isOutdated);
+  const results = listWeekResults(sortedRows, monday);
+  const injuries = listWeekInjuries(sortedRows, monday);
+  const upcomingEvents = listUpcomingEvents(sortedRows, today);
+
+  // The list mounts only the elements near the viewport.
+  const elements = [
+    <WeekGridHeader key="gridHeader" />,
+    ...sortedRows.map((row, index) => (
+      <WeekGridRow
+        key={`athlete-${row.id}`}
+        row={row}
+        shortName={shortNames[index]}
+        monday={monday}
+      />
+    )),
+    <WeekGridFooter key="gridFooter" isWeekInProgress={isCurrentWeek} />,
+    <SectionHeading
+      key="weekHeading"
+      title={formatWeek(monday, today)}
+      emptyText="No results or new injuries."
+      isEmpty={results.length + injuries.length === 0}
+      isIncomplete={isIncomplete}
+    />,
+    ...results.map((result) => <ResultRow key={`result-${result.id}`} result={result} />),
+    ...injuries.map((injury) => <NewInjuryRow key={`injury-${injury.id}`} injury={injury} />),
+    <SectionHeading
+      key="upcomingHeading"
+      title="Coming up"
+      emptyText="Competitions appear here once athletes add them."
+      isEmpty={upcomingEvents.length === 0}
+      isIncomplete={isIncomplete}
+    />,
+    ...upcomingEvents.map((event) => (
+      <UpcomingEventRow key={event.key} event={event} today={today} />
+    )),
+  ];
+  const header = (
+    <>
+      {children}
+      <WeekPager
+        monday={monday}
+        today={today}
+        hasPrevious={isCurrentWeek}
+        onChange={(nextMonday) => setIsCurrentWeek(nextMonday === currentMonday)}
+      />
+    </>
+  );
+
+  return (
+    <List
+      items={elements}
+      header={header}
+      renderItem={renderElement}
+      initialRowCount={10}
+      Separator={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs, paddingTop: SPACING.lg },
+});
+
+export default SquadWeek;
