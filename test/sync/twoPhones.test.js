@@ -94,6 +94,18 @@ test('a change that arrives while the form is open is not overwritten', async ()
   expect(getConflict()).toMatchObject({ local: { placing: '3' }, remote: { placing: '1' } });
 });
 
+test('a draft that is older than an unsynced edit does not overwrite a change either', async () => {
+  const [viewedRecord] = phoneB.state.competitions;
+  await phoneA.saveAndSettle('competitions', { id, placing: '1' });
+  await phoneB.waitForState((state) => state.competitions[0].placing === '1');
+  phoneB.goOffline();
+  await phoneB.store.saveRecord('competitions', { id, wins: 4 });
+  await phoneB.store.saveRecord('competitions', { id, placing: '3' }, viewedRecord);
+  await phoneB.reconnect();
+
+  expect(getConflict()).toMatchObject({ local: { placing: '3' }, remote: { placing: '1' } });
+});
+
 describe('bronze on a phone that is killed during its upload, then gold on the other', () => {
   beforeEach(async () => {
     phoneB.proxy.suspendTraffic();
@@ -146,6 +158,12 @@ describe('an offline delete of a record that the other phone then edits', () => 
   test('is a conflict, and the server keeps the record', async () => {
     expect(getConflict()).toMatchObject({ local: null, remote: await readCompetition() });
     expect(await readCompetition()).toMatchObject({ placing: '1' });
+  });
+
+  test('ends when the record is edited instead', async () => {
+    await phoneB.waitForState((state) => state.competitions[0].placing === '1');
+    await phoneB.saveAndSettle('competitions', { id, placing: '2' });
+    expect(await readCompetition()).toMatchObject({ placing: '2' });
   });
 
   test('deletes the record once chosen', async () => {

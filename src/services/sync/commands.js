@@ -4,7 +4,7 @@ import { applyRecordDefaults, findRecordType } from '../../../functions/domain/r
 import { listChangedUnits, pickUnits } from '../../domain/recordMerge';
 import { isStorableRecord, USERS } from './collections';
 import { toContent } from './documents';
-import { getLocalVersion } from './outboxItem';
+import { getLocalVersion, rebaseOnViewedVersion } from './outboxItem';
 import { pickChangedSettings } from './settings';
 import { getOutboxName } from './storage/storageKeys';
 
@@ -17,7 +17,9 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
   /** Returns the item that the next revision of a record or a setting is added to. */
   function getOpenItem(collection, id, base) {
     const item = outbox.findItem(collection, id);
-    if (item && !item.receipt) return item;
+    // After a failed delete the server's version is in view, so the next change starts from it.
+    const isFailedDelete = item?.failure && item.revisions.at(-1).changes === null;
+    if (item && !item.receipt && !isFailedDelete) return item;
     const key = item?.key ?? getOutboxName(collection, id, createId());
     return { key, collection, id, base, revisions: [] };
   }
@@ -39,8 +41,9 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
 
     const changes = pickUnits(version, units);
     const item = getOpenItem(collection, id, viewed);
-    const isCreation = getLocalVersion(item) === null;
-    return [addRevision(item, isCreation ? { ...viewed, id, athleteId, ...changes } : changes)];
+    if (!getLocalVersion(item))
+      return [addRevision(item, { ...viewed, id, athleteId, ...changes })];
+    return [addRevision(rebaseOnViewedVersion(item, viewed, units), changes)];
   }
 
   function planDelete(collection, id, viewedRecord) {

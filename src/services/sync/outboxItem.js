@@ -7,7 +7,7 @@
 // - receipt: { minWriteTime, profileTime }, in memory only, once the server has every revision.
 //   `profileTime` is the `updatedAt` of the last profile that cannot include the item
 import { applyRecordDefaults, findRecordType } from '../../../functions/domain/records/recordTypes';
-import { deriveFields } from '../../domain/recordMerge';
+import { deriveFields, pickUnits } from '../../domain/recordMerge';
 
 /** Returns the base of a record's `item`, followed by its version after each revision. */
 export function listVersions({ collection, base, revisions }) {
@@ -21,6 +21,17 @@ export function listVersions({ collection, base, revisions }) {
 /** Returns the record of `item` as this phone has it, or null if it is deleted. */
 export function getLocalVersion(item) {
   return listVersions(item).at(-1);
+}
+
+/**
+ * A restored draft can be older than the base of `item`. For each of `units` that no revision has
+ * changed yet, this puts the value of `viewedVersion` in the base.
+ */
+export function rebaseOnViewedVersion(item, viewedVersion, units) {
+  if (!item.base || !viewedVersion) return item;
+  const revisedFields = item.revisions.flatMap(({ changes }) => Object.keys(changes ?? {}));
+  const newUnits = units.filter(({ fields }) => !revisedFields.includes(fields[0]));
+  return { ...item, base: { ...item.base, ...pickUnits(viewedVersion, newUnits) } };
 }
 
 export function getSyncState({ failure, receipt }) {

@@ -40,6 +40,14 @@ function trackChange({ phone, history }, collection, { viewedRecord, record }) {
   const [viewedValues, values] = [viewedRecord, record].map((version) =>
     readTrackedValues(collection, version),
   );
+  // A change to a record that shows again after its delete failed takes the place of that delete.
+  if (viewedRecord?.syncState === 'failed') {
+    history.withdrawChanges(
+      phone,
+      { collection, id: viewedRecord.id },
+      { localValues: null, keptValues: viewedValues },
+    );
+  }
   history.addChange(
     phone,
     { collection, id: (record ?? viewedRecord).id },
