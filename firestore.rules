@@ -87,7 +87,7 @@ service cloud.firestore {
 
     // Record ids become part of tombstone and journey event ids, which have a size limit.
     function isRecordId(value) {
-      return value.matches('[A-Za-z0-9_-]{1,160}');
+      return value.matches('[A-Za-z0-9_-][A-Za-z0-9_.-]{0,159}');
     }
 
     function parseDate(date) {
@@ -112,8 +112,8 @@ service cloud.firestore {
 
     // An athlete's records
 
-    function getTombstonePath(collection, recordId) {
-      return getPath('deletions', request.auth.uid + '_' + collection + '_' + recordId);
+    function getTombstonePath(athleteId, collection, recordId) {
+      return getPath('deletions', athleteId + '_' + collection + '_' + recordId);
     }
 
     function canReadRecord() {
@@ -132,15 +132,20 @@ service cloud.firestore {
 
     // A stale offline edit must fail instead of recreating a record that another phone deleted.
     function isWritableId(collection, recordId) {
-      return resource != null
-        || (isRecordId(recordId) && !exists(getTombstonePath(collection, recordId)));
+      let tombstonePath = getTombstonePath(request.resource.data.athleteId, collection, recordId);
+      return resource != null || (isRecordId(recordId) && !exists(tombstonePath));
+    }
+
+    function writesTombstone(athleteId, collection, recordId) {
+      return getAfter(getTombstonePath(athleteId, collection, recordId)).data.updatedAt
+        == request.time;
     }
 
     // The record may be absent: it never reached the server, or another phone deleted it.
     function canDeleteRecord(collection, recordId) {
       return request.auth != null
         && (resource == null || isCaller(resource.data.athleteId))
-        && getAfter(getTombstonePath(collection, recordId)).data.updatedAt == request.time;
+        && writesTombstone(request.auth.uid, collection, recordId);
     }
 
     // Check-in ids are predictable, so no result may depend on whether another athlete's exists.
@@ -344,9 +349,9 @@ service cloud.firestore {
     }
 
     match /deletions/{tombstoneId} {
-      function isValidTombstone(tombstone) {
+      function isValidTombstone(tombstone, collections) {
         return hasFields(['athleteId', 'collection', 'recordId'], [])
-          && tombstone.collection in ['sessions', 'injuries', 'competitions', 'checkIns']
+          && tombstone.collection in collections
           && isRecordId(tombstone.recordId)
           && (tombstone.collection != 'checkIns' || isOwnCheckInId(tombstone.recordId))
           && tombstoneId == [tombstone.athleteId, tombstone.collection, tombstone.recordId].join('_')
@@ -355,7 +360,15 @@ service cloud.firestore {
 
       allow get: if isMissing() && tombstoneId[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
       allow read: if isCaller(resource.data.athleteId);
-      allow create, update: if canSaveRecord() && isValidTombstone(request.resource.data);
+      allow create, update: if canSaveRecord()
+        && isValidTombstone(request.resource.data, ['sessions', 'injuries', 'competitions', 'checkIns']);
+
+      // A coach reads and writes the tombstone of a withdrawn note.
+      allow get: if tombstoneId.matches('.+_coachNotes_.+')
+        && isCoachOf(tombstoneId.split('_coachNotes_')[0]);
+      allow create, update: if isValidTombstone(request.resource.data, ['coachNotes'])
+        && isCoachOf(request.resource.data.athleteId)
+        && hasRole('isCoach');
     }
 
     // A coach's records
@@ -370,19 +383,27 @@ service cloud.firestore {
           && hasRole('isCoach')
           && hasFields([
             'sessionId', 'athleteId', 'coachId', 'coachName', 'body', 'createdAt'
-          ], [])
-          && isRecordId(noteId)
+          ], ['writtenAt'])
+          && isWritableId('coachNotes', noteId)
           && isRecordId(note.sessionId)
           && get(getPath('sessions', note.sessionId)).data.athleteId == note.athleteId
-          && (isUnchanged('coachName') || isSingleLine(note.coachName, 60))
           && isRequiredText(note.body, 1000)
-          && isPastInstant(note.createdAt);
+          && (isUnchanged('body') ? isUnchanged('writtenAt') : note.writtenAt == request.time);
+      }
+
+      function hasServerNameAndTime(note) {
+        return note.coachName == get(getPath('users', note.coachId)).data.displayName
+          && note.createdAt == request.time;
       }
 
       allow get: if isMissing();
       allow read: if isCaller(resource.data.athleteId) || isCurrentAuthor(resource.data);
-      allow create: if canSaveNote(request.resource.data);
-      allow update: if canSaveNote(request.resource.data) && changesOnly(['body']);
+      allow create: if canSaveNote(request.resource.data)
+        && hasServerNameAndTime(request.resource.data);
+      allow update: if canSaveNote(request.resource.data) && changesOnly(['body', 'writtenAt']);
+      allow delete: if isMissing()
+        || (isCurrentAuthor(resource.data)
+          && writesTombstone(resource.data.athleteId, 'coachNotes', noteId));
     }
 
     // Accounts
@@ -395,6 +416,14 @@ service cloud.firestore {
           && value.values().hasOnly([null, 1, 2, 3, 4, 5, 6, 7]);
       }
 
+      // Each key is a time of 13 digits, an underscore and a record id.
+      function areReadNoteKeys(value) {
+        return value is list
+          && value.size() <= 200
+          && value.join('').size() <= 200 * 174
+          && value.join('').matches('[A-Za-z0-9_.-]*');
+      }
+
       // Only changed settings are checked, so a value of a later release blocks no other setting.
       function hasValidSettings(user) {
         return (isUnchanged('displayName') || isSingleLine(user.displayName, 60))
@@ -405,7 +434,9 @@ service cloud.firestore {
           && (isUnchanged('sports')
             || (isDistinctList(user.sports, listSports()) && user.sports.size() > 0))
           && (isUnchanged('units') || user.units in ['metric', 'imperial'])
-          && (isUnchanged('grade') || user.grade == '' || isSingleLine(user.grade, 30));
+          && (isUnchanged('grade') || user.grade == '' || isSingleLine(user.grade, 30))
+          && (isUnchanged('readNoteKeys') || areReadNoteKeys(user.readNoteKeys))
+          && (isUnchanged('dismissedRemovalId') || isRecordId(user.dismissedRemovalId));
       }
 
       allow get: if isCaller(uid);
@@ -413,7 +444,7 @@ service cloud.firestore {
         && !isDeleting(resource.data)
         && changesOnly([
           'displayName', 'theme', 'timeZone', 'utcOffsetMin', 'focusTargets', 'sports', 'units',
-          'grade'
+          'grade', 'readNoteKeys', 'dismissedRemovalId'
         ])
         && hasValidSettings(request.resource.data);
     }

@@ -8,6 +8,7 @@ import { addRole as addUserRole } from './accounts/addRole.js';
 import { createAccountForAuthUser } from './accounts/createAccount.js';
 import { deleteAccount as deleteUserAccount } from './accounts/deleteAccount.js';
 import { handleUserUpdate } from './accounts/handleUserUpdate.js';
+import { removeCoachRole as removeUserCoachRole } from './accounts/removeCoachRole.js';
 import { updateEmailStatus as updateUserEmailStatus } from './accounts/updateEmailStatus.js';
 import { defineCallable } from './callables/defineCallable.js';
 import { SCHEMAS } from './callables/schemas.js';
@@ -38,6 +39,9 @@ export const updateEmailStatus = defineCallable(SCHEMAS.updateEmailStatus, (uid,
 export const addRole = defineCallable(SCHEMAS.addRole, (uid, { role, startingBelt }) =>
   addUserRole(db, { uid, role, startingBelt }),
 );
+export const removeCoachRole = defineCallable(SCHEMAS.removeCoachRole, (uid) =>
+  removeUserCoachRole(db, uid),
+);
 export const setStartingBelt = defineCallable(SCHEMAS.setStartingBelt, (uid, { startingBelt }) =>
   setAthleteStartingBelt(db, { athleteId: uid, startingBelt }),
 );
@@ -50,14 +54,17 @@ export const deleteAccount = defineCallable(
   { timeoutSeconds: LONG_TIMEOUT_SECONDS },
 );
 
-export const createTeam = defineCallable(SCHEMAS.createTeam, (uid, { name }) =>
-  teams.createTeam(db, { coachId: uid, name }),
+export const createTeam = defineCallable(SCHEMAS.createTeam, (uid, { name, requestId }) =>
+  teams.createTeam(db, { coachId: uid, name, requestId }),
 );
 export const renameTeam = defineCallable(SCHEMAS.renameTeam, (uid, { teamId, name }) =>
   teams.renameTeam(db, { coachId: uid, teamId, name }),
 );
 export const regenerateTeamCode = defineCallable(SCHEMAS.regenerateTeamCode, (uid, { teamId }) =>
   teams.regenerateTeamCode(db, { coachId: uid, teamId }),
+);
+export const deleteTeam = defineCallable(SCHEMAS.deleteTeam, (uid, { teamId }) =>
+  teams.deleteTeam(db, { coachId: uid, teamId }),
 );
 export const joinTeam = defineCallable(SCHEMAS.joinTeam, (uid, { code }) =>
   membership.joinTeam(db, { athleteId: uid, code }),

@@ -24,6 +24,7 @@ async function seedCoachNotes(db, { coach, athlete }) {
       session,
       body,
       createdAt: getEndInstant(session) + NOTE_DELAY_MS,
+      isUnread: index === 0,
     });
   }
 }

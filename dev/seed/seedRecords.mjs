@@ -53,7 +53,10 @@ export async function seedRecords(db, athleteId, fieldsByCollection) {
 }
 
 /** Writes the note of `coach` on `session`. Both come from seedAccount. */
-export async function seedCoachNote(db, { coach, session, body, createdAt = Date.now() }) {
+export async function seedCoachNote(
+  db,
+  { coach, session, body, createdAt = Date.now(), isUnread },
+) {
   const note = {
     id: `${session.id}-note-${coach.uid}`,
     sessionId: session.id,
@@ -62,6 +65,7 @@ export async function seedCoachNote(db, { coach, session, body, createdAt = Date
     coachName: coach.displayName,
     body,
     createdAt,
+    ...(isUnread && { writtenAt: createdAt }),
   };
   await writeRecords(db, 'coachNotes', [note]);
 }

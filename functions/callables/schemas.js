@@ -16,7 +16,7 @@ function createTextSchema(parseText) {
 }
 
 // An id becomes part of a document path, so it must not contain a slash.
-const documentId = v.pipe(v.string(), v.regex(/^(?!__)[\w-]{1,128}$/));
+const documentId = v.pipe(v.string(), v.regex(/^(?!__|\.)[\w.-]{1,128}$/));
 const belt = v.picklist(BELTS);
 const teamName = createTextSchema(parseTeamName);
 
@@ -36,12 +36,14 @@ export const SCHEMAS = {
     role: v.picklist(['athlete', 'coach']),
     startingBelt: v.nullable(belt),
   }),
+  removeCoachRole: v.strictObject({}),
   setStartingBelt: v.strictObject({ startingBelt: belt }),
   updateEmailStatus: v.strictObject({}),
   deleteAccount: v.strictObject({}),
-  createTeam: v.strictObject({ name: teamName }),
+  createTeam: v.strictObject({ name: teamName, requestId: v.optional(documentId) }),
   renameTeam: v.strictObject({ teamId: documentId, name: teamName }),
   regenerateTeamCode: v.strictObject({ teamId: documentId }),
+  deleteTeam: v.strictObject({ teamId: documentId }),
   joinTeam: v.strictObject({ code: createTextSchema(parseTeamCode) }),
   leaveTeam: v.strictObject({}),
   removeMember: v.strictObject({ athleteId: documentId }),

@@ -8,6 +8,8 @@ import { convertFromKm, convertToKm, DISTANCE_UNITS, findUnit } from './units.js
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 const DISTANCE_PATTERN = /^([-−]?[\d.,]+)\s*([a-z]*)$/i;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
+// Matches the last code of a pasted invitation, whose team name can hold any text.
+const INVITATION_PATTERN = /^[\s\S]*team\s+code\s+([a-z\d]+)/i;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 /** Converts full-width characters and non-Latin digits to ASCII, and trims. */
@@ -89,7 +91,8 @@ export function parseRoundCount(text) {
 }
 
 export function parseTeamCode(text) {
-  const value = normalizeInput(text)
+  const input = normalizeInput(text);
+  const value = (input.match(INVITATION_PATTERN)?.[1] ?? input)
     .toUpperCase()
     .replace(/[\s\u2010-\u2015\u2212-]/g, '')
     .replace(/0/g, 'O')

@@ -10,6 +10,8 @@ const CODES_BY_REASON = {
   'not-team-coach': 'permission-denied',
   'not-a-member': 'permission-denied',
   'already-member': 'failed-precondition',
+  'has-teams': 'failed-precondition',
+  'team-name-taken': 'already-exists',
   'code-not-found': 'not-found',
   'too-many-teams': 'resource-exhausted',
   'too-many-attempts': 'resource-exhausted',

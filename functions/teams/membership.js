@@ -1,5 +1,6 @@
 // firestore.rules grants a coach access by the profile's `coachId`, so one write here grants or
 // revokes all of it.
+import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readActiveUser, requireAthleteProfile, requireCoach } from '../shared/guards.js';
 import { MS_PER_MINUTE } from '../domain/dates.js';
@@ -17,6 +18,16 @@ export const NO_TEAM = {
   coachName: null,
   joinedAt: null,
 };
+
+/**
+ * Ends the membership of the `profile` snapshot on its coach's behalf, and stores the `removal` that
+ * the athlete's Home reports. `reason` is 'removed', 'team-deleted' or 'coach-deleted'.
+ */
+export function detachMember(transaction, profile, reason) {
+  const { teamName, coachId } = normalizeNames('athleteProfiles', profile.data());
+  const removal = coachId === profile.id ? null : { id: randomUUID(), reason, teamName };
+  transaction.update(profile.ref, addUpdatedAt({ ...NO_TEAM, removal }));
+}
 
 /** Returns the profile's team fields for `code`, or null if no active team has it. */
 async function readTeamByCode(db, transaction, code) {
@@ -54,7 +65,7 @@ export async function joinTeam(db, { athleteId, code, now = Date.now() }) {
       transaction.set(attemptsRef, { failureInstants: [...failureInstants, now] });
     } else if (profile.get('teamId') === null) {
       const joinedAt = FieldValue.serverTimestamp();
-      transaction.update(profile.ref, addUpdatedAt({ ...team, joinedAt }));
+      transaction.update(profile.ref, addUpdatedAt({ ...team, joinedAt, removal: null }));
     } else if (profile.get('teamId') !== team.teamId) {
       throw createCallableError('already-member', `Athlete ${athleteId} is in another team.`);
     }
@@ -63,14 +74,15 @@ export async function joinTeam(db, { athleteId, code, now = Date.now() }) {
 
   // Thrown after the commit, because an error inside the transaction rolls back the failure count.
   if (!joinedTeam) throw createCallableError('code-not-found', 'Code not found');
-  return { teamId: joinedTeam.teamId, teamName: joinedTeam.teamName };
+  const { teamId, teamName, coachName } = joinedTeam;
+  return { teamId, teamName, coachName };
 }
 
 /** Idempotent: an athlete without a team stays without one. */
 export function leaveTeam(db, { athleteId }) {
   return db.runTransaction(async (transaction) => {
     const profile = await requireAthleteProfile(db, transaction, athleteId);
-    transaction.update(profile.ref, addUpdatedAt(NO_TEAM));
+    transaction.update(profile.ref, addUpdatedAt({ ...NO_TEAM, removal: null }));
   });
 }
 
@@ -86,6 +98,6 @@ export function removeMember(db, { coachId, athleteId }) {
         `Athlete ${athleteId} is not in a team of coach ${coachId}.`,
       );
     }
-    transaction.update(profile.ref, addUpdatedAt(NO_TEAM));
+    detachMember(transaction, profile, 'removed');
   });
 }

@@ -87,11 +87,21 @@ function mergeEdits(recordType, { base, local, remote }) {
   return { merged, conflictUnits, hasConflict: conflictUnits.length > 0 };
 }
 
+/** Returns `version` with the values that the server set in `remote`. */
+function adoptServerFields({ fields }, version, remote) {
+  if (!version || !remote) return version;
+  const serverFields = Object.keys(fields).filter((field) => fields[field].isServerSet);
+  return { ...version, ...pickUnits(remote, [{ fields: serverFields }]) };
+}
+
 /**
  * Returns { merged, hasConflict, conflictUnits }. In a conflict, `merged` has the local value of
  * each of `conflictUnits`. These are empty if one side deleted what the other edited.
  */
-export function mergeVersions(recordType, { base, local, remote }) {
+export function mergeVersions(recordType, versions) {
+  const { remote } = versions;
+  const base = adoptServerFields(recordType, versions.base, remote);
+  const local = adoptServerFields(recordType, versions.local, remote);
   const acceptVersion = (merged) => ({ merged, conflictUnits: [], hasConflict: false });
   if (isDeepEqual(local, base) || isDeepEqual(local, remote)) return acceptVersion(remote);
   if (isDeepEqual(remote, base)) return acceptVersion(local);

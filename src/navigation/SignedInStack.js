@@ -9,6 +9,7 @@ import CheckInScreen from '../screens/records/CheckInScreen';
 import CheckInsScreen from '../screens/records/CheckInsScreen';
 import CompetitionFormScreen from '../screens/records/CompetitionFormScreen';
 import CompetitionsScreen from '../screens/records/CompetitionsScreen';
+import EditNoteScreen from '../screens/coach/EditNoteScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
 import FocusBalanceScreen from '../screens/progress/FocusBalanceScreen';
 import FocusScreen from '../screens/progress/FocusScreen';
@@ -54,6 +55,7 @@ const SCREENS = {
   CompetitionForm: CompetitionFormScreen,
   Competitions: CompetitionsScreen,
   Conflict: ConflictScreen,
+  EditNote: EditNoteScreen,
   EditProfile: EditProfileScreen,
   Focus: FocusScreen,
   FocusBalance: FocusBalanceScreen,

@@ -29,6 +29,13 @@ export function describeNewOverlap({ sessions }, { collection, before, after }) 
   return `This overlaps another session: ${describeSessionSlot(other)}.`;
 }
 
+/** Returns '' unless deleting `before` also deletes coach notes. */
+export function describeLostNotes({ coachNotes }, { collection, before }) {
+  const noteCount = coachNotes.filter(({ sessionId }) => sessionId === before.id).length;
+  if (collection !== 'sessions' || noteCount === 0) return '';
+  return `This also deletes its ${noteCount === 1 ? 'coach note' : `${noteCount} coach notes`}.`;
+}
+
 export function joinSentences(sentences) {
   return sentences.filter(Boolean).join(' ');
 }

@@ -57,6 +57,7 @@ const UNIT_TEXTS = {
   wins: { label: 'Bouts won' },
   losses: { label: 'Bouts lost' },
   placing: { format: ({ placing }) => MEDAL_LABELS[placing] ?? PLACING_LABELS[placing] },
+  body: { label: 'Note' },
   scores: { format: formatScores },
   weightKg: {
     label: 'Body weight',

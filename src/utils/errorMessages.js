@@ -20,7 +20,9 @@ const MESSAGES = {
   'already-member': 'Leave your current team before you join another.',
   'no-account': PARTLY_DELETED_MESSAGE,
   'not-a-member': 'No longer a member',
-  'too-many-teams': `You can coach up to ${MAX_TEAMS_PER_COACH} teams. Rename and reuse one that you have.`,
+  'too-many-teams': `You can coach up to ${MAX_TEAMS_PER_COACH} teams. Delete one that you no longer need.`,
+  'team-name-taken': 'You already have a team with this name',
+  'has-teams': 'Delete your teams before you stop coaching.',
   'no-reply':
     'Matside’s answer didn’t arrive, so this may have gone through. It’s safe to try again.',
   'wrong-recipient': 'This link was sent to another address.',

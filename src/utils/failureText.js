@@ -1,5 +1,4 @@
 // Each `item` is a failed entry of the record store's `outboxItems`.
-import { toLocalDate } from '../../functions/domain/dates';
 import { formatCount } from '../../functions/domain/formatting';
 import { formatDate } from './dateText';
 import { PARTLY_DELETED_MESSAGE } from './errorMessages';
@@ -11,10 +10,7 @@ const DAY_PATTERN = 'EEEE d MMMM yyyy';
 function formatRefusedDate({ record, failure: { field } }) {
   if (field === 'start')
     return `${formatDate(record.localDate, DAY_PATTERN)} at ${formatStartTime(record)}`;
-  return formatDate(
-    field === 'createdAt' ? toLocalDate(record.createdAt) : record[field],
-    DAY_PATTERN,
-  );
+  return formatDate(record[field], DAY_PATTERN);
 }
 
 function describeConflict({ operation, failure }) {
@@ -54,7 +50,8 @@ export function describeDiscard({ collection, operation, base, cachedRecord }) {
     };
   }
   if (operation === 'delete') {
-    return { title: 'Discard this deletion?', message: `The ${name} stays in your log.` };
+    const location = collection === 'coachNotes' ? 'the athlete’s log' : 'your log';
+    return { title: 'Discard this deletion?', message: `The ${name} stays in ${location}.` };
   }
   if (base || cachedRecord) {
     const message = `Only this edit is lost. The ${name} stays as your account has it.`;

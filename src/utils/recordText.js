@@ -14,6 +14,8 @@ const SETTING_LABELS = {
   sports: 'Sports',
   units: 'Units',
   grade: 'Grade',
+  readNoteKeys: 'Coach notes you have read',
+  dismissedRemovalId: 'Team notice you closed',
 };
 
 const TITLES = {

@@ -111,7 +111,7 @@ test('6. Coach note', async ({ createAccount, openPhone }) => {
   await findInput(coachPhone.page, 'Note').fill('Keep your elbow in.');
   await tapControls(coachPhone.page, 'Add note');
 
-  await tapControls(athletePhone.page, 'Log', /Coach note/);
+  await tapControls(athletePhone.page, 'Log', /New coach note/);
 
   await expect(findText(athletePhone.page, 'Keep your elbow in.')).toBeVisible();
   await expect(athletePhone.page.getByRole('textbox')).toHaveCount(0);

@@ -261,7 +261,7 @@ test.describe('with every reply lost', () => {
 
     await joinTeam(phone.page, team.code);
 
-    await expect(findText(phone.page, 'You joined Harbour Judo')).toBeVisible();
+    await expect(findText(phone.page, /^You joined Harbour Judo/)).toBeVisible();
     await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 

@@ -142,7 +142,7 @@ test('an empty squad shows a code that can be copied', async ({ openPhone }) => 
 test('a code is accepted in lower case with a dash', async ({ createAccount, openPhone }) => {
   const { page } = await openPhone(await createAccount());
   await joinTeam(page, ` ${coach.team.code.toLowerCase().replace(/^.../, '$&-')} `);
-  await expect(findText(page, 'You joined Harbour Judo')).toBeVisible();
+  await expect(findText(page, /^You joined Harbour Judo/)).toBeVisible();
 });
 
 test('a coach who adds the athlete role gets a toggle that is remembered', async ({

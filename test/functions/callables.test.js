@@ -15,12 +15,14 @@ import {
 const WELL_FORMED_ARGUMENTS = {
   setUpAccount: ACCOUNT_SETTINGS,
   addRole: { role: 'coach', startingBelt: null },
+  removeCoachRole: {},
   setStartingBelt: { startingBelt: 'green' },
   updateEmailStatus: {},
   deleteAccount: {},
   createTeam: { name: 'Juniors' },
   renameTeam: { teamId: 'team', name: 'Juniors' },
   regenerateTeamCode: { teamId: 'team' },
+  deleteTeam: { teamId: 'team' },
   joinTeam: { code: 'ABC234' },
   leaveTeam: {},
   removeMember: { athleteId: 'athlete' },
@@ -94,6 +96,7 @@ describe('guards', () => {
     ['joinTeam', 'code', 'ABC23'],
     ['joinTeam', 'code', 234567],
     ['removeMember', 'athleteId', ''],
+    ['removeMember', 'athleteId', '..'],
     ['removeMember', 'athleteId', '__reserved__'],
   ])('%s refuses %s = %j and names the argument', async (name, field, value) => {
     await expect(callAs('coach', name, { [field]: value })).rejects.toMatchObject({
@@ -109,6 +112,8 @@ describe('guards', () => {
     ['setStartingBelt', 'coach', 'not-an-athlete'],
     ['joinTeam', 'coach', 'not-an-athlete'],
     ['leaveTeam', 'coach', 'not-an-athlete'],
+    ['removeCoachRole', 'coach', 'not-an-athlete'],
+    ['deleteTeam', 'athlete', 'not-a-coach'],
     ['createTeam', 'athlete', 'not-a-coach'],
     ['renameTeam', 'athlete', 'not-a-coach'],
     ['regenerateTeamCode', 'athlete', 'not-a-coach'],
@@ -117,7 +122,7 @@ describe('guards', () => {
     await expect(callAs(callerName, name)).rejects.toMatchObject({ details: { reason } });
   });
 
-  test.each(['renameTeam', 'regenerateTeamCode'])(
+  test.each(['renameTeam', 'regenerateTeamCode', 'deleteTeam'])(
     "%s refuses another team's coach",
     async (name) => {
       const { teamId } = await seedTeam(db);
@@ -168,7 +173,13 @@ describe('teams', () => {
     const { teamId, code } = await coach.callFunction('createTeam', { name: 'Juniors' });
     const typedCode = `${code.slice(0, 3)}-${code.slice(3)}`.toLowerCase();
     const result = await athlete.callFunction('joinTeam', { code: typedCode });
-    expect(result).toEqual({ teamId, teamName: 'Juniors' });
+    expect(result).toEqual({ teamId, teamName: 'Juniors', coachName: 'Sensei' });
+  });
+
+  test('removeMember accepts a uid with a dot', async () => {
+    const athleteId = await seedMember(db, coach.team, { uid: `anna.${coach.uid}` });
+    await coach.callFunction('removeMember', { athleteId });
+    expect(await readProfile(db, athleteId)).toMatchObject({ teamId: null });
   });
 
   test('after regenerateTeamCode, the old code gets "Code not found"', async () => {

@@ -1,12 +1,18 @@
 import { randomInt } from 'node:crypto';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
+import { removeCoachRole } from '../../functions/accounts/removeCoachRole.js';
 import { TEAM_CODE_ALPHABET } from '../../functions/domain/constants.js';
 import { MS_PER_MINUTE } from '../../functions/domain/dates.js';
 import { MAX_TEAMS_PER_COACH } from '../../functions/domain/teams.js';
 import { joinTeam, leaveTeam, NO_TEAM, removeMember } from '../../functions/teams/membership.js';
-import { createTeam, regenerateTeamCode } from '../../functions/teams/teams.js';
+import {
+  createTeam,
+  deleteTeam,
+  regenerateTeamCode,
+  renameTeam,
+} from '../../functions/teams/teams.js';
 import { openProject } from './support/project.mjs';
-import { readProfile, seedMember, seedTeam, seedUser } from './support/seeding.mjs';
+import { readDocument, readProfile, seedMember, seedTeam, seedUser } from './support/seeding.mjs';
 
 jest.mock('node:crypto', () => {
   const crypto = jest.requireActual('node:crypto');
@@ -110,7 +116,7 @@ test('a repeated removal succeeds', async () => {
 });
 
 describe('a coach at the limit on teams', () => {
-  const addTeam = (name) => createTeam(db, { coachId: team.coachId, name });
+  const addTeam = (name) => createTeam(db, { coachId: team.coachId, name, requestId: 'request' });
 
   beforeEach(async () => {
     for (let count = 2; count <= MAX_TEAMS_PER_COACH; count += 1) await addTeam(`Team ${count}`);
@@ -121,7 +127,8 @@ describe('a coach at the limit on teams', () => {
   });
 
   test('can repeat the creation of an existing team', async () => {
-    expect(await addTeam('Seniors')).toEqual({ teamId: team.teamId, code: team.code });
+    const { teamId } = await addTeam('Team 2');
+    expect(await readDocument(db, `teams/${teamId}`)).toMatchObject({ name: 'Team 2' });
   });
 });
 
@@ -192,7 +199,99 @@ describe('races', () => {
 });
 
 test('a repeated createTeam returns the first team', async () => {
-  const request = { coachId: team.coachId, name: 'Juniors' };
+  const request = { coachId: team.coachId, name: 'Juniors', requestId: 'request' };
   const firstResult = await createTeam(db, request);
   expect(await createTeam(db, request)).toEqual(firstResult);
+});
+
+describe('team names', () => {
+  const NAME_TAKEN = { details: { reason: 'team-name-taken' } };
+
+  test.each(['Seniors', 'SENIORS'])('a second team named %s is refused', async (name) => {
+    await expect(createTeam(db, { ...team, name })).rejects.toMatchObject(NAME_TAKEN);
+  });
+
+  test("a rename to the name of the coach's other team is refused", async () => {
+    await createTeam(db, { ...team, name: 'Juniors' });
+    await expect(renameTeam(db, { ...team, name: 'juniors' })).rejects.toMatchObject(NAME_TAKEN);
+  });
+
+  test('a rename may change only the case', async () => {
+    await renameTeam(db, { ...team, name: 'SENIORS' });
+    expect(await readDocument(db, `teams/${team.teamId}`)).toMatchObject({ name: 'SENIORS' });
+  });
+});
+
+describe('deleteTeam', () => {
+  test('deletes the team and its code', async () => {
+    await deleteTeam(db, team);
+    expect(await readDocument(db, `teams/${team.teamId}`)).toBeNull();
+    expect(await attemptJoin()).toBe('code-not-found');
+  });
+
+  test("keeps the members of the coach's other team", async () => {
+    const otherTeam = await createTeam(db, { ...team, name: 'Juniors' });
+    const memberId = await seedMember(db, otherTeam);
+    await deleteTeam(db, team);
+    expect(await readProfile(db, memberId)).toMatchObject({ teamId: otherTeam.teamId });
+  });
+
+  test('can be repeated', async () => {
+    await deleteTeam(db, team);
+    await expect(deleteTeam(db, team)).resolves.toBeUndefined();
+  });
+});
+
+describe("a profile's removal", () => {
+  beforeEach(() => attemptJoin());
+
+  test.each([
+    ['removed', () => removeMember(db, { ...team, athleteId })],
+    ['team-deleted', () => deleteTeam(db, team)],
+    ['coach-deleted', () => deleteAccount(db, auth, team.coachId)],
+  ])('has the reason %s', async (reason, endMembership) => {
+    await endMembership();
+    expect(await readProfile(db, athleteId)).toMatchObject({
+      ...NO_TEAM,
+      removal: { id: expect.any(String), reason, teamName: 'Seniors' },
+    });
+  });
+
+  test('is null after leaving by choice, even if the coach then removes the athlete', async () => {
+    await leaveTeam(db, { athleteId });
+    await removeMember(db, { ...team, athleteId });
+    expect(await readProfile(db, athleteId)).toMatchObject({ removal: null });
+  });
+
+  test('is cleared by the next join', async () => {
+    await removeMember(db, { ...team, athleteId });
+    await attemptJoin();
+    expect(await readProfile(db, athleteId)).toMatchObject({ removal: null });
+  });
+
+  test('is null for a coach who deletes a team that they train in', async () => {
+    const ownTeam = await seedTeam(db, { isAthlete: true });
+    await joinTeam(db, { athleteId: ownTeam.coachId, code: ownTeam.code });
+    await deleteTeam(db, ownTeam);
+    expect(await readProfile(db, ownTeam.coachId)).toMatchObject({ ...NO_TEAM, removal: null });
+  });
+});
+
+describe('removeCoachRole', () => {
+  beforeEach(async () => {
+    team = await seedTeam(db, { isAthlete: true });
+  });
+
+  test('refuses a coach who has a team', async () => {
+    await expect(removeCoachRole(db, team.coachId)).rejects.toMatchObject({
+      details: { reason: 'has-teams' },
+    });
+  });
+
+  test('drops the role of a coach with no team, also when repeated', async () => {
+    await deleteTeam(db, team);
+    await removeCoachRole(db, team.coachId);
+    await removeCoachRole(db, team.coachId);
+    expect(await readDocument(db, `users/${team.coachId}`)).toMatchObject({ isCoach: false });
+  });
 });

@@ -7,6 +7,8 @@ import {
   getDocFromServer,
   getDocsFromServer,
   query,
+  serverTimestamp,
+  updateDoc,
   where,
 } from 'firebase/firestore';
 import { joinTeam, leaveTeam } from '../../functions/teams/membership.js';
@@ -19,7 +21,13 @@ import {
   DEFAULT_DATE,
 } from '../functions/support/documents.mjs';
 import { seedMember, seedTeam, seedUser } from '../functions/support/seeding.mjs';
-import { deleteRecord, isAllowed, saveDocument, setUpRulesProject } from './support/rulesProject';
+import {
+  deleteRecord,
+  isAllowed,
+  saveDocument,
+  SERVER_NOTE_TIMES,
+  setUpRulesProject,
+} from './support/rulesProject';
 
 const { adminDb, getClient, runAsServer } = setUpRulesProject();
 
@@ -58,8 +66,16 @@ const TARGETS = [
   {
     path: 'coachNotes/note',
     data: buildCoachNote({ sessionId: 'annotated', athleteId: 'owner', coachId: 'ownCoach' }),
+    creationFields: SERVER_NOTE_TIMES,
     filters: [BY_ATHLETE, BY_COACH],
-    allowed: { get: BOTH, list: BOTH, create: COACH, update: COACH },
+    hasTombstone: true,
+    allowed: { get: BOTH, list: BOTH, create: COACH, update: COACH, delete: COACH },
+  },
+  {
+    path: 'deletions/owner_coachNotes_withdrawn',
+    data: { athleteId: 'owner', collection: 'coachNotes', recordId: 'withdrawn' },
+    filters: [BY_ATHLETE],
+    allowed: { get: BOTH, list: OWNER, create: COACH, update: COACH },
   },
   { path: 'insights/owner_2025-06-02', ...DERIVED_RECORD },
   { path: 'journeyEvents/owner_promotion_yellow', ...DERIVED_RECORD },
@@ -87,7 +103,7 @@ function omitTimestamps({ createdAt, updatedAt, joinedAt, nextInsightAt, ...fiel
   return fields;
 }
 
-function sendRequest(client, operation, { path, data, filters, hasTombstone }) {
+function sendRequest(client, operation, { path, data, creationFields, filters, hasTombstone }) {
   const [collectionId, recordId] = path.split('/');
   switch (operation) {
     case 'get':
@@ -100,6 +116,8 @@ function sendRequest(client, operation, { path, data, filters, hasTombstone }) {
       return hasTombstone
         ? deleteRecord(client, { athleteId: 'owner', collection: collectionId, recordId })
         : deleteDoc(doc(client, path));
+    case 'create':
+      return saveDocument(client, path, { ...data, ...creationFields });
     default:
       return saveDocument(client, path, data);
   }
@@ -143,4 +161,19 @@ describe.each(TARGETS)('$path', (target) => {
     expect(allowedUids).toEqual(expectedUids);
     expect(await isAllowed(runAsServer(resetAndSend))).toBe(true);
   });
+});
+
+test.each([
+  ['users/owner', { readNoteKeys: ['1741543200000_note'] }, OWNER],
+  ['users/owner', { dismissedRemovalId: 'removal' }, OWNER],
+  ['users/ownCoach', { isCoach: false }, []],
+  ['athleteProfiles/owner', { removal: { id: 'forged', reason: 'removed' } }, []],
+  ['teams/team', { requestId: 'forged' }, []],
+])('a change of %s to %j is allowed only to %j', async (path, fields, expectedUids) => {
+  const allowedUids = [];
+  for (const uid of UIDS) {
+    const changes = { ...fields, updatedAt: serverTimestamp() };
+    if (await isAllowed(updateDoc(doc(getClient(uid), path), changes))) allowedUids.push(uid);
+  }
+  expect(allowedUids).toEqual(expectedUids);
 });

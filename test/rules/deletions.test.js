@@ -80,10 +80,13 @@ test('a tombstone does not reveal that another athlete has no check-in on a date
   expect(await canSaveTombstone('checkIns', getCheckInId('other', DEFAULT_DATE))).toBe(false);
 });
 
-test.each(['coachNotes', 'insights'])('only the server writes a tombstone for %s', async (name) => {
-  expect(await canSaveTombstone('sessions', 'absent')).toBe(true);
-  expect(await canSaveTombstone(name, 'absent')).toBe(false);
-});
+test.each(['coachNotes', 'insights'])(
+  'an athlete cannot write a tombstone for %s',
+  async (name) => {
+    expect(await canSaveTombstone('sessions', 'absent')).toBe(true);
+    expect(await canSaveTombstone(name, 'absent')).toBe(false);
+  },
+);
 
 test("a tombstone cannot take another athlete's tombstone id", async () => {
   expect(await canSaveTombstone('sessions', 'absent', `${athleteId}_sessions_absent`)).toBe(true);

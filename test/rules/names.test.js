@@ -18,11 +18,6 @@ function createCompetition(fields) {
   return saveDocument(getClient('owner'), path, BUILDERS.competitions('owner', fields));
 }
 
-function createCoachNote(fields) {
-  const path = `coachNotes/${createId('note')}`;
-  return saveDocument(getClient('coach'), path, buildCoachNote({ ...NOTE_FIELDS, ...fields }));
-}
-
 beforeAll(async () => {
   await seedMember(adminDb, await seedTeam(adminDb, { uid: 'coach' }), { uid: 'owner' });
   await adminDb.doc('sessions/annotated').set(BUILDERS.sessions('owner'));
@@ -33,7 +28,6 @@ test.each([
   ['grade', (fields) => updateDocument('owner', 'users/owner', fields)],
   ['name', createCompetition],
   ['weightClass', createCompetition],
-  ['coachName', createCoachNote],
 ])('%s must be one visible line', async (field, saveFields) => {
   const acceptedNames = [];
   for (const name of [...VISIBLE_NAMES, ...MULTILINE_NAMES, ...INVISIBLE_NAMES, '\u202eMei']) {
@@ -67,6 +61,7 @@ describe('a name that 1.0.0 stored with line breaks', () => {
   test('blocks no edit of a coach note', async () => {
     const path = 'coachNotes/stored';
     await adminDb.doc(path).set(buildCoachNote({ ...NOTE_FIELDS, coachName: name }));
-    expect(await isAllowed(updateDocument('coach', path, { body: 'Edited' }))).toBe(true);
+    const edit = { body: 'Edited', writtenAt: serverTimestamp() };
+    expect(await isAllowed(updateDocument('coach', path, edit))).toBe(true);
   });
 });

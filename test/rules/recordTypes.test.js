@@ -9,6 +9,7 @@ import {
 } from '../../functions/domain/constants.js';
 import { shiftDate } from '../../functions/domain/dates.js';
 import { hasBodySide } from '../../functions/domain/injuries.js';
+import { getNoteKey, MAX_READ_NOTE_KEYS } from '../../functions/domain/noteReads.js';
 import { parseDisplayName } from '../../functions/domain/parsing.js';
 import { COMPETITION } from '../../functions/domain/records/competition.js';
 import { INJURY } from '../../functions/domain/records/injury.js';
@@ -17,7 +18,13 @@ import { SETTING_FIELDS } from '../../functions/domain/records/settings.js';
 import { BUILDERS, buildCoachNote, DEFAULT_DATE } from '../functions/support/documents.mjs';
 import { seedMember, seedTeam } from '../functions/support/seeding.mjs';
 import { buildLimitCases } from './support/limitCases';
-import { isAllowed, readRules, saveDocument, setUpRulesProject } from './support/rulesProject';
+import {
+  isAllowed,
+  readRules,
+  saveDocument,
+  SERVER_NOTE_TIMES,
+  setUpRulesProject,
+} from './support/rulesProject';
 
 const { adminDb, getClient } = setUpRulesProject();
 
@@ -65,7 +72,8 @@ function buildDocument({ collection, writer }, fields) {
 /** Resolves to whether the validator and the rules each accept a new record with `fields`. */
 async function checkRecord(recordType, fields) {
   const path = `${recordType.collection}/${RECORD_ID}`;
-  const document = buildDocument(recordType, fields);
+  const serverTimes = recordType.writer === 'coach' ? SERVER_NOTE_TIMES : {};
+  const document = buildDocument(recordType, { ...serverTimes, ...fields });
   const { errors } = recordType.validateRecord(document, { now: Date.now(), today: DEFAULT_DATE });
   await adminDb.doc(path).delete();
   const rules = await isAllowed(saveDocument(getWriterClient(recordType), path, document));
@@ -204,6 +212,16 @@ describe('settings', () => {
       expect(await canSaveSettings({ focusTargets })).toBe(false);
     },
   );
+
+  const longestKey = getNoteKey({ id: 'a'.repeat(160), writtenAt: Date.parse(DEFAULT_DATE) });
+  test.each([
+    ['a full list of the longest keys', Array(MAX_READ_NOTE_KEYS).fill(longestKey), true],
+    ['one key too many', Array(MAX_READ_NOTE_KEYS + 1).fill('a'), false],
+    ['oversized keys', Array(MAX_READ_NOTE_KEYS).fill(`${longestKey}a`), false],
+    ['a map', [{ text: 'a' }], false],
+  ])('the rules check readNoteKeys with %s', async (_, readNoteKeys, isAccepted) => {
+    expect(await canSaveSettings({ readNoteKeys })).toBe(isAccepted);
+  });
 
   test('a stored theme of a later release blocks no other setting', async () => {
     await adminDb.doc('users/owner').update({ theme: 'laterTheme' });

@@ -6,19 +6,17 @@ export const COACH_NOTE = {
   collection: 'coachNotes',
   name: 'note',
   writer: 'coach',
-  isDeletionFinal: false,
+  isDeletionFinal: true,
   fields: {
     sessionId: {},
     coachId: {},
-    coachName: {},
+    coachName: { isServerSet: true },
     body: { length: LIMITS.coachNote },
-    createdAt: { isInstant: true },
+    createdAt: { isInstant: true, isServerSet: true },
+    // The time of the current `body`. Null in a note that release 1.0.0 stored.
+    writtenAt: { isInstant: true, isServerSet: true, default: null },
   },
   mergeGroups: {},
   sortFields: ['createdAt'],
-  validateRecord: ({ body, createdAt }, { now }) =>
-    combineResults({
-      body: parseCoachNote(body),
-      createdAt: createdAt > now ? { error: 'This time is in the future.' } : { value: createdAt },
-    }),
+  validateRecord: ({ body }) => combineResults({ body: parseCoachNote(body) }),
 };

@@ -4,6 +4,7 @@
 // - isSingleLine: text that is one line, and visible unless it is empty
 // - isInstant: epoch milliseconds in a record, and a Timestamp in Firestore
 // - derive(record): computes the value from other fields, so it never conflicts
+// - isServerSet: the upload replaces the phone's value with the server's, so it never conflicts
 // - isJoinable: text of which a conflict can keep both versions
 import { LIMITS } from '../constants.js';
 

@@ -11,7 +11,7 @@ import Button from '../Button';
 const DELETE_CONFIRMATION = {
   title: 'Delete your account?',
   message:
-    'This deletes your sign-in, sessions, check-ins, injuries, competitions, insights and coach notes, here and on the server. Teams you coach are deleted too, and their athletes keep their own logs. You can’t undo it.',
+    'This deletes your sign-in, sessions, check-ins, injuries, competitions, insights and coach notes, here and on the server. Teams you coach are deleted too: their athletes keep their own logs, and lose your notes. You can’t undo it.',
   confirmLabel: 'Delete everything',
 };
 

@@ -10,7 +10,7 @@ function MembershipRow({ profile }) {
   const navigation = useNavigation();
   const confirmation = {
     title: 'Leave this team?',
-    message: `${profile.coachName} stops seeing your log at once. You keep the notes on your sessions.`,
+    message: `${profile.coachName} stops seeing your log at once. Their notes stay on your sessions, unless they delete their account.`,
     confirmLabel: 'Leave team',
   };
   const [leaveTeam, isLeaving] = useServerAction(confirmation, useServices().api.leaveTeam);

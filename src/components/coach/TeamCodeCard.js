@@ -4,6 +4,7 @@ import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { layout } from '../../theme/layout';
+import { formatInvitation } from '../../utils/teamText';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -16,9 +17,7 @@ function TeamCodeCard({ team, children }) {
     await setStringAsync(team.code);
     showToast({ message: 'Code copied', tone: 'good' });
   });
-  const [shareCode] = useAsyncAction(() =>
-    sharing.shareText(`Join ${team.name} on Matside with the team code ${team.code}`),
-  );
+  const [shareCode] = useAsyncAction(() => sharing.shareText(formatInvitation(team)));
 
   return (
     <Card title="Team code">

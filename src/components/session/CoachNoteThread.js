@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { toLocalDate } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
 import { useOutboxItem } from '../../state/useRecords';
@@ -6,26 +7,39 @@ import { formatDay } from '../../utils/dateText';
 import Caption from '../Caption';
 import Card from '../Card';
 import Overline from '../Overline';
+import StatusLabel from '../StatusLabel';
 import FailedItemActions from '../sync/FailedItemActions';
 import SyncBadge from '../sync/SyncBadge';
 import Text from '../Text';
 
-function CoachNote({ note }) {
+function formatByline({ coachName, createdAt, writtenAt }, today) {
+  const byline = `${coachName} · ${formatDay(toLocalDate(createdAt), today)}`;
+  return writtenAt > createdAt ? `${byline} · edited` : byline;
+}
+
+function CoachNote({ note, isNew, renderActions }) {
   const today = useToday();
   // Only the author has an outbox item, and only until the note is sent.
   const outboxItem = useOutboxItem('coachNotes', note.id);
   return (
     <Card isCompact style={layout.tightStack}>
-      <Caption>{`${note.coachName} · ${formatDay(toLocalDate(note.createdAt), today)}`}</Caption>
+      <View style={layout.legend}>
+        {isNew && (
+          <StatusLabel icon="chatbubble-ellipses" tone="brand">
+            New
+          </StatusLabel>
+        )}
+        <Caption>{formatByline(note, today)}</Caption>
+      </View>
       <Text selectable>{note.body}</Text>
       <SyncBadge syncState={outboxItem?.syncState} />
-      {outboxItem?.syncState === 'failed' && <FailedItemActions item={outboxItem} />}
+      {outboxItem?.failure ? <FailedItemActions item={outboxItem} /> : renderActions?.(note)}
     </Card>
   );
 }
 
-/** The `notes` that belong to `sessionId`, oldest first. */
-function CoachNoteThread({ notes, sessionId }) {
+/** The `notes` that belong to `sessionId`, oldest first. `renderActions(note)` adds its buttons. */
+function CoachNoteThread({ notes, sessionId, newNoteIds = [], renderActions }) {
   const sessionNotes = notes
     .filter((note) => note.sessionId === sessionId)
     .sort((first, second) => first.createdAt - second.createdAt);
@@ -34,7 +48,12 @@ function CoachNoteThread({ notes, sessionId }) {
     <>
       <Overline role="heading">Coach notes</Overline>
       {sessionNotes.map((note) => (
-        <CoachNote key={note.id} note={note} />
+        <CoachNote
+          key={note.id}
+          note={note}
+          isNew={newNoteIds.includes(note.id)}
+          renderActions={renderActions}
+        />
       ))}
     </>
   );

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatInteger } from '../../../functions/domain/formatting';
 import { useToday } from '../../state/ClockContext';
+import { useNoteStatus } from '../../state/useNoteReads';
 import { useUnits } from '../../state/useRecords';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
@@ -22,9 +23,19 @@ function formatRowTitle(session, units) {
   return session.distanceKm ? `${title} · ${formatDistance(session, units)}` : title;
 }
 
+function CoachNoteLabel({ isUnread }) {
+  if (!isUnread) return <StatusLabel icon="chatbubble-ellipses">Coach note</StatusLabel>;
+  return (
+    <StatusLabel icon="chatbubble-ellipses" tone="brand">
+      New coach note
+    </StatusLabel>
+  );
+}
+
 function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   const units = useUnits();
   const today = useToday();
+  const noteStatus = useNoteStatus(session.id);
   const separator = useIsNarrow() ? '\n' : ' · ';
   const { durationMin, rpe, rounds } = session;
   const loadFigure = (
@@ -46,10 +57,8 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
       <View style={layout.legend}>
         <FocusLabels focuses={session.gymFocus} />
         {rounds !== null && <StatusLabel icon="repeat">{formatCount(rounds, 'round')}</StatusLabel>}
-        {coachNotes.length > 0 && (
-          <StatusLabel icon="chatbubble-ellipses" tone="brand">
-            Coach note
-          </StatusLabel>
+        {(noteStatus || coachNotes.length > 0) && (
+          <CoachNoteLabel isUnread={noteStatus === 'unread'} />
         )}
       </View>
       <NotePreview notes={session.notes} coachNotes={coachNotes} searchText={searchText} />

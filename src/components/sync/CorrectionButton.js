@@ -38,12 +38,8 @@ function CorrectionButton({ item }) {
     await records.discardItem(key);
   }
 
-  const [correctItem] = useAsyncAction(() => {
-    if (FORM_ROUTES[collection])
-      return navigation.navigate(FORM_ROUTES[collection], { recordId: id });
-    if (collection === 'checkIns') return moveCheckIn();
-    return records.saveRecord(collection, { id, createdAt: failure.serverTime });
-  });
+  const openForm = () => navigation.navigate(FORM_ROUTES[collection], { recordId: id });
+  const [correctItem] = useAsyncAction(collection === 'checkIns' ? moveCheckIn : openForm);
 
   if (!isDateRefused && !FORM_ROUTES[collection]) return null;
   return (

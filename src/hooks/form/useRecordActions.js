@@ -1,5 +1,10 @@
 import { playSuccessHaptic } from '../../services/haptics';
-import { describeDemotion, describeNewOverlap, joinSentences } from '../../state/changeWarnings';
+import {
+  describeDemotion,
+  describeLostNotes,
+  describeNewOverlap,
+  joinSentences,
+} from '../../state/changeWarnings';
 import { getRecordName } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
@@ -45,10 +50,15 @@ export function useRecordActions(collection) {
   }
 
   async function deleteRecord(record) {
+    const state = records.getState();
     const change = { collection, before: record, after: null };
     const isConfirmed = await confirmAction({
       title: `Delete this ${getRecordName(collection)}?`,
-      message: joinSentences([describeDemotion(records.getState(), change), 'You can’t undo it.']),
+      message: joinSentences([
+        describeLostNotes(state, change),
+        describeDemotion(state, change),
+        'You can’t undo it.',
+      ]),
       confirmLabel: 'Delete',
     });
     if (isConfirmed) await deleteWithoutAsking(record);

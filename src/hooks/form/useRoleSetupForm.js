@@ -5,6 +5,7 @@ import { requireSports } from '../../../functions/domain/sports';
 import { combineResults } from '../../../functions/domain/validation';
 import { readTimeZone } from '../../services/timeZone';
 import { describeError } from '../../utils/errorMessages';
+import { describeJoin } from '../../utils/teamText';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
@@ -26,10 +27,12 @@ function validateRoleSetup({ displayName, roles, sports, startingBelt, code }) {
 export function useRoleSetupForm(onRolesChosen) {
   const { api } = useServices();
   const { email, records } = useAccount();
-  const { showDialog } = useFeedback();
+  const { showDialog, showToast } = useFeedback();
   const saveSettings = useSaveSettings();
   const signUpDetails = useStore(useAccountManager().device, (state) => state.value.signUpDetails);
   const signUpName = signUpDetails?.email === email ? signUpDetails.displayName : '';
+
+  const announceJoin = (team) => showToast({ message: describeJoin(team), tone: 'good' });
 
   // A wrong code must not block the setup.
   function reportJoinFailure(error) {
@@ -52,7 +55,7 @@ export function useRoleSetupForm(onRolesChosen) {
       ...readTimeZone(),
     });
     if (sports) await saveSettings({ sports });
-    if (code) await api.joinTeam({ code }).catch(reportJoinFailure);
+    if (code) await api.joinTeam({ code }).then(announceJoin, reportJoinFailure);
   }
 
   const form = useForm({

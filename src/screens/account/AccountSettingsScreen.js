@@ -3,6 +3,7 @@ import { formatCount } from '../../../functions/domain/formatting';
 import { DeleteAccountButton, SignOutButton } from '../../components/account/AccountActions';
 import MembershipRow from '../../components/account/MembershipRow';
 import SportsPicker from '../../components/account/SportsPicker';
+import StopCoachingRow from '../../components/account/StopCoachingRow';
 import ThemePicker from '../../components/account/ThemePicker';
 import UnitsPicker from '../../components/account/UnitsPicker';
 import ListRow from '../../components/ListRow';
@@ -60,6 +61,7 @@ function AccountSettingsScreen({ navigation }) {
           subtitle="Get a code for your athletes to join with"
           onPress={() => navigation.navigate('TeamForm')}
         />
+        {user.isCoach && <StopCoachingRow />}
       </View>
       <View style={layout.stack}>
         <Overline role="heading">Your data</Overline>

@@ -9,18 +9,19 @@ import { useServices } from '../../state/ServicesContext';
 import { useProfile } from '../../state/useRecords';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useScreenForm } from '../../hooks/form/useScreenForm';
+import { describeJoin } from '../../utils/teamText';
 
 function JoinTeamScreen() {
   const { api } = useServices();
   const { showToast } = useFeedback();
-  const joinedTeamName = useProfile()?.teamName;
-  const announceTeam = (teamName) => showToast({ message: `You joined ${teamName}`, tone: 'good' });
+  const profile = useProfile();
+  const joinedTeamName = profile?.teamName;
+  const announceTeam = (team) => showToast({ message: describeJoin(team), tone: 'good' });
   const form = useScreenForm({
     initialValues: { code: '' },
     validate: ({ code }) => combineResults({ code: parseTeamCode(code) }),
     async onSubmit({ code }) {
-      const { teamName } = await api.joinTeam({ code });
-      announceTeam(teamName);
+      announceTeam(await api.joinTeam({ code }));
     },
   });
   const error = form.errors.code ?? form.submitError;
@@ -28,7 +29,7 @@ function JoinTeamScreen() {
 
   // The profile's listener reports a join whose reply is late or lost.
   const finishJoin = useEffectEvent(() => {
-    announceTeam(joinedTeamName);
+    announceTeam(profile);
     form.leaveScreen();
   });
   useEffect(() => {

@@ -1,5 +1,6 @@
 import Caption from '../../components/Caption';
 import Card from '../../components/Card';
+import NoteSubject from '../../components/coach/NoteSubject';
 import EmptyState from '../../components/feedback/EmptyState';
 import List from '../../components/screen/List';
 import Screen from '../../components/screen/Screen';
@@ -19,6 +20,7 @@ function OutboxCard({ item }) {
       title={`${operation === 'delete' ? 'Deleting ' : ''}${getRecordName(collection)}`}
       isInvalid={isFailed}
     >
+      {collection === 'coachNotes' && <NoteSubject note={record} />}
       <Text selectable>{summarizeRecord(collection, record)}</Text>
       {record.notes ? <Caption selectable>{record.notes}</Caption> : null}
       <SyncDetail syncState={syncState} />

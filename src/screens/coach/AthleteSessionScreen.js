@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../functions/domain/constants';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import MembershipGate from '../../components/coach/MembershipGate';
+import NoteActions from '../../components/coach/NoteActions';
 import LoadingState from '../../components/feedback/LoadingState';
 import FormFooter from '../../components/form/FormFooter';
 import NotesInput from '../../components/form/NotesInput';
@@ -11,6 +12,7 @@ import SessionSummary from '../../components/session/SessionSummary';
 import Text from '../../components/Text';
 import { useServices } from '../../state/ServicesContext';
 import { useCoachNoteForm } from '../../hooks/coach/useCoachNoteForm';
+import { useRememberNoteSubject } from '../../hooks/coach/useNoteSubject';
 import { useLiveQuery } from '../../state/useLiveQuery';
 import { useAuthoredNotes } from '../../hooks/coach/useSquad';
 
@@ -22,6 +24,7 @@ function AnnotatedSession({ athlete, sessionId }) {
   } = useLiveQuery(useServices().queries.watchSession, { sessionId });
   const notes = useAuthoredNotes(athlete.id);
   const form = useCoachNoteForm({ athleteId: athlete.id, sessionId });
+  useRememberNoteSubject(athlete, session);
 
   if (session === null) return <MissingSession />;
   if (!session) {
@@ -37,7 +40,11 @@ function AnnotatedSession({ athlete, sessionId }) {
         {athlete.displayName}
       </Text>
       <SessionSummary session={session} />
-      <CoachNoteThread notes={notes} sessionId={sessionId} />
+      <CoachNoteThread
+        notes={notes}
+        sessionId={sessionId}
+        renderActions={(note) => <NoteActions note={note} />}
+      />
       <NotesInput
         label="Note"
         placeholder="Write a note on this session"

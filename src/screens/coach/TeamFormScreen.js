@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { parseTeamName } from '../../../functions/domain/parsing';
 import { combineResults } from '../../../functions/domain/validation';
 import FormFooter from '../../components/form/FormFooter';
@@ -12,12 +13,13 @@ import { useScreenForm } from '../../hooks/form/useScreenForm';
 function TeamFormScreen({ navigation, route }) {
   const { teamId, name: currentName = '' } = route.params ?? {};
   const { api } = useServices();
-  const { preferences } = useAccount();
+  const { preferences, records } = useAccount();
+  const [requestId] = useState(records.createId);
   const { isCoach } = useRoles();
 
   async function createTeam({ name }) {
     if (!isCoach) await api.addRole({ role: 'coach', startingBelt: null });
-    const team = await api.createTeam({ name });
+    const team = await api.createTeam({ name, requestId });
     preferences.updateValue({ selectedTeamId: team.teamId, homeMode: 'coaching' });
   }
 

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/formatting';
 import Button from '../../components/Button';
 import MemberRow from '../../components/coach/MemberRow';
 import TeamCodeCard from '../../components/coach/TeamCodeCard';
+import EmptyState from '../../components/feedback/EmptyState';
 import LoadingState from '../../components/feedback/LoadingState';
 import IconButton from '../../components/IconButton';
 import Overline from '../../components/Overline';
@@ -11,12 +13,20 @@ import Text from '../../components/Text';
 import { useServices } from '../../state/ServicesContext';
 import { useServerAction } from '../../hooks/ui/useServerAction';
 import { useSquadQuery } from '../../hooks/coach/useSquad';
+import { SPACING } from '../../theme/metrics';
 
 const REGENERATE_CONFIRMATION = {
   title: 'Regenerate the code?',
   message: 'The current code stops working at once. Athletes who have joined stay in the team.',
   confirmLabel: 'Regenerate',
   variant: 'primary',
+};
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this team?',
+  message:
+    'Its code stops working, and you stop seeing its athletes’ logs at once. They are told, and keep their logs and your notes. You can’t undo it.',
+  confirmLabel: 'Delete team',
 };
 
 function TeamScreen({ navigation, route }) {
@@ -26,11 +36,23 @@ function TeamScreen({ navigation, route }) {
   const [regenerateCode, isRegenerating] = useServerAction(REGENERATE_CONFIRMATION, () =>
     api.regenerateTeamCode({ teamId }),
   );
+  const [deleteTeam, isDeleting] = useServerAction(DELETE_CONFIRMATION, async () => {
+    await api.deleteTeam({ teamId });
+    if (navigation.isFocused()) navigation.goBack();
+  });
 
   if (data?.team?.id !== teamId) {
     return (
       <Screen title="Team">
-        <LoadingState error={error} onRetry={retry} />
+        {data ? (
+          <EmptyState
+            icon="people-outline"
+            title="Team deleted"
+            message="Its athletes keep their own logs."
+          />
+        ) : (
+          <LoadingState error={error} onRetry={retry} />
+        )}
       </Screen>
     );
   }
@@ -66,9 +88,22 @@ function TeamScreen({ navigation, route }) {
           </>
         }
         emptyState={<Text tone="subtle">Share the code to add your first athlete.</Text>}
+        footer={
+          <Button
+            variant="danger"
+            label="Delete team"
+            isBusy={isDeleting}
+            style={styles.deleteButton}
+            onPress={deleteTeam}
+          />
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: SPACING.xl },
+});
 
 export default TeamScreen;

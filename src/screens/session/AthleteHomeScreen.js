@@ -9,6 +9,8 @@ import InjuryPrompt from '../../components/home/InjuryPrompt';
 import InsightTeaser from '../../components/home/InsightTeaser';
 import LoggedSessionRow from '../../components/home/LoggedSessionRow';
 import ProgressCards from '../../components/home/ProgressCards';
+import RemovalNotice from '../../components/home/RemovalNotice';
+import UnreadNoteRow from '../../components/home/UnreadNoteRow';
 import UsualSessionCard from '../../components/home/UsualSessionCard';
 import ReminderOffer from '../../components/reminders/ReminderOffer';
 import Screen from '../../components/screen/Screen';
@@ -40,10 +42,12 @@ function AthleteHomeScreen() {
     <>
       <Screen header={<Greeting />} footer={<StartButtons />}>
         <SyncNotice />
+        <RemovalNotice changeLayout={changeLayout} />
         <DraftRows />
         {savedSession && <LoggedSessionRow session={savedSession} onUndo={quickLog.undoSave} />}
         {slot && <UsualSessionCard quickLog={quickLog} />}
         <ProgressCards isSideBySide={Boolean(slot)} />
+        <UnreadNoteRow />
         <CompetitionPrompt changeLayout={changeLayout} />
         <InjuryPrompt changeLayout={changeLayout} />
         <CompetitionCountdown />

@@ -9,6 +9,7 @@ import SessionSummary from '../../components/session/SessionSummary';
 import SyncStatus from '../../components/sync/SyncStatus';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useRecordActions } from '../../hooks/form/useRecordActions';
+import { useMarkNotesRead } from '../../hooks/session/useMarkNotesRead';
 import { useRecord, useRecords } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { toSessionTemplate } from '../../utils/sessionValues';
@@ -17,12 +18,18 @@ function SessionDetailScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const session = useRecord('sessions', sessionId);
   const coachNotes = useRecords('coachNotes');
+  const newNoteIds = useMarkNotesRead(sessionId);
   const { deleteRecord } = useRecordActions('sessions');
   const [deleteSession] = useAsyncAction(async () => {
     if (await deleteRecord(session)) navigation.goBack();
   });
   if (!session) return <MissingSession />;
 
+  // A new note comes first, because it counts as read without any scrolling.
+  const hasNewNote = newNoteIds.length > 0;
+  const noteThread = (
+    <CoachNoteThread notes={coachNotes} sessionId={sessionId} newNoteIds={newNoteIds} />
+  );
   const footer = (
     <View style={layout.wrappingRow}>
       <Button
@@ -46,11 +53,12 @@ function SessionDetailScreen({ navigation, route }) {
       headerAction={<DeleteButton onPress={deleteSession} />}
       footer={footer}
     >
+      {hasNewNote && noteThread}
       <SessionSummary
         session={session}
         onOpenFocusBalance={() => navigation.navigate('FocusBalance')}
       />
-      <CoachNoteThread notes={coachNotes} sessionId={sessionId} />
+      {!hasNewNote && noteThread}
       <SyncStatus record={session} />
     </Screen>
   );

@@ -48,7 +48,9 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
 
   function planDelete(collection, id, viewedRecord) {
     const current = getCurrentVersion(collection, id);
-    if (!current) return [];
+    // A coach's sent note is not in the coach's store.
+    const { athleteId = uid } = viewedRecord ?? {};
+    if (!current && athleteId === uid) return [];
     return [addRevision(getOpenItem(collection, id, toContent(viewedRecord) ?? current), null)];
   }
 

@@ -34,6 +34,11 @@ export function rebaseOnViewedVersion(item, viewedVersion, units) {
   return { ...item, base: { ...item.base, ...pickUnits(viewedVersion, newUnits) } };
 }
 
+/** Like getLocalVersion, but returns a deleted record as it was before the delete. */
+export function getLastContent(item) {
+  return listVersions(item).findLast(Boolean);
+}
+
 export function getSyncState({ failure, receipt }) {
   if (failure) return 'failed';
   return receipt ? 'synced' : 'pending';

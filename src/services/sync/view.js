@@ -3,7 +3,7 @@ import { normalizeNames } from '../../../functions/domain/names';
 import { RECORD_COLLECTIONS } from '../../../functions/domain/records/recordTypes';
 import { applySettingDefaults } from '../../../functions/domain/records/settings';
 import { mapCollections, USERS } from './collections';
-import { getLocalVersion, getSyncState, isCached, listVersions } from './outboxItem';
+import { getLastContent, getLocalVersion, getSyncState, isCached } from './outboxItem';
 import { applySettingRevisions } from './settings';
 import { mergeSortedRecords } from './sortedRecords';
 
@@ -50,8 +50,7 @@ export function createView({ cache, outbox }) {
     if (item.collection === USERS) {
       return { operation: 'save', record: applySettingRevisions({}, item.revisions) };
     }
-    const versions = listVersions(item);
-    return { operation: versions.at(-1) ? 'save' : 'delete', record: versions.findLast(Boolean) };
+    return { operation: getLocalVersion(item) ? 'save' : 'delete', record: getLastContent(item) };
   }
 
   function toVisibleItem(item) {

@@ -66,6 +66,7 @@ export const SCREENS_BY_LOGIN = {
     'Athlete competitions': [/^Maya/, 'Competitions'],
     'Athlete session': [/^Maya/, /Coach note/],
     'Flagged athlete': [/check-in Watch/],
+    'Edit note': [/^Maya/, /Coach note/, 'Edit note'],
     'Coach settings': ['Settings'],
   },
   both: { 'Both roles training': ['Training'], 'Both roles coaching': ['Coaching'] },

@@ -6,6 +6,9 @@ import { openProject } from '../../functions/support/project.mjs';
 
 const RULES_PATH = join(__dirname, '../../../firestore.rules');
 
+/** The times that the app sends with a new coach note. */
+export const SERVER_NOTE_TIMES = { createdAt: serverTimestamp(), writtenAt: serverTimestamp() };
+
 export function readRules() {
   return readFileSync(RULES_PATH, 'utf8');
 }

@@ -127,7 +127,7 @@ export function saveInvalidRecord(context, step) {
 export async function deleteRecord(context, step) {
   const { collection } = step;
   const record = pickRecord(context.phone, step);
-  if (!record || record.id === context.notedSession.id || collection === 'coachNotes') {
+  if (!record || record.id === context.notedSession.id) {
     await editRecord(context, step);
     return;
   }

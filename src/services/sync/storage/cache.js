@@ -1,15 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
 import { applyRecordDefaults } from '../../../../functions/domain/records/recordTypes';
 import { getRecordMonth, SYNCED_COLLECTIONS, USERS } from '../collections';
-import {
-  buildMonthEntries,
-  EMPTY_INDEX,
-  INDEX_FORMAT,
-  listEntryRecords,
-  MONTH_FORMAT,
-} from './cacheFormat';
+import { buildMonthEntries, EMPTY_INDEX, INDEX_FORMAT, listEntryRecords } from './cacheFormat';
+import { createMonthStorage } from './monthStorage';
 import { createReplica } from './replica';
-import { CACHE_INDEX_NAMES, getCacheMonthName } from './storageKeys';
+import { CACHE_INDEX_NAMES } from './storageKeys';
 
 /**
  * Persists the replica as one entry for each month, plus an index that holds the account, the list
@@ -17,6 +12,7 @@ import { CACHE_INDEX_NAMES, getCacheMonthName } from './storageKeys';
  */
 export function createCache({ uid, accountStorage, countMonthTotals, onRecordChange }) {
   const replica = createReplica({ uid, onChange: handleRecordChange });
+  const monthStorage = createMonthStorage(accountStorage);
   const dirtyMonths = new Set();
   // Months that could not be read, until they have been downloaded again.
   const partialMonths = new Set();
@@ -35,12 +31,10 @@ export function createCache({ uid, accountStorage, countMonthTotals, onRecordCha
     index = { ...index, ...patch };
   }
 
-  function readValues(format, names) {
-    return accountStorage.runExclusive(() => accountStorage.readValues(format, names));
-  }
-
   async function loadIndex() {
-    storedIndexes = await readValues(INDEX_FORMAT, CACHE_INDEX_NAMES);
+    storedIndexes = await accountStorage.runExclusive(() =>
+      accountStorage.readValues(INDEX_FORMAT, CACHE_INDEX_NAMES),
+    );
     index = { ...EMPTY_INDEX, ...storedIndexes.find(Boolean) };
     unloadedMonths = new Set(Object.keys(index.totalsByMonth));
   }
@@ -67,7 +61,7 @@ export function createCache({ uid, accountStorage, countMonthTotals, onRecordCha
   }
 
   async function loadMonths(months) {
-    const entries = await readValues(MONTH_FORMAT, months.map(getCacheMonthName));
+    const entries = await accountStorage.runExclusive(() => monthStorage.readMonths(months));
     months.forEach((month, monthIndex) => restoreMonth(month, entries[monthIndex]));
   }
 
@@ -84,11 +78,11 @@ export function createCache({ uid, accountStorage, countMonthTotals, onRecordCha
     updateIndex({ totalsByMonth: { ...index.totalsByMonth, ...Object.fromEntries(totals) } });
     // Captured together with the entries and written after them: no cursor gets ahead of its rows.
     const indexRows = CACHE_INDEX_NAMES.map((name) => [name, index]);
-    const monthRows = entries.map(([month, entry]) => [
-      getCacheMonthName(month),
+    const monthEntries = entries.map(([month, entry]) => [
+      month,
       { ...entry, isPartial: partialMonths.has(month) },
     ]);
-    await accountStorage.writeValues(MONTH_FORMAT, monthRows);
+    await monthStorage.writeMonths(monthEntries);
     await accountStorage.writeValues(INDEX_FORMAT, indexRows);
     storedIndexes = indexRows.map(([, storedIndex]) => storedIndex);
   }

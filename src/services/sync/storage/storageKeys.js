@@ -12,8 +12,8 @@ export function getOutboxName(collection, id, uniqueId) {
   return `${OUTBOX_PREFIX}${collection}/${id}/${uniqueId}`;
 }
 
-export function getCacheMonthName(month) {
-  return `cache/${month}`;
+export function getCacheMonthName(month, partIndex = 0) {
+  return partIndex === 0 ? `cache/${month}` : `cache/${month}/${partIndex}`;
 }
 
 /** Returns the { uid, name } of getAccountKey, or null for a key outside any account. */

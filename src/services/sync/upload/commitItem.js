@@ -2,12 +2,14 @@
 // the document's `writeIds`, so an upload that is repeated after a lost acknowledgement is skipped.
 import isDeepEqual from 'fast-deep-equal';
 import { doc } from 'firebase/firestore';
+import { COACH_NOTE } from '../../../../functions/domain/records/coachNote';
 import { findRecordType } from '../../../../functions/domain/records/recordTypes';
 import { mergeVersions } from '../../../domain/recordMerge';
 import { DELETIONS, getTombstoneId, USERS } from '../collections';
 import { toContent, toDocument, toRecord, toStoredFields } from '../documents';
-import { listVersions } from '../outboxItem';
+import { getLastContent, listVersions } from '../outboxItem';
 import { applySettingRevisions } from '../settings';
+import { isSessionDeleted, readServerFields } from './coachNotes';
 import { runTransactionOnce } from './requests';
 
 // firestore.rules has the same limit.
@@ -35,22 +37,32 @@ function pickUnstoredFields(version, snapshot) {
   );
 }
 
-async function commitSettings({ db, uid, transaction }, { revisions }) {
+async function commitSettings({ db, uid, transaction }, { id: field, revisions }) {
   const userRef = doc(db, USERS, uid);
   const snapshot = await transaction.get(userRef);
   const { writeTime, sentCount, writeIds } = readWriteLog(snapshot, revisions);
   if (sentCount === revisions.length) return { minWriteTime: writeTime };
 
-  const changes = applySettingRevisions({}, revisions.slice(sentCount));
+  const changes = applySettingRevisions(
+    { [field]: snapshot.get(field) },
+    revisions.slice(sentCount),
+  );
   transaction.set(userRef, toDocument(USERS, { ...changes, writeIds }), { merge: true });
   return { minWriteTime: writeTime + 1 };
 }
 
-async function commitRecord({ db, uid, transaction }, item) {
+function getOwnerId(uid, item) {
+  return item.collection === COACH_NOTE.collection ? getLastContent(item).athleteId : uid;
+}
+
+async function commitRecord(scope, item) {
+  const { db, uid, transaction } = scope;
   const { collection, id, revisions } = item;
+  const athleteId = getOwnerId(uid, item);
   const recordType = findRecordType(collection);
+  const isCoachNote = recordType === COACH_NOTE;
   const recordRef = doc(db, collection, id);
-  const tombstoneRef = doc(db, DELETIONS, getTombstoneId(uid, collection, id));
+  const tombstoneRef = doc(db, DELETIONS, getTombstoneId(athleteId, collection, id));
   const snapshot = await transaction.get(recordRef);
   const tombstone = snapshot.exists() ? null : await transaction.get(tombstoneRef);
   const { writeTime, sentCount, writeIds } = readWriteLog(tombstone ?? snapshot, revisions);
@@ -66,14 +78,19 @@ async function commitRecord({ db, uid, transaction }, item) {
   });
   const isIdDeleted = recordType.isDeletionFinal && tombstone?.exists();
   if (hasConflict || (merged && isIdDeleted)) {
+    if (isCoachNote && (await isSessionDeleted(scope, getLastContent(item)))) {
+      return { failure: { reason: 'session-deleted' } };
+    }
     return { failure: { reason: 'conflict', base, remote, writeTime } };
   }
 
   if (merged) {
     const changes = { ...pickUnstoredFields(merged, snapshot), writeIds };
-    transaction.set(recordRef, toDocument(collection, changes), { merge: true });
+    const serverFields = isCoachNote ? await readServerFields(scope, merged, remote) : {};
+    const document = { ...toDocument(collection, changes), ...serverFields };
+    transaction.set(recordRef, document, { merge: true });
   } else {
-    const fields = { athleteId: uid, collection, recordId: id, writeIds };
+    const fields = { athleteId, collection, recordId: id, writeIds };
     transaction.delete(recordRef).set(tombstoneRef, toDocument(DELETIONS, fields));
   }
   return { minWriteTime: writeTime + 1 };
@@ -92,6 +109,5 @@ export async function commitItem({ db, uid, signal }, item) {
     return outcome;
   });
   // No listener delivers a coach's note about another athlete, so there is no copy to wait for.
-  const athleteId = item.base?.athleteId ?? item.revisions[0].changes?.athleteId ?? uid;
-  return athleteId === uid ? result : { ...result, minWriteTime: 0 };
+  return getOwnerId(uid, item) === uid ? result : { ...result, minWriteTime: 0 };
 }

@@ -6,7 +6,7 @@ import { SESSION } from '../../../../functions/domain/records/session';
 import { UNLIMITED_CLOCK } from '../../../domain/recordMerge';
 import { USERS } from '../collections';
 import { toDocument, toRecord } from '../documents';
-import { getLocalVersion } from '../outboxItem';
+import { getLastContent, getLocalVersion } from '../outboxItem';
 import { catchRefusal, runTransactionOnce } from './requests';
 
 // How far firestore.rules lets an instant and a date be ahead of the server's clock.
@@ -56,13 +56,14 @@ export async function diagnoseRefusal(account, item) {
   if (!user || user.isDeleting) return { reason: 'account-deleted' };
 
   const recordType = findRecordType(item.collection);
-  const record = recordType && getLocalVersion(item);
-  if (!record) return null;
+  if (!recordType) return null;
   if (recordType.writer === 'coach') {
-    const failure = await catchRefusal(diagnoseSession(account.db, record.sessionId), {
+    const { sessionId } = getLastContent(item);
+    const failure = await catchRefusal(diagnoseSession(account.db, sessionId), {
       reason: 'not-a-member',
     });
     if (failure) return failure;
   }
-  return catchRefusal(diagnoseValues(account, recordType, record), null);
+  const record = getLocalVersion(item);
+  return record && catchRefusal(diagnoseValues(account, recordType, record), null);
 }

@@ -41,10 +41,10 @@ export const ACCOUNT_CASES = {
   JoinTeamScreen: {
     controlNames: ['Settings', /^Join a team/],
     async runMainAction() {
-      callFunction.mockResolvedValue({ teamName: 'Riverside' });
+      callFunction.mockResolvedValue({ teamName: 'Riverside', coachName: 'Elena' });
       await fillInputs({ 'Team code': 'wq9klw' });
       await tapControls('Join team');
-      expectText('You joined Riverside');
+      expectText('You joined Riverside, coached by Elena');
     },
   },
   RemindersScreen: {

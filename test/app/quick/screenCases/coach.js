@@ -32,6 +32,20 @@ export const COACH_CASES = {
       ]);
     },
   },
+  EditNoteScreen: {
+    launchOptions,
+    async setUp() {
+      await tapControls(/^Ben/, /Randori/);
+      await fillInputs({ Note: 'Good grips.' });
+      await tapControls('Add note');
+    },
+    controlNames: ['Edit note'],
+    async runMainAction() {
+      await fillInputs({ Note: 'Good sweep.' });
+      await tapControls('Save');
+      expect(server.listDocuments('coachNotes')).toMatchObject([{ body: 'Good sweep.' }]);
+    },
+  },
   TeamScreen: {
     launchOptions,
     controlNames: ['Manage team'],
