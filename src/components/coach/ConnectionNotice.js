@@ -23,8 +23,11 @@ function describeLastResponse(respondedAt, today) {
   return `Figures from ${formatStartTime(start)}${day}`;
 }
 
-/** Goes under the header of a coach's screen. It dates the figures once they stop being live. */
-function ConnectionNotice() {
+/**
+ * Dates the figures of a coach's screen once they stop being live. It goes under the header, or with
+ * `isInline` among the scrolling content.
+ */
+function ConnectionNotice({ isInline }) {
   useStreamProbes();
   const status = useConnectionStatus();
   const respondedAt = useStreamState((state) => state.respondedAt);
@@ -33,7 +36,7 @@ function ConnectionNotice() {
   if (status === 'connected') return null;
 
   return (
-    <View style={styles.container}>
+    <View style={!isInline && styles.container}>
       <ListRow
         isInvalid
         leading={<Icon name="cloud-offline-outline" tone="bad" />}

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../../functions/domain/constants';
 import { KIND_LABELS } from '../../../functions/domain/labels';
+import CoachLoadingState from '../../components/coach/CoachLoadingState';
+import ConnectionNotice from '../../components/coach/ConnectionNotice';
 import MembershipGate from '../../components/coach/MembershipGate';
 import NoteActions from '../../components/coach/NoteActions';
-import LoadingState from '../../components/feedback/LoadingState';
 import FormFooter from '../../components/form/FormFooter';
 import NotesInput from '../../components/form/NotesInput';
 import Screen from '../../components/screen/Screen';
@@ -30,12 +31,13 @@ function AnnotatedSession({ athlete, sessionId }) {
   if (!session) {
     return (
       <Screen title="Session">
-        <LoadingState error={error} onRetry={retry} />
+        <CoachLoadingState error={error} onRetry={retry} />
       </Screen>
     );
   }
   return (
     <Screen title={KIND_LABELS[session.kind]} footer={<FormFooter form={form} label="Add note" />}>
+      <ConnectionNotice isInline />
       <Text variant="bodyStrong" isCentered>
         {athlete.displayName}
       </Text>

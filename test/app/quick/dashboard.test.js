@@ -63,6 +63,7 @@ describe('an open dashboard', () => {
   test.each([
     ['the dashboard', []],
     ['the athlete view', [/^Ben/]],
+    ['an athlete’s session', [/^Ben/, /Randori/]],
   ])('reports a silently dead stream on %s, with the time of the figures', async (_, controls) => {
     await tapControls(...controls);
     server.setConnectionState('dead');
