@@ -7,7 +7,7 @@ import {
   openTab,
   tapControls,
 } from './support/app';
-import { advanceTime } from './support/device';
+import { advanceTime, changeAppState, dispatchEvent } from './support/device';
 import { ATHLETE, COACH, toSessionDocument } from './support/documents';
 import { server } from './support/fakeFirestore';
 
@@ -38,6 +38,34 @@ test('Home shows a note on a two-year-old session until it is opened', async () 
   await tapControls('Back');
   await advanceTime(SETTLE_MS);
   expectNoText('New note from Elena');
+});
+
+describe('a note that arrives while its session is open', () => {
+  const { 'coachNotes/note': note, ...documents } = buildNotedAthlete('2026-03-05');
+  const deliverNote = () => dispatchEvent(() => server.writeDocuments({ 'coachNotes/note': note }));
+
+  beforeEach(async () => {
+    await launchApp({ documents });
+    await openTab('Calendar');
+    await tapControls(/Randori/);
+  });
+
+  test('is labelled as new', async () => {
+    await deliverNote();
+    await advanceTime(SETTLE_MS);
+    expectText('New');
+  });
+
+  test('stays unread until the app is in the foreground', async () => {
+    await changeAppState('background');
+    await deliverNote();
+    await advanceTime(SETTLE_MS);
+    expect(server.getDocument('users/aiko').readNoteKeys).toBeUndefined();
+
+    await changeAppState('active');
+    await advanceTime(SETTLE_MS);
+    expect(server.getDocument('users/aiko').readNoteKeys).toHaveLength(1);
+  });
 });
 
 test('a Calendar row marks an unread note', async () => {
