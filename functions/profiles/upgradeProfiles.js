@@ -10,7 +10,7 @@ async function hasOutdatedProfiles(db) {
   const profiles = db.collection('athleteProfiles');
   const [total, current] = await Promise.all([
     profiles.count().get(),
-    profiles.where('version', '==', PROFILE_VERSION).count().get(),
+    profiles.where('version', '>=', PROFILE_VERSION).count().get(),
   ]);
   return current.data().count < total.data().count;
 }

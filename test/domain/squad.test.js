@@ -1,3 +1,4 @@
+import { PROFILE_VERSION } from '../../functions/domain/profile';
 import { buildSquadRow, sortSquadRows } from '../../src/domain/squad';
 import { abbreviateNames, describeAlert } from '../../src/utils/squadText';
 import { createProfile } from './support/profiles';
@@ -126,6 +127,14 @@ describe('a profile of release 1.0.0', () => {
     const latestCheckIn = createCheckIn(TODAY, { flag: 'ok' });
     expect(buildOutdatedRow({ latestCheckIn }).flag).toBe('unrated');
   });
+});
+
+test('a profile of a later version than the app’s keeps its figures', () => {
+  const row = buildRow({
+    version: PROFILE_VERSION + 1,
+    ...createInjuryFields({ bodyPart: 'head' }),
+  });
+  expect(listAlertTexts(row)).toEqual(['Injured: head, minor']);
 });
 
 describe('sortSquadRows', () => {
