@@ -5,6 +5,8 @@ import { reopenStreams } from './sync/reconnect';
 
 // With the 10 s response timeout, a dead stream is reported within 14 s.
 const PROBE_INTERVAL_MS = 4000;
+// The probes outlast a change of screen, which would otherwise restart the response timeout.
+const STOP_DELAY_MS = 500;
 
 /**
  * Resolves to whether the server answered on the stream that the listeners share, and stays pending
@@ -19,18 +21,19 @@ function probeStream(db) {
 
 /**
  * A listener gets no event when its stream dies silently, so the stream has to be probed.
- * Returns a store of { isUnreachable, isReconnecting, reconnectCount, respondedAt }.
+ * Returns a store of { isUnreachable, isReconnecting, respondedAt }.
  */
 export function createStreamMonitor(db) {
   const { setState, ...store } = createStore(() => ({
     isUnreachable: false,
     isReconnecting: false,
-    reconnectCount: 0,
     respondedAt: null,
   }));
+  let subscriberCount = 0;
+  let stopProbeLoop = null;
 
-  /** Returns the function that stops the probes. */
-  function startProbing() {
+  /** Returns the function that stops the loop. */
+  function startProbeLoop() {
     let timeoutId = null;
     let isStopped = false;
     const reachability = createReachabilityMonitor({
@@ -56,10 +59,29 @@ export function createStreamMonitor(db) {
     };
   }
 
+  function stopUnusedLoop() {
+    if (subscriberCount > 0) return;
+    stopProbeLoop?.();
+    stopProbeLoop = null;
+  }
+
+  /** All callers share one probe loop. Returns the caller's unsubscribe function. */
+  function startProbing() {
+    subscriberCount += 1;
+    stopProbeLoop ??= startProbeLoop();
+    return () => {
+      subscriberCount -= 1;
+      setTimeout(stopUnusedLoop, STOP_DELAY_MS);
+    };
+  }
+
   async function reconnectStream() {
     setState({ isReconnecting: true });
     await reopenStreams(db);
-    setState(({ reconnectCount }) => ({ reconnectCount: reconnectCount + 1 }));
+    if (!stopProbeLoop) return;
+    // The new stream gets a new response timeout.
+    stopProbeLoop();
+    stopProbeLoop = startProbeLoop();
   }
 
   return { ...store, startProbing, reconnectStream };

@@ -6,6 +6,8 @@ import { formatDate, formatNearDate } from './dateText';
 import { formatRatio } from './weekText';
 
 export const OUTDATED_PROFILE_TEXT = 'Updating figures';
+export const ROLLING_WINDOW_TEXT =
+  'The 7 days end yesterday, or today once the athlete logs a session.';
 
 const INJURY_PREFIXES = { off: 'Off the mat', modified: 'Modified' };
 

@@ -4,6 +4,7 @@ import { sortSquadRows, SQUAD_FILTERS } from '../../domain/squad';
 import { usePreference } from '../../state/AccountContext';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { ROLLING_WINDOW_TEXT } from '../../utils/squadText';
 import { listSearchTerms, normalizeText } from '../../utils/textSearch';
 import Caption from '../Caption';
 import EmptyState from '../feedback/EmptyState';
@@ -62,6 +63,7 @@ function SquadTable({ rows, children }) {
     <List
       items={sort.column === 'attention' ? insertHeadings(visibleRows) : visibleRows}
       header={header}
+      footer={visibleRows.length > 0 && <Caption>{ROLLING_WINDOW_TEXT}</Caption>}
       renderItem={renderItem}
       emptyState={
         <EmptyState

@@ -9,7 +9,7 @@ import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
-import { OUTDATED_PROFILE_TEXT } from '../../utils/squadText';
+import { OUTDATED_PROFILE_TEXT, ROLLING_WINDOW_TEXT } from '../../utils/squadText';
 import { formatRatio } from '../../utils/weekText';
 import Caption from '../Caption';
 import StatusLabel from '../StatusLabel';
@@ -105,7 +105,9 @@ export function WeekGridFooter({ isWeekInProgress }) {
   return (
     <View style={[styles.section, styles.footer]}>
       <Caption>
-        × compares {isWeekInProgress ? 'the last 7 days' : 'the load'} with their usual week.
+        {isWeekInProgress
+          ? `× compares the last 7 days with their usual week. ${ROLLING_WINDOW_TEXT}`
+          : '× compares the load with their usual week.'}
       </Caption>
     </View>
   );

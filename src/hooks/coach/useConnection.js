@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline, useServices } from '../../state/ServicesContext';
+import { useIsForeground } from '../ui/useIsForeground';
 
 export function useStreamState(selector) {
   return useStore(useServices().streamMonitor, selector);
@@ -16,17 +16,6 @@ export function useConnectionStatus() {
   return isUnreachable ? 'unreachable' : 'connected';
 }
 
-function useIsForeground() {
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setIsForeground(appState !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isForeground;
-}
-
 /** Keeps useConnectionStatus current while the caller's screen is visible and the phone is online. */
 export function useStreamProbes() {
   const { startProbing } = useServices().streamMonitor;
@@ -34,11 +23,6 @@ export function useStreamProbes() {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const shouldProbe = isFocused && isForeground && isOnline;
-  // A reconnect restarts the probes, and with them the response timeout.
-  const reconnectCount = useStreamState((state) => state.reconnectCount);
 
-  useEffect(
-    () => (shouldProbe ? startProbing() : undefined),
-    [shouldProbe, startProbing, reconnectCount],
-  );
+  useEffect(() => (shouldProbe ? startProbing() : undefined), [shouldProbe, startProbing]);
 }

@@ -55,6 +55,11 @@ describe('an open dashboard', () => {
     expectText('No results or new injuries.');
   });
 
+  test.each(['Today', 'Week'])('says under %s when the last 7 days end', async (viewName) => {
+    await tapControls(viewName);
+    expectText(/The 7 days end yesterday, or today once the athlete logs a session\./);
+  });
+
   test('opens the athlete’s Stats, in the third person', async () => {
     await tapControls(/^Ben/, 'Stats');
     expectText('Against their usual week');
@@ -70,6 +75,16 @@ describe('an open dashboard', () => {
     await advanceTime(MAX_DETECTION_MS);
     expectText(UNREACHABLE_TEXT);
     expectText('Figures from 20:00');
+  });
+
+  test('reports a dead stream in time while the coach moves between screens', async () => {
+    server.setConnectionState('dead');
+    await advanceTime(MAX_DETECTION_MS / 3);
+    await tapControls(/^Ben/);
+    await advanceTime(MAX_DETECTION_MS / 3);
+    await tapControls('Back');
+    await advanceTime(MAX_DETECTION_MS / 3);
+    expectText(UNREACHABLE_TEXT);
   });
 
   test.each([
