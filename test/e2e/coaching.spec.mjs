@@ -40,7 +40,7 @@ test.describe('a squad of two', () => {
     phone = await openPhone(coach, { now: Date.now() });
     page = phone.page;
     rows = findControl(page, /7-day load \d/);
-    await expect(rows).toHaveText([/Ana.*Watch.*120/, /Ben.*No check-in.*540/]);
+    await expect(rows).toHaveText([/Ana.*120.*Watch/, /Ben.*No check-in.*540/]);
   });
 
   test('sorts by a column, and reverses on a second pick', async () => {
