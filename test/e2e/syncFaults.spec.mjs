@@ -126,6 +126,20 @@ test('a server that answers 503 is shown as unreachable until it recovers', asyn
   await expect(findText(page, /^Can’t reach Matside/)).toHaveCount(0);
 });
 
+test('a first stream that never answers is replaced', async ({ createAccount, openPhone }) => {
+  const athlete = await createAccount();
+  const { page, context, signIn } = await openPhone(null);
+  const hangingRequests = [];
+  await context.route(/Listen\/channel.*RID=rpc/, (route) => hangingRequests.push(route), {
+    times: 1,
+  });
+
+  await signIn(athlete);
+
+  await expect(findControl(page, 'Start')).toBeVisible();
+  expect(hangingRequests).toHaveLength(1);
+});
+
 test('a garbled outbox row is reported, and the rest of the log opens', async ({
   createAccount,
   openPhone,

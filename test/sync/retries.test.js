@@ -31,6 +31,12 @@ test('a success resets the delay', () => {
   expect(delays).toEqual(Array(7).fill(1));
 });
 
+test('retryAll resets the delay', () => {
+  measureDelay('job');
+  retries.retryAll();
+  expect(measureDelay('job')).toBe(1);
+});
+
 test('the failures of one job do not delay another', () => {
   measureDelay('job');
   expect(measureDelay('other job')).toBe(1);

@@ -4,13 +4,13 @@ const RESPONSE_TIMEOUT_MS = 10_000;
  * The SDK reports no error while a connection hangs or the server answers 503: it retries silently.
  * So the server counts as unreachable once a wait for it has lasted RESPONSE_TIMEOUT_MS.
  */
-export function createReachabilityMonitor({ onChange }) {
+export function createReachabilityMonitor({ onUnreachable }) {
   let timeoutId = null;
   let isUnreachable = false;
 
   function handleTimeout() {
     isUnreachable = true;
-    onChange();
+    onUnreachable();
   }
 
   /** Keeps the timeout of a wait that has already begun. */

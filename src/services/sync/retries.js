@@ -13,8 +13,8 @@ export function createRetries({ onChange }) {
     const previous = failuresByJob.get(jobName);
     if (isStopped || previous?.timeoutId) return;
     console.warn(`Sync job "${jobName}" failed.`, error);
-    const delayMs = previous ? Math.min(previous.delayMs * 2, MAX_DELAY_MS) : MIN_DELAY_MS;
-    const failure = { error, delayMs, retryJob };
+    const delayMs = previous?.nextDelayMs ?? MIN_DELAY_MS;
+    const failure = { error, retryJob, nextDelayMs: Math.min(delayMs * 2, MAX_DELAY_MS) };
     failure.timeoutId = setTimeout(() => runRetry(failure), delayMs);
     failuresByJob.set(jobName, failure);
     onChange();
@@ -31,9 +31,12 @@ export function createRetries({ onChange }) {
     if (failuresByJob.delete(jobName)) onChange();
   }
 
-  /** Skips the remaining delay of every failed job. */
+  /** Retries every failed job now, and starts its backoff again. */
   function retryAll() {
-    [...failuresByJob.values()].filter(({ timeoutId }) => timeoutId).forEach(runRetry);
+    for (const failure of [...failuresByJob.values()]) {
+      failure.nextDelayMs = MIN_DELAY_MS;
+      if (failure.timeoutId) runRetry(failure);
+    }
   }
 
   function getError() {

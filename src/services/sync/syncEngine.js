@@ -13,11 +13,12 @@ const FLUSH_JOB = 'flush';
  */
 export function startSyncEngine({ db, uid, network, cache, outbox, canUpload, onChange }) {
   const retries = createRetries({ onChange: publishStatus });
-  const reachability = createReachabilityMonitor({ onChange: publishStatus });
+  const reachability = createReachabilityMonitor({ onUnreachable: handleUnreachable });
   const context = { db, uid, cache, retries, onResponse: handleResponse };
   const uploader = createUploader({ ...context, outbox, network, canUpload });
   const downloader = startDownloader({ ...context, onStale: publishStatus });
   const unsubscribeFromNetwork = network.subscribe(handleNetworkChange);
+  let hasReopenedStreams = false;
   let isStopped = false;
 
   function publishStatus() {
@@ -45,7 +46,17 @@ export function startSyncEngine({ db, uid, network, cache, outbox, canUpload, on
     publishStatus();
   }
 
+  // A new stream often works where one has stalled. Once only, or a slow page would never arrive.
+  function handleUnreachable() {
+    if (downloader.isWaiting() && !hasReopenedStreams) {
+      hasReopenedStreams = true;
+      reopenStreams(db);
+    }
+    publishStatus();
+  }
+
   function handleResponse() {
+    if (!downloader.isWaiting()) hasReopenedStreams = false;
     reachability.stopWaiting();
     uploadPendingItems();
     flushToDisk();
