@@ -49,6 +49,13 @@ function assertFailuresHaveCauses(phone, history) {
   expect(phone.state.outboxItems.filter((item) => !hasCause(item))).toEqual([]);
 }
 
+function assertConflictsAreCurrent({ state }, serverDocuments) {
+  for (const item of state.outboxItems.filter(({ failure }) => failure?.reason === 'conflict')) {
+    const document = serverDocuments.find((candidate) => isSameRecord(candidate, item));
+    expect(item.failure.remote).toEqual(document?.content ?? null);
+  }
+}
+
 /** Ends all faults, waits until the phones agree with the server, and checks it against the model. */
 async function verifyCheckpoint({ phones, history }) {
   for (const phone of phones) recoverPhone({ phone });
@@ -56,7 +63,10 @@ async function verifyCheckpoint({ phones, history }) {
   // Repeated, because a conflict is merged again when a later version of its record arrives.
   return waitForAssertion(async () => {
     const documents = listDocuments(await readServerData(phones[0].uid));
-    for (const phone of phones) assertPhoneMatches(phone, documents);
+    for (const phone of phones) {
+      assertPhoneMatches(phone, documents);
+      assertConflictsAreCurrent(phone, documents);
+    }
     expect(history.listOutcomes(documents).filter(({ outcome }) => outcome === 'lost')).toEqual([]);
     expect(history.listUnconfirmedDocuments(documents)).toEqual([]);
     for (const phone of phones) assertFailuresHaveCauses(phone, history);

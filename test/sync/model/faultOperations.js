@@ -34,7 +34,9 @@ export async function killBetweenWrites(context, step) {
     phone.proxy.suspendTraffic();
   });
   await changeRecord(context, step);
-  if (!isKilled) await waitForUploads(context);
+  if (phone.isOnline) {
+    await phone.waitForState((state) => isKilled || isSettled(state) || state.syncError);
+  }
   await phone.kill();
   phone.disk.allowWrites();
   await phone.launch();
