@@ -57,13 +57,16 @@ export function startDownloader({ db, uid, cache, retries, onResponse, onStale }
   }
 
   function storeAccountDocument(collectionName, record) {
-    const { user, isAccountDeleted } = cache.getIndex();
+    const { user, profile, isAccountDeleted } = cache.getIndex();
     const hasExisted = Boolean(user) || isAccountDeleted;
     cache.updateIndex(
       collectionName === USERS
         ? { user: record, isAccountDeleted: hasExisted && !record }
         : { profile: record },
     );
+    // Set-up creates both documents at once, and the account must not open with only one of them.
+    const isNewAccount = record && user === null && profile === null;
+    if (isNewAccount) restartListener(collectionName === USERS ? PROFILES : USERS);
     handleData(collectionName, true);
   }
 
