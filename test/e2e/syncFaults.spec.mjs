@@ -218,7 +218,7 @@ test('signing out offline asks first', async ({ createAccount, openPhone }) => {
   const { page, goOffline } = await openPhone(await createAccount());
   await goOffline();
   await tapControls(page, 'Settings', 'Sign out');
-  await expect(findText(page, /^You can’t sign in again/)).toBeVisible();
+  await expect(findText(page, /^You can’t open your log again/)).toBeVisible();
 });
 
 test('a toast does not outlive its account', async ({ admin, createAccount, openPhone }) => {

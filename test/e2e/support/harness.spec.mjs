@@ -1,5 +1,6 @@
 // Verifies the fixtures and the dev entry that the other specs rely on.
 import { expect, test } from './fixtures.mjs';
+import { tapControls } from './ui.mjs';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -99,8 +100,7 @@ test.describe('dev entry', () => {
   test('dictates the scripted transcript', async ({ createAccount, openPhone }) => {
     const phone = await openPhone(await createAccount());
     await phone.setSpeechScript({ transcript: 'Good grips' });
-    await getButton(phone, /^start$/i).click();
-    await getButton(phone, /^Training/).click();
+    await tapControls(phone.page, 'Start', /^Training/);
 
     await getButton(phone, 'Dictate').hover();
     await phone.page.mouse.down();
