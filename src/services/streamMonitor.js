@@ -37,7 +37,7 @@ export function createStreamMonitor(db) {
     let timeoutId = null;
     let isStopped = false;
     const reachability = createReachabilityMonitor({
-      onChange: () => setState({ isUnreachable: true, isReconnecting: false }),
+      onUnreachable: () => setState({ isUnreachable: true, isReconnecting: false }),
     });
 
     async function runProbe() {
