@@ -6,10 +6,10 @@ const APP_ORIGIN = 'http://127.0.0.1:8090';
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 
 /** Serves the export from disk instead of a socket, so the bundle loads offline, as on a phone. */
-function serveWebExport(route) {
+function serveWebExport(route, exportDirectory) {
   const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
   const filePath = route.request().isNavigationRequest() ? 'index.html' : pathname;
-  return route.fulfill({ path: path.join(WEB_EXPORT_DIRECTORY, filePath) });
+  return route.fulfill({ path: path.join(exportDirectory, filePath) });
 }
 
 /**
@@ -18,7 +18,13 @@ function serveWebExport(route) {
  * writes. Other options go to Playwright's `newContext`.
  */
 export async function createPhone(browser, options = {}) {
-  const { timeZone, now, showDemoLogins = false, ...contextOptions } = options;
+  const {
+    timeZone,
+    now,
+    showDemoLogins = false,
+    exportDirectory = WEB_EXPORT_DIRECTORY,
+    ...contextOptions
+  } = options;
   const context = await browser.newContext({
     viewport: DEFAULT_VIEWPORT,
     locale: 'en-GB',
@@ -26,7 +32,7 @@ export async function createPhone(browser, options = {}) {
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     ...contextOptions,
   });
-  await context.route(`${APP_ORIGIN}/**`, serveWebExport);
+  await context.route(`${APP_ORIGIN}/**`, (route) => serveWebExport(route, exportDirectory));
   if (now !== undefined) await context.clock.install({ time: now });
 
   const page = await context.newPage();
