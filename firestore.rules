@@ -220,6 +220,7 @@ service cloud.firestore {
 
       function hasValidStart(session) {
         return isPastInstant(session.startedAt)
+          && session.get('hasStartTime', true) is bool
           && isUtcOffset(session.utcOffsetMin)
           && isDate(session.localDate)
           && parseDate(session.localDate)
@@ -230,13 +231,14 @@ service cloud.firestore {
         return hasFields([
             'athleteId', 'kind', 'judoType', 'gymFocus', 'cardioMode', 'distanceKm', 'startedAt',
             'localDate', 'utcOffsetMin', 'durationMin', 'rpe', 'load', 'notes'
-          ], ['sport', 'extraTypes', 'rounds', 'durationSec'])
+          ], ['sport', 'extraTypes', 'rounds', 'durationSec', 'hasStartTime', 'isRpeEstimated'])
           && hasValidChoices(session)
           && hasValidDistance(session)
           && hasValidStart(session)
           && isIntegerBetween(session.durationMin, 1, 600)
           && hasValidSeconds(session)
           && isIntegerBetween(session.rpe, 1, 10)
+          && session.get('isRpeEstimated', false) is bool
           && session.load == session.durationMin * session.rpe
           && isText(session.notes, 2000);
       }

@@ -1,5 +1,5 @@
 // A session start is { startedAt, localDate, utcOffsetMin }. The stored offset fixes its date and
-// clock time for every viewer, in every time zone.
+// clock time for every viewer, in every time zone. It has a clock time unless `hasStartTime` is false.
 import { parseISO } from 'date-fns/parseISO';
 import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
 
@@ -20,6 +20,22 @@ export function createStart(instant) {
 /** Returns the session start for a clock time in the time zone of this process. */
 export function createStartAt(localDate, minuteOfDay) {
   return createStart(parseISO(localDate).setHours(0, minuteOfDay));
+}
+
+/**
+ * Returns the start of a session with no clock time. `startedAt` is the first instant of
+ * `localDate`, so that a start on today's date is never in the future.
+ */
+export function createUntimedStart(
+  localDate,
+  utcOffsetMin = createStartAt(localDate, 0).utcOffsetMin,
+) {
+  const startedAt = Date.parse(localDate) - utcOffsetMin * MS_PER_MINUTE;
+  return { startedAt, localDate, utcOffsetMin, hasStartTime: false };
+}
+
+export function hasClockTime(start) {
+  return start.hasStartTime !== false;
 }
 
 /** Returns the clock time of a session start, as minutes after its own midnight. */

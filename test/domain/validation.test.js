@@ -29,6 +29,8 @@ describe('validateSession', () => {
     expect(validateForm().value).toStrictEqual({
       kind: 'gym',
       ...start,
+      hasStartTime: true,
+      isRpeEstimated: false,
       sport: null,
       judoType: null,
       extraTypes: [],

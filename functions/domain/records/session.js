@@ -30,17 +30,22 @@ export const SESSION = {
     startedAt: { isInstant: true },
     localDate: {},
     utcOffsetMin: {},
+    // False if only the date is known. `startedAt` then only orders the session.
+    hasStartTime: { default: true },
     durationMin: { range: LIMITS.durationMin },
     // A cardio session's exact time, used only for its pace. It rounds to `durationMin`.
     durationSec: { default: null },
     rpe: { range: LIMITS.rpe },
+    // True if `rpe` is the athlete's typical one for the activity, not a rating of this session.
+    isRpeEstimated: { default: false },
     load: { derive: computeLoad },
     notes: NOTES_FIELD,
   },
   mergeGroups: {
-    start: ['startedAt', 'localDate', 'utcOffsetMin'],
+    start: ['startedAt', 'localDate', 'utcOffsetMin', 'hasStartTime'],
     activity: ['kind', 'sport', 'judoType', 'extraTypes', 'gymFocus', 'cardioMode'],
     duration: ['durationMin', 'durationSec'],
+    rpe: ['rpe', 'isRpeEstimated'],
   },
   sortFields: ['localDate', 'startedAt'],
   validateRecord: (session, { now }) => validateSession(toSessionValues(session), now),
@@ -50,8 +55,8 @@ export function applySessionDefaults(session) {
   return applyFieldDefaults(SESSION.fields, session);
 }
 
-export function getStart({ startedAt, localDate, utcOffsetMin }) {
-  return { startedAt, localDate, utcOffsetMin };
+export function getStart({ startedAt, localDate, utcOffsetMin, hasStartTime = true }) {
+  return { startedAt, localDate, utcOffsetMin, hasStartTime };
 }
 
 /** Returns the kind and its choices, which are both session fields and form values. */
@@ -109,7 +114,7 @@ export function validateSession(values, now) {
     start:
       form.start.startedAt > now
         ? { error: 'This start is in the future. Choose an earlier date or time.' }
-        : { value: form.start },
+        : { value: getStart(form.start) },
     sport: isTraining ? requireChoice(form.sport, SPORTS, 'Choose a sport.') : NULL_RESULT,
     judoType: isTraining ? requireTrainingTypes(form) : { value: [] },
     rounds: isTraining ? parseRoundCount(form.rounds) : NULL_RESULT,
@@ -133,6 +138,7 @@ export function validateSession(values, now) {
       ...fields,
       ...toTypeFields(trainingTypes),
       durationSec: getValidDurationSec(form),
+      isRpeEstimated: form.isRpeEstimated,
       load: computeLoad(fields),
     },
   };
