@@ -4,6 +4,7 @@ import { AccessibilityInfo, Appearance } from 'react-native';
 import NativeDatePicker from './components/form/NativeDatePicker';
 import { createAuthPersistence } from './services/authPersistence';
 import { subscribeToBack } from './services/backButton';
+import { pickFile } from './services/filePicker';
 import { createNetworkMonitor } from './services/network';
 import { createNotificationService } from './services/notifications';
 import { shareText, shareView } from './services/sharing';
@@ -17,6 +18,7 @@ export function createDeviceServices() {
     notifications: createNotificationService(),
     speech: createSpeechService(),
     sharing: { shareText, shareView },
+    pickFile,
     setColorScheme: Appearance.setColorScheme,
     readUses24HourClock: () => getCalendars()[0].uses24hourClock,
     subscribeToBack,

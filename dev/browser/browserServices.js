@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import BrowserDatePicker from './BrowserDatePicker';
 import { downloadSharing } from './downloadSharing';
 import { createEmulatorNetworkMonitor } from './emulatorNetwork';
+import { pickFileWithInput } from './inputFilePicker';
 import { scriptedNotifications } from './scriptedNotifications';
 import { createScriptedSpeech } from './scriptedSpeech';
 
@@ -30,6 +31,7 @@ export function createBrowserServices() {
     notifications: scriptedNotifications,
     speech: createScriptedSpeech(() => JSON.parse(sessionStorage.getItem('speechScript'))),
     sharing: downloadSharing,
+    pickFile: pickFileWithInput,
     setColorScheme,
     readUses24HourClock,
     subscribeToBack: subscribeToEscapeKey,

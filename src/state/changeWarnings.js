@@ -6,19 +6,28 @@ import { formatTrainingHours } from '../utils/beltText';
 import { describeSessionSlot } from '../utils/sessionText';
 import { selectBeltTotals } from './beltTotals';
 
-/** Returns '' unless `change` takes back a training belt or a milestone. */
-export function describeDemotion(state, change) {
+function describeRankLoss(state, changeTotals) {
   if (!state.profile) return '';
   const { startingBelt } = state.profile;
   const totals = selectBeltTotals(state);
   const rank = computeRank(startingBelt, totals);
-  const nextRank = computeRank(startingBelt, applyChangeToTotals(totals, change));
+  const nextRank = computeRank(startingBelt, changeTotals(totals));
   return joinSentences([
     isHigherBelt(rank.belt, nextRank.belt) &&
       `This takes your training belt back from ${rank.belt} to ${nextRank.belt}, and removes that promotion from your Journey.`,
     rank.milestoneHours > nextRank.milestoneHours &&
       `You drop below ${formatTrainingHours(rank.milestoneHours)}, and lose that milestone.`,
   ]);
+}
+
+/** Returns '' unless `change` takes back a training belt or a milestone. */
+export function describeDemotion(state, change) {
+  return describeRankLoss(state, (totals) => applyChangeToTotals(totals, change));
+}
+
+/** Like describeDemotion, for the removal of sessions that last `minutes` in all. */
+export function describeBulkDemotion(state, minutes) {
+  return describeRankLoss(state, (totals) => ({ ...totals, minutes: totals.minutes - minutes }));
 }
 
 /** An overlap that existed before the edit was already accepted, so it is not reported again. */

@@ -77,6 +77,18 @@ describe('Android', () => {
     });
   });
 
+  test.each(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
+    'blocks %s, which the file library declares',
+    (permission) => {
+      expect(android.manifest.manifest['uses-permission']).toContainEqual({
+        $: expect.objectContaining({
+          'android:name': `android.permission.${permission}`,
+          'tools:node': 'remove',
+        }),
+      });
+    },
+  );
+
   test('gets no exact-alarm permission from the notification library', () => {
     const manifest = readProjectFile(
       'node_modules/expo-notifications/android/src/main/AndroidManifest.xml',

@@ -95,6 +95,27 @@ function requireTrainingTypes(form) {
     : { error: 'Choose the type of training.' };
 }
 
+function requireChoiceFields(form) {
+  const { kind } = form;
+  const isTraining = kind === 'training';
+  return {
+    kind: requireChoice(kind, SESSION_KINDS, 'Choose Training, Gym or Cardio.'),
+    sport: isTraining ? requireChoice(form.sport, SPORTS, 'Choose a sport.') : NULL_RESULT,
+    judoType: isTraining ? requireTrainingTypes(form) : { value: [] },
+    gymFocus: kind === 'gym' ? requireFocuses(form.gymFocus) : { value: [] },
+    cardioMode:
+      kind === 'cardio'
+        ? requireChoice(form.cardioMode, CARDIO_MODES, 'Choose the type of cardio.')
+        : NULL_RESULT,
+  };
+}
+
+/** Validates only the kind and its choices. The value is as getChoices returns it. */
+export function validateChoices(values) {
+  const { value, errors } = combineResults(requireChoiceFields(values));
+  return errors ? { errors } : { value: { ...value, ...toTypeFields(value.judoType) } };
+}
+
 /** Returns `form.durationSec`, or null unless it is a cardio time that rounds to the form's minutes. */
 export function getValidDurationSec({ kind, durationSec, durationMin }) {
   if (kind !== 'cardio' || !Number.isInteger(durationSec) || durationSec < 1) return null;
@@ -108,21 +129,13 @@ export function getValidDurationSec({ kind, durationSec, durationMin }) {
 export function validateSession(values, now) {
   const form = applySessionDefaults(values);
   const { kind } = form;
-  const isTraining = kind === 'training';
   const { value, errors } = combineResults({
-    kind: requireChoice(kind, SESSION_KINDS, 'Choose Training, Gym or Cardio.'),
     start:
       form.start.startedAt > now
         ? { error: 'This start is in the future. Choose an earlier date or time.' }
         : { value: getStart(form.start) },
-    sport: isTraining ? requireChoice(form.sport, SPORTS, 'Choose a sport.') : NULL_RESULT,
-    judoType: isTraining ? requireTrainingTypes(form) : { value: [] },
-    rounds: isTraining ? parseRoundCount(form.rounds) : NULL_RESULT,
-    gymFocus: kind === 'gym' ? requireFocuses(form.gymFocus) : { value: [] },
-    cardioMode:
-      kind === 'cardio'
-        ? requireChoice(form.cardioMode, CARDIO_MODES, 'Choose the type of cardio.')
-        : NULL_RESULT,
+    ...requireChoiceFields(form),
+    rounds: kind === 'training' ? parseRoundCount(form.rounds) : NULL_RESULT,
     distanceKm:
       kind === 'cardio' ? parseDistanceKm(form.distanceKm, form.distanceUnit) : NULL_RESULT,
     durationMin: parseDurationMin(form.durationMin),

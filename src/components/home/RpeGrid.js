@@ -9,8 +9,8 @@ import Touchable from '../Touchable';
 const ROWS = [RPE_VALUES.slice(0, 5), RPE_VALUES.slice(5)];
 const LABELLED_VALUES = [1, 3, 5, 7, 10];
 
-/** Ten buttons, each of which saves a session with its RPE. */
-function RpeGrid({ onSave }) {
+/** Ten buttons, each of which saves its RPE. `labelPrefix` starts their accessible names. */
+function RpeGrid({ labelPrefix = 'Save with', onSave }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.grid}>
@@ -19,7 +19,7 @@ function RpeGrid({ onSave }) {
           {row.map((rpe) => (
             <Touchable
               key={rpe}
-              label={`Save with RPE ${rpe}, ${getRpeWord(rpe)}`}
+              label={`${labelPrefix} RPE ${rpe}, ${getRpeWord(rpe)}`}
               style={styles.cell}
               onPress={() => onSave(rpe)}
             >
