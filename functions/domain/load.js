@@ -92,6 +92,10 @@ export function computeUsualPattern(loadByDate, lastDate) {
   };
 }
 
+export function countEstimatedRpes(sessions) {
+  return sessions.filter((session) => session.isRpeEstimated).length;
+}
+
 /** Summarizes the week that starts on `monday`, given all of an athlete's sessions in any order. */
 export function summarizeWeek(sessions, monday) {
   const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);

@@ -1,5 +1,5 @@
 // A conflict is { recordType, base, local, remote }. A choice is 'local', 'remote' or 'both'.
-import { findRecordType } from '../../functions/domain/records/recordTypes.js';
+import { applyRecordDefaults, findRecordType } from '../../functions/domain/records/recordTypes.js';
 import {
   deriveFields,
   findCombinationError,
@@ -11,7 +11,14 @@ import {
 /** `item` is an entry of the record store's `outboxItems` that failed as a conflict. */
 export function toConflict({ collection, operation, record, failure: { base, remote } }) {
   const local = operation === 'save' ? record : null;
-  return { recordType: findRecordType(collection), base, local, remote };
+  // A stored failure lacks the fields that were added since.
+  const completeVersion = (version) => version && applyRecordDefaults(collection, version);
+  return {
+    recordType: findRecordType(collection),
+    base: completeVersion(base),
+    local,
+    remote: completeVersion(remote),
+  };
 }
 
 /** Lines that both texts have, such as those from before the edits, appear once. */

@@ -1,7 +1,11 @@
 // Predicts the duration of a session from the athlete's similar and recent ones.
-import { DAYS_PER_WEEK } from '../../functions/domain/dates.js';
 import { sumBy } from '../../functions/domain/math.js';
-import { countDaysApart, getWeeklyDistanceMin, toChoiceKey } from './sessionSimilarity.js';
+import {
+  countDaysApart,
+  getWeeklyDistanceMin,
+  isSameWeekday,
+  toChoiceKey,
+} from './sessionSimilarity.js';
 
 export const DURATION_STEP_MIN = 5;
 
@@ -36,9 +40,7 @@ function filterFixedLength(sessions, draft) {
 }
 
 function filterSameWeekday(sessions, draft) {
-  return sessions.filter(
-    ({ localDate }) => countDaysApart(localDate, draft.localDate) % DAYS_PER_WEEK === 0,
-  );
+  return sessions.filter((session) => isSameWeekday(session, draft));
 }
 
 function filterSameChoices(sessions, draft) {

@@ -1,6 +1,7 @@
 // Compares sessions, slots and drafts by their choices and their time of the week.
 import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../../functions/domain/dates.js';
 import { getSport, listTrainingTypes } from '../../functions/domain/sports.js';
+import { hasClockTime } from './sessionTime.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
@@ -23,8 +24,18 @@ export function countDaysApart(firstDate, secondDate) {
   return differenceMs / (MINUTES_PER_DAY * MS_PER_MINUTE);
 }
 
-/** Returns the minutes between two starts in a weekly timetable, each at its own clock time. */
+export function isSameWeekday(first, second) {
+  return countDaysApart(first.localDate, second.localDate) % DAYS_PER_WEEK === 0;
+}
+
+/**
+ * Returns the minutes between two starts in a weekly timetable, each at its own clock time. A start
+ * with no clock time is the weakest match for any start on its weekday, and no match for another.
+ */
 export function getWeeklyDistanceMin(first, second) {
+  if (!hasClockTime(first) || !hasClockTime(second)) {
+    return isSameWeekday(first, second) ? MAX_MATCH_DISTANCE_MIN : Infinity;
+  }
   const toClockMinutes = (start) => start.startedAt / MS_PER_MINUTE + start.utcOffsetMin;
   const distanceMin = Math.abs(toClockMinutes(first) - toClockMinutes(second)) % MINUTES_PER_WEEK;
   return Math.min(distanceMin, MINUTES_PER_WEEK - distanceMin);

@@ -44,10 +44,17 @@ export function getMinuteOfDay({ startedAt, utcOffsetMin }) {
   return clockTime.getUTCHours() * 60 + clockTime.getUTCMinutes();
 }
 
-/** Changes the date or clock time of `start`. A start from another time zone keeps its offset. */
+/**
+ * Changes the date or clock time of `start`. A start from another time zone keeps its offset, and
+ * one with no clock time gets one only from `changes.minuteOfDay`.
+ */
 export function moveStart(start, changes) {
   const { localDate = start.localDate, minuteOfDay = getMinuteOfDay(start) } = changes;
-  if (localDate === start.localDate && minuteOfDay === getMinuteOfDay(start)) return start;
+  const isSameDate = localDate === start.localDate;
+  if (!hasClockTime(start) && changes.minuteOfDay === undefined) {
+    return isSameDate ? start : createUntimedStart(localDate);
+  }
+  if (hasClockTime(start) && isSameDate && minuteOfDay === getMinuteOfDay(start)) return start;
 
   const { utcOffsetMin } = start;
   if (createStart(start.startedAt).utcOffsetMin === utcOffsetMin) {
@@ -75,13 +82,15 @@ export function getEndInstant({ startedAt, durationMin }) {
 
 /**
  * Returns another session that shares more than one minute with `session`, or undefined.
- * Durations are rounded to minutes, so back-to-back sessions can share up to one.
+ * Durations are rounded to minutes, so back-to-back sessions can share up to one. A session with no
+ * clock time overlaps none.
  */
 export function findOverlappingSession(sessions, session) {
+  if (!hasClockTime(session)) return undefined;
   return sessions.find((other) => {
     const overlapMs =
       Math.min(getEndInstant(other), getEndInstant(session)) -
       Math.max(other.startedAt, session.startedAt);
-    return overlapMs > MS_PER_MINUTE && other.id !== session.id;
+    return overlapMs > MS_PER_MINUTE && other.id !== session.id && hasClockTime(other);
   });
 }

@@ -6,6 +6,7 @@ import { countDaysApart, matchNearest, toChoiceKey } from './sessionSimilarity.j
 import {
   createStartAt,
   getMinuteOfDay,
+  hasClockTime,
   MAX_START_MINUTE,
   START_ROUNDING_MIN,
 } from './sessionTime.js';
@@ -49,14 +50,17 @@ function filterLookbackWeeks(sessionsByWeek, date) {
     });
 }
 
-/** Returns the occurrences of each slot, latest first. A slot has at most one in each week. */
+/**
+ * Returns the occurrences of each slot, latest first. A slot has at most one in each week. A session
+ * with no clock time only counts towards the slot of a later session that has one.
+ */
 function groupBySlot(sessionsByWeek) {
   const groupsByLatestSession = new Map();
   for (const sessions of sessionsByWeek) {
     const matches = matchNearest(sessions, [...groupsByLatestSession.keys()]);
     for (const session of sessions) {
       if (matches.has(session)) groupsByLatestSession.get(matches.get(session)).push(session);
-      else groupsByLatestSession.set(session, [session]);
+      else if (hasClockTime(session)) groupsByLatestSession.set(session, [session]);
     }
   }
   return [...groupsByLatestSession.values()];
@@ -75,7 +79,7 @@ function createSlot(occurrences, date) {
   const choices = getChoices(findTypicalSession(occurrences));
   // Rounding 23:58 up would move the slot to the next date.
   const minuteOfDay = Math.min(
-    computeRoundedMedian(occurrences.map(getMinuteOfDay)),
+    computeRoundedMedian(occurrences.filter(hasClockTime).map(getMinuteOfDay)),
     MAX_START_MINUTE,
   );
   return {

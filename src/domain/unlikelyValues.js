@@ -5,7 +5,7 @@ import { differenceInYears } from 'date-fns/differenceInYears';
 import { parseISO } from 'date-fns/parseISO';
 import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
 import { convertFromKm, convertToKm, UNITS_BY_SYSTEM } from '../../functions/domain/units.js';
-import { createStart, getEndInstant, moveStart } from './sessionTime.js';
+import { createStart, getEndInstant, hasClockTime, moveStart } from './sessionTime.js';
 
 export const MAX_AGE_YEARS = 10;
 const END_TOLERANCE_MS = 15 * MS_PER_MINUTE;
@@ -38,7 +38,7 @@ function listDateCorrections(session, { now }) {
 }
 
 export function endsInFuture(session, now) {
-  return getEndInstant(session) > now + END_TOLERANCE_MS;
+  return hasClockTime(session) && getEndInstant(session) > now + END_TOLERANCE_MS;
 }
 
 function listEndCorrections(session, { now }) {

@@ -2,7 +2,7 @@
 import { MS_PER_MINUTE, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
 import { filterSessionsBetween } from '../../functions/domain/load.js';
 import { countDaysApart, matchNearest } from './sessionSimilarity.js';
-import { getEndInstant } from './sessionTime.js';
+import { getEndInstant, hasClockTime } from './sessionTime.js';
 import { listSlots } from './timetable.js';
 
 const HISTORY_DAY_COUNT = 84;
@@ -31,6 +31,7 @@ function isOnBreak(sessions, date) {
 
 /** Tests the middle of `slot`, so that a class that overran does not hide the next one. */
 function occupiesSlot(session, slot) {
+  if (!hasClockTime(session)) return false;
   const middleInstant = slot.startedAt + (slot.durationMin / 2) * MS_PER_MINUTE;
   return session.startedAt <= middleInstant && middleInstant < getEndInstant(session);
 }

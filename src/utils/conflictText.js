@@ -13,7 +13,7 @@ import { listChangedUnits, pickUnits } from '../domain/recordMerge';
 import { formatDate, formatElapsed } from './dateText';
 import { formatDistance } from './distanceText';
 import { formatScores } from './recordText';
-import { formatRpe, formatStartTime, getSessionTitle } from './sessionText';
+import { appendStartTime, formatRpe, getSessionTitle } from './sessionText';
 import { formatWeight } from './weightText';
 
 function formatActivity(session) {
@@ -33,10 +33,10 @@ function formatStatus({ status, healedDate }) {
 // Keyed by merge unit. A unit that is absent here shows its name and its stored value.
 const UNIT_TEXTS = {
   activity: { label: 'Type', format: formatActivity },
-  start: { format: (start) => `${formatDate(start.localDate)}, ${formatStartTime(start)}` },
+  start: { format: (start) => appendStartTime(formatDate(start.localDate), ', ', start) },
   duration: { format: formatDuration },
   distanceKm: { label: 'Distance', format: formatDistance },
-  rpe: { label: 'How hard it was', format: ({ rpe }) => formatRpe(rpe) },
+  rpe: { label: 'How hard it was', format: formatRpe },
   bodyPart: { label: 'Body part', format: ({ bodyPart }) => BODY_PART_LABELS[bodyPart] },
   side: { format: ({ side }) => BODY_SIDE_LABELS[side] },
   severity: { format: ({ severity }) => SEVERITY_LABELS[severity] },

@@ -3,13 +3,13 @@ import { formatCount } from '../../functions/domain/formatting';
 import { formatDate } from './dateText';
 import { PARTLY_DELETED_MESSAGE } from './errorMessages';
 import { getRecordName } from './recordText';
-import { formatStartTime } from './sessionText';
+import { appendStartTime } from './sessionText';
 
 const DAY_PATTERN = 'EEEE d MMMM yyyy';
 
 function formatRefusedDate({ record, failure: { field } }) {
   if (field === 'start')
-    return `${formatDate(record.localDate, DAY_PATTERN)} at ${formatStartTime(record)}`;
+    return appendStartTime(formatDate(record.localDate, DAY_PATTERN), ' at ', record);
   return formatDate(record[field], DAY_PATTERN);
 }
 

@@ -3,7 +3,7 @@ import { formatInjurySite } from '../../functions/domain/formatting';
 import { WELLNESS_LABELS } from '../../functions/domain/labels';
 import { findRecordType } from '../../functions/domain/records/recordTypes';
 import { formatDate } from './dateText';
-import { describeSessionSlot, getSessionTitle } from './sessionText';
+import { describeSessionSlot, formatLabelledRpe, getSessionTitle } from './sessionText';
 
 const SETTING_LABELS = {
   displayName: 'Name',
@@ -30,7 +30,7 @@ const TITLES = {
 // A collection that is absent here is summarized by its title.
 const SUMMARIES = {
   sessions: (session) =>
-    `${describeSessionSlot(session)} · RPE ${session.rpe} · ${formatDate(session.localDate)}`,
+    `${describeSessionSlot(session)} · ${formatLabelledRpe(session)} · ${formatDate(session.localDate)}`,
   competitions: (competition) => `${competition.name} · ${formatDate(competition.date)}`,
   checkIns: (checkIn) => `${formatDate(checkIn.date)} · ${formatScores(checkIn)}`,
 };

@@ -6,7 +6,7 @@ import {
   getTrainingTypeLabel,
   listTrainingTypes,
 } from '../../functions/domain/sports';
-import { getMinuteOfDay } from '../domain/sessionTime';
+import { getMinuteOfDay, hasClockTime } from '../domain/sessionTime';
 import { formatClockTime } from './dateText';
 
 // Adapted from the CR-10 scale. The index is the RPE minus 1.
@@ -32,12 +32,23 @@ export function getRpeWord(rpe) {
   return RPE_WORDS[rpe - 1];
 }
 
-export function formatRpe(rpe) {
-  return `${rpe} · ${getRpeWord(rpe)}`;
+/** '7 · Very hard' or '7 · estimated' */
+export function formatRpe({ rpe, isRpeEstimated }) {
+  return `${rpe} · ${isRpeEstimated ? 'estimated' : getRpeWord(rpe)}`;
+}
+
+/** 'RPE 7' or 'estimated RPE 7' */
+export function formatLabelledRpe({ rpe, isRpeEstimated }) {
+  return isRpeEstimated ? `estimated RPE ${rpe}` : `RPE ${rpe}`;
 }
 
 export function formatStartTime(start) {
   return formatClockTime(getMinuteOfDay(start));
+}
+
+/** Returns `text` unchanged if `start` has no clock time. */
+export function appendStartTime(text, separator, start) {
+  return hasClockTime(start) ? `${text}${separator}${formatStartTime(start)}` : text;
 }
 
 /** 'Rolling, drilling' */
@@ -66,7 +77,7 @@ export function getSessionTitle(session) {
 
 /** 'Randori · 18:30 · 90 min' */
 export function describeSessionSlot(session) {
-  return `${getSessionTitle(session)} · ${formatStartTime(session)} · ${session.durationMin} min`;
+  return `${appendStartTime(getSessionTitle(session), ' · ', session)} · ${session.durationMin} min`;
 }
 
 /** 'Randori, newaza · 19:00' or 'Gym · Hypertrophy, Mobility · 07:00' */
@@ -76,8 +87,8 @@ export function describeUsualSlot(slot) {
 }
 
 /** '60 min × RPE 7' */
-export function formatLoadFactors({ durationMin, rpe }) {
-  return `${durationMin} min × RPE ${rpe}`;
+export function formatLoadFactors(session) {
+  return `${session.durationMin} min × ${formatLabelledRpe(session)}`;
 }
 
 /** '3 sessions · 4 h' */

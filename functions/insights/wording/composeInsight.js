@@ -5,6 +5,7 @@ import {
   formatInteger,
   formatMinutes,
 } from '../../domain/formatting.js';
+import { countEstimatedRpes } from '../../domain/load.js';
 import {
   listFindings,
   rankFindings,
@@ -27,6 +28,13 @@ const GENERAL_SUGGESTIONS = [
   'After each session next week, note one thing that worked.',
 ];
 
+/** 'an RPE of 7.0' or 'an estimated average RPE of 6.5' */
+function describeRpe({ sessions, summary }) {
+  const qualifier = countEstimatedRpes(sessions) > 0 ? 'estimated ' : '';
+  const noun = summary.sessionCount === 1 ? 'RPE' : 'average RPE';
+  return `an ${qualifier}${noun} of ${formatDecimal(summary.avgRpe)}`;
+}
+
 function describeFigures(context) {
   const { summary } = context;
   const sessions = formatCount(summary.sessionCount, 'session');
@@ -34,7 +42,7 @@ function describeFigures(context) {
 
   const time = formatMinutes(summary.minutes);
   const load = formatInteger(summary.load);
-  const rpe = `${summary.sessionCount === 1 ? 'an' : 'an average'} RPE of ${formatDecimal(summary.avgRpe)}`;
+  const rpe = describeRpe(context);
   return pickVariant(context, [
     `${sessions}, ${time} and a load of ${load} this week, at ${rpe}.`,
     `${sessions} and ${time} of training gave you a load of ${load}, with ${rpe}.`,

@@ -1,5 +1,5 @@
 import { formatDecimal, formatInteger, formatMinutes } from '../../domain/formatting.js';
-import { sumLoad } from '../../domain/load.js';
+import { countEstimatedRpes, sumLoad } from '../../domain/load.js';
 import { sumBy } from '../../domain/math.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
@@ -81,10 +81,12 @@ export function describeStreak(context) {
 }
 
 export function describeEffort(context) {
-  const { summary, earlierWeeks } = context;
+  const { summary, sessions, earlierWeeks } = context;
   if (!hasEnoughHistory(context) || summary.sessionCount < MIN_EFFORT_SESSIONS) return null;
 
   const earlierSessions = earlierWeeks.flat();
+  // An estimated RPE is not a rating, so it cannot show how a session felt.
+  if (countEstimatedRpes([...sessions, ...earlierSessions]) > 0) return null;
   const usualRpe = sumBy(earlierSessions, (session) => session.rpe) / earlierSessions.length;
   if (Math.abs(summary.avgRpe - usualRpe) < MIN_RPE_CHANGE) return null;
 

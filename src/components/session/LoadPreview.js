@@ -11,7 +11,7 @@ import Text from '../Text';
 /** The load, and for cardio the pace, that the session form `values` would save. */
 function LoadPreview({ values }) {
   const units = useUnits();
-  const { kind, cardioMode, rpe } = values;
+  const { kind, cardioMode, rpe, isRpeEstimated } = values;
   const durationMin = parseDurationMin(values.durationMin).value;
   if (!durationMin) return <Caption isCentered>Enter the duration to see your load</Caption>;
 
@@ -26,7 +26,7 @@ function LoadPreview({ values }) {
 
   return (
     <Caption isCentered>
-      {`${pacePrefix}${formatLoadFactors({ durationMin, rpe })} = `}
+      {`${pacePrefix}${formatLoadFactors({ durationMin, rpe, isRpeEstimated })} = `}
       <Text variant="captionStrong">{formatInteger(computeLoad({ durationMin, rpe }))} load</Text>
     </Caption>
   );

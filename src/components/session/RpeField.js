@@ -38,14 +38,16 @@ function Stops({ value, onChange }) {
 }
 
 /** A slider with numbered stops. A screen reader gets both as one adjustable control. */
-function RpeField({ value, error, onChange }) {
+function RpeField({ value, isEstimated, error, onChange }) {
   const palette = usePalette();
   const position = value ?? UNRATED_POSITION;
-  const valueText = value === null ? 'Not rated' : formatRpe(value);
+  const valueText =
+    value === null ? 'Not rated' : formatRpe({ rpe: value, isRpeEstimated: isEstimated });
   useAnnouncement(valueText);
 
   function chooseRpe(rpe) {
-    if (rpe === value) return;
+    // Choosing the estimated value confirms it as a rating.
+    if (rpe === value && !isEstimated) return;
     playSelectionHaptic();
     onChange(rpe);
   }

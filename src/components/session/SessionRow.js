@@ -8,7 +8,7 @@ import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';
 import { formatDistance } from '../../utils/distanceText';
-import { formatStartTime, getSessionTitle } from '../../utils/sessionText';
+import { appendStartTime, formatLabelledRpe, getSessionTitle } from '../../utils/sessionText';
 import Caption from '../Caption';
 import FocusLabels from '../focus/FocusLabels';
 import StatusLabel from '../StatusLabel';
@@ -37,7 +37,8 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   const today = useToday();
   const noteStatus = useNoteStatus(session.id);
   const separator = useIsNarrow() ? '\n' : ' · ';
-  const { durationMin, rpe, rounds } = session;
+  const { durationMin, rounds } = session;
+  const startText = appendStartTime(formatDay(session.localDate, today), ' ', session);
   const loadFigure = (
     <View style={styles.load}>
       <Text variant="figure">{formatInteger(session.load)}</Text>
@@ -49,7 +50,7 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
     <RecordRow
       leading={<KindIcon kind={session.kind} />}
       title={formatRowTitle(session, units)}
-      subtitle={`${formatDay(session.localDate, today)} ${formatStartTime(session)}${separator}${durationMin} min · RPE ${rpe}`}
+      subtitle={`${startText}${separator}${durationMin} min · ${formatLabelledRpe(session)}`}
       record={session}
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}

@@ -32,12 +32,12 @@ function SessionSummary({ session, onOpenFocusBalance }) {
           <DetailRow label="Type" value={CARDIO_MODE_LABELS[session.cardioMode]} />
         )}
         <DetailRow label="Date" value={formatDate(session.localDate, 'EEEE d MMMM yyyy')} />
-        <DetailRow label="Started" value={formatStartTime(session)} />
+        {session.hasStartTime && <DetailRow label="Started" value={formatStartTime(session)} />}
         <DetailRow label="Duration" value={`${session.durationMin} min`} />
         {durationSec !== null && (
           <DetailRow label="Exact time" value={formatSeconds(durationSec)} />
         )}
-        <DetailRow label="RPE" value={formatRpe(session.rpe)} />
+        <DetailRow label="RPE" value={formatRpe(session)} />
         {session.distanceKm !== null && (
           <>
             <DetailRow label="Distance" value={formatDistance(session, units)} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shiftDate } from '../../../functions/domain/dates';
-import { getMinuteOfDay, moveStart } from '../../domain/sessionTime';
+import { getMinuteOfDay, hasClockTime, moveStart } from '../../domain/sessionTime';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
@@ -13,6 +13,9 @@ import DateChip from '../form/DateChip';
 import Field from '../form/Field';
 import TimePicker from './TimePicker';
 
+// Where the picker opens for a start with no clock time.
+const DEFAULT_MINUTE_OF_DAY = 18 * 60;
+
 /** The date and clock time of a session start. */
 function StartField({ value: start, error, onChange, onDateChange }) {
   const today = useToday();
@@ -22,7 +25,7 @@ function StartField({ value: start, error, onChange, onDateChange }) {
   const [isPickingTime, setIsPickingTime] = useState(false);
   const shortcutDates = [today, shiftDate(today, -1)];
   const isOtherDate = !shortcutDates.includes(start.localDate);
-  const time = formatStartTime(start);
+  const time = hasClockTime(start) ? formatStartTime(start) : null;
 
   return (
     <Field label="Started" error={error}>
@@ -46,15 +49,15 @@ function StartField({ value: start, error, onChange, onDateChange }) {
         />
         <Chip
           icon={isNarrow ? undefined : 'time-outline'}
-          label={time}
-          accessibleLabel={`Start time: ${time}`}
+          label={time ?? 'Add time'}
+          accessibleLabel={time ? `Start time: ${time}` : undefined}
           style={chipStyle}
           onPress={() => setIsPickingTime(true)}
         />
       </View>
       {isPickingTime && (
         <TimePicker
-          minuteOfDay={getMinuteOfDay(start)}
+          minuteOfDay={time ? getMinuteOfDay(start) : DEFAULT_MINUTE_OF_DAY}
           onPick={(minuteOfDay) => onChange(moveStart(start, { minuteOfDay }))}
           onDismiss={() => setIsPickingTime(false)}
         />

@@ -1,6 +1,10 @@
 import { shiftDate } from '../../../functions/domain/dates';
-import { formatDecimal, formatInteger } from '../../../functions/domain/formatting';
-import { filterSessionsBetween, summarizeWeek } from '../../../functions/domain/load';
+import { formatCount, formatDecimal, formatInteger } from '../../../functions/domain/formatting';
+import {
+  countEstimatedRpes,
+  filterSessionsBetween,
+  summarizeWeek,
+} from '../../../functions/domain/load';
 import {
   compareWithPreviousWeek,
   findLastComparedDate,
@@ -8,6 +12,7 @@ import {
 import { usePronouns } from '../../state/PronounContext';
 import { formatWeek } from '../../utils/dateText';
 import { describeComparison } from '../../utils/weekText';
+import Caption from '../Caption';
 import Card from '../Card';
 import Skeleton from '../feedback/Skeleton';
 import StatTiles from '../StatTiles';
@@ -25,6 +30,8 @@ function WeekReport({ monday, today, sessions, injuries, isBaselineLoaded = true
   const isWeekInProgress = today <= sunday;
   const lastDate = findLastComparedDate(sessions, monday, today);
   const summary = summarizeWeek(sessions, monday);
+  const weekSessions = filterSessionsBetween(sessions, monday, sunday);
+  const estimatedCount = countEstimatedRpes(weekSessions);
   const comparison = compareWithPreviousWeek({ sessions, injuries, monday, lastDate });
 
   return (
@@ -51,9 +58,12 @@ function WeekReport({ monday, today, sessions, injuries, isBaselineLoaded = true
           { label: 'Sessions', value: summary.sessionCount },
         ]}
       />
-      {summary.sessionCount > 0 && (
-        <SessionTypesCard sessions={filterSessionsBetween(sessions, monday, sunday)} />
+      {estimatedCount > 0 && (
+        <Caption
+          isCentered
+        >{`The RPE of ${formatCount(estimatedCount, 'session')} is estimated.`}</Caption>
       )}
+      {summary.sessionCount > 0 && <SessionTypesCard sessions={weekSessions} />}
       <TrendCard sessions={sessions} monday={monday} />
       {isBaselineLoaded ? (
         <LoadPatternCard

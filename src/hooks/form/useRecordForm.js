@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes';
 import { useAccount } from '../../state/AccountContext';
 import { findFormDraft, removeFormDraft, saveFormDraft } from '../../state/formDrafts';
 import { useAsyncAction } from '../ui/useAsyncAction';
@@ -20,9 +21,10 @@ export function useRecordForm({ collection, recordId, toValues, onSaved, ...form
   const [id] = useState(() => recordId ?? restoredDraft?.id ?? records.createId());
   const storedRecord = useRecord(collection, id);
   // Fixed when the edit begins: a change that another phone makes after that was never in view.
-  const [viewedRecord] = useState(
-    restoredDraft ? restoredDraft.viewedRecord : (storedRecord ?? null),
-  );
+  const [viewedRecord] = useState(() => {
+    const record = restoredDraft ? restoredDraft.viewedRecord : storedRecord;
+    return record ? applyRecordDefaults(collection, record) : null;
+  });
   const [initialValues] = useState(() => toValues(viewedRecord));
   const isClosedRef = useRef(false);
 

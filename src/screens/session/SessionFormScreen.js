@@ -14,6 +14,11 @@ import { toOptions } from '../../utils/options';
 const KIND_OPTIONS = toOptions(KIND_LABELS);
 
 function SessionForm({ title, form }) {
+  function rateSession(rpe) {
+    form.setField('rpe', rpe);
+    form.setField('isRpeEstimated', false);
+  }
+
   const footer = (
     <FormFooter form={form}>
       <LoadPreview values={form.values} />
@@ -25,7 +30,11 @@ function SessionForm({ title, form }) {
       <SegmentedControl label="Kind" options={KIND_OPTIONS} {...form.bindField('kind')} />
       <StartField {...form.bindField('start')} onDateChange={form.setDate} />
       <DurationField suggestions={form.durations} {...form.bindField('durationMin')} />
-      <RpeField {...form.bindField('rpe')} />
+      <RpeField
+        {...form.bindField('rpe')}
+        isEstimated={form.values.isRpeEstimated}
+        onChange={rateSession}
+      />
       <KindFields form={form} hasExactTime />
       <DictatedNotes {...form.bindField('notes')} />
     </Screen>
