@@ -1,35 +1,31 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
-// Longer than a screen transition.
-const BACKGROUND_DELAY_MS = 400;
+function subscribeWhileVisible(store, navigation, listener) {
+  // A tab is revealed with the stack screen that holds it.
+  const stackNavigation = navigation.getParent() ?? navigation;
+  const unsubscribeFunctions = [
+    store.subscribe(() => {
+      if (navigation.isFocused()) listener();
+    }),
+    navigation.addListener('focus', listener),
+    // The back swipe of iOS reveals a screen as it starts, and focuses it only when it ends.
+    stackNavigation.addListener('transitionStart', ({ data }) => {
+      if (!data.closing) listener();
+    }),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
 
 /**
- * Like zustand's useStore, but a screen that is not focused re-renders after a delay, or when it
- * regains focus. Screens below the visible one then add nothing to the time that a tap takes.
+ * Like zustand's useStore, but a hidden screen does not re-render until it is revealed. The
+ * navigators' `freezeOnBlur` is no substitute: on Fabric it exempts the screen below the top one.
  */
 export function useScreenStore(store, selector) {
   const navigation = useContext(NavigationContext);
-
   const subscribe = useCallback(
-    (notifyChange) => {
-      let timeoutId = null;
-      function flushChange() {
-        clearTimeout(timeoutId);
-        timeoutId = null;
-        notifyChange();
-      }
-      const unsubscribeFromFocus = navigation?.addListener('focus', flushChange);
-      const unsubscribeFromStore = store.subscribe(() => {
-        if (!navigation || navigation.isFocused()) flushChange();
-        else timeoutId ??= setTimeout(flushChange, BACKGROUND_DELAY_MS);
-      });
-      return () => {
-        clearTimeout(timeoutId);
-        unsubscribeFromFocus?.();
-        unsubscribeFromStore();
-      };
-    },
+    (listener) =>
+      navigation ? subscribeWhileVisible(store, navigation, listener) : store.subscribe(listener),
     [store, navigation],
   );
 

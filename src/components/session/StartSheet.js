@@ -35,7 +35,7 @@ function StartSheet({ onClose }) {
 
   function startKind(kind) {
     playSelectionHaptic();
-    // In this order, Home has lost focus when the session starts, so it re-renders later.
+    // In this order, Home has lost focus when the session starts, so it does not re-render.
     openScreen('LiveSession');
     startSession(kind);
   }

@@ -2,7 +2,6 @@ import { KIND_LABELS } from '../../../functions/domain/labels';
 import Button from '../../components/Button';
 import FieldError from '../../components/form/FieldError';
 import FormStatus from '../../components/form/FormStatus';
-import Deferred from '../../components/screen/Deferred';
 import Screen from '../../components/screen/Screen';
 import StackHeader from '../../components/screen/StackHeader';
 import DictatedNotes from '../../components/session/DictatedNotes';
@@ -39,12 +38,10 @@ function LiveSessionForm({ session }) {
       <TimerCard timer={session.timer} />
       <FieldError message={form.errors.start} />
       <ManualDuration session={session} {...form.bindField('durationMin')} />
-      <Deferred>
-        <KindFields form={form} />
-        <RpeField {...form.bindField('rpe')} />
-        <DictatedNotes {...form.bindField('notes')} />
-        <LastNote form={form} sessionId={session.id} />
-      </Deferred>
+      <KindFields form={form} />
+      <RpeField {...form.bindField('rpe')} />
+      <DictatedNotes {...form.bindField('notes')} />
+      <LastNote form={form} sessionId={session.id} />
     </Screen>
   );
 }

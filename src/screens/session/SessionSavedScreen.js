@@ -5,7 +5,6 @@ import { formatCount } from '../../../functions/domain/formatting';
 import BeltCard from '../../components/belt/BeltCard';
 import Button from '../../components/Button';
 import WeekTargets from '../../components/focus/WeekTargets';
-import Deferred from '../../components/screen/Deferred';
 import Screen from '../../components/screen/Screen';
 import StackHeader from '../../components/screen/StackHeader';
 import DurationEditor from '../../components/session/DurationEditor';
@@ -65,18 +64,16 @@ function SavedSession({ session, onKeepGoing }) {
           {`${formatDay(session.localDate, today)}, started ${formatStartTime(session)}`}
         </Text>
       </View>
-      <Deferred>
-        <SessionTags session={session} />
-        <DurationEditor draft={durationDraft} />
-        {session.kind === 'gym' && <WeekTargets />}
-        <BeltCard
-          headline={
-            earnedPoints > 0 ? `+${formatCount(earnedPoints, 'point')}` : 'Every minute counts'
-          }
-        />
-        <WeekCard />
-        <SyncStatus record={session} />
-      </Deferred>
+      <SessionTags session={session} />
+      <DurationEditor draft={durationDraft} />
+      {session.kind === 'gym' && <WeekTargets />}
+      <BeltCard
+        headline={
+          earnedPoints > 0 ? `+${formatCount(earnedPoints, 'point')}` : 'Every minute counts'
+        }
+      />
+      <WeekCard />
+      <SyncStatus record={session} />
     </Screen>
   );
 }
