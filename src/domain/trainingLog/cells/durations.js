@@ -1,0 +1,52 @@
+import { findDurationUnit, SECONDS_PER_UNIT } from '../vocabulary/units.js';
+import { MS_PER_DAY, MS_PER_SECOND, parseTimeRange } from './dates.js';
+import { parseLargeNumber, parseNumber } from './numbers.js';
+import { normalizeCell } from './text.js';
+
+const COLON_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)? ?([^\d\s.]*)\.?$/;
+const QUANTITY_PATTERN = /(\d+(?:[.,]\d+)?) ?([^\d\s.,:]*)[.,:]? ?(?:and )?/g;
+const NEXT_UNITS = { hours: 'minutes', minutes: 'seconds' };
+
+/** Returns the seconds from one clock time to the next occurrence of another. */
+export function countSecondsBetween(startMs, endMs) {
+  return ((endMs - startMs + MS_PER_DAY) % MS_PER_DAY) / MS_PER_SECOND;
+}
+
+function splitColonDuration([, first, second, third, fractionText, unitName]) {
+  const amount = Number(first) + Number(second) / 60;
+  const fraction = fractionText ? parseNumber(fractionText) : 0;
+  const unit = findDurationUnit(unitName);
+  if (unitName && !unit) return null;
+  if (third) return { seconds: amount * SECONDS_PER_UNIT.hours + Number(third) + fraction };
+  if (fractionText) return { seconds: amount * SECONDS_PER_UNIT.minutes + fraction };
+  return unit ? { seconds: amount * SECONDS_PER_UNIT[unit] } : { notation: 'colon', amount };
+}
+
+/** Reads '1h 5min', '1.5 hours' and '1h30'. */
+function sumQuantities(text) {
+  if (text === '' || text.replace(QUANTITY_PATTERN, '') !== '') return null;
+  let seconds = 0;
+  let unit;
+  for (const [, amountText, unitName] of text.matchAll(QUANTITY_PATTERN)) {
+    unit = unitName ? findDurationUnit(unitName) : NEXT_UNITS[unit];
+    if (!unit) return null;
+    seconds += parseNumber(amountText) * SECONDS_PER_UNIT[unit];
+  }
+  return { seconds };
+}
+
+/**
+ * Returns { seconds }, or { notation, amount } if the cell does not tell its unit, or null.
+ * '90' has the notation 'number'. '1:30' has 'colon', and the amount 1.5.
+ */
+export function splitDuration(cell) {
+  const text = normalizeCell(cell);
+  const amount = parseNumber(text) ?? parseLargeNumber(text);
+  if (amount !== null) return { notation: 'number', amount };
+  const colonMatch = text.match(COLON_PATTERN);
+  if (colonMatch) return splitColonDuration(colonMatch);
+  const range = parseTimeRange(text);
+  if (range) return { seconds: countSecondsBetween(range.startMs, range.endMs) };
+  // ISO 8601 writes 'PT1H30M'.
+  return sumQuantities(text.replace(/^pt/, ''));
+}

@@ -1,0 +1,71 @@
+import { normalizeInput } from '../../../../functions/domain/parsing.js';
+
+// Longer than any date, number or name. It bounds the work of every pattern that reads a cell.
+const MAX_VALUE_LENGTH = 80;
+const MAX_EXCERPT_LENGTH = 40;
+const NON_ASCII_PATTERN = /[^ -~]/;
+const SEPARATOR_PATTERN = /[^a-z\d\u00c0-\u1fff\u3040-\ud7ff]+/g;
+const MISSING_VALUE_PATTERN = /^(|[-–—?]|--|n\/?a|nan|null|none)$/i;
+
+/** Returns the trimmed cell. An `index` that is null, or past the record's end, gives ''. */
+export function getCell({ cells }, index) {
+  return index === null ? '' : (cells[index] ?? '').trim();
+}
+
+export function isMissing(cell) {
+  return MISSING_VALUE_PATTERN.test(cell);
+}
+
+/** Returns `cell` in lower case, with ASCII digits and spaces. */
+export function normalizeCell(cell) {
+  const text = cell.slice(0, MAX_VALUE_LENGTH);
+  return (NON_ASCII_PATTERN.test(text) ? normalizeInput(text) : text).toLowerCase();
+}
+
+/** 'Durée (min)' → 'duree min' */
+export function toWords(text) {
+  return text
+    .slice(0, MAX_VALUE_LENGTH)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(SEPARATOR_PATTERN, ' ')
+    .trim();
+}
+
+/** 'Uchi-komi' → 'uchikomi'. Spellings of one name have the same key. */
+export function toKey(text) {
+  return toWords(text).replaceAll(' ', '');
+}
+
+/** 'durationMin' → 'duration Min' */
+export function splitCamelCase(text) {
+  return text.replace(/([a-z])([A-Z])/g, '$1 $2');
+}
+
+/** Splits a comma-separated vocabulary list. */
+export function splitList(list) {
+  return list.split(',').map((item) => item.trim());
+}
+
+/** Returns the start of `cell` on one line. */
+export function toExcerpt(cell) {
+  const characters = [...cell.slice(0, MAX_VALUE_LENGTH + 2).replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+/** Returns { error } such as 'the duration is "DNF"', followed by `detail` if given. */
+export function refuseCell(name, cell, detail) {
+  if (cell === '') return { error: `it has no ${name}` };
+  return { error: `the ${name} is "${toExcerpt(cell)}"${detail ? `, ${detail}` : ''}` };
+}
+
+/** Caches `compute(text)`, because a column repeats few values. */
+export function memoizeByText(compute) {
+  const resultsByText = new Map();
+  return (text) => {
+    if (!resultsByText.has(text)) resultsByText.set(text, compute(text));
+    return resultsByText.get(text);
+  };
+}
