@@ -231,7 +231,10 @@ service cloud.firestore {
         return hasFields([
             'athleteId', 'kind', 'judoType', 'gymFocus', 'cardioMode', 'distanceKm', 'startedAt',
             'localDate', 'utcOffsetMin', 'durationMin', 'rpe', 'load', 'notes'
-          ], ['sport', 'extraTypes', 'rounds', 'durationSec', 'hasStartTime', 'isRpeEstimated'])
+          ], [
+            'sport', 'extraTypes', 'rounds', 'durationSec', 'hasStartTime', 'isRpeEstimated',
+            'importId'
+          ])
           && hasValidChoices(session)
           && hasValidDistance(session)
           && hasValidStart(session)
@@ -243,12 +246,24 @@ service cloud.firestore {
           && isText(session.notes, 2000);
       }
 
+      // The trigger skips imported sessions, so their commit must ask for a rebuild.
+      function requestsRebuild() {
+        return getAfter(getPath('rebuildRequests', request.auth.uid)).data.updatedAt == request.time;
+      }
+
+      // An edit clears importId, so a repeated upload cannot overwrite one.
+      function isValidImportId(importId) {
+        return importId == null || (resource == null && isRecordId(importId) && requestsRebuild());
+      }
+
       allow get: if isMissing();
       allow read: if canReadRecord();
       allow create, update: if canSaveRecord()
         && isValidSession(request.resource.data)
+        && isValidImportId(request.resource.data.get('importId', null))
         && isWritableId('sessions', sessionId);
-      allow delete: if canDeleteRecord('sessions', sessionId);
+      allow delete: if canDeleteRecord('sessions', sessionId)
+        && (resource == null || resource.data.get('importId', null) == null || requestsRebuild());
     }
 
     match /injuries/{injuryId} {
@@ -352,8 +367,9 @@ service cloud.firestore {
 
     match /deletions/{tombstoneId} {
       function isValidTombstone(tombstone, collections) {
-        return hasFields(['athleteId', 'collection', 'recordId'], [])
+        return hasFields(['athleteId', 'collection', 'recordId'], ['month'])
           && tombstone.collection in collections
+          && (!('month' in tombstone) || isDate(tombstone.month + '-01'))
           && isRecordId(tombstone.recordId)
           && (tombstone.collection != 'checkIns' || isOwnCheckInId(tombstone.recordId))
           && tombstoneId == [tombstone.athleteId, tombstone.collection, tombstone.recordId].join('_')
@@ -371,6 +387,13 @@ service cloud.firestore {
       allow create, update: if isValidTombstone(request.resource.data, ['coachNotes'])
         && isCoachOf(request.resource.data.athleteId)
         && hasRole('isCoach');
+    }
+
+    // Only the server deletes a request, once it has rebuilt the athlete.
+    match /rebuildRequests/{athleteId} {
+      allow create, update: if isAthlete(athleteId)
+        && hasFields(['isDue'], [])
+        && request.resource.data.isDue is bool;
     }
 
     // A coach's records
@@ -406,6 +429,12 @@ service cloud.firestore {
       allow delete: if isMissing()
         || (isCurrentAuthor(resource.data)
           && writesTombstone(resource.data.athleteId, 'coachNotes', noteId));
+    }
+
+    // Written with each new note. The undo of an import reads it, and so conflicts with the note.
+    match /noteActivity/{athleteId} {
+      allow get: if isCaller(athleteId);
+      allow create, update: if isCoachOf(athleteId) && hasRole('isCoach') && hasFields([], []);
     }
 
     // Accounts

@@ -17,6 +17,7 @@ import { ATHLETE_RECORD_TYPES } from './domain/records/recordTypes.js';
 import { FUNCTIONS_REGION } from './domain/region.js';
 import { runInsightSchedule } from './insights/runInsightSchedule.js';
 import { handleRecordWrite } from './profiles/handleRecordWrite.js';
+import { handleRebuildRequestWrite } from './profiles/rebuildRequests.js';
 import { setStartingBelt as setAthleteStartingBelt } from './profiles/setStartingBelt.js';
 import * as membership from './teams/membership.js';
 import * as teams from './teams/teams.js';
@@ -98,6 +99,15 @@ export const onSessionWritten = recordTriggers.sessions;
 export const onCompetitionWritten = recordTriggers.competitions;
 export const onInjuryWritten = recordTriggers.injuries;
 export const onCheckInWritten = recordTriggers.checkIns;
+export const onRebuildRequested = onDocumentWritten(
+  { document: 'rebuildRequests/{athleteId}', retry: true },
+  (event) =>
+    handleRebuildRequestWrite(db, {
+      athleteId: event.params.athleteId,
+      after: event.data.after.data(),
+      now: Date.now(),
+    }),
+);
 export const onUserUpdated = onDocumentUpdated({ document: 'users/{uid}', retry: true }, (event) =>
   handleUserUpdate(db, {
     uid: event.params.uid,

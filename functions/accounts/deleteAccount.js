@@ -6,6 +6,14 @@ import { deleteTeamsByCoach } from '../teams/teams.js';
 
 const PAGE_SIZE = 500;
 const ATHLETE_COLLECTIONS = [...RECORD_COLLECTIONS, 'journeyEvents', 'deletions'];
+// Each has at most one document for an account, under its uid.
+const STATE_COLLECTIONS = [
+  'journeyLedgers',
+  'insightSchedules',
+  'joinAttempts',
+  'rebuildRequests',
+  'noteActivity',
+];
 
 /**
  * Stops every writer: rules and callables refuse a user with `isDeleting`, and triggers and the
@@ -19,7 +27,7 @@ function beginDeletion(db, uid) {
     );
     if (user.exists) transaction.update(user.ref, addUpdatedAt({ isDeleting: true }));
     if (profile.exists) transaction.update(profile.ref, addUpdatedAt(NO_TEAM));
-    for (const collection of ['journeyLedgers', 'insightSchedules', 'joinAttempts']) {
+    for (const collection of STATE_COLLECTIONS) {
       transaction.delete(db.doc(`${collection}/${uid}`));
     }
   });

@@ -2,7 +2,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { updateAthleteState } from '../profiles/athleteState.js';
 import { rebuildAthlete } from '../profiles/rebuildAthlete.js';
+import { fulfillRebuildRequests } from '../profiles/rebuildRequests.js';
 import { upgradeProfiles } from '../profiles/upgradeProfiles.js';
+import { forEachPage } from '../shared/documents.js';
 import { recordRefreshFailure, refreshInsights } from './refreshInsights.js';
 import { isWeekDue } from './scheduleTimes.js';
 
@@ -40,8 +42,8 @@ async function processAthlete(db, scheduleSnapshot, now) {
 }
 
 /**
- * Repairs the derived state and writes the insights of every athlete who is due at `now`, then
- * upgrades outdated profiles.
+ * Fulfills the open rebuild requests, repairs the derived state and writes the insights of every
+ * athlete who is due at `now`, then upgrades outdated profiles.
  */
 export async function runInsightSchedule(db, now) {
   const dueQuery = db
@@ -50,10 +52,9 @@ export async function runInsightSchedule(db, now) {
     .orderBy('nextInsightAt')
     .limit(PAGE_SIZE);
 
-  let page = await dueQuery.get();
-  while (!page.empty) {
-    await Promise.all(page.docs.map((snapshot) => processAthlete(db, snapshot, now)));
-    page = await dueQuery.startAfter(page.docs.at(-1)).get();
-  }
+  await fulfillRebuildRequests(db, now);
+  await forEachPage(dueQuery, (schedules) =>
+    Promise.all(schedules.map((snapshot) => processAthlete(db, snapshot, now))),
+  );
   await upgradeProfiles(db, now);
 }

@@ -93,3 +93,8 @@ export function rescheduleAfterChange(schedule, changedDates, now) {
   const changedWeekStart = getEarliestChangedWeek(schedule, weekStarts);
   return { ...scheduleNoLaterThan(schedule, now), changedWeekStart };
 }
+
+/** Like rescheduleAfterChange, when any date may have changed. */
+export function rescheduleAllWeeks(schedule, now) {
+  return { ...scheduleNoLaterThan(schedule, now), changedWeekStart: MIN_WEEK_START };
+}

@@ -8,7 +8,7 @@ import { addUpdatedAt } from '../shared/documents.js';
 import { runSerially } from '../shared/runSerially.js';
 
 const STATE_COLLECTIONS = ['athleteProfiles', 'journeyLedgers', 'insightSchedules'];
-const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+export const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 const MAX_ATTEMPT_COUNT = 20;
 const BACKOFF_STEP_MS = 100;
 

@@ -82,7 +82,10 @@ function canAffectInsights({ collection, before, after }) {
 
 /** `before` is undefined for a create, and `after` is undefined for a delete. */
 export async function handleRecordWrite(db, { collection, recordId, before, after, now }) {
-  const { athleteId } = after ?? before;
+  const { athleteId, importId } = after ?? before;
+  // An edit clears importId, so this is a create or a delete, which rebuildRequests.js handles.
+  if (importId) return;
+
   const [dateField] = findRecordType(collection).sortFields;
   const changedDates = [before, after].filter(Boolean).map((data) => data[dateField]);
   const readChanges = CHANGE_READERS[collection];

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { isProfileCurrent, PROFILE_VERSION } from '../domain/profile.js';
+import { forEachPage } from '../shared/documents.js';
 import { rebuildAthlete } from './rebuildAthlete.js';
 
 // The profiles of one page are rebuilt concurrently.
@@ -27,10 +28,8 @@ export async function upgradeProfiles(db, now) {
   if (!(await hasOutdatedProfiles(db))) return;
 
   const pageQuery = db.collection('athleteProfiles').select('version').limit(PAGE_SIZE);
-  let page = await pageQuery.get();
-  while (!page.empty) {
-    const outdatedProfiles = page.docs.filter((snapshot) => !isProfileCurrent(snapshot.data()));
-    await Promise.all(outdatedProfiles.map(({ id }) => upgradeProfile(db, id, now)));
-    page = await pageQuery.startAfter(page.docs.at(-1)).get();
-  }
+  await forEachPage(pageQuery, (profiles) => {
+    const outdatedProfiles = profiles.filter((snapshot) => !isProfileCurrent(snapshot.data()));
+    return Promise.all(outdatedProfiles.map(({ id }) => upgradeProfile(db, id, now)));
+  });
 }

@@ -37,6 +37,15 @@ export async function readRecords(query) {
   return docs.map(toRecordWithDefaults);
 }
 
+/** Awaits `processPage(snapshots)` for each page of `pageQuery`, which must have a limit. */
+export async function forEachPage(pageQuery, processPage) {
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await processPage(page.docs);
+    page = await pageQuery.startAfter(page.docs.at(-1)).get();
+  }
+}
+
 /**
  * Deletes a record, and writes the tombstone that removes it from the athlete's phones. `writer`
  * is a transaction or a batch.

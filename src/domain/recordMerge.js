@@ -10,7 +10,7 @@ export function listUnits({ fields, mergeGroups }) {
   const findGroupName = (field) =>
     Object.keys(mergeGroups).find((name) => mergeGroups[name].includes(field));
   const names = Object.keys(fields)
-    .filter((field) => !fields[field].derive)
+    .filter((field) => !fields[field].derive && !fields[field].isStoreSet)
     .map((field) => findGroupName(field) ?? field);
   return [...new Set(names)].map((name) => ({ name, fields: mergeGroups[name] ?? [name] }));
 }

@@ -4,8 +4,13 @@ export function selectFailedItem({ outboxItems }, recordId) {
   return outboxItems.find(({ id, failure }) => id === recordId && failure);
 }
 
-export function selectUnsyncedCount({ outboxItems, unreadableItemCount }) {
-  return outboxItems.length + unreadableItemCount;
+/** Each imported session counts, and an undo counts once. */
+export function selectUnsyncedCount({ outboxItems, unreadableItemCount, pendingImports }) {
+  return pendingImports.reduce(
+    (count, { pendingUploadCount, pendingRemovalCount }) =>
+      count + pendingUploadCount + Math.min(pendingRemovalCount, 1),
+    outboxItems.length + unreadableItemCount,
+  );
 }
 
 /** Counts what only this phone has of an account: its unsynced items and its running session. */

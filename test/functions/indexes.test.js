@@ -55,6 +55,7 @@ async function runClientQueries() {
     syncQueries.buildPageQuery({ collectionName }, null, 1);
     await syncQueries.countUpdatedBetween({ collectionName }, 0, 1);
   }
+  await syncQueries.countNotes({}, ['session']);
   await syncQueries.fetchMonth({}, '2025-06');
 }
 

@@ -5,6 +5,7 @@
 // - isInstant: epoch milliseconds in a record, and a Timestamp in Firestore
 // - derive(record): computes the value from other fields, so it never conflicts
 // - isServerSet: the upload replaces the phone's value with the server's, so it never conflicts
+// - isStoreSet: the record store sets the value and ignores a form's, so it never conflicts
 // - isJoinable: text of which a conflict can keep both versions
 import { LIMITS } from '../constants.js';
 

@@ -40,6 +40,8 @@ export const SESSION = {
     isRpeEstimated: { default: false },
     load: { derive: computeLoad },
     notes: NOTES_FIELD,
+    // The import that created the session. An edit clears it.
+    importId: { isStoreSet: true, default: null },
   },
   mergeGroups: {
     start: ['startedAt', 'localDate', 'utcOffsetMin', 'hasStartTime'],

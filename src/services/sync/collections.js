@@ -33,6 +33,8 @@ export function isStorableRecord(collection, record) {
 }
 
 export function getRecordMonth(collection, record) {
+  // An undo's tombstones name their sessions' months. Otherwise thousands would share a recent one.
+  if (collection === DELETIONS && record.month) return record.month;
   const date = record[SORT_FIELDS[collection][0]];
   return toMonth(typeof date === 'string' ? date : toDateAtOffset(date, 0));
 }

@@ -4,12 +4,20 @@ import { applyRecordDefaults, findRecordType } from '../../../functions/domain/r
 import { listChangedUnits, pickUnits } from '../../domain/recordMerge';
 import { isStorableRecord, USERS } from './collections';
 import { toContent } from './documents';
-import { getLocalVersion, rebaseOnViewedVersion } from './outboxItem';
+import { getLocalVersion, rebaseOnViewedVersion, toCreationItem } from './outboxItem';
 import { pickChangedSettings } from './settings';
 import { getOutboxName } from './storage/storageKeys';
 
 /** The store's write methods. Each changes only the outbox, so none waits on the network. */
-export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
+export function createCommands({
+  db,
+  uid,
+  outbox,
+  importOutbox,
+  importChanges,
+  view,
+  waitUntilLoaded,
+}) {
   const createId = () => doc(getCollectionReference(db, USERS)).id;
   const createRevision = (changes) => ({ writeId: createId(), changes });
   const getCurrentVersion = (collection, id) => toContent(view.getVisibleRecord(collection, id));
@@ -20,6 +28,8 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
     // After a failed delete the server's version is in view, so the next change starts from it.
     const isFailedDelete = item?.failure && item.revisions.at(-1).changes === null;
     if (item && !item.receipt && !isFailedDelete) return item;
+    const unsyncedSession = importChanges.findChange(collection, id)?.session;
+    if (!item && unsyncedSession) return toCreationItem(unsyncedSession);
     const key = item?.key ?? getOutboxName(collection, id, createId());
     return { key, collection, id, base, revisions: [] };
   }
@@ -40,6 +50,8 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
     if (units.length === 0) return [];
 
     const changes = pickUnits(version, units);
+    // Undoing an import keeps the sessions that were edited.
+    if (viewed?.importId || current?.importId) changes.importId = null;
     const item = getOpenItem(collection, id, viewed);
     if (!getLocalVersion(item))
       return [addRevision(item, { ...viewed, id, athleteId, ...changes })];
@@ -91,6 +103,11 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
     return replaceFailedItem(key, (item) => planResolution(item, { remote, version }));
   }
 
+  async function discardUnreadableItems() {
+    await outbox.removeUnreadableItems();
+    await importOutbox.removeUnreadableRows();
+  }
+
   return {
     createId,
     saveRecord: (collection, fields, viewedRecord) =>
@@ -101,6 +118,6 @@ export function createCommands({ db, uid, outbox, view, waitUntilLoaded }) {
     resolveConflict,
     retryItem: (key) => replaceFailedItem(key, (item) => ({ ...item, failure: null })),
     discardItem,
-    discardUnreadableItems: outbox.removeUnreadableItems,
+    discardUnreadableItems,
   };
 }

@@ -7,7 +7,24 @@
 // - receipt: { minWriteTime, profileTime }, in memory only, once the server has every revision.
 //   `profileTime` is the `updatedAt` of the last profile that cannot include the item
 import { applyRecordDefaults, findRecordType } from '../../../functions/domain/records/recordTypes';
+import { SESSION } from '../../../functions/domain/records/session';
 import { deriveFields, pickUnits } from '../../domain/recordMerge';
+import { getOutboxName } from './storage/storageKeys';
+
+// Only its import creates an imported session, so that write needs no random id.
+export const IMPORT_WRITE_ID = 'import';
+
+/** Returns the item that creates the imported `session` by itself. */
+export function toCreationItem(session) {
+  const { collection } = SESSION;
+  return {
+    key: getOutboxName(collection, session.id, IMPORT_WRITE_ID),
+    collection,
+    id: session.id,
+    base: null,
+    revisions: [{ writeId: IMPORT_WRITE_ID, changes: session }],
+  };
+}
 
 /** Returns the base of a record's `item`, followed by its version after each revision. */
 export function listVersions({ collection, base, revisions }) {

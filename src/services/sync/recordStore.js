@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
+import { SESSION } from '../../../functions/domain/records/session';
 import { createCommands } from './commands';
+import { createImportCommands } from './importCommands';
 import { createAccountStorage } from './storage/accountStorage';
 import { createCache } from './storage/cache';
+import { createImportChanges } from './storage/importChanges';
+import { createImportOutbox } from './storage/importOutbox';
 import { loadOlderMonths, loadRecentData } from './storage/loading';
 import { createOutbox } from './storage/outbox';
-import { OUTBOX_PREFIX } from './storage/storageKeys';
+import { IMPORT_PREFIX, OUTBOX_PREFIX } from './storage/storageKeys';
 import { startSyncEngine } from './syncEngine';
 import { createView, EMPTY_VIEW } from './view';
 
@@ -15,6 +19,7 @@ const INITIAL_STATE = {
   isHistoryComplete: false,
   isDownloadingHistory: false,
   isUnreachable: false,
+  isCaughtUp: false,
   loadError: null,
   syncError: null,
 };
@@ -31,10 +36,21 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
     uid,
     accountStorage,
     countMonthTotals,
-    onRecordChange: (change) => view.invalidateRecord(change),
+    onRecordChange: handleCacheChange,
   });
-  const view = createView({ cache, outbox });
+  const importChanges = createImportChanges({
+    replica: cache.replica,
+    onSessionChange: (id) => view.invalidateRecord({ collection: SESSION.collection, id }),
+  });
+  const importOutbox = createImportOutbox({
+    accountStorage,
+    importChanges,
+    onChange: publishAndUpload,
+  });
+  const localData = { cache, outbox, importOutbox, importChanges };
+  const view = createView(localData);
   let recentDataLoad = null;
+  let cacheLoad = null;
   let syncEngine = null;
   let isClosed = false;
   let areUploadsPaused = false;
@@ -48,31 +64,44 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
     if (Object.keys(next).some((field) => next[field] !== previous[field])) setState(next);
   }
 
-  function handleOutboxChange(items) {
-    items.forEach(view.invalidateRecord);
+  function publishAndUpload() {
     publishState();
     syncEngine?.uploadPendingItems();
   }
 
+  function handleOutboxChange(items) {
+    items.forEach(view.invalidateRecord);
+    publishAndUpload();
+  }
+
+  function handleCacheChange(change) {
+    view.invalidateRecord(change);
+    if (change.after) importChanges.handleCachedRecord(change.collection, change.after);
+  }
+
   async function loadFirstFrame() {
-    await loadRecentData({ cache, outbox });
+    await loadRecentData({ accountStorage, ...localData });
     outbox.listItems().forEach(view.invalidateRecord);
     publishState({ isLoaded: true, isCacheLoaded: cache.listUnloadedMonths().length === 0 });
   }
 
+  async function loadCache() {
+    if (!store.getState().isLoaded) recentDataLoad = loadFirstFrame();
+    await recentDataLoad;
+    await loadOlderMonths(cache);
+    publishState({ isCacheLoaded: true });
+  }
+
   async function openStore() {
     try {
-      if (!store.getState().isLoaded) recentDataLoad = loadFirstFrame();
-      await recentDataLoad;
-      await loadOlderMonths(cache);
-      publishState({ isCacheLoaded: true });
+      cacheLoad = loadCache();
+      await cacheLoad;
       if (isClosed) return;
       syncEngine = startSyncEngine({
         db,
         uid,
         network,
-        cache,
-        outbox,
+        localData,
         canUpload: () => !areUploadsPaused,
         onChange: publishState,
       });
@@ -105,7 +134,9 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
   /** Removes the account's keys, except the unsynced items and `keptNames`. */
   function clearCache(keptNames = []) {
     closeStore();
-    const isUnsynced = (name) => name.startsWith(OUTBOX_PREFIX) && !outbox.getItem(name)?.receipt;
+    const isUnsynced = (name) =>
+      name.startsWith(IMPORT_PREFIX) ||
+      (name.startsWith(OUTBOX_PREFIX) && !outbox.getItem(name)?.receipt);
     return accountStorage.removeMatching((name) => !isUnsynced(name) && !keptNames.includes(name));
   }
 
@@ -115,10 +146,24 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
   }
 
   openStore();
-  const commands = createCommands({ db, uid, outbox, view, waitUntilLoaded: () => recentDataLoad });
+  const commands = createCommands({
+    db,
+    uid,
+    ...localData,
+    view,
+    waitUntilLoaded: () => recentDataLoad,
+  });
+  const importCommands = createImportCommands({
+    uid,
+    ...localData,
+    createId: commands.createId,
+    getState: store.getState,
+    waitUntilLoaded: () => cacheLoad,
+  });
   return {
     ...store,
     ...commands,
+    ...importCommands,
     retrySync,
     setUploadsPaused,
     close: closeStore,

@@ -9,13 +9,14 @@ const FLUSH_JOB = 'flush';
 
 /**
  * Runs the uploader and the downloader, which do not wait for each other, and writes their results
- * to disk. Calls `onChange({ syncError, isUnreachable })` after every change.
+ * to disk. Calls `onChange({ syncError, isUnreachable, isCaughtUp })` after every change.
  */
-export function startSyncEngine({ db, uid, network, cache, outbox, canUpload, onChange }) {
+export function startSyncEngine({ db, uid, network, localData, canUpload, onChange }) {
+  const { cache, outbox, importOutbox } = localData;
   const retries = createRetries({ onChange: publishStatus });
   const reachability = createReachabilityMonitor({ onUnreachable: handleUnreachable });
   const context = { db, uid, cache, retries, onResponse: handleResponse };
-  const uploader = createUploader({ ...context, outbox, network, canUpload });
+  const uploader = createUploader({ ...context, ...localData, network, canUpload });
   const downloader = startDownloader({ ...context, onStale: publishStatus });
   const unsubscribeFromNetwork = network.subscribe(handleNetworkChange);
   let hasReopenedStreams = false;
@@ -26,15 +27,21 @@ export function startSyncEngine({ db, uid, network, cache, outbox, canUpload, on
     const isWaiting = downloader.isWaiting() || uploader.hasPendingItems();
     if (isWaiting && network.getState().isOnline) reachability.startWaiting();
     else reachability.stopWaiting();
-    onChange({ syncError: retries.getError(), isUnreachable: reachability.isUnreachable() });
+    onChange({
+      syncError: retries.getError(),
+      isUnreachable: reachability.isUnreachable(),
+      isCaughtUp: downloader.isCaughtUp(),
+    });
   }
 
   // An item leaves the outbox only after the cache has its record on disk.
   async function flushToDisk() {
     const cachedItems = outbox.listItems().filter((item) => isCached(cache, item));
+    const settledImportKeys = importOutbox.listSettledKeys();
     try {
       await cache.flushChanges();
       await outbox.removeItems(cachedItems);
+      await importOutbox.removeRows(settledImportKeys);
       retries.reportSuccess(FLUSH_JOB);
     } catch (error) {
       retries.reportFailure(FLUSH_JOB, error, flushToDisk);

@@ -15,23 +15,30 @@ export const EMPTY_VIEW = {
   unloadedMonthTotals: [],
   outboxItems: [],
   uploadedItems: [],
+  pendingImports: [],
   unreadableItemCount: 0,
 };
 
 const reuseIfEqual = (previous, next) => (isDeepEqual(previous, next) ? previous : next);
 
-/** Derives what screens read: the cache with the outbox laid over it. */
-export function createView({ cache, outbox }) {
+/** Derives what screens read: the cache with the imports and then the outbox laid over it. */
+export function createView({ cache, outbox, importOutbox, importChanges }) {
   const staleIds = mapCollections(RECORD_COLLECTIONS, () => new Set());
 
   function invalidateRecord({ collection, id }) {
     staleIds[collection]?.add(id);
   }
 
+  function getRecordBelowOutbox(collection, id) {
+    const change = importChanges.findChange(collection, id);
+    if (!change) return cache.replica.getRecord(collection, id);
+    return change.session ? { ...change.session, syncState: 'pending' } : null;
+  }
+
   function getVisibleRecord(collection, id) {
     const item = outbox.findItem(collection, id);
+    if (!item || isCached(cache, item)) return getRecordBelowOutbox(collection, id);
     const cachedRecord = cache.replica.getRecord(collection, id);
-    if (!item || isCached(cache, item)) return cachedRecord;
     // A record whose delete failed shows again, so that its row leads to the remedy.
     const version = getLocalVersion(item) ?? (item.failure && cachedRecord);
     return version ? { ...version, syncState: getSyncState(item) } : null;
@@ -87,7 +94,8 @@ export function createView({ cache, outbox }) {
       unloadedMonthTotals: reuseIfEqual(previous.unloadedMonthTotals, unloadedMonthTotals),
       outboxItems: reuseIfEqual(previous.outboxItems, outboxItems),
       uploadedItems: reuseIfEqual(previous.uploadedItems, uploadedItems),
-      unreadableItemCount: outbox.countUnreadableItems(),
+      pendingImports: reuseIfEqual(previous.pendingImports, importChanges.listPendingImports()),
+      unreadableItemCount: outbox.countUnreadableItems() + importOutbox.countUnreadableRows(),
     };
   }
 

@@ -20,10 +20,11 @@ export const warningLog = jest.spyOn(console, 'warn').mockImplementation();
 const runningPhones = new Set();
 afterEach(() => Promise.all([...runningPhones].map((phone) => phone.kill())));
 
-export function isSettled({ isHistoryComplete, outboxItems, uploadedItems }) {
+export function isSettled({ isHistoryComplete, outboxItems, uploadedItems, pendingImports }) {
   return (
     isHistoryComplete &&
     uploadedItems.length === 0 &&
+    pendingImports.length === 0 &&
     outboxItems.every((item) => item.syncState === 'failed')
   );
 }
@@ -121,8 +122,9 @@ export class Phone {
 
   waitForState(predicate) {
     const describeState = () => {
-      const { isHistoryComplete, syncError, outboxItems, uploadedItems } = this.state;
-      return `${predicate} in ${inspect({ isHistoryComplete, syncError, outboxItems, uploadedItems })}`;
+      const { isHistoryComplete, syncError, outboxItems, uploadedItems, pendingImports } =
+        this.state;
+      return `${predicate} in ${inspect({ isHistoryComplete, syncError, outboxItems, uploadedItems, pendingImports })}`;
     };
     return waitUntil(() => predicate(this.state), describeState);
   }

@@ -18,6 +18,8 @@ export function startDownloader({ db, uid, cache, retries, onResponse, onStale }
   let hasStartedRepair = false;
   let isStopped = false;
 
+  const isCaughtUp = () => COLLECTIONS.every((name) => statusByCollection.get(name) === 'current');
+
   function setCursor(collectionName, cursor) {
     cache.updateIndex({ cursors: { ...cache.getIndex().cursors, [collectionName]: cursor } });
   }
@@ -47,8 +49,7 @@ export function startDownloader({ db, uid, cache, retries, onResponse, onStale }
   function handleData(collectionName, isCurrent) {
     statusByCollection.set(collectionName, isCurrent ? 'current' : 'waiting');
     retries.reportSuccess(`listen ${collectionName}`);
-    const isCaughtUp = COLLECTIONS.every((name) => statusByCollection.get(name) === 'current');
-    if (isCaughtUp && !hasStartedRepair) {
+    if (isCaughtUp() && !hasStartedRepair) {
       hasStartedRepair = true;
       cache.updateIndex({ isDownloaded: true });
       runRepair();
@@ -110,5 +111,9 @@ export function startDownloader({ db, uid, cache, retries, onResponse, onStale }
   }
 
   COLLECTIONS.forEach(restartListener);
-  return { stopListeners, isWaiting: () => [...statusByCollection.values()].includes('waiting') };
+  return {
+    stopListeners,
+    isCaughtUp,
+    isWaiting: () => [...statusByCollection.values()].includes('waiting'),
+  };
 }

@@ -11,6 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { shiftMonth } from '../../../../functions/domain/dates';
+import { COACH_NOTE } from '../../../../functions/domain/records/coachNote';
 import { isInstantField } from '../../../../functions/domain/records/recordTypes';
 import { DELETIONS, getSortFields, SYNCED_COLLECTIONS } from '../collections';
 import { toRecord } from '../documents';
@@ -55,6 +56,15 @@ export async function countUpdatedBetween(source, startTime, endTime) {
       where('updatedAt', '>=', Timestamp.fromMillis(startTime)),
       where('updatedAt', '<', Timestamp.fromMillis(endTime)),
     ),
+  );
+  return snapshot.data().count;
+}
+
+/** Counts the coach notes on `sessionIds`. Unlike a plain read, no listener can answer a count. */
+export async function countNotes({ db, uid }, sessionIds) {
+  const source = { db, uid, collectionName: COACH_NOTE.collection };
+  const snapshot = await getCountFromServer(
+    buildOwnerQuery(source, where('sessionId', 'in', sessionIds)),
   );
   return snapshot.data().count;
 }

@@ -17,12 +17,22 @@ function listItemMonths(item) {
 }
 
 /** Loads what the first frame needs, which does not grow with the history. */
-export async function loadRecentData({ cache, outbox }) {
-  await Promise.all([outbox.loadItems(), cache.loadIndex()]);
+export async function loadRecentData({
+  accountStorage,
+  cache,
+  outbox,
+  importOutbox,
+  importChanges,
+}) {
+  const names = await accountStorage.runExclusive(accountStorage.listNames);
+  await Promise.all([outbox.loadItems(names), importOutbox.loadRows(names), cache.loadIndex()]);
   const firstRecentMonth = toMonth(shiftDate(toLocalDate(Date.now()), -RECENT_DAY_COUNT));
   // Belt totals need the cached version of each record that an outbox item replaces.
   const outboxMonths = new Set(outbox.listItems().flatMap(listItemMonths));
-  const isNeeded = (month) => month >= firstRecentMonth || outboxMonths.has(month);
+  // Any month can hold a session or a tombstone that settles a change of an unfinished import.
+  const needsEveryMonth = importChanges.hasUnsentChanges();
+  const isNeeded = (month) =>
+    needsEveryMonth || month >= firstRecentMonth || outboxMonths.has(month);
   await cache.loadMonths(cache.listUnloadedMonths().filter(isNeeded));
 }
 

@@ -36,9 +36,9 @@ export function createOutbox({ accountStorage, onChange }) {
     return accountStorage.writeValues(OUTBOX_FORMAT, entries);
   }
 
-  function loadItems() {
+  /** `names` lists every key of the account. */
+  function loadItems(names) {
     return accountStorage.runExclusive(async () => {
-      const names = await accountStorage.listNames();
       const keys = names.filter((name) => name.startsWith(OUTBOX_PREFIX));
       const values = await accountStorage.readValues(OUTBOX_FORMAT, keys);
       unreadableKeys = keys.filter((_, index) => !values[index]);

@@ -20,3 +20,15 @@ export async function isSessionDeleted({ db, transaction }, { sessionId }) {
   const session = await transaction.get(doc(db, SESSION.collection, sessionId));
   return !session.exists();
 }
+
+/**
+ * Each new note writes this document of its athlete. A phone's transaction cannot run a query, so
+ * it reads this one to conflict with any new note.
+ */
+export function getNoteActivityRef(db, athleteId) {
+  return doc(db, 'noteActivity', athleteId);
+}
+
+export function recordNoteActivity({ db, transaction }, athleteId) {
+  transaction.set(getNoteActivityRef(db, athleteId), { updatedAt: serverTimestamp() });
+}

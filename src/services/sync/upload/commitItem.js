@@ -9,8 +9,9 @@ import { DELETIONS, getTombstoneId, USERS } from '../collections';
 import { toContent, toDocument, toRecord, toStoredFields } from '../documents';
 import { getLastContent, listVersions } from '../outboxItem';
 import { applySettingRevisions } from '../settings';
-import { isSessionDeleted, readServerFields } from './coachNotes';
-import { runTransactionOnce } from './requests';
+import { isSessionDeleted, readServerFields, recordNoteActivity } from './coachNotes';
+import { requestRebuild } from './rebuildRequests';
+import { runAbortableTransaction } from './requests';
 
 // firestore.rules has the same limit.
 const MAX_WRITE_IDS = 20;
@@ -89,25 +90,24 @@ async function commitRecord(scope, item) {
     const serverFields = isCoachNote ? await readServerFields(scope, merged, remote) : {};
     const document = { ...toDocument(collection, changes), ...serverFields };
     transaction.set(recordRef, document, { merge: true });
+    if (isCoachNote && !remote) recordNoteActivity(scope, athleteId);
   } else {
     const fields = { athleteId, collection, recordId: id, writeIds };
-    transaction.delete(recordRef).set(tombstoneRef, toDocument(DELETIONS, fields));
+    transaction.delete(recordRef).set(tombstoneRef, toDocument(DELETIONS, fields), { merge: true });
   }
+  if ((merged ?? remote)?.importId) requestRebuild(scope, { isDue: !scope.defersRebuild });
   return { minWriteTime: writeTime + 1 };
 }
 
 /**
  * Merges `item` into the server's document. Resolves to a conflict as { failure }, or else to
  * { minWriteTime }: a cached copy with that `updatedAt` or a later one includes the item.
- * No commit is sent after `signal` has aborted.
+ * `account` is { db, uid, signal, defersRebuild }.
  */
-export async function commitItem({ db, uid, signal }, item) {
+export async function commitItem(account, item) {
+  const { uid } = account;
   const commitChanges = item.collection === USERS ? commitSettings : commitRecord;
-  const result = await runTransactionOnce(db, async (transaction) => {
-    const outcome = await commitChanges({ db, uid, transaction }, item);
-    if (signal?.aborted) throw new Error(`The upload of ${item.key} was aborted.`);
-    return outcome;
-  });
+  const result = await runAbortableTransaction(account, (scope) => commitChanges(scope, item));
   // No listener delivers a coach's note about another athlete, so there is no copy to wait for.
   return getOwnerId(uid, item) === uid ? result : { ...result, minWriteTime: 0 };
 }

@@ -17,3 +17,15 @@ export async function catchRefusal(request, refusalResult) {
 export function runTransactionOnce(db, updateFunction) {
   return runTransaction(db, updateFunction, { maxAttempts: 1 });
 }
+
+/**
+ * Calls `updateFunction({ ...account, transaction })`. No commit is sent after `account.signal` has
+ * aborted.
+ */
+export function runAbortableTransaction(account, updateFunction) {
+  return runTransactionOnce(account.db, async (transaction) => {
+    const result = await updateFunction({ ...account, transaction });
+    if (account.signal?.aborted) throw new Error('The upload was aborted.');
+    return result;
+  });
+}

@@ -24,6 +24,7 @@ const OPERATORS = {
   '<': (first, second) => first < second,
   '<=': (first, second) => first <= second,
   '>=': (first, second) => first >= second,
+  in: (value, options) => options.includes(value),
 };
 const metadata = { fromCache: false };
 
