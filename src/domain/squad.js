@@ -43,10 +43,17 @@ function getFlagRank(row) {
   return FLAG_ORDER.indexOf(SQUAD_FILTERS.watch(row) ? 'watch' : row.flag);
 }
 
+// localeCompare would build a collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator();
+
+export function compareDisplayNames(first, second) {
+  return NAME_COLLATOR.compare(first.displayName, second.displayName);
+}
+
 // Each comparator puts first what a coach looks for first.
 const COMPARATORS = {
   attention: (first, second) => getAttentionRank(first) - getAttentionRank(second),
-  name: (first, second) => first.displayName.localeCompare(second.displayName),
+  name: compareDisplayNames,
   belt: (first, second) => second.beltPoints - first.beltPoints,
   load: (first, second) => second.rollingLoad - first.rollingLoad,
   ratio: (first, second) => (second.ratio ?? -1) - (first.ratio ?? -1),

@@ -7,49 +7,39 @@ import {
 } from '../../functions/domain/sports';
 import { findExcerpt, listSearchTerms, normalizeText } from './textSearch';
 
-// Caches by record identity, so that each keystroke does not normalize every note again.
-const searchableTexts = new WeakMap();
-
-function listSessionTexts(session) {
+function hasMatchingText(session, isMatchingText) {
   const sport = getSport(session);
-  return [
-    session.notes,
-    KIND_LABELS[session.kind],
-    sport && getSportLabel(sport),
-    ...listTrainingTypes(session).map((type) => getTrainingTypeLabel(sport, type)),
-    ...session.gymFocus.map((focus) => FOCUS_LABELS[focus]),
-    CARDIO_MODE_LABELS[session.cardioMode],
-  ].filter(Boolean);
-}
-
-function listCoachNoteTexts(note) {
-  return [note.body];
-}
-
-function containsTerm(record, listTexts, term) {
-  // No term contains a line break, so none can match across two texts.
-  if (!searchableTexts.has(record)) {
-    searchableTexts.set(record, listTexts(record).map(normalizeText).join('\n'));
-  }
-  return searchableTexts.get(record).includes(term);
-}
-
-function filterByTerm(sessions, coachNotes, term) {
-  const matchingNotes = coachNotes.filter((note) => containsTerm(note, listCoachNoteTexts, term));
-  const notedSessionIds = new Set(matchingNotes.map((note) => note.sessionId));
-  return sessions.filter(
-    (session) => notedSessionIds.has(session.id) || containsTerm(session, listSessionTexts, term),
+  return (
+    isMatchingText(KIND_LABELS[session.kind]) ||
+    isMatchingText(sport && getSportLabel(sport)) ||
+    isMatchingText(CARDIO_MODE_LABELS[session.cardioMode]) ||
+    listTrainingTypes(session).some((type) => isMatchingText(getTrainingTypeLabel(sport, type))) ||
+    session.gymFocus.some((focus) => isMatchingText(FOCUS_LABELS[focus])) ||
+    isMatchingText(session.notes)
   );
 }
 
+function createTermMatcher(term, coachNotes, normalize) {
+  const containsTerm = (text) => Boolean(text) && normalize(text).includes(term);
+  const matchingNotes = coachNotes.filter((note) => containsTerm(note.body));
+  const notedSessionIds = new Set(matchingNotes.map((note) => note.sessionId));
+  return (session) => notedSessionIds.has(session.id) || hasMatchingText(session, containsTerm);
+}
+
+export function isFilterActive({ kind, searchText }) {
+  return kind !== 'all' || listSearchTerms(searchText).length > 0;
+}
+
 /**
- * Keeps the sessions of `kind` ('all' for any) that have every word of `searchText` in their notes,
- * coach notes, kind, sport, types or focuses.
+ * Returns a predicate for the sessions of `kind` ('all' for any) that have every word of
+ * `searchText` in their notes, `coachNotes`, kind, sport, types or focuses.
  */
-export function searchSessions({ sessions, coachNotes }, { kind, searchText }) {
-  let matches = sessions.filter((session) => kind === 'all' || session.kind === kind);
-  for (const term of listSearchTerms(searchText)) matches = filterByTerm(matches, coachNotes, term);
-  return matches;
+export function createSessionMatcher({ kind, searchText }, coachNotes, normalize = normalizeText) {
+  const termMatchers = listSearchTerms(searchText).map((term) =>
+    createTermMatcher(term, coachNotes, normalize),
+  );
+  return (session) =>
+    (kind === 'all' || session.kind === kind) && termMatchers.every((hasTerm) => hasTerm(session));
 }
 
 /**

@@ -19,8 +19,6 @@ const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`
 // Short enough for the match to begin on the first line of a row on a small phone.
 const MAX_PREFIX_LENGTH = 20;
 
-const normalizedCharacters = new Map();
-
 export function normalizeText(text) {
   return text
     .normalize('NFKD')
@@ -29,12 +27,16 @@ export function normalizeText(text) {
     .replace(BASE_LETTER_PATTERN, (letter) => BASE_LETTERS[letter]);
 }
 
-function normalizeCharacter(character) {
-  if (!normalizedCharacters.has(character)) {
-    normalizedCharacters.set(character, normalizeText(character));
-  }
-  return normalizedCharacters.get(character);
+/** Returns a normalizeText that normalizes each distinct text once. */
+export function createCachedNormalizer() {
+  const normalizedTexts = new Map();
+  return (text) => {
+    if (!normalizedTexts.has(text)) normalizedTexts.set(text, normalizeText(text));
+    return normalizedTexts.get(text);
+  };
 }
+
+const normalizeCharacter = createCachedNormalizer();
 
 /** Returns the normalized words of `searchText`. */
 export function listSearchTerms(searchText) {

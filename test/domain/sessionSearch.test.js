@@ -1,4 +1,4 @@
-import { findNoteMatch, searchSessions } from '../../src/utils/sessionSearch';
+import { createSessionMatcher, findNoteMatch } from '../../src/utils/sessionSearch';
 import { createGymSession, createSession } from './support/records';
 
 const DATE = '2026-03-04';
@@ -23,11 +23,11 @@ const SESSIONS = [
 const COACH_NOTES = [{ sessionId: 'gym', body: 'Go deeper' }];
 
 function searchIds(searchText, kind = 'all') {
-  const records = { sessions: SESSIONS, coachNotes: COACH_NOTES };
-  return searchSessions(records, { kind, searchText }).map(({ id }) => id);
+  const isMatch = createSessionMatcher({ kind, searchText }, COACH_NOTES);
+  return SESSIONS.filter(isMatch).map(({ id }) => id);
 }
 
-describe('searchSessions', () => {
+describe('createSessionMatcher', () => {
   test.each([
     ['uchimata', ['randori']],
     ['UCHI MATA', ['randori']],

@@ -13,8 +13,8 @@ const APPEARANCES = {
 
 /** One line for each alert of `row`, a result of buildSquadRow. */
 function AlertList({ row }) {
-  return row.alerts.map((alert) => (
-    <StatusLabel key={alert.injury?.id ?? alert.type} {...APPEARANCES[alert.type]}>
+  return row.alerts.map((alert, index) => (
+    <StatusLabel key={index} {...APPEARANCES[alert.type]}>
       {describeAlert(alert, row.today)}
     </StatusLabel>
   ));

@@ -6,7 +6,7 @@ import BeltIcon from '../belt/BeltIcon';
 import ActionRow from '../ActionRow';
 import Button from '../Button';
 
-function MemberRow({ member }) {
+function RemoveButton({ member }) {
   const { api } = useServices();
   const confirmation = {
     title: 'Remove this athlete?',
@@ -18,18 +18,25 @@ function MemberRow({ member }) {
   );
 
   return (
+    <Button
+      variant="link"
+      label="Remove"
+      accessibleLabel={`Remove ${member.displayName}`}
+      isBusy={isRemoving}
+      onPress={removeMember}
+    />
+  );
+}
+
+function MemberRow({ member }) {
+  return (
     <ActionRow
       leading={<BeltIcon belt={member.belt} width={38} />}
       title={member.displayName}
       subtitle={`Joined ${formatDate(toLocalDate(member.joinedAt))}`}
     >
-      <Button
-        variant="link"
-        label="Remove"
-        accessibleLabel={`Remove ${member.displayName}`}
-        isBusy={isRemoving}
-        onPress={removeMember}
-      />
+      {/* The key keeps a recycled row from inheriting another member's busy state. */}
+      <RemoveButton key={member.id} member={member} />
     </ActionRow>
   );
 }

@@ -33,6 +33,10 @@ function insertHeadings(rows) {
   });
 }
 
+function getItemType(item) {
+  return item.heading ? 'heading' : 'athlete';
+}
+
 function renderItem(item) {
   if (!item.heading) return <SquadRow row={item} />;
   return (
@@ -65,6 +69,7 @@ function SquadTable({ rows, children }) {
       header={header}
       footer={visibleRows.length > 0 && <Caption>{ROLLING_WINDOW_TEXT}</Caption>}
       renderItem={renderItem}
+      getItemType={getItemType}
       emptyState={
         <EmptyState
           icon="search"

@@ -24,8 +24,23 @@ function SectionHeading({ title, emptyText, isEmpty, isIncomplete }) {
   );
 }
 
-function renderElement(element) {
-  return element;
+const COMPONENTS_BY_TYPE = {
+  gridHeader: WeekGridHeader,
+  athlete: WeekGridRow,
+  gridFooter: WeekGridFooter,
+  heading: SectionHeading,
+  result: ResultRow,
+  injury: NewInjuryRow,
+  upcoming: UpcomingEventRow,
+};
+
+function createItem(type, id, props) {
+  return { key: `${type}-${id}`, type, props };
+}
+
+function renderItem({ type, props }) {
+  const Component = COMPONENTS_BY_TYPE[type];
+  return <Component {...props} />;
 }
 
 /** The dashboard's Week. `rows` are results of buildSquadRow, and `children` scroll above them. */
@@ -41,37 +56,27 @@ function SquadWeek({ rows, children }) {
   const injuries = listWeekInjuries(sortedRows, monday);
   const upcomingEvents = listUpcomingEvents(sortedRows, today);
 
-  // The list mounts only the elements near the viewport.
-  const elements = [
-    <WeekGridHeader key="gridHeader" />,
-    ...sortedRows.map((row, index) => (
-      <WeekGridRow
-        key={`athlete-${row.id}`}
-        row={row}
-        shortName={shortNames[index]}
-        monday={monday}
-      />
-    )),
-    <WeekGridFooter key="gridFooter" isWeekInProgress={isCurrentWeek} />,
-    <SectionHeading
-      key="weekHeading"
-      title={formatWeek(monday, today)}
-      emptyText="No results or new injuries."
-      isEmpty={results.length + injuries.length === 0}
-      isIncomplete={isIncomplete}
-    />,
-    ...results.map((result) => <ResultRow key={`result-${result.id}`} result={result} />),
-    ...injuries.map((injury) => <NewInjuryRow key={`injury-${injury.id}`} injury={injury} />),
-    <SectionHeading
-      key="upcomingHeading"
-      title="Coming up"
-      emptyText="Competitions appear here once athletes add them."
-      isEmpty={upcomingEvents.length === 0}
-      isIncomplete={isIncomplete}
-    />,
-    ...upcomingEvents.map((event) => (
-      <UpcomingEventRow key={event.key} event={event} today={today} />
-    )),
+  const items = [
+    createItem('gridHeader', 'week'),
+    ...sortedRows.map((row, index) =>
+      createItem('athlete', row.id, { row, shortName: shortNames[index], monday }),
+    ),
+    createItem('gridFooter', 'week', { isWeekInProgress: isCurrentWeek }),
+    createItem('heading', 'week', {
+      title: formatWeek(monday, today),
+      emptyText: 'No results or new injuries.',
+      isEmpty: results.length + injuries.length === 0,
+      isIncomplete,
+    }),
+    ...results.map((result) => createItem('result', result.id, { result })),
+    ...injuries.map((injury) => createItem('injury', injury.id, { injury })),
+    createItem('heading', 'upcoming', {
+      title: 'Coming up',
+      emptyText: 'Competitions appear here once athletes add them.',
+      isEmpty: upcomingEvents.length === 0,
+      isIncomplete,
+    }),
+    ...upcomingEvents.map((event) => createItem('upcoming', event.key, { event, today })),
   ];
   const header = (
     <>
@@ -87,10 +92,10 @@ function SquadWeek({ rows, children }) {
 
   return (
     <List
-      items={elements}
+      items={items}
       header={header}
-      renderItem={renderElement}
-      initialRowCount={10}
+      renderItem={renderItem}
+      getItemType={({ type }) => type}
       Separator={null}
     />
   );

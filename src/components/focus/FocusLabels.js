@@ -5,8 +5,8 @@ import Caption from '../Caption';
 import FocusIcon from './FocusIcon';
 
 function FocusLabels({ focuses }) {
-  return focuses.map((focus) => (
-    <View key={focus} style={layout.tightRow}>
+  return focuses.map((focus, index) => (
+    <View key={index} style={layout.tightRow}>
       <FocusIcon focus={focus} size={14} />
       <Caption>{FOCUS_LABELS[focus]}</Caption>
     </View>

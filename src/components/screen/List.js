@@ -1,41 +1,56 @@
-import { memo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { KEYBOARD_PROPS } from './keyboardProps';
+
+// By default the list follows its first visible row: it would hide a new row above that one, and
+// scroll away after a sort or a search.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+// In viewport heights. A fling must not reach the end before the next page is there.
+const END_REACHED_THRESHOLD = 2;
 
 function Gap() {
   return <View style={styles.separator} />;
 }
 
-// Keeps mounted rows from rendering again as the list scrolls.
-const Row = memo(function Row({ item, renderItem }) {
-  return renderItem(item);
-});
+function getItemKey(item) {
+  return item.key ?? item.id;
+}
 
 /**
- * A virtualized screen body. Each item needs a `key` or an `id`. Rows after `initialRowCount` mount
- * during the screen's transition.
+ * A screen body that recycles its rows. Each item needs a `key` or an `id`. A mounted row is reused
+ * for any item of the same `getItemType(item)`, so a part of it that holds state needs its own `key`.
+ * A change of `scrollResetKey` scrolls to the top.
  */
 function List({
   items,
   renderItem,
+  getItemType,
   header,
   footer,
   emptyState,
-  initialRowCount = 4,
   Separator = Gap,
+  scrollResetKey,
   onEndReached,
 }) {
+  const listRef = useRef(null);
+  const renderRow = useCallback(({ item }) => renderItem(item), [renderItem]);
+
+  useEffect(() => {
+    if (listRef.current.getAbsoluteLastScrollOffset() > 0) listRef.current.scrollToTop();
+  }, [scrollResetKey]);
+
   return (
-    <FlatList
+    <FlashList
+      ref={listRef}
       tabIndex={0}
       data={items}
-      renderItem={({ item }) => <Row item={item} renderItem={renderItem} />}
-      initialNumToRender={initialRowCount}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={7}
+      renderItem={renderRow}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       {...KEYBOARD_PROPS}
       contentContainerStyle={layout.listContent}
       ItemSeparatorComponent={Separator}
@@ -43,6 +58,7 @@ function List({
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={<View style={layout.grow}>{emptyState}</View>}
       onEndReached={onEndReached}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
     />
   );
 }

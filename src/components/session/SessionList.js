@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMonday } from '../../../functions/domain/dates';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { sumLoad, sumMinutes } from '../../../functions/domain/load';
+import { useSessionWeeks } from '../../hooks/session/useSessionWeeks';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
@@ -14,20 +14,13 @@ import Overline from '../Overline';
 import List from '../screen/List';
 import SessionRow from './SessionRow';
 
-/** Inserts a { key, monday, sessions } item before each week of `sessions`, ordered newest first. */
-function insertWeekItems(sessions) {
-  const items = [];
-  let week = null;
-  for (const session of sessions) {
-    if (!week || session.localDate < week.monday) {
-      const monday = getMonday(session.localDate);
-      week = { key: monday, monday, sessions: [] };
-      items.push(week);
-    }
-    week.sessions.push(session);
-    items.push(session);
-  }
-  return items;
+/** A week is an item, followed by its sessions. */
+function flattenWeeks(weeks) {
+  return weeks.flatMap((week) => [{ ...week, key: week.monday }, ...week.sessions]);
+}
+
+function getItemType(item) {
+  return item.monday ? 'week' : item.kind;
 }
 
 function sumWholeSessions({ sessions }) {
@@ -56,19 +49,20 @@ function WeekHeader({ monday, total, isPartial, isFiltered }) {
 /**
  * Sessions grouped by week. With `onLoadMore`, the last week may be incomplete and has no totals.
  * `sumWeek({ monday, sessions })` returns the { sessionCount, minutes, load } of a week's header.
- * `isFiltered` labels those totals as filtered. Rows show where `searchText` matches a note.
+ * `isMatch(session)` filters the rows and those totals. Rows show where `searchText` matches a note.
  */
 function SessionList({
   sessions,
   coachNotes,
   searchText,
-  isFiltered,
+  isMatch,
   onOpen,
   onLoadMore,
   sumWeek = sumWholeSessions,
   ...listProps
 }) {
-  const items = useMemo(() => insertWeekItems(sessions), [sessions]);
+  const { weeks, showNextPage } = useSessionWeeks(sessions, { isMatch, resetKey: searchText });
+  const items = useMemo(() => flattenWeeks(weeks), [weeks]);
   const notesBySessionId = useMemo(() => groupBySessionId(coachNotes), [coachNotes]);
 
   function renderItem(item) {
@@ -85,7 +79,7 @@ function SessionList({
       <WeekHeader
         monday={item.monday}
         total={sumWeek(item)}
-        isFiltered={isFiltered}
+        isFiltered={Boolean(isMatch)}
         isPartial={Boolean(onLoadMore) && item.sessions.includes(sessions.at(-1))}
       />
     );
@@ -95,8 +89,10 @@ function SessionList({
     <List
       items={items}
       renderItem={renderItem}
+      getItemType={getItemType}
+      scrollResetKey={searchText}
       footer={onLoadMore && <Skeleton rowCount={2} />}
-      onEndReached={onLoadMore}
+      onEndReached={showNextPage ?? onLoadMore}
       {...listProps}
     />
   );

@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useAccount } from '../../state/AccountContext';
-import { searchSessions } from '../../utils/sessionSearch';
+import { useRecords } from '../../state/useRecords';
+import { createSessionMatcher, isFilterActive } from '../../utils/sessionSearch';
+import { createCachedNormalizer } from '../../utils/textSearch';
 
 const NO_FILTER = { kind: 'all', searchText: '' };
 
@@ -11,14 +13,27 @@ function listAddedSessions(previousSessions, sessions) {
 }
 
 function hidesAnySession(filter, sessions) {
-  return searchSessions({ sessions, coachNotes: [] }, filter).length < sessions.length;
+  return !sessions.every(createSessionMatcher(filter, []));
 }
 
-/** The Log's { kind, searchText }. It resets if it would hide a session saved on another screen. */
+/**
+ * The Log's `filter` of { kind, searchText }, and its predicate `isMatch`, which is undefined while
+ * nothing is filtered. The filter resets if it would hide a session saved on another screen.
+ */
 export function useLogFilter() {
   const { records } = useAccount();
   const [filter, setFilter] = useState(NO_FILTER);
   const sessionsAtBlurRef = useRef(null);
+  const coachNotes = useRecords('coachNotes');
+  // Held by the screen, so that no note stays in memory after a sign-out.
+  const [normalizeCached] = useState(createCachedNormalizer);
+  const isMatch = useMemo(
+    () =>
+      isFilterActive(filter)
+        ? createSessionMatcher(filter, coachNotes, normalizeCached)
+        : undefined,
+    [filter, coachNotes, normalizeCached],
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -37,6 +52,7 @@ export function useLogFilter() {
 
   return {
     filter,
+    isMatch,
     updateFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
     clearFilter: () => setFilter(NO_FILTER),
   };

@@ -24,7 +24,8 @@ function OutboxCard({ item }) {
       <Text selectable>{summarizeRecord(collection, record)}</Text>
       {record.notes ? <Caption selectable>{record.notes}</Caption> : null}
       <SyncDetail syncState={syncState} />
-      {isFailed && <FailedItemActions item={item} />}
+      {/* The key keeps a recycled card from inheriting another item's running action. */}
+      {isFailed && <FailedItemActions key={item.key} item={item} />}
     </Card>
   );
 }
@@ -41,6 +42,7 @@ function OutboxScreen({ route }) {
       <List
         items={[...items].sort((first, second) => getRank(second) - getRank(first))}
         renderItem={(item) => <OutboxCard item={item} />}
+        getItemType={({ syncState }) => syncState}
         header={unreadableItemCount > 0 && <UnreadableItemsCard itemCount={unreadableItemCount} />}
         emptyState={
           unreadableItemCount === 0 && (

@@ -10,6 +10,7 @@ import Overline from '../../components/Overline';
 import List from '../../components/screen/List';
 import Screen from '../../components/screen/Screen';
 import Text from '../../components/Text';
+import { compareDisplayNames } from '../../domain/squad';
 import { useServices } from '../../state/ServicesContext';
 import { useServerAction } from '../../hooks/ui/useServerAction';
 import { useSquadQuery } from '../../hooks/coach/useSquad';
@@ -69,9 +70,7 @@ function TeamScreen({ navigation, route }) {
   return (
     <Screen title={team.name} headerAction={renameButton} hasList>
       <List
-        items={[...members].sort((first, second) =>
-          first.displayName.localeCompare(second.displayName),
-        )}
+        items={[...members].sort(compareDisplayNames)}
         renderItem={(member) => <MemberRow member={member} />}
         header={
           <>

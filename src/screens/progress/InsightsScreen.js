@@ -25,8 +25,8 @@ function InsightCard({ insight: { weekStart, headline, body, isOutdated } }) {
       ) : (
         <Text variant="bodyStrong">{figures}</Text>
       )}
-      {paragraphs.map((paragraph) => (
-        <Text key={paragraph}>{paragraph}</Text>
+      {paragraphs.map((paragraph, index) => (
+        <Text key={index}>{paragraph}</Text>
       ))}
     </Card>
   );

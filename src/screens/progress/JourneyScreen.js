@@ -17,6 +17,7 @@ function JourneyScreen({ navigation }) {
       <List
         items={events}
         renderItem={(event) => <JourneyRow event={event} />}
+        getItemType={({ type }) => type}
         Separator={TimelineConnector}
         emptyState={
           <HistoryEmptyState

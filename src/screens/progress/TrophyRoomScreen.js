@@ -35,6 +35,7 @@ function TrophyRoomScreen({ navigation }) {
       <List
         items={trophyEvents}
         renderItem={(event) => <JourneyRow event={event} />}
+        getItemType={({ type }) => type}
         header={trophyEvents.length > 0 && <StatTiles stats={medalCounts} />}
         emptyState={
           <HistoryEmptyState

@@ -45,6 +45,7 @@ function CheckInsScreen({ navigation }) {
       <List
         items={days}
         renderItem={renderDay}
+        getItemType={({ checkIn }) => (checkIn ? 'checkIn' : 'missedDay')}
         header={
           days.length > 0 && (
             <View style={layout.centeredRow}>

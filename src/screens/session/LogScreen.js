@@ -1,4 +1,3 @@
-import { useDeferredValue, useMemo } from 'react';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import ChipGroup from '../../components/ChipGroup';
 import Input from '../../components/form/Input';
@@ -9,23 +8,14 @@ import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useLogFilter } from '../../hooks/session/useLogFilter';
-import { useRecords, useSessions } from '../../state/useRecords';
+import { useSessions } from '../../state/useRecords';
 import { toOptions } from '../../utils/options';
-import { searchSessions } from '../../utils/sessionSearch';
 
 const KIND_OPTIONS = toOptions({ all: 'All', ...KIND_LABELS });
-// A tab opens without a transition, so its first frame must be full.
-const FULL_SCREEN_ROW_COUNT = 10;
 
 function LogScreen({ navigation }) {
   const sessions = useSessions();
-  const coachNotes = useRecords('coachNotes');
-  const { filter, updateFilter, clearFilter } = useLogFilter();
-  const deferredFilter = useDeferredValue(filter);
-  const matchingSessions = useMemo(
-    () => searchSessions({ sessions, coachNotes }, deferredFilter),
-    [sessions, coachNotes, deferredFilter],
-  );
+  const { filter, isMatch, updateFilter, clearFilter } = useLogFilter();
   const logSession = () => navigation.navigate('SessionForm');
   const hasSessions = sessions.length > 0;
 
@@ -75,10 +65,9 @@ function LogScreen({ navigation }) {
   return (
     <Screen header={header} hasList>
       <OwnSessionList
-        initialRowCount={FULL_SCREEN_ROW_COUNT}
-        sessions={matchingSessions}
-        searchText={deferredFilter.searchText}
-        isFiltered={matchingSessions.length < sessions.length}
+        sessions={sessions}
+        searchText={filter.searchText}
+        isMatch={isMatch}
         header={hasSessions && filters}
         emptyState={emptyState}
       />

@@ -10,6 +10,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// This setup mocks the list's measurements. Its mock of the index leaves FlashList undefined.
+require('@shopify/flash-list/jestSetup');
+jest.dontMock('@shopify/flash-list');
+
 // These packages ship no mock.
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({
