@@ -10,6 +10,8 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
+  // The Firebase CLI runs `npm show` whenever it loads the functions, with a 10 s timeout.
+  npm_config_offline: 'true',
 };
 
 /** An expected failure, which runCommand prints as one line with no stack trace. */
@@ -37,9 +39,9 @@ export async function runCommand(main) {
 }
 
 /** Resolves with the program's exit code. An abort interrupts it, and rejects once it has exited. */
-export async function runProgram(program, args, { signal, stdio = 'inherit' } = {}) {
+export async function runProgram(program, args, { signal, cwd, stdio = 'inherit' } = {}) {
   signal?.throwIfAborted();
-  const child = spawn(program, args, { stdio });
+  const child = spawn(program, args, { cwd, stdio });
   const interruptChild = () => child.kill('SIGINT');
   signal?.addEventListener('abort', interruptChild);
   const [exitCode] = await once(child, 'exit');
