@@ -16,10 +16,15 @@ const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 58;
 const TABS = [
-  { name: 'Home', icon: 'home', component: HomeScreen },
-  { name: 'Log', icon: 'list', component: LogScreen },
-  { name: 'Calendar', icon: 'calendar', component: CalendarScreen },
-  { name: 'Stats', icon: 'bar-chart', component: StatsScreen },
+  { name: 'Home', icon: 'home-outline', focusedIcon: 'home', component: HomeScreen },
+  { name: 'Log', icon: 'list-outline', focusedIcon: 'list', component: LogScreen },
+  {
+    name: 'Calendar',
+    icon: 'calendar-outline',
+    focusedIcon: 'calendar',
+    component: CalendarScreen,
+  },
+  { name: 'Stats', icon: 'bar-chart-outline', focusedIcon: 'bar-chart', component: StatsScreen },
 ];
 
 function renderTabBar(props) {
@@ -49,14 +54,14 @@ function MainTabs() {
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={screenOptions}>
-      {TABS.map(({ name, icon, component }) => (
+      {TABS.map(({ name, icon, focusedIcon, component }) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={component}
           options={{
             tabBarIcon: ({ focused, color }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+              <Icon name={focused ? focusedIcon : icon} size={24} color={color} />
             ),
           }}
         />

@@ -1,15 +1,15 @@
-import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
-import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
-import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
-import { BarlowCondensed_800ExtraBold_Italic } from '@expo-google-fonts/barlow-condensed/800ExtraBold_Italic';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import Barlow_500Medium from '../../assets/fonts/Barlow_500Medium.ttf';
+import Barlow_700Bold from '../../assets/fonts/Barlow_700Bold.ttf';
+import BarlowCondensed_700Bold from '../../assets/fonts/BarlowCondensed_700Bold.ttf';
+import BarlowCondensed_800ExtraBold_Italic from '../../assets/fonts/BarlowCondensed_800ExtraBold_Italic.ttf';
+import Ionicons from '../../assets/fonts/Ionicons.ttf';
 
 export const FONT_ASSETS = {
   Barlow_500Medium,
   Barlow_700Bold,
   BarlowCondensed_700Bold,
   BarlowCondensed_800ExtraBold_Italic,
-  ...Ionicons.font,
+  ionicons: Ionicons,
 };
 
 const REGULAR = { fontFamily: 'Barlow_500Medium' };
