@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { formatInjurySite } from '../../../functions/domain/formatting';
 import { KIND_LABELS } from '../../../functions/domain/labels';
-import { useRecord } from '../../state/useRecords';
+import { useRecordState } from '../../state/useRecords';
 import { formatTrainingBelt, formatTrainingHours } from '../../utils/beltText';
 import { describeResult } from '../../utils/competitionText';
 import { formatDate } from '../../utils/dateText';
@@ -49,6 +50,15 @@ const PRESENTERS = {
   }),
 };
 
+/** Returns { competition }, { injury } or { session }. The longest collection is searched last. */
+function selectEventRecord({ sessions, competitions, injuries }, { refId }) {
+  const findRecord = (records) => records.find(({ id }) => id === refId);
+  const competition = findRecord(competitions);
+  if (competition) return { competition };
+  const injury = findRecord(injuries);
+  return injury ? { injury } : { session: findRecord(sessions) };
+}
+
 /** Returns the { name, params } of the screen of an event's record, or null without the record. */
 function getRecordRoute({ session, competition, injury }) {
   if (session) return { name: 'SessionDetail', params: { sessionId: session.id } };
@@ -60,9 +70,9 @@ function getRecordRoute({ session, competition, injury }) {
 /** A promotion or a milestone opens the record that earned it. */
 function JourneyRow({ event }) {
   const navigation = useNavigation();
-  const session = useRecord('sessions', event.refId);
-  const competition = useRecord('competitions', event.refId);
-  const injury = useRecord('injuries', event.refId);
+  const { session, competition, injury } = useRecordState(
+    useShallow((state) => selectEventRecord(state, event)),
+  );
   const { icon, title, detail } = PRESENTERS[event.type]({ event, session, competition, injury });
   const route = getRecordRoute({ session, competition, injury });
   return (

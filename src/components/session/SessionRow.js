@@ -32,12 +32,22 @@ function CoachNoteLabel({ isUnread }) {
   );
 }
 
+function SessionLabels({ session: { id, gymFocus, rounds }, hasCoachNotes }) {
+  const noteStatus = useNoteStatus(id) ?? (hasCoachNotes ? 'read' : null);
+  if (gymFocus.length === 0 && rounds === null && noteStatus === null) return null;
+  return (
+    <View style={layout.legend}>
+      <FocusLabels focuses={gymFocus} />
+      {rounds !== null && <StatusLabel icon="repeat">{formatCount(rounds, 'round')}</StatusLabel>}
+      {noteStatus && <CoachNoteLabel isUnread={noteStatus === 'unread'} />}
+    </View>
+  );
+}
+
 function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   const units = useUnits();
   const today = useToday();
-  const noteStatus = useNoteStatus(session.id);
   const separator = useIsNarrow() ? '\n' : ' · ';
-  const { durationMin, rounds } = session;
   const startText = appendStartTime(formatDay(session.localDate, today), ' ', session);
   const loadFigure = (
     <View style={styles.load}>
@@ -50,18 +60,12 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
     <RecordRow
       leading={<KindIcon kind={session.kind} />}
       title={formatRowTitle(session, units)}
-      subtitle={`${startText}${separator}${durationMin} min · ${formatLabelledRpe(session)}`}
+      subtitle={`${startText}${separator}${session.durationMin} min · ${formatLabelledRpe(session)}`}
       record={session}
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}
     >
-      <View style={layout.legend}>
-        <FocusLabels focuses={session.gymFocus} />
-        {rounds !== null && <StatusLabel icon="repeat">{formatCount(rounds, 'round')}</StatusLabel>}
-        {(noteStatus || coachNotes.length > 0) && (
-          <CoachNoteLabel isUnread={noteStatus === 'unread'} />
-        )}
-      </View>
+      <SessionLabels session={session} hasCoachNotes={coachNotes.length > 0} />
       <NotePreview notes={session.notes} coachNotes={coachNotes} searchText={searchText} />
     </RecordRow>
   );

@@ -31,6 +31,17 @@ export function findInput(page, name) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Expects the texts of `rows`, top to bottom. A list recycles its rows, so DOM order is arbitrary. */
+export async function expectRowTexts(rows, patterns) {
+  const readTexts = () =>
+    rows.evaluateAll((elements) =>
+      elements
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((element) => element.textContent),
+    );
+  await expect.poll(readTexts).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+}
+
 /** Taps the first control of each name, in order. */
 export async function tapControls(page, ...names) {
   for (const name of names)
