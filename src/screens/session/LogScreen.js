@@ -1,4 +1,5 @@
 import { KIND_LABELS } from '../../../functions/domain/labels';
+import Button from '../../components/Button';
 import ChipGroup from '../../components/ChipGroup';
 import Input from '../../components/form/Input';
 import AddButton from '../../components/AddButton';
@@ -59,7 +60,9 @@ function LogScreen({ navigation }) {
       message="Start a timer from Home, or log a session you’ve already done."
       actionLabel="Add first session"
       onAction={logSession}
-    />
+    >
+      <Button variant="link" label="Import a log" onPress={() => navigation.navigate('Import')} />
+    </HistoryEmptyState>
   );
 
   return (
