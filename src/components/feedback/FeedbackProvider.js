@@ -1,17 +1,24 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useAccountManager } from '../../state/AccountContext';
-import { FeedbackContext } from '../../state/FeedbackContext';
+import { FeedbackContext, ToastContext } from '../../state/FeedbackContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import Dialog from './Dialog';
-import Toast from './Toast';
+
+const TOAST_TIMEOUT_MS_BY_TONE = { good: 3000, bad: 12_000 };
 
 function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [dialogs, setDialogs] = useState([]);
   const dialogCountRef = useRef(0);
-  const closeToast = useCallback(() => setToast(null), []);
+  const toastCountRef = useRef(0);
   const accountManager = useAccountManager();
   useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(() => setToast(null), TOAST_TIMEOUT_MS_BY_TONE[toast.tone]);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
 
   // A toast or a dialog must not show one account's data, or act on it, after its sign-out.
   useEffect(
@@ -25,6 +32,11 @@ function FeedbackProvider({ children }) {
   );
 
   const feedback = useMemo(() => {
+    function showToast(content) {
+      toastCountRef.current += 1;
+      setToast({ ...content, id: toastCountRef.current });
+    }
+
     function showDialog(content) {
       dialogCountRef.current += 1;
       const id = dialogCountRef.current;
@@ -46,7 +58,7 @@ function FeedbackProvider({ children }) {
       return (await showDialog({ ...content, actions })) === true;
     }
 
-    return { showToast: setToast, showDialog, confirmAction };
+    return { showToast, closeToast: () => setToast(null), showDialog, confirmAction };
   }, []);
 
   function closeDialog(dialog, value) {
@@ -56,8 +68,7 @@ function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && <Toast toast={toast} onClose={closeToast} />}
+      <ToastContext value={toast}>{children}</ToastContext>
       {dialogs.map((dialog) => (
         <Dialog
           key={dialog.id}

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
+import { useToastInsetStyle } from '../feedback/ToastHost';
 import { KEYBOARD_PROPS } from './keyboardProps';
 
 // By default the list follows its first visible row: it would hide a new row above that one, and
@@ -36,6 +37,7 @@ function List({
   onEndReached,
 }) {
   const listRef = useRef(null);
+  const toastInsetStyle = useToastInsetStyle();
   const renderRow = useCallback(({ item }) => renderItem(item), [renderItem]);
 
   useEffect(() => {
@@ -52,7 +54,7 @@ function List({
       getItemType={getItemType}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       {...KEYBOARD_PROPS}
-      contentContainerStyle={layout.listContent}
+      contentContainerStyle={[layout.listContent, toastInsetStyle]}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}

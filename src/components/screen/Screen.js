@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/layout';
 import { GUTTER, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
+import ToastHost from '../feedback/ToastHost';
 import KeyboardSafeView from './KeyboardSafeView';
 import ScrollBody from './ScrollBody';
 import StackHeader from './StackHeader';
@@ -23,8 +24,14 @@ function Screen({ title, headerAction, header, footer, hasList, children }) {
 
   return (
     <KeyboardSafeView bottomInset={bottomInset} style={[styles.page, { paddingTop: insets.top }]}>
-      {title ? <StackHeader title={title} action={headerAction} /> : header}
-      {hasList ? <View style={layout.fill}>{children}</View> : <ScrollBody>{children}</ScrollBody>}
+      <ToastHost>
+        {title ? <StackHeader title={title} action={headerAction} /> : header}
+        {hasList ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollBody>{children}</ScrollBody>
+        )}
+      </ToastHost>
       {footer && <View style={styles.footer}>{footer}</View>}
     </KeyboardSafeView>
   );

@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
 import { layout } from '../../theme/layout';
+import { useToastInsetStyle } from '../feedback/ToastHost';
 import { KEYBOARD_PROPS } from './keyboardProps';
 
 const ScrollControlsContext = createContext(null);
@@ -16,6 +17,7 @@ export function useScrollControls() {
 
 function ScrollBody({ children }) {
   const scrollRef = useRef(null);
+  const toastInsetStyle = useToastInsetStyle();
   const isAnchoredRef = useRef(false);
   const { revealFocusedInput, updateViewport } = useFocusedInputScroll(scrollRef);
 
@@ -43,7 +45,7 @@ function ScrollBody({ children }) {
       ref={scrollRef}
       tabIndex={0}
       {...KEYBOARD_PROPS}
-      contentContainerStyle={layout.scrollContent}
+      contentContainerStyle={[layout.scrollContent, toastInsetStyle]}
       onLayout={handleLayout}
       onContentSizeChange={keepInputInView}
       onFocus={keepInputInView}
