@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AccessibilityInfo, Appearance } from 'react-native';
 import NativeDatePicker from './components/form/NativeDatePicker';
 import { createAuthPersistence } from './services/authPersistence';
@@ -7,7 +7,7 @@ import { subscribeToBack } from './services/backButton';
 import { pickFile } from './services/filePicker';
 import { createNetworkMonitor } from './services/network';
 import { createNotificationService } from './services/notifications';
-import { shareText, shareView } from './services/sharing';
+import { removeSharedFiles, shareFile, shareText, shareView } from './services/sharing';
 import { createSpeechService } from './services/speech';
 
 export function createDeviceServices() {
@@ -17,10 +17,11 @@ export function createDeviceServices() {
     network: createNetworkMonitor(),
     notifications: createNotificationService(),
     speech: createSpeechService(),
-    sharing: { shareText, shareView },
+    sharing: { shareText, shareView, shareFile, removeSharedFiles },
     pickFile,
     setColorScheme: Appearance.setColorScheme,
     readUses24HourClock: () => getCalendars()[0].uses24hourClock,
+    readHasDecimalComma: () => getLocales()[0].decimalSeparator === ',',
     subscribeToBack,
     focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     DatePicker: NativeDatePicker,

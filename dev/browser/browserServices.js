@@ -34,6 +34,7 @@ export function createBrowserServices() {
     pickFile: pickFileWithInput,
     setColorScheme,
     readUses24HourClock,
+    readHasDecimalComma: () => (0.5).toLocaleString(navigator.language).includes(','),
     subscribeToBack: subscribeToEscapeKey,
     focusScreenReader() {},
     DatePicker: BrowserDatePicker,

@@ -1,8 +1,10 @@
 import { captureRef } from 'react-native-view-shot';
 
-function downloadFile(dataUri, fileName) {
+const sharedFileUrls = [];
+
+function downloadFile(url, fileName) {
   const link = document.createElement('a');
-  link.href = dataUri;
+  link.href = url;
   link.download = fileName;
   link.click();
 }
@@ -15,5 +17,13 @@ export const downloadSharing = {
   },
   async shareText(text) {
     downloadFile(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, 'matside.txt');
+  },
+  async shareFile({ baseName, extension, text }) {
+    const url = URL.createObjectURL(new Blob([text]));
+    sharedFileUrls.push(url);
+    downloadFile(url, `${baseName}.${extension}`);
+  },
+  removeSharedFiles() {
+    sharedFileUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
   },
 };

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useSharedFileCleanup } from '../hooks/account/useSharedFileCleanup';
 import { useSignInLink } from '../hooks/account/useSignInLink';
 import { useReminderSchedule } from '../hooks/reminders/useReminderSchedule';
 import DeletingAccountScreen from '../screens/account/DeletingAccountScreen';
@@ -10,6 +11,7 @@ function RootNavigator() {
   const { account, isDeleting } = useStore(useAccountManager());
   const signInLink = useSignInLink();
   useReminderSchedule(account);
+  useSharedFileCleanup(account);
 
   if (account === undefined) return null;
   if (account === null)

@@ -11,6 +11,7 @@ import CompetitionFormScreen from '../screens/records/CompetitionFormScreen';
 import CompetitionsScreen from '../screens/records/CompetitionsScreen';
 import EditNoteScreen from '../screens/coach/EditNoteScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
+import ExportScreen from '../screens/account/ExportScreen';
 import FocusBalanceScreen from '../screens/progress/FocusBalanceScreen';
 import FocusScreen from '../screens/progress/FocusScreen';
 import GradeScreen from '../screens/progress/GradeScreen';
@@ -57,6 +58,7 @@ const SCREENS = {
   Conflict: ConflictScreen,
   EditNote: EditNoteScreen,
   EditProfile: EditProfileScreen,
+  Export: ExportScreen,
   Focus: FocusScreen,
   FocusBalance: FocusBalanceScreen,
   Grade: GradeScreen,

@@ -51,7 +51,12 @@ export function SignOutButton({ variant = 'outline' }) {
   );
 }
 
-export function DeleteAccountButton({ variant = 'danger' }) {
-  const [deleteAccount] = useServerAction(DELETE_CONFIRMATION, useAccountManager().deleteAccount);
+/** With `onExport`, the confirmation offers the export first. */
+export function DeleteAccountButton({ variant = 'danger', onExport }) {
+  const alternative = onExport && { label: 'Export first', onPress: onExport };
+  const [deleteAccount] = useServerAction(
+    { ...DELETE_CONFIRMATION, alternative },
+    useAccountManager().deleteAccount,
+  );
   return <Button variant={variant} label="Delete account" onPress={deleteAccount} />;
 }

@@ -22,6 +22,7 @@ function AccountSettingsScreen({ navigation }) {
     unsyncedCount === 0
       ? 'Everything is synced'
       : `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`;
+  const openExport = () => navigation.navigate('Export');
 
   return (
     <Screen title="Settings">
@@ -65,6 +66,14 @@ function AccountSettingsScreen({ navigation }) {
       </View>
       <View style={layout.stack}>
         <Overline role="heading">Your data</Overline>
+        {profile && (
+          <ListRow
+            icon="share-outline"
+            title="Export your data"
+            subtitle="For a spreadsheet, or a full copy"
+            onPress={openExport}
+          />
+        )}
         <ListRow
           icon="cloud-outline"
           title="Sync"
@@ -79,7 +88,7 @@ function AccountSettingsScreen({ navigation }) {
         />
       </View>
       <SignOutButton />
-      <DeleteAccountButton />
+      <DeleteAccountButton onExport={profile && openExport} />
     </Screen>
   );
 }

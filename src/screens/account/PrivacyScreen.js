@@ -10,6 +10,8 @@ const STATEMENTS = {
   Dictation: 'Speech becomes text on this phone. No audio is recorded, uploaded or kept.',
   'No tracking':
     'There are no adverts and no analytics. Insights are worked out from your own log, with no language model.',
+  'Taking it with you':
+    'Athletes can export their own data from Settings. A coach can’t export yours.',
   'Deleting it': 'Deleting your account removes all of it, from the server and from this phone.',
 };
 

@@ -19,6 +19,7 @@ const SHARED_ATHLETE_SCREENS = {
   Competitions: ['Competitions'],
   'Check-ins': ['Check-ins'],
   Settings: ['Settings'],
+  Export: ['Settings', /^Export your data/],
   'Live gym': ['Start', /^Gym/],
 };
 

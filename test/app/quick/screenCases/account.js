@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { notificationCenter } from '../../support/fakeNotifications';
 import { expectText, fillInputs, openTab, tapControls } from '../support/app';
 import { changeNetwork, dispatchEvent, NO_NETWORK, WIFI } from '../support/device';
@@ -52,6 +54,13 @@ export const ACCOUNT_CASES = {
     async runMainAction() {
       await tapControls(/Daily check-in/);
       expect(notificationCenter.listPending()[0].identifier).toMatch(/^checkIn/);
+    },
+  },
+  ExportScreen: {
+    controlNames: ['Settings', /^Export your data/],
+    async runMainAction() {
+      await tapControls(/^Sessions/);
+      expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain('Late on the sweep');
     },
   },
   PrivacyScreen: {
