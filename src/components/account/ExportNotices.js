@@ -8,11 +8,11 @@ import StatusLabel from '../StatusLabel';
 /** Names whatever an export made now could lack. */
 function ExportNotices() {
   const isOnline = useIsOnline();
-  const isCurrent = useRecordState((state) => state.isCaughtUp && !state.syncError);
+  const isCaughtUp = useRecordState((state) => state.isCaughtUp);
   const unreadableItemCount = useRecordState((state) => state.unreadableItemCount);
   return (
     <>
-      {!(isOnline && isCurrent) && (
+      {!(isOnline && isCaughtUp) && (
         <StatusLabel icon="cloud-offline-outline">
           You get everything on this phone. Recent changes made elsewhere may be missing until it
           syncs.

@@ -45,17 +45,26 @@ function FeedbackProvider({ children }) {
       );
     }
 
+    /** `alternative` is an optional third action, { label, onPress }, which does not confirm. */
     async function confirmAction({
       confirmLabel,
       cancelLabel = 'Cancel',
       variant = 'danger',
+      alternative,
       ...content
     }) {
-      const actions = [
-        { label: cancelLabel, value: false, variant: 'outline' },
-        { label: confirmLabel, value: true, variant },
-      ];
-      return (await showDialog({ ...content, actions })) === true;
+      const cancelButton = { label: cancelLabel, value: 'cancel', variant: 'outline' };
+      const confirmButton = { label: confirmLabel, value: 'confirm', variant };
+      const actions = alternative
+        ? [{ label: alternative.label, value: 'alternative' }, confirmButton, cancelButton]
+        : [cancelButton, confirmButton];
+      const choice = await showDialog({
+        hasStackedActions: Boolean(alternative),
+        ...content,
+        actions,
+      });
+      if (choice === 'alternative') alternative.onPress();
+      return choice === 'confirm';
     }
 
     return { showToast, closeToast: () => setToast(null), showDialog, confirmAction };
