@@ -14,9 +14,12 @@ function exportRecords(collection, records, options) {
   return formatCsvExport(collection, completeRecords, options);
 }
 
+function parseRows(text) {
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
 function exportRows(collection, records) {
-  return Papa.parse(exportRecords(collection, records), { header: true, skipEmptyLines: true })
-    .data;
+  return parseRows(exportRecords(collection, records));
 }
 
 describe('a CSV export', () => {
@@ -76,7 +79,7 @@ describe('a CSV export', () => {
 describe('text in a CSV export', () => {
   function exportText(text) {
     const competition = createCompetition(DATE, { name: text, weightClass: text, notes: text });
-    const [row] = exportRows('competitions', [competition]);
+    const [row] = parseRows(formatCsvExport('competitions', [competition]));
     return [row.Event, row['Weight class'], row.Notes];
   }
 

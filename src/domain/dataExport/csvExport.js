@@ -13,6 +13,9 @@ import {
 import { escapeFormula } from './formulaEscaping.js';
 import { SESSION_HEADERS, toSessionCells } from './sessionColumns.js';
 
+// The fields that users type. Every other cell is a number, a date, a time or a label.
+const TEXT_FIELDS = ['name', 'weightClass', 'notes'];
+
 /** `labelsByField` is { [field]: { [stored value]: label } }. A value with no label is kept. */
 function labelFields(record, labelsByField) {
   const labelEntries = Object.entries(labelsByField).map(([field, labels]) => [
@@ -70,9 +73,9 @@ const TABLES = {
   },
 };
 
-function formatCell(value, decimalSeparator) {
+function formatCell(key, value, decimalSeparator) {
   if (typeof value === 'number') return String(value).replace('.', decimalSeparator);
-  return escapeFormula(value ?? '');
+  return TEXT_FIELDS.includes(key) ? escapeFormula(value) : (value ?? '');
 }
 
 /**
@@ -84,7 +87,9 @@ export function formatCsvExport(collection, records, { hasDecimalComma } = {}) {
   const [decimalSeparator, delimiter] = hasDecimalComma ? [',', ';'] : ['.', ','];
   const rows = records
     .map(toCells)
-    .map((cells) => Object.keys(headers).map((key) => formatCell(cells[key], decimalSeparator)))
+    .map((cells) =>
+      Object.keys(headers).map((key) => formatCell(key, cells[key], decimalSeparator)),
+    )
     .reverse();
   const text = Papa.unparse([Object.values(headers), ...rows], {
     delimiter,
