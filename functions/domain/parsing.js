@@ -10,23 +10,25 @@ const DISTANCE_PATTERN = /^([-−]?[\d.,]+)\s*([a-z]*)$/i;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 // Matches the last code of a pasted invitation, whose team name can hold any text.
 const INVITATION_PATTERN = /^[\s\S]*team\s+code\s+([a-z\d]+)/i;
+const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 /** Converts full-width characters and non-Latin digits to ASCII, and trims. */
 export function normalizeInput(text) {
-  return [...(text ?? '').normalize('NFKC').replace('\u066b', '.')]
-    .map((character) => {
+  return (text ?? '')
+    .normalize('NFKC')
+    .replace('\u066b', '.')
+    .replace(/[^ -~]/g, (character) => {
       const codePoint = character.codePointAt(0);
       const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint < start + 10);
       return zero ? codePoint - zero : character;
     })
-    .join('')
     .trim();
 }
 
 /** Counts Unicode code points, as firestore.rules does. */
 export function countCharacters(text) {
-  return [...text].length;
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
 /** '800 m' → { numberText: '800', unit: 'm' }. `unit` is undefined if the typed unit is unknown. */

@@ -6,12 +6,14 @@ export const NULL_RESULT = { value: null };
 
 /** Combines { [field]: { value } | { error } } into { value } or { errors }. */
 export function combineResults(resultsByField) {
-  const entries = Object.entries(resultsByField);
-  const failures = entries.filter(([, result]) => result.error);
-  if (failures.length > 0) {
-    return { errors: Object.fromEntries(failures.map(([field, { error }]) => [field, error])) };
+  const value = {};
+  const errors = {};
+  for (const field of Object.keys(resultsByField)) {
+    const result = resultsByField[field];
+    if (result.error) errors[field] = result.error;
+    else value[field] = result.value;
   }
-  return { value: Object.fromEntries(entries.map(([field, { value }]) => [field, value])) };
+  return Object.keys(errors).length > 0 ? { errors } : { value };
 }
 
 export function requireChoice(value, options, error) {

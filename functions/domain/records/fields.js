@@ -14,8 +14,10 @@ export const NOTES_FIELD = { length: LIMITS.notes, default: '', isJoinable: true
 /** Fills in absent fields in the order of `fields`. Fields that `fields` lacks are kept. */
 export function applyFieldDefaults(fields, storedRecord) {
   const record = { ...storedRecord };
-  for (const [field, { default: defaultValue }] of Object.entries(fields)) {
-    if (record[field] !== undefined || defaultValue === undefined) continue;
+  for (const field of Object.keys(fields)) {
+    if (record[field] !== undefined) continue;
+    const defaultValue = fields[field].default;
+    if (defaultValue === undefined) continue;
     record[field] = typeof defaultValue === 'function' ? defaultValue(record) : defaultValue;
   }
   return record;

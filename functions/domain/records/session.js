@@ -146,15 +146,28 @@ export function validateSession(values, now) {
   });
   if (errors) return { errors };
 
-  const { start, judoType: trainingTypes, ...fields } = value;
+  // An import validates thousands of sessions, and copying these fields by spread is much slower.
+  const { judoType, extraTypes } = toTypeFields(value.judoType);
   return {
     value: {
-      ...start,
-      ...fields,
-      ...toTypeFields(trainingTypes),
+      startedAt: value.start.startedAt,
+      localDate: value.start.localDate,
+      utcOffsetMin: value.start.utcOffsetMin,
+      hasStartTime: value.start.hasStartTime,
+      kind: value.kind,
+      sport: value.sport,
+      judoType,
+      extraTypes,
+      gymFocus: value.gymFocus,
+      cardioMode: value.cardioMode,
+      rounds: value.rounds,
+      distanceKm: value.distanceKm,
+      durationMin: value.durationMin,
       durationSec: getValidDurationSec(form),
+      rpe: value.rpe,
       isRpeEstimated: form.isRpeEstimated,
-      load: computeLoad(fields),
+      load: computeLoad(value),
+      notes: value.notes,
     },
   };
 }

@@ -30,9 +30,16 @@ function formatName(cell) {
   return isMissing(text) ? '' : toExcerpt(text.trim());
 }
 
-function proposeActivityChoices(name, { columns, defaultSport }) {
-  const choices = proposeChoices(name, defaultSport);
-  if (!hasSetRows(columns)) return name === '' ? createTrainingChoices(defaultSport) : choices;
+/** For a name that says nothing: 'Easy' under the header 'Run type', or no name. */
+function proposeFallbackChoices(name, { headers, columns, defaultSport }) {
+  const headerChoices = proposeChoices(headers[columns.activity]?.name ?? '', defaultSport);
+  if (headerChoices?.kind === 'cardio') return headerChoices;
+  return name === '' && columns.distance === null ? createTrainingChoices(defaultSport) : null;
+}
+
+function proposeActivityChoices(name, context) {
+  const choices = proposeChoices(name, context.defaultSport);
+  if (!hasSetRows(context.columns)) return choices ?? proposeFallbackChoices(name, context);
   // In a gym app, 'BJJ' is a class and 'Run' is cardio, but 'Bench and row' is neither.
   const isOtherKind = !name.includes(' ') && (findSport(name) || choices?.kind === 'cardio');
   return isOtherKind || choices?.kind === 'gym' ? choices : createGymChoices();

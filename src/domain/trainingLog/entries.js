@@ -1,4 +1,4 @@
-// An entry is the text of one session: { rowNumber, records } and its cell for each of CELL_ROLES.
+// An entry is the text of one session: { rowNumber, records } and its cell for each role.
 import { ALL_ATHLETES } from './answers.js';
 import { splitDate } from './cells/dates.js';
 import { isMissingOrZero } from './cells/numbers.js';
@@ -6,48 +6,66 @@ import { getCell, isMissing, memoizeByText, toExcerpt } from './cells/text.js';
 import { hasSetRows } from './proposeColumns.js';
 import { isRestName, isSummaryName } from './vocabulary/activities.js';
 
-const CELL_ROLES = [
-  'athlete',
-  'date',
-  'startTime',
-  'end',
-  'duration',
-  'hours',
-  'rpe',
-  'activity',
-  'sport',
-  'title',
-  'distance',
-  'rounds',
-  'notes',
-];
+// A date has at least two numbers. 'Total', 'March' and 'Week 2' do not.
+const TWO_NUMBERS_PATTERN = /\d\D{1,20}\d/;
 
 function createEntry(record, columns) {
-  const entry = { rowNumber: record.rowNumber, records: [record] };
-  for (const role of CELL_ROLES) entry[role] = getCell(record, columns[role]);
-  return entry;
+  return {
+    rowNumber: record.rowNumber,
+    records: [record],
+    athlete: getCell(record, columns.athlete),
+    date: getCell(record, columns.date),
+    startTime: getCell(record, columns.startTime),
+    end: getCell(record, columns.end),
+    duration: getCell(record, columns.duration),
+    hours: getCell(record, columns.hours),
+    rpe: getCell(record, columns.rpe),
+    activity: getCell(record, columns.activity),
+    sport: getCell(record, columns.sport),
+    title: getCell(record, columns.title),
+    distance: getCell(record, columns.distance),
+    rounds: getCell(record, columns.rounds),
+    notes: getCell(record, columns.notes),
+  };
 }
 
 /** Sets with the same start are one session. With no clock time, another duration starts another. */
+function isSetOfEntry(record, entry, columns) {
+  const hasSameStart =
+    getCell(record, columns.date) === entry?.date &&
+    getCell(record, columns.startTime) === entry.startTime &&
+    getCell(record, columns.athlete) === entry.athlete;
+  if (!hasSameStart) return false;
+  const duration = getCell(record, columns.duration);
+  const hasOtherDuration = duration !== entry.duration && duration !== '' && entry.duration !== '';
+  return !hasOtherDuration || entry.startTime !== '' || entry.date.includes(':');
+}
+
 function groupSets(records, columns) {
-  const startIndexes = [columns.date, columns.startTime, columns.athlete].filter(
-    (index) => index !== null,
-  );
   const entries = [];
   const entriesByStart = new Map();
+  const getStartKey = (record) =>
+    [columns.date, columns.startTime, columns.athlete]
+      .map((index) => getCell(record, index))
+      .join();
+
+  function findEntry(record) {
+    // The sets of a session are adjacent unless the file has been sorted.
+    if (isSetOfEntry(record, entries.at(-1), columns)) return entries.at(-1);
+    const entry = entriesByStart.get(getStartKey(record));
+    return isSetOfEntry(record, entry, columns) ? entry : null;
+  }
+
   for (const record of records) {
-    const startKey = startIndexes.map((index) => getCell(record, index)).join('\n');
-    const entry = entriesByStart.get(startKey);
-    const duration = getCell(record, columns.duration);
-    const hasOtherDuration = duration && entry?.duration && duration !== entry.duration;
-    if (!entry || (hasOtherDuration && !startKey.includes(':'))) {
-      entries.push(createEntry(record, columns));
-      entriesByStart.set(startKey, entries.at(-1));
-    } else {
+    const entry = findEntry(record);
+    if (entry) {
       entry.records.push(record);
-      entry.duration ||= duration;
+      entry.duration ||= getCell(record, columns.duration);
       entry.rpe ||= getCell(record, columns.rpe);
       entry.notes ||= getCell(record, columns.notes);
+    } else {
+      entries.push(createEntry(record, columns));
+      entriesByStart.set(getStartKey(record), entries.at(-1));
     }
   }
   return entries;
@@ -65,7 +83,7 @@ function isRestDay({ date, end, duration, hours, rpe, distance, activity, sport,
 
 /** True for a total or an average. A note that ends with such a word does not make one. */
 function isSummary({ date, activity, records }, isSummaryCell) {
-  if (/\d/.test(date) && !/[a-z]{3}/i.test(date)) return isSummaryCell(activity);
+  if (TWO_NUMBERS_PATTERN.test(date)) return isSummaryCell(activity);
   return splitDate(date) === null && records[0].cells.some(isSummaryCell);
 }
 
@@ -79,9 +97,11 @@ export function listEntries(records, columns) {
 }
 
 /** Asks whose sessions to import if `entries` have several athletes. Until then, keeps them all. */
-export function selectAthleteEntries(entries, { askQuestion }) {
+export function selectAthleteEntries(entries, { columns, askQuestion }) {
+  if (columns.athlete === null) return entries;
   const getAthleteKey = memoizeByText((name) => toExcerpt(name).normalize('NFKC').toLowerCase());
-  const namesByKey = new Map(entries.map(({ athlete }) => [getAthleteKey(athlete), athlete]));
+  const datedEntries = entries.filter(({ date }) => date !== '');
+  const namesByKey = new Map(datedEntries.map(({ athlete }) => [getAthleteKey(athlete), athlete]));
   if (namesByKey.size < 2) return entries;
 
   const athleteKey = askQuestion({

@@ -3,7 +3,7 @@
 import { sumBy } from '../../../functions/domain/math.js';
 import { SESSION_HEADERS } from '../dataExport/sessionColumns.js';
 import { isWrittenDate } from './cells/dates.js';
-import { parseNumber } from './cells/numbers.js';
+import { parseLargeNumber } from './cells/numbers.js';
 import { toKey } from './cells/text.js';
 
 export const STRONG_COLUMN_COUNT = 12;
@@ -89,6 +89,6 @@ export function detectFormat(headers) {
 export function findMetresIndex({ headers, format }, distanceIndex) {
   const [first, second] = headers.filter(({ key }) => key === headers[distanceIndex]?.key);
   if (format.name !== 'strava' || !second) return null;
-  const sumSamples = ({ samples }) => sumBy(samples, (sample) => parseNumber(sample) ?? 0);
+  const sumSamples = ({ samples }) => sumBy(samples, (sample) => parseLargeNumber(sample) ?? 0);
   return sumSamples(first) > sumSamples(second) ? first.index : second.index;
 }

@@ -15,6 +15,7 @@ function createItem(source, { start, kind }) {
     isTimed,
     date: start.localDate,
     minutes: source.durationMin,
+    notes: source.notes,
     rpe: source.isRpeEstimated ? null : source.rpe,
     instant: isTimed ? start.startedAt : null,
     // The date and clock time as one number, which is the same wherever the file is imported.
@@ -84,7 +85,7 @@ function matchOverlaps(rows, sessions, timeField) {
   }
 }
 
-/** Returns the sessions of the imports that read this file before: most of theirs equal a row. */
+/** Returns the sessions of the imports that read this file before: at least half equal a row. */
 function listReimportedSessions(rows, sessions, timeField) {
   const getKey = ({ date, minutes, rpe, [timeField]: time }) => `${time ?? date},${minutes},${rpe}`;
   const rowKeys = new Set(rows.map(getKey));
@@ -92,6 +93,11 @@ function listReimportedSessions(rows, sessions, timeField) {
   return [...groupItems(importedSessions, ({ source }) => source.importId).values()]
     .filter((group) => group.filter((item) => rowKeys.has(getKey(item))).length * 2 >= group.length)
     .flat();
+}
+
+/** An edit clears `importId`. Only an import gives a session no clock time or an estimated RPE. */
+function isEditedImport({ source, isTimed }) {
+  return !source.importId && (!isTimed || source.isRpeEstimated);
 }
 
 /** Returns, for each of `sourceRows`, the one of `sourceSessions` that it duplicates, or null. */
@@ -114,12 +120,22 @@ export function matchSessions(sourceRows, sourceSessions) {
   matchEqualFields(timedRows, sessions.filter(isUntimed), ['date', 'kind', 'minutes']);
   matchEqualFields(rows.filter(isUntimed), sessions, ['date', 'kind', 'minutes']);
 
-  // What is left of an earlier import of this file was given another kind then, or edited since.
+  // An earlier import of this file can have given a row another kind, and edits can have followed.
+  matchEqualFields(timedRows, timedSessions, ['minutes', timeField]);
   if (rows.some(isUnmatched) && sessions.some(isUnmatched)) {
-    const reimportedSessions = listReimportedSessions(rows, sessions, timeField);
-    matchEqualFields(timedRows, reimportedSessions, [timeField]);
-    matchEqualFields(rows, reimportedSessions, ['date', 'minutes']);
-    matchEqualFields(rows, reimportedSessions, ['date', 'kind']);
+    const editedSessions = sessions.filter(isEditedImport);
+    const earlierSessions = [
+      ...listReimportedSessions(rows, sessions, timeField),
+      ...editedSessions,
+    ];
+    matchEqualFields(timedRows, earlierSessions, [timeField]);
+    matchEqualFields(rows, earlierSessions, ['date', 'minutes', 'isTimed']);
+    matchEqualFields(rows, earlierSessions, ['date', 'kind', 'isTimed']);
+    matchEqualFields(
+      rows.filter(({ notes }) => notes),
+      editedSessions,
+      ['kind', 'minutes', 'notes'],
+    );
   }
   return rows.map(({ match }) => match?.source ?? null);
 }

@@ -53,8 +53,11 @@ function readContent({ records, maxSessionCount }, context) {
 
   const entries = listEntries(records, columns);
   if (entries.length > maxSessionCount) return { error: SESSION_COUNT_ERROR };
-  const athleteEntries = selectAthleteEntries(entries, context);
-  return { columns: columnChoices, ...readRows(athleteEntries, { ...context, columns }) };
+  const rowContext = { ...context, columns };
+  return {
+    columns: columnChoices,
+    ...readRows(selectAthleteEntries(entries, rowContext), rowContext),
+  };
 }
 
 /** Applies `answers` to the result of readTable. An unnamed sport is the first of `sports`. */

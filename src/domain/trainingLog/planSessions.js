@@ -9,27 +9,24 @@ const CAUSES_BY_FIELD = {
 };
 const ACTIVITY_CAUSE = 'its kind, sport or type is not one that Matside has';
 
-function toFormValues({
-  choices,
-  start,
-  durationMin,
-  durationSec,
-  rpe,
-  isRpeEstimated,
-  rounds,
-  distanceKm,
-  notes,
-}) {
+function toFormValues(row) {
+  const { kind, sport, judoType, extraTypes, gymFocus, cardioMode } = row.choices;
   return {
-    start,
-    durationMin: String(durationMin),
-    durationSec,
-    rpe,
-    isRpeEstimated,
-    rounds: String(rounds ?? ''),
-    distanceKm: String(distanceKm ?? ''),
-    notes,
-    ...choices,
+    kind,
+    sport,
+    judoType,
+    extraTypes,
+    gymFocus,
+    cardioMode,
+    start: row.start,
+    durationMin: String(row.durationMin),
+    durationSec: row.durationSec,
+    rpe: row.rpe,
+    isRpeEstimated: row.isRpeEstimated,
+    rounds: String(row.rounds ?? ''),
+    distanceKm: String(row.distanceKm ?? ''),
+    notes: row.notes,
+    importId: null,
   };
 }
 

@@ -9,7 +9,7 @@ import { ROLES } from './vocabulary/headers.js';
 // From 05:00 on, at a multiple of five minutes, or with AM or PM.
 const CLASS_TIME_PATTERN = /^(0?[5-9]|1\d|2[0-3])[:h]\d[05](:00)?$|[ap]m$/i;
 const OTHER_SCALE_MAXIMUMS = ['5', '20', '100'];
-const MIN_SCALE_SAMPLE_COUNT = 10;
+const MAX_MISTYPED_RPE_COUNT = 4;
 // A header with an unknown name has a role if it alone has one of these words.
 const KEYWORDS_BY_ROLE = {
   duration: ['duration', 'minutes', 'mins', 'hours'],
@@ -39,8 +39,9 @@ function isText(cell) {
 /** False for a column of words, of loads or on another scale, whose values are no RPE. */
 function isRpeColumn(header) {
   if (header.words.some((word) => OTHER_SCALE_MAXIMUMS.includes(word))) return false;
-  if (header.key === 'rpe' && header.samples.length < MIN_SCALE_SAMPLE_COUNT) return true;
-  return hasMostly(header, (cell) => !parseRpe(cell).error || parseNumber(cell) === 0);
+  const isRpe = (cell) => !parseRpe(cell).error || parseNumber(cell) === 0;
+  const invalidCount = header.samples.filter((cell) => !isRpe(cell)).length;
+  return invalidCount <= MAX_MISTYPED_RPE_COUNT || hasMostly(header, isRpe);
 }
 
 /** A column called Name lists either people or the sessions' titles. */

@@ -5,7 +5,7 @@ import { combineResults, NULL_RESULT } from '../../../functions/domain/validatio
 import { parseSessionCells, SESSION_HEADERS } from '../dataExport/sessionColumns.js';
 import { createStart, createUntimedStart } from '../sessionTime.js';
 import { parseClockTime } from './cells/dates.js';
-import { parseNumber, parseRounds, requireRange } from './cells/numbers.js';
+import { parseLargeNumber, parseNumber, parseRounds, requireRange } from './cells/numbers.js';
 import { getCell, isMissing, refuseCell, toKey } from './cells/text.js';
 import { createDateReader } from './readers/dateReader.js';
 import { toInstant } from './readers/timeReader.js';
@@ -37,7 +37,7 @@ function readFigures(getText, readDate) {
       max: 999,
     }),
     durationMin: readInteger(getText('durationMin'), 'duration', LIMITS.durationMin),
-    durationSec: readOptionalCell(getText('durationSec'), 'exact time', parseNumber),
+    durationSec: readOptionalCell(getText('durationSec'), 'exact time', parseLargeNumber),
     rpe: readInteger(getText('rpe'), 'RPE', LIMITS.rpe),
     distanceKm: readOptionalCell(getText('distanceKm'), 'distance', parseNumber),
     rounds: parseRounds(getText('rounds')),

@@ -1,12 +1,12 @@
 // Finds the separator and the header row of a file, and splits it into records.
 import Papa from 'papaparse';
-import { DISTANCE_UNITS, findUnit } from '../../../functions/domain/units.js';
+import { DISTANCE_UNITS, findUnit, WEIGHT_UNITS } from '../../../functions/domain/units.js';
 import { isWrittenDate } from './cells/dates.js';
 import { getCell, isMissing, memoizeByText, toExcerpt, toKey } from './cells/text.js';
 import { FILE_TYPE_ERROR, findFileSizeError } from './decodeFile.js';
 import { STRONG_COLUMN_COUNT } from './formats.js';
 import { MAX_SESSION_COUNT } from './limits.js';
-import { splitRecords } from './splitRecords.js';
+import { removeByteOrderMark, splitRecords } from './splitRecords.js';
 import { describeHeader } from './vocabulary/headers.js';
 import { findDurationUnit } from './vocabulary/units.js';
 
@@ -79,11 +79,15 @@ function detectLayout(text) {
 }
 
 function isUnitName(cell) {
-  return Boolean(findDurationUnit(toKey(cell)) ?? findUnit(DISTANCE_UNITS, toKey(cell)));
+  const key = toKey(cell);
+  return Boolean(
+    findDurationUnit(key) ?? findUnit(DISTANCE_UNITS, key) ?? findUnit(WEIGHT_UNITS, key),
+  );
 }
 
+/** True for a row such as ',,min,1-10' below the header. */
 function isUnitRecord({ cells }) {
-  return cells.some(isUnitName) && !cells.some((cell) => /^\s*\d/.test(cell.replace('1-10', '')));
+  return cells.some(isUnitName) && !cells.some((cell) => /\d/.test(cell.replace('1-10', '')));
 }
 
 function listSamples(records, index) {
@@ -97,12 +101,13 @@ function listSamples(records, index) {
 }
 
 function createHeader({ cell, unit, index, records }) {
-  const name = isUnitName(unit) ? `${cell.trim()} (${toKey(unit)})` : cell.trim();
+  const description = describeHeader(cell.trim());
   return {
+    ...description,
+    words: isUnitName(unit) ? [...description.words, toKey(unit)] : description.words,
     index,
-    name: toExcerpt(name) || `Column ${index + 1}`,
+    name: toExcerpt(cell.trim()) || `Column ${index + 1}`,
     samples: listSamples(records, index),
-    ...describeHeader(name),
   };
 }
 
@@ -111,7 +116,7 @@ function createHeader({ cell, unit, index, records }) {
  * { error }. A header has its `index`, `name`, first values as `samples`, and describeHeader's fields.
  */
 export function readTable(fileText, { maxSessionCount = MAX_SESSION_COUNT } = {}) {
-  const text = (fileText ?? '').replace(/^\ufeff+/, '');
+  const text = removeByteOrderMark(fileText ?? '');
   const sizeError = findFileSizeError(text.length);
   if (sizeError) return { error: sizeError };
   if (text.trim() === '') return { error: EMPTY_FILE_ERROR };

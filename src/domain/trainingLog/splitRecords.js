@@ -1,71 +1,103 @@
 import Papa from 'papaparse';
 import { isWrittenDate } from './cells/dates.js';
+import { isMissing } from './cells/text.js';
 import { SESSION_COUNT_ERROR } from './limits.js';
 
+// Rows are parsed in batches, so that a file past the limit is refused before its end.
+const BATCH_ROW_COUNT = 10_000;
 // Each stray quote can cost one scan of the rest of the text.
 const MAX_STRAY_QUOTE_COUNT = 20;
 const STRAY_QUOTE_CAUSE = 'a quotation mark (") is out of place';
 
-function isBlank(cells) {
-  return cells.every((cell) => cell.trim() === '');
+/** The parser would also remove it, and its offsets would then miss the text by one. */
+export function removeByteOrderMark(text) {
+  return text.replace(/^\ufeff+/, '');
 }
 
-/** True if a later line of a record is a row of its own: as wide, and dated in the same column. */
-function containsRow(cells, lines, delimiter) {
-  const dateIndex = cells.findIndex(isWrittenDate);
-  return lines.slice(1).some((line) => {
-    const lineCells = line.split(delimiter);
-    return lineCells.length === cells.length && isWrittenDate(lineCells[dateIndex] ?? '');
-  });
+function isBlank(cell) {
+  return isMissing(cell.trim());
 }
 
-function hasStrayQuote({ data: cells, errors }, recordText, { delimiter, newline }) {
-  if (errors.some(({ code }) => code === 'MissingQuotes')) return true;
-  const lineEnd = recordText.indexOf(newline);
-  if (lineEnd === -1 || lineEnd === recordText.length - 1) return false;
-  return errors.length > 0 || containsRow(cells, recordText.split(newline), delimiter);
+/** True if the first line of `cells` and a later one are rows of their own: equally wide, and dated. */
+function containsRow(cells, { delimiter, newline }) {
+  const [firstLine, ...laterLines] = cells
+    .join(delimiter)
+    .split(newline)
+    .map((line) => line.split(delimiter));
+  const dateIndex = firstLine.findIndex(isWrittenDate);
+  return (
+    dateIndex !== -1 &&
+    laterLines.some((line) => line.length === firstLine.length && isWrittenDate(line[dateIndex]))
+  );
+}
+
+function countLineEnds(text, newline) {
+  let count = 0;
+  for (let index = text.indexOf(newline); index !== -1; index = text.indexOf(newline, index + 1)) {
+    count += 1;
+  }
+  return count;
+}
+
+/** Returns the index of the first row in which a quote has enclosed later rows, or -1. */
+function findStrayQuoteIndex(text, { data, errors, meta }, dialect) {
+  const unclosedIndex = errors.find(({ code }) => code === 'MissingQuotes')?.row ?? -1;
+  const rowEndCount = meta.truncated ? data.length : data.length - 1;
+  const hasMultilineCell = countLineEnds(text.slice(0, meta.cursor), dialect.newline) > rowEndCount;
+  if (!hasMultilineCell) return unclosedIndex;
+
+  const malformedIndexes = new Set(errors.map(({ row }) => row));
+  const index = data.findIndex(
+    (cells, rowIndex) =>
+      cells.some((cell) => cell.includes(dialect.newline)) &&
+      (malformedIndexes.has(rowIndex) || containsRow(cells, dialect)),
+  );
+  return index === -1 ? unclosedIndex : index;
+}
+
+/** Returns { rows, hasStrayQuote, remainingText }. A stray quote ends the batch, and its line is skipped. */
+function parseBatch(text, dialect) {
+  // Fast mode would split all the remaining text into lines for each batch.
+  const parseRows = (preview) => Papa.parse(text, { ...dialect, fastMode: false, preview });
+  const result = parseRows(BATCH_ROW_COUNT);
+  const strayIndex = findStrayQuoteIndex(text, result, dialect);
+  if (strayIndex === -1) {
+    const remainingText = result.meta.truncated ? text.slice(result.meta.cursor) : '';
+    return { rows: result.data, hasStrayQuote: false, remainingText };
+  }
+
+  const lineStart = strayIndex === 0 ? 0 : parseRows(strayIndex).meta.cursor;
+  const lineEnd = text.indexOf(dialect.newline, lineStart);
+  const remainingText = lineEnd === -1 ? '' : text.slice(lineEnd + 1);
+  return { rows: result.data.slice(0, strayIndex), hasStrayQuote: true, remainingText };
 }
 
 /**
- * Returns { records: [{ rowNumber, cells }], refusals } without blank rows, or { error }. A row
- * with a stray quote is refused, and parsing resumes on the next line. `dialect` is
- * { delimiter, newline }.
+ * Returns { records: [{ rowNumber, cells }], refusals } without blank rows, or { error }. `dialect`
+ * is { delimiter, newline }.
  */
 export function splitRecords(text, dialect, maxRecordCount) {
   const records = [];
   const refusals = [];
   let rowNumber = 0;
-
-  /** Returns the text after the line of the first stray quote, or '' if there is none. */
-  function parseUntilStrayQuote(input) {
-    let recordStart = 0;
-    let unparsedText = '';
-    const handleRow = (result, parser) => {
-      rowNumber += 1;
-      if (hasStrayQuote(result, input.slice(recordStart, result.meta.cursor), dialect)) {
-        refusals.push({ rowNumber, cause: STRAY_QUOTE_CAUSE });
-        const lineEnd = input.indexOf(dialect.newline, recordStart);
-        if (lineEnd !== -1) unparsedText = input.slice(lineEnd + 1);
-        parser.abort();
-        return;
-      }
-      if (!isBlank(result.data)) records.push({ rowNumber, cells: result.data });
-      if (records.length > maxRecordCount) parser.abort();
-      recordStart = result.meta.cursor;
-    };
-    // Fast mode would split the whole text into lines before the first row could abort it.
-    Papa.parse(input, { ...dialect, fastMode: false, step: handleRow });
-    return unparsedText;
-  }
-
   let remainingText = text;
   while (remainingText !== '') {
-    remainingText = parseUntilStrayQuote(remainingText);
+    const batch = parseBatch(remainingText, dialect);
+    for (const cells of batch.rows) {
+      rowNumber += 1;
+      if (!cells.every(isBlank)) records.push({ rowNumber, cells });
+    }
+    if (batch.hasStrayQuote) {
+      rowNumber += 1;
+      refusals.push({ rowNumber, cause: STRAY_QUOTE_CAUSE });
+    }
+    if (records.length > maxRecordCount) return { error: SESSION_COUNT_ERROR };
     if (refusals.length > MAX_STRAY_QUOTE_COUNT) {
       return {
         error: `In many rows, from row ${refusals[0].rowNumber} on, ${STRAY_QUOTE_CAUSE}. Remove those marks, and import the file again.`,
       };
     }
+    remainingText = removeByteOrderMark(batch.remainingText);
   }
-  return records.length > maxRecordCount ? { error: SESSION_COUNT_ERROR } : { records, refusals };
+  return { records, refusals };
 }

@@ -8,6 +8,7 @@ export const MS_PER_DAY = 86_400_000;
 
 // The serial number that spreadsheets give 1 January 1970.
 const EPOCH_SERIAL = 25_569;
+const ISO_PATTERN = /^(\d{4})-(\d\d)-(\d\d)(?:[ T]([01]\d|2[0-3]):([0-5]\d):([0-5]\d))?$/;
 const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const TIME_PATTERN = /(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?/;
@@ -64,6 +65,18 @@ export function parseTimeRange(cell) {
   return { startMs: isPmShared && afternoonStartMs < endMs ? afternoonStartMs : startMs, endMs };
 }
 
+function splitIsoDate(match) {
+  const getNumber = (index) => Number(match[index]);
+  const seconds = (getNumber(4) * 60 + getNumber(5)) * 60 + getNumber(6);
+  return {
+    year: getNumber(1),
+    month: getNumber(2),
+    day: getNumber(3),
+    timeMs: match[4] ? seconds * MS_PER_SECOND : null,
+    utcOffsetMin: null,
+  };
+}
+
 function splitSerialDate(serial) {
   const seconds = Math.round(((serial - EPOCH_SERIAL) * MS_PER_DAY) / MS_PER_SECOND);
   const date = new Date(seconds * MS_PER_SECOND);
@@ -99,6 +112,10 @@ function splitCalendarDate(text) {
  * have two digits, and the last two are null unless written.
  */
 export function splitDate(cell) {
+  // The commonest form takes the shortest path.
+  const isoMatch = cell.match(ISO_PATTERN);
+  if (isoMatch) return splitIsoDate(isoMatch);
+
   const normalizedCell = normalizeCell(cell);
   if (SERIAL_PATTERN.test(normalizedCell)) return splitSerialDate(parseNumber(normalizedCell));
 
@@ -122,8 +139,13 @@ export function splitDate(cell) {
   return Object.assign(date, { timeMs, utcOffsetMin });
 }
 
+/** `parts` is a result of splitDate. */
+export function hasYear(parts) {
+  return (parts.numbers?.[2] ?? parts.year) !== undefined;
+}
+
 /** True for a date with a year. False for a plain number, although it could be a serial date. */
 export function isWrittenDate(cell) {
   const date = parseNumber(cell) === null ? splitDate(cell) : null;
-  return date !== null && (date.numbers?.[2] ?? date.year) !== undefined;
+  return date !== null && hasYear(date);
 }

@@ -5,7 +5,8 @@ const MAX_VALUE_LENGTH = 80;
 const MAX_EXCERPT_LENGTH = 40;
 const NON_ASCII_PATTERN = /[^ -~]/;
 const SEPARATOR_PATTERN = /[^a-z\d\u00c0-\u1fff\u3040-\ud7ff]+/g;
-const MISSING_VALUE_PATTERN = /^(|[-–—?]|--|n\/?a|nan|null|none)$/i;
+const MISSING_VALUES = new Set(['', '-', '--', '–', '—', '?', 'na', 'n/a', 'nan', 'null', 'none']);
+const MAX_MISSING_VALUE_LENGTH = 4;
 
 /** Returns the trimmed cell. An `index` that is null, or past the record's end, gives ''. */
 export function getCell({ cells }, index) {
@@ -13,7 +14,7 @@ export function getCell({ cells }, index) {
 }
 
 export function isMissing(cell) {
-  return MISSING_VALUE_PATTERN.test(cell);
+  return cell.length <= MAX_MISSING_VALUE_LENGTH && MISSING_VALUES.has(cell.toLowerCase());
 }
 
 /** Returns `cell` in lower case, with ASCII digits and spaces. */
@@ -61,11 +62,14 @@ export function refuseCell(name, cell, detail) {
   return { error: `the ${name} is "${toExcerpt(cell)}"${detail ? `, ${detail}` : ''}` };
 }
 
-/** Caches `compute(text)`, because a column repeats few values. */
+/** Caches `compute(text)` unless it is undefined. A column repeats few values. */
 export function memoizeByText(compute) {
   const resultsByText = new Map();
   return (text) => {
-    if (!resultsByText.has(text)) resultsByText.set(text, compute(text));
-    return resultsByText.get(text);
+    const cachedResult = resultsByText.get(text);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(text);
+    resultsByText.set(text, result);
+    return result;
   };
 }

@@ -1,7 +1,7 @@
 // Decides what the dates of a column mean, and asks where they could mean two things.
 import { isExists } from 'date-fns/isExists';
-import { splitDate } from '../cells/dates.js';
-import { memoizeByText, refuseCell, toExcerpt } from '../cells/text.js';
+import { hasYear, splitDate } from '../cells/dates.js';
+import { refuseCell, toExcerpt } from '../cells/text.js';
 import { PENDING_RESULT } from '../answers.js';
 
 const MIN_YEAR = 1980;
@@ -97,34 +97,34 @@ function padNumber(number) {
  */
 export function createDateReader(cells, { askQuestion, today }) {
   const context = { askQuestion, currentYear: Number(today.slice(0, 4)) };
-  const getParts = memoizeByText(splitDate);
-  const dateCells = cells.filter(getParts);
+  const partsByCell = new Map();
+  for (const cell of cells) {
+    if (!partsByCell.has(cell)) partsByCell.set(cell, splitDate(cell));
+  }
+  const dates = [];
+  partsByCell.forEach((parts, cell) => {
+    if (parts) dates.push({ cell, parts, numbers: parts.numbers });
+  });
+
   const getOrder = chooseOrder(
-    dateCells
-      .map((cell) => ({ cell, numbers: getParts(cell).numbers }))
-      .filter(({ numbers }) => numbers),
+    dates.filter(({ numbers }) => numbers),
     context,
   );
-  const getCalendarDate = (cell) => {
-    const parts = getParts(cell);
-    return parts.numbers ? applyOrder(parts.numbers, getOrder(parts.numbers)) : parts;
-  };
+  const getCalendarDate = (parts) =>
+    parts.numbers ? applyOrder(parts.numbers, getOrder(parts.numbers)) : parts;
 
-  const yearlessCells = dateCells.filter((cell) => {
-    const date = getCalendarDate(cell);
-    return date !== null && date.year === undefined;
-  });
+  const yearlessDates = dates.filter(({ parts }) => !hasYear(parts) && getCalendarDate(parts));
   const isYearAsked =
-    yearlessCells.length > dateCells.length / 2 &&
-    isWithinOneYear(yearlessCells.map(getCalendarDate));
-  const answeredYear = isYearAsked ? askYear(yearlessCells[0], context) : null;
+    yearlessDates.length > dates.length / 2 &&
+    isWithinOneYear(yearlessDates.map(({ parts }) => getCalendarDate(parts)));
+  const answeredYear = isYearAsked ? askYear(yearlessDates[0].cell, context) : null;
   // A spreadsheet or a script writes a date with no clock time as midnight.
-  const hasClockTimes = dateCells.some((cell) => getParts(cell).timeMs);
+  const hasClockTimes = dates.some(({ parts }) => parts.timeMs);
 
-  return memoizeByText((cell) => {
-    const parts = getParts(cell);
+  return (cell) => {
+    const parts = partsByCell.get(cell);
     if (!parts) return refuseCell('date', cell);
-    const calendarDate = getCalendarDate(cell);
+    const calendarDate = getCalendarDate(parts);
     if (!calendarDate) return PENDING_RESULT;
     const { year: writtenYear = answeredYear, month, day } = calendarDate;
     if (writtenYear === null) {
@@ -139,5 +139,5 @@ export function createDateReader(cells, { askQuestion, today }) {
     const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
     const timeMs = hasClockTimes ? parts.timeMs : null;
     return { value: { date, timeMs, utcOffsetMin: parts.utcOffsetMin } };
-  });
+  };
 }

@@ -88,7 +88,8 @@ export function readDistances(items, context) {
     if (!unit) return NULL_RESULT;
     const { isShort, name } = DISTANCE_UNITS[unit];
     const amount = (isShort ? null : parseNumber(numberText)) ?? parseLargeNumber(numberText);
-    const distanceKm = convertToKm(amount, unit);
+    // Strava writes metres with a binary rounding error: 2432.77001953125.
+    const distanceKm = convertToKm(isShort ? Math.round(amount * 10) / 10 : amount, unit);
     const maxDistanceKm = Math.min(LIMITS.distanceKm.max, durationMin * MAX_KM_PER_MINUTE);
     return distanceKm > maxDistanceKm
       ? refuseCell('distance', cell, `which is too many ${name} for ${durationMin} min`)

@@ -15,8 +15,7 @@ import { createDurationReader } from './durationReader.js';
 /** A moment with no offset is in the time zone of this process. */
 export function toInstant({ date, timeMs, utcOffsetMin }) {
   if (utcOffsetMin !== null) return Date.parse(date) + timeMs - utcOffsetMin * MS_PER_MINUTE;
-  const [year, month, day] = date.split('-').map(Number);
-  return new Date(year, month - 1, day, 0, 0, 0, timeMs).getTime();
+  return new Date(`${date}T12:00`).setHours(0, 0, 0, timeMs);
 }
 
 /** UTC does not say where the athlete was, so it gets the time zone of this process. */
@@ -60,14 +59,18 @@ export function createTimeReader(entries, context) {
   const { headers, columns, format, today } = context;
   const isDateCell = memoizeByText((cell) => /^\d{5}[.,]/.test(cell) || isWrittenDate(cell));
   const readDate = createDateReader(
-    entries.flatMap(({ date, startTime, end }) => [date, ...[startTime, end].filter(isDateCell)]),
+    [
+      ...entries.map(({ date }) => date),
+      ...entries.map(({ startTime }) => startTime).filter(isDateCell),
+      ...entries.map(({ end }) => end).filter(isDateCell),
+    ],
     context,
   );
   const readDuration = createDurationReader(
     entries.map(({ duration }) => duration),
     context,
   );
-  const getUntimedStart = memoizeByText(createUntimedStart);
+
   const isSplitDuration = hasSplitDuration(entries, columns);
   const dateWords = headers[columns.date].words;
   const isUtc = format.isUtc || dateWords.includes('utc') || dateWords.includes('gmt');
@@ -99,7 +102,7 @@ export function createTimeReader(entries, context) {
 
   function locateStart(start, end, seconds) {
     if (start.timeMs !== null) return toStart(toInstant(start), start.utcOffsetMin);
-    if (end.timeMs === null) return getUntimedStart(start.date);
+    if (end.timeMs === null) return createUntimedStart(start.date);
     return toStart(toInstant(end) - Math.round(seconds) * MS_PER_SECOND, end.utcOffsetMin);
   }
 
@@ -113,7 +116,8 @@ export function createTimeReader(entries, context) {
     const endResult = readMoment(entry.end, 'end time', untimedMoment);
     if (!endResult.value) return endResult;
 
-    const [startMoment, endMoment] = [startResult.value, endResult.value].map(applyTimeZone);
+    const startMoment = applyTimeZone(startResult.value);
+    const endMoment = applyTimeZone(endResult.value);
     const secondsResult = readSeconds(entry, startMoment, endMoment);
     if (secondsResult.value === undefined) return secondsResult;
     const { value: duration, error } = roundDuration(secondsResult.value);
@@ -121,6 +125,9 @@ export function createTimeReader(entries, context) {
 
     const start = locateStart(startMoment, endMoment, secondsResult.value);
     if (start.localDate > today) return refuseCell('date', entry.date, 'which is in the future');
-    return { value: { start, hasTimeZone: startMoment.utcOffsetMin !== null, ...duration } };
+    const { durationMin, durationSec } = duration;
+    return {
+      value: { start, hasTimeZone: startMoment.utcOffsetMin !== null, durationMin, durationSec },
+    };
   };
 }

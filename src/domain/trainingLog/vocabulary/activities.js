@@ -54,10 +54,10 @@ const CARDIO_MODE_TABLE = compileTable({
   bike: `bike, biking, cycl*, ride, spin, spinning, mtb, vélo, vtt, rad, radfahr*, rennrad*, cicl*,
     bici*, pedalada, fiets*, cykling, inomhuscykling, sykling, kolarstwo, вело*`,
   row: 'row, rowing, rower, erg, aviron, rameur, ruder*, remo, roeien, rodd, roing, гребля',
-  run: `run, runs, running, jog*, treadmill, sprint*, trail, parkrun, course, lauf*, carrera, correr,
+  run: `run, runs, running, jog*, treadmill, sprint*, trail, parkrun, fartlek, course, lauf*, carrera, correr,
     corrida, corsa, hardlo*, löp*, løp*, løb*, juoksu, bieg*, бег`,
   other: `cardio, conditioning, endurance, kondition*, ausdauer*, walk*, hike, hiking, elliptical,
-    stair*, skipping, jump rope, ski, skiing, snow*, skate, skating, kayak*, canoe*, paddl*, surf*,
+    interval*, stair*, skipping, jump rope, ski, skiing, snow*, skate, skating, kayak*, canoe*, paddl*, surf*,
     climb*, boulder*, soccer, football, basketball, volleyball, rugby, tennis, padel, squash,
     badminton, golf, multisport, marche, randonnée, gehen, wander*, camin*, gång, vandring, wandel*`,
 });
@@ -87,9 +87,9 @@ export function isSummaryName(name) {
   return SUMMARY_PATTERN.test(toWords(name));
 }
 
-/** Returns the combat sport that `text` names, or undefined. */
+/** Returns the combat sport that `text` names, or null. */
 export function findSport(text) {
-  return listMatches(SPORT_TABLE, toWords(text))[0];
+  return listMatches(SPORT_TABLE, toWords(text))[0] ?? null;
 }
 
 export function createTrainingChoices(sport, types = []) {
