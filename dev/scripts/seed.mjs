@@ -4,8 +4,8 @@ import { formatCount } from '../../functions/domain/formatting.js';
 import { TEST_PASSWORD } from '../demo/logins.mjs';
 import { connectAdmin, runWithoutTriggers } from '../seed/admin.mjs';
 import { importLog } from '../seed/importLog.mjs';
-import { parseLog } from '../seed/parseLog.mjs';
 import { planImport } from '../seed/planImport.mjs';
+import { readSquadLog } from '../seed/readSquadLog.mjs';
 import { getDateDaysAgo } from '../seed/records.mjs';
 import { CommandError, runCommand } from './command.mjs';
 
@@ -27,12 +27,15 @@ await runCommand(async (signal) => {
   if (fileNames.length !== 1) throw new CommandError('Usage: npm run seed -- FILE.csv');
   const [fileName] = fileNames;
 
-  const { rows, refusals } = parseLog(await readLogFile(fileName), getDateDaysAgo(0));
-  for (const { lineNumber, cause } of refusals)
-    console.warn(`Refused line ${lineNumber}: ${cause}`);
+  const logName = path.parse(fileName).name;
+  const { rows, refusals } = readSquadLog(await readLogFile(fileName), {
+    today: getDateDaysAgo(0),
+    defaultAthlete: logName,
+  });
+  for (const { rowNumber, cause } of refusals) console.warn(`Refused row ${rowNumber}: ${cause}.`);
   if (rows.length === 0) throw new CommandError(`${fileName} has no valid row.`);
 
-  const plan = planImport({ logName: path.parse(fileName).name, rows, now: Date.now() });
+  const plan = planImport({ logName, rows, now: Date.now() });
   const admin = connectAdmin();
   try {
     await runWithoutTriggers(() =>

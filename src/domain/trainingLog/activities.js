@@ -45,6 +45,10 @@ function proposeActivityChoices(name, context) {
   return isOtherKind || choices?.kind === 'gym' ? choices : createGymChoices();
 }
 
+function joinNames(first, second) {
+  return first && second ? `${first}, ${second}` : first || second;
+}
+
 function createNameReader({ defaultSport }) {
   const getName = memoizeByText(formatName);
   const getTitleSport = memoizeByText(findSport);
@@ -53,10 +57,10 @@ function createNameReader({ defaultSport }) {
   );
 
   return ({ sport, activity, title }) => {
-    const name = [getName(sport), getName(activity)].filter(Boolean).join(', ');
+    const name = joinNames(getName(sport), getName(activity));
     // Watches have no type for most combat sports, so athletes name the sport in the title.
     const titleSport = isVague(name) && getTitleSport(title);
-    return titleSport ? [SPORT_LABELS[titleSport], name].filter(Boolean).join(', ') : name;
+    return titleSport ? joinNames(SPORT_LABELS[titleSport], name) : name;
   };
 }
 

@@ -15,7 +15,8 @@ import { createDurationReader } from './durationReader.js';
 /** A moment with no offset is in the time zone of this process. */
 export function toInstant({ date, timeMs, utcOffsetMin }) {
   if (utcOffsetMin !== null) return Date.parse(date) + timeMs - utcOffsetMin * MS_PER_MINUTE;
-  return new Date(`${date}T12:00`).setHours(0, 0, 0, timeMs);
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 0, 0, 0, timeMs).getTime();
 }
 
 /** UTC does not say where the athlete was, so it gets the time zone of this process. */
