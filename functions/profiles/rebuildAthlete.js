@@ -1,5 +1,6 @@
 import { isInjuryActive } from '../domain/injuries.js';
 import { PROFILE_VERSION } from '../domain/profile.js';
+import { rescheduleAllWeeks } from '../insights/scheduleTimes.js';
 import { deleteOrphanedNotes } from '../notes/deleteNotes.js';
 import { updateAthleteState } from './athleteState.js';
 import { repairJourney } from './journeyEvents.js';
@@ -45,8 +46,16 @@ async function readProfileFields(scope, { profile, ledger, now }) {
   };
 }
 
-/** Recomputes all that the triggers keep current for an athlete, and writes what differs. */
-export async function rebuildAthlete(db, athleteId, now = Date.now()) {
+/**
+ * Recomputes all that the triggers keep current for an athlete, and writes what differs. With
+ * `reschedulesInsights`, the next scheduled run also checks every insight against the log.
+ */
+export async function rebuildAthlete(
+  db,
+  athleteId,
+  now = Date.now(),
+  { reschedulesInsights } = {},
+) {
   await updateAthleteState(db, athleteId, async (scope, state) => {
     const userChanges = await readUserChanges(scope, state);
     const ledger = await readLedger(scope);
@@ -55,7 +64,9 @@ export async function rebuildAthlete(db, athleteId, now = Date.now()) {
     return {
       profile: { ...userChanges.profile, ...profileFields },
       ledger,
-      schedule: userChanges.schedule,
+      schedule: reschedulesInsights
+        ? rescheduleAllWeeks(userChanges.schedule, now)
+        : userChanges.schedule,
     };
   });
   await deleteOrphanedNotes(db, athleteId);

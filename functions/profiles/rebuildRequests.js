@@ -1,19 +1,15 @@
 // The session trigger skips the creation and deletion of imported sessions. The rules make each
 // such commit write `rebuildRequests/{athleteId}`, which stays until a rebuild has included it.
 import * as logger from 'firebase-functions/logger';
-import { rescheduleAllWeeks } from '../insights/scheduleTimes.js';
 import { forEachPage } from '../shared/documents.js';
-import { CONFLICT_CODES, updateAthleteState } from './athleteState.js';
+import { CONFLICT_CODES } from './athleteState.js';
 import { rebuildAthlete } from './rebuildAthlete.js';
 
 // The requests of one page are fulfilled concurrently.
 const PAGE_SIZE = 25;
 
 async function fulfillRequest(db, request, now) {
-  await rebuildAthlete(db, request.id, now);
-  await updateAthleteState(db, request.id, (scope, { schedule }) => ({
-    schedule: rescheduleAllWeeks(schedule, now),
-  }));
+  await rebuildAthlete(db, request.id, now, { reschedulesInsights: true });
   try {
     await request.ref.delete({ lastUpdateTime: request.updateTime });
   } catch (error) {

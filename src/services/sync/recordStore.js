@@ -76,7 +76,7 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
 
   function handleCacheChange(change) {
     view.invalidateRecord(change);
-    if (change.after) importChanges.handleCachedRecord(change.collection, change.after);
+    importChanges.handleReplicaChange(change);
   }
 
   async function loadFirstFrame() {

@@ -38,11 +38,10 @@ export function createImportChanges({ replica, onSessionChange }) {
     dropIfSettled(change.id);
   }
 
-  /** Call this for each `record` that the replica stores. */
-  function handleCachedRecord(collection, record) {
-    if (collection === SESSION.collection) dropIfSettled(record.id);
+  function handleReplicaChange({ collection, id, after: record }) {
+    if (collection === SESSION.collection) dropIfSettled(id);
     if (collection === DELETIONS) dropIfSettled(record.recordId);
-    if (collection === COACH_NOTE.collection) {
+    if (collection === COACH_NOTE.collection && record) {
       const change = changesById.get(record.sessionId);
       if (change && !change.session) dropChange(change);
     }
