@@ -3,7 +3,7 @@ import { LIMITS, SESSION_KINDS } from '../../../functions/domain/constants.js';
 import { formatCount, formatInteger } from '../../../functions/domain/formatting.js';
 import { KIND_LABELS, SPORT_LABELS } from '../../../functions/domain/labels.js';
 import { getChoices } from '../../../functions/domain/records/session.js';
-import { ALL_RPE_ID, LEAVE_OUT } from './answers.js';
+import { LEAVE_OUT } from './answers.js';
 import { isMissing, memoizeByText, toExcerpt, toKey } from './cells/text.js';
 import { hasSetRows } from './proposeColumns.js';
 import {
@@ -68,9 +68,7 @@ function createActivity(name, key, context) {
   const { answers, columns } = context;
   const [id, rpeId] = [`activity:${key}`, `rpe:${key}`];
   const isAnswered = SESSION_KINDS.includes(answers[id]?.kind);
-  const typicalRpe = [answers[rpeId], answers[ALL_RPE_ID]].find((answer) =>
-    RPE_OPTIONS.some(({ value }) => value === answer),
-  );
+  const isRpeAnswered = RPE_OPTIONS.some(({ value }) => value === answers[rpeId]);
   return {
     id,
     name: name || (columns.activity === null ? 'All sessions' : 'No activity'),
@@ -79,7 +77,7 @@ function createActivity(name, key, context) {
     isLeftOut: answers[id] === LEAVE_OUT,
     rpeId,
     missingRpeCount: 0,
-    typicalRpe: typicalRpe ?? null,
+    typicalRpe: isRpeAnswered ? answers[rpeId] : null,
   };
 }
 
@@ -95,7 +93,7 @@ function resolveUnknownActivities(activities, { askQuestion, defaultSport }) {
   const answer = askQuestion({
     id: 'unknownActivities',
     type: 'activity',
-    text: `What kind of session ${names.length === 1 ? 'is' : 'are'} ${subject}?`,
+    text: `${subject}: training, gym or cardio?`,
     options: [
       ...SESSION_KINDS.map((value) => ({ value, label: KIND_LABELS[value] })),
       LEAVE_OUT_OPTION,

@@ -2,8 +2,6 @@
 
 /** The answer for an activity, or for its missing RPE, that excludes those rows. */
 export const LEAVE_OUT = 'leaveOut';
-/** The id of the typical RPE for every activity that has no answer of its own. */
-export const ALL_RPE_ID = 'rpe';
 /** The answer to the question 'athlete' that keeps every row. No athlete's key has a capital. */
 export const ALL_ATHLETES = 'allAthletes';
 /** What a reader returns, in place of { value } or { error }, while it waits for an answer. */

@@ -6,6 +6,8 @@ import { getCell, isMissing, memoizeByText, toExcerpt } from './cells/text.js';
 import { hasSetRows } from './proposeColumns.js';
 import { isRestName, isSummaryName } from './vocabulary/activities.js';
 
+// Fewer rows with no date are oversights, and are refused.
+const MIN_UNDATED_COUNT = 3;
 // A date has at least two numbers. 'Total', 'March' and 'Week 2' do not.
 const TWO_NUMBERS_PATTERN = /\d\D{1,20}\d/;
 
@@ -94,6 +96,27 @@ export function listEntries(records, columns) {
     ? groupSets(records, columns)
     : records.map((record) => createEntry(record, columns)).filter((entry) => !isRestDay(entry));
   return entries.filter((entry) => !isSummary(entry, isSummaryCell));
+}
+
+/** Asks whether sessions with no date are on that of the row above, as merged cells are saved. */
+export function fillMissingDates(entries, { askQuestion }) {
+  const isUndated = ({ date, activity }) => date === '' && activity !== '';
+  if (entries.filter(isUndated).length < MIN_UNDATED_COUNT) return entries;
+  const answer = askQuestion({
+    id: 'missingDates',
+    text: 'Some rows have no date. Are they on the same day as the row above?',
+    options: [
+      { value: 'previous', label: 'Yes' },
+      { value: 'unknown', label: 'No' },
+    ],
+  });
+  if (answer !== 'previous') return entries;
+
+  let previousDate = '';
+  return entries.map((entry) => {
+    previousDate = entry.date || previousDate;
+    return isUndated(entry) ? { ...entry, date: previousDate } : entry;
+  });
 }
 
 /** Asks whose sessions to import if `entries` have several athletes. Until then, keeps them all. */

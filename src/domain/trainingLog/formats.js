@@ -4,9 +4,18 @@ import { sumBy } from '../../../functions/domain/math.js';
 import { SESSION_HEADERS } from '../dataExport/sessionColumns.js';
 import { isWrittenDate } from './cells/dates.js';
 import { parseLargeNumber } from './cells/numbers.js';
-import { toKey } from './cells/text.js';
+import { splitList, toKey } from './cells/text.js';
+import { ELAPSED_TIME_NAMES, STRAVA_DATE_NAMES } from './vocabulary/headers.js';
 
-export const STRONG_COLUMN_COUNT = 12;
+// The roles of Strong's columns on iPhone, with and without notes, and on Android.
+const STRONG_ROLES = ['date', 'activity', 'duration', 'exercise', 'setOrder', 'weight', 'reps'];
+const STRONG_LAYOUTS = [
+  [...STRONG_ROLES, null, 'setSeconds', null, 'notes', null],
+  [...STRONG_ROLES, null, 'setSeconds', null],
+  [null, ...STRONG_ROLES, null, null, 'setSeconds', null, 'notes'],
+];
+
+export const STRONG_COLUMN_COUNTS = STRONG_LAYOUTS.map((roles) => roles.length);
 
 function hasSample(header, pattern) {
   return header?.samples.some((sample) => pattern.test(sample)) ?? false;
@@ -20,6 +29,23 @@ function isRepeated(headers, index) {
   return headers.slice(index + 1).some(({ key }) => key !== '' && key === headers[index].key);
 }
 
+function createStrongFormat(roles) {
+  const indexesByRole = Object.fromEntries(
+    roles.filter(Boolean).map((role) => [role, roles.indexOf(role)]),
+  );
+  return {
+    name: 'strong',
+    hasLayout: (headers) =>
+      headers.length === roles.length &&
+      hasSample(headers[indexesByRole.date], /^\d{4}-\d\d-\d\d \d\d?:\d\d:\d\d/) &&
+      hasSample(headers[indexesByRole.duration], /^\d+ ?[^\d\s:.,]|^\d{4}$/) &&
+      hasSample(headers[indexesByRole.exercise], /^\D/) &&
+      hasSample(headers[indexesByRole.setOrder], /^1$/),
+    indexesByRole,
+  };
+}
+
+// An item of `headerNames` can list one header in several languages.
 const FORMATS = [
   {
     name: 'matside',
@@ -29,7 +55,7 @@ const FORMATS = [
   },
   {
     name: 'strava',
-    headerNames: ['Activity Date', 'Activity Type', 'Elapsed Time'],
+    headerNames: [STRAVA_DATE_NAMES, ELAPSED_TIME_NAMES],
     hasLayout: (headers) =>
       hasDates(headers[1]) &&
       ((isRepeated(headers, 5) && isRepeated(headers, 6) && hasSample(headers[0], /^\d{4,}$/)) ||
@@ -51,33 +77,29 @@ const FORMATS = [
     // Kilometres and miles have two decimals, so '5,000' is a track run in metres.
     hasGroupedMetres: true,
   },
-  {
-    name: 'strong',
-    hasLayout: (headers) =>
-      headers.length === STRONG_COLUMN_COUNT &&
-      hasSample(headers[0], /^\d{4}-\d\d-\d\d \d\d?:\d\d:\d\d/) &&
-      hasSample(headers[2], /^\d+ ?[^\d\s:.,]/) &&
-      hasSample(headers[4], /^1$/),
-    indexesByRole: {
-      date: 0,
-      activity: 1,
-      duration: 2,
-      exercise: 3,
-      setOrder: 4,
-      weight: 5,
-      reps: 6,
-      setSeconds: 8,
-      notes: 10,
-    },
-  },
+  ...STRONG_LAYOUTS.map(createStrongFormat),
 ];
+
+/** Omits each role whose name is on a filled column other than the one at its usual index. */
+function omitMovedRoles(indexesByRole, headers) {
+  // Strong also has the notes of each set, under a name that is likelier to be known.
+  const isMoved = (role, index) =>
+    role !== 'notes' &&
+    !(role in headers[index].ranksByRole) &&
+    headers.some(({ ranksByRole, samples }) => role in ranksByRole && samples.length > 0);
+  return Object.fromEntries(
+    Object.entries(indexesByRole).filter(([role, index]) => !isMoved(role, index)),
+  );
+}
 
 /** Returns the entry of FORMATS for `headers`. Any other file is a 'spreadsheet'. */
 export function detectFormat(headers) {
-  const hasHeader = (name) => headers.some(({ key }) => key === toKey(name));
+  const keys = new Set(headers.map(({ key }) => key));
+  const hasHeader = (names) => splitList(names).some((name) => keys.has(toKey(name)));
   for (const format of FORMATS) {
+    if (format.hasLayout?.(headers))
+      return { ...format, indexesByRole: omitMovedRoles(format.indexesByRole, headers) };
     if (format.headerNames?.every(hasHeader)) return { ...format, indexesByRole: {} };
-    if (format.hasLayout?.(headers)) return format;
   }
   return { name: 'spreadsheet', indexesByRole: {} };
 }

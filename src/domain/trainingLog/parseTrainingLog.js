@@ -16,7 +16,7 @@ import { DEFAULT_SPORT } from '../../../functions/domain/constants.js';
 import { toLocalDate } from '../../../functions/domain/dates.js';
 import { createQuestionnaire } from './answers.js';
 import { chooseColumns, describeHeaders } from './chooseColumns.js';
-import { listEntries, selectAthleteEntries } from './entries.js';
+import { fillMissingDates, listEntries, selectAthleteEntries } from './entries.js';
 import { detectFormat } from './formats.js';
 import { SESSION_COUNT_ERROR } from './limits.js';
 import { readMatsideRows } from './readMatsideRows.js';
@@ -54,9 +54,10 @@ function readContent({ records, maxSessionCount }, context) {
   const entries = listEntries(records, columns);
   if (entries.length > maxSessionCount) return { error: SESSION_COUNT_ERROR };
   const rowContext = { ...context, columns };
+  const athleteEntries = selectAthleteEntries(fillMissingDates(entries, context), rowContext);
   return {
     columns: columnChoices,
-    ...readRows(selectAthleteEntries(entries, rowContext), rowContext),
+    ...readRows(athleteEntries, rowContext),
   };
 }
 

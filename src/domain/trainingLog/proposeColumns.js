@@ -1,5 +1,11 @@
 // Proposes the column of each role from the headers' names and first values.
-import { isWrittenDate, parseClockTime, parseTimeRange, splitDate } from './cells/dates.js';
+import {
+  isWrittenDate,
+  MIN_CLASS_START_MS,
+  parseClockTime,
+  parseTimeRange,
+  splitDate,
+} from './cells/dates.js';
 import { splitDuration } from './cells/durations.js';
 import { parseNumber, parseRounds, parseRpe } from './cells/numbers.js';
 import { findMetresIndex } from './formats.js';
@@ -9,12 +15,13 @@ import { ROLES } from './vocabulary/headers.js';
 // From 05:00 on, at a multiple of five minutes, or with AM or PM.
 const CLASS_TIME_PATTERN = /^(0?[5-9]|1\d|2[0-3])[:h]\d[05](:00)?$|[ap]m$/i;
 const OTHER_SCALE_MAXIMUMS = ['5', '20', '100'];
+const MIN_SET_ROW_SHARE = 0.8;
 const MAX_MISTYPED_RPE_COUNT = 4;
 // A header with an unknown name has a role if it alone has one of these words.
 const KEYWORDS_BY_ROLE = {
   duration: ['duration', 'minutes', 'mins', 'hours'],
-  rpe: ['rpe', 'exertion'],
-  activity: ['type', 'activity'],
+  rpe: ['rpe', 'exertion', 'hard'],
+  activity: ['type', 'activity', 'what'],
   distance: ['distance'],
   notes: ['notes', 'comments'],
 };
@@ -36,11 +43,18 @@ function isText(cell) {
   return parseNumber(cell) === null;
 }
 
+function isClassTime(cell) {
+  return (
+    isText(cell) && (parseClockTime(cell) ?? parseTimeRange(cell)?.startMs) >= MIN_CLASS_START_MS
+  );
+}
+
 /** False for a column of words, of loads or on another scale, whose values are no RPE. */
 function isRpeColumn(header) {
   if (header.words.some((word) => OTHER_SCALE_MAXIMUMS.includes(word))) return false;
   const isRpe = (cell) => !parseRpe(cell).error || parseNumber(cell) === 0;
   const invalidCount = header.samples.filter((cell) => !isRpe(cell)).length;
+  if (header.key !== 'rpe' && invalidCount > 1 && !hasSome(header, isRpe)) return false;
   return invalidCount <= MAX_MISTYPED_RPE_COUNT || hasMostly(header, isRpe);
 }
 
@@ -65,8 +79,7 @@ function listCandidates(headers, role) {
 
 /** True if the column called Time says when a session began, rather than how long it took. */
 function isClockColumn(header, { headers, dateHeader }) {
-  if (!header.isTime || !hasMostly(header, (cell) => isText(cell) && isStartTime(cell)))
-    return false;
+  if (!header.isTime || !hasMostly(header, isClassTime)) return false;
   if (dateHeader && hasSome(dateHeader, (cell) => splitDate(cell)?.timeMs)) return false;
   const hasOtherHeader = (role) =>
     listCandidates(
@@ -108,7 +121,11 @@ export function proposeColumns(headers, format) {
   assignRole('end', (header) => hasSome(header, isStartTime));
 
   assignRole('setOrder');
-  assignRole('reps');
+  // A sheet of classes can have repetitions for its gym days alone.
+  assignRole(
+    'reps',
+    ({ filledShare }) => columns.setOrder !== null || filledShare > MIN_SET_ROW_SHARE,
+  );
   if ((columns.setOrder ?? columns.reps) !== null) assignRole('exercise');
   if (hasSetRows(columns)) {
     ['setCount', 'weight', 'setSeconds'].forEach((role) => assignRole(role));

@@ -4,7 +4,7 @@ import { DISTANCE_UNITS, findUnit, WEIGHT_UNITS } from '../../../functions/domai
 import { isWrittenDate } from './cells/dates.js';
 import { getCell, isMissing, memoizeByText, toExcerpt, toKey } from './cells/text.js';
 import { FILE_TYPE_ERROR, findFileSizeError } from './decodeFile.js';
-import { STRONG_COLUMN_COUNT } from './formats.js';
+import { STRONG_COLUMN_COUNTS } from './formats.js';
 import { MAX_SESSION_COUNT } from './limits.js';
 import { removeByteOrderMark, splitRecords } from './splitRecords.js';
 import { describeHeader } from './vocabulary/headers.js';
@@ -90,14 +90,17 @@ function isUnitRecord({ cells }) {
   return cells.some(isUnitName) && !cells.some((cell) => /\d/.test(cell.replace('1-10', '')));
 }
 
-function listSamples(records, index) {
+/** Returns the first values of a column, and the share of its first cells that have a value. */
+function sampleColumn(records, index) {
   const samples = [];
-  for (const record of records.slice(0, SAMPLED_RECORD_COUNT)) {
-    const cell = getCell(record, index);
+  const maxCellCount = Math.min(records.length, SAMPLED_RECORD_COUNT);
+  let cellCount = 0;
+  while (cellCount < maxCellCount && samples.length < SAMPLE_COUNT) {
+    const cell = getCell(records[cellCount], index);
     if (!isMissing(cell)) samples.push(cell);
-    if (samples.length === SAMPLE_COUNT) break;
+    cellCount += 1;
   }
-  return samples;
+  return { samples, filledShare: samples.length / cellCount };
 }
 
 function createHeader({ cell, unit, index, records }) {
@@ -107,13 +110,13 @@ function createHeader({ cell, unit, index, records }) {
     words: isUnitName(unit) ? [...description.words, toKey(unit)] : description.words,
     index,
     name: toExcerpt(cell.trim()) || `Column ${index + 1}`,
-    samples: listSamples(records, index),
+    ...sampleColumn(records, index),
   };
 }
 
 /**
  * Returns the table that interpretTable takes: { headers, records, refusals, maxSessionCount }, or
- * { error }. A header has its `index`, `name`, first values as `samples`, and describeHeader's fields.
+ * { error }. A header has its `index`, `name`, and the fields of sampleColumn and describeHeader.
  */
 export function readTable(fileText, { maxSessionCount = MAX_SESSION_COUNT } = {}) {
   const text = removeByteOrderMark(fileText ?? '');
@@ -125,7 +128,7 @@ export function readTable(fileText, { maxSessionCount = MAX_SESSION_COUNT } = {}
 
   const { dialect, headerRowNumber, headerCells } = layout;
   const mayHaveSets =
-    headerCells.length === STRONG_COLUMN_COUNT ||
+    STRONG_COLUMN_COUNTS.includes(headerCells.length) ||
     headerCells.some((cell) => listCellRoles(cell).includes('exercise'));
   const maxRecordCount =
     maxSessionCount * MAX_RECORDS_PER_SESSION[mayHaveSets ? 'sets' : 'sessions'];

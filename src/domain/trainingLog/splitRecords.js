@@ -5,6 +5,8 @@ import { SESSION_COUNT_ERROR } from './limits.js';
 
 // Rows are parsed in batches, so that a file past the limit is refused before its end.
 const BATCH_ROW_COUNT = 10_000;
+// Above a spreadsheet's own limit, because it can save every one of its rows as separators.
+const MAX_ROW_COUNT = 1_100_000;
 // Each stray quote can cost one scan of the rest of the text.
 const MAX_STRAY_QUOTE_COUNT = 20;
 const STRAY_QUOTE_CAUSE = 'a quotation mark (") is out of place';
@@ -91,7 +93,8 @@ export function splitRecords(text, dialect, maxRecordCount) {
       rowNumber += 1;
       refusals.push({ rowNumber, cause: STRAY_QUOTE_CAUSE });
     }
-    if (records.length > maxRecordCount) return { error: SESSION_COUNT_ERROR };
+    if (records.length > maxRecordCount || rowNumber > MAX_ROW_COUNT)
+      return { error: SESSION_COUNT_ERROR };
     if (refusals.length > MAX_STRAY_QUOTE_COUNT) {
       return {
         error: `In many rows, from row ${refusals[0].rowNumber} on, ${STRAY_QUOTE_CAUSE}. Remove those marks, and import the file again.`,

@@ -40,6 +40,7 @@ describe('dates', () => {
 
   test.each([
     '2025-05-14T18:30',
+    '2025-05-14 6.30pm',
     '5/14/2025 6:30 PM',
     '14 may 2025, 6:30:00 p. m.',
     '14/05/2025 18h30',
@@ -106,6 +107,8 @@ describe('dates', () => {
   test.each([
     ['', 'it has no date'],
     ['Monday', 'the date is "Monday"'],
+    ['3-4 Jan 2025', 'the date is "3-4 Jan 2025"'],
+    ['Jan 15-16', 'the date is "Jan 15-16"'],
     ['2025-05-14 25:00', 'the date is "2025-05-14 25:00"'],
     ['2025-02-30', 'the date is "2025-02-30", which is not in the calendar'],
     ['2026-07-01', 'the date is "2026-07-01", which is in the future'],
@@ -138,6 +141,7 @@ describe('durations', () => {
     ['Hours;Minutes', '1.5;90'],
     ['Start;End', '23:00;00:30'],
     ['Time;Duration', '18:30;90'],
+    ['Min HR;Time;Moving Time', '70;1:30:00;1:20:00'],
     ['Sleep hours;Training minutes', '8;90'],
   ])('reads %s of %s as 90 minutes', (header, cell) => {
     expect(listValues(parseDurations(header, [cell]), 'durationMin')).toEqual([90]);
@@ -151,6 +155,7 @@ describe('durations', () => {
     ['Duration', ['1.5', '2'], 'durationUnit', 'hours', [90, 120]],
     ['Duration', ['3600', '5400'], 'durationUnit', 'seconds', [60, 90]],
     ['Duration', ['45:00', '2:00'], 'colonDurationUnit', 'minutes', [45, 2]],
+    ['Mins', ['4:30'], 'colonDurationUnit', 'minutes', [5]],
     ['Hours', ['1.30', '2'], 'hourFraction', 'minutes', [90, 120]],
   ])('waits for an answer on %s of %j', (header, cells, id, answer, expectedMinutes) => {
     expect(listQuestionIds(parseDurations(header, cells))).toEqual([id]);
@@ -216,6 +221,8 @@ describe('RPE', () => {
 
   test.each([
     ['Intensity (1-5)', ['4']],
+    ['Intensity', ['Hard', 'Easy']],
+    ['sRPE', ['360', '420']],
     ['RPE', ['9', '13', '15', '17', '12', '14']],
   ])('takes no RPE from %s on another scale', (header, cells) => {
     expect(parseRpes(header, cells).rows[0].rpe).toBeNull();

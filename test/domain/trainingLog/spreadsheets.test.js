@@ -1,4 +1,4 @@
-import { ALL_RPE_ID, LEAVE_OUT } from '../../../src/domain/trainingLog/answers';
+import { LEAVE_OUT } from '../../../src/domain/trainingLog/answers';
 import { decodeFile } from '../../../src/domain/trainingLog/decodeFile';
 import { MAX_FILE_BYTES } from '../../../src/domain/trainingLog/limits';
 import { parseTrainingLog } from '../../../src/domain/trainingLog/parseTrainingLog';
@@ -98,6 +98,22 @@ describe('columns', () => {
     expect(parseLines([HEADER, LINE], { 'column:notes': null }).rows[0].notes).toBe('');
   });
 
+  test('reads each row as a session when only gym days have repetitions', () => {
+    const log = parseLines([
+      'Date,Exercise,Reps,Mins,RPE',
+      '2025-05-14,Judo,,90,7',
+      '2025-05-14,Squat,5,90,8',
+    ]);
+    expect(listValues(log, 'rpe')).toEqual([7, 8]);
+  });
+
+  test('gives rows with no date that of the row above, if the athlete says so', () => {
+    const log = parseLines([HEADER, LINE, ...Array(3).fill(',Gym,45,6,')], {
+      missingDates: 'previous',
+    });
+    expect(listValues(log, 'localDate')).toEqual(Array(4).fill('2025-05-14'));
+  });
+
   test('reads the first row of a file with no header', () => {
     expect(parseLines([LINE, LINE], { 'column:duration': 2 }).rows).toHaveLength(2);
   });
@@ -155,7 +171,7 @@ describe('activities', () => {
 
   test('asks once about all the activities that it does not know', () => {
     expect(parseActivities(['Blue', 'Green']).questions).toMatchObject([
-      { text: 'What kind of session are "Blue", "Green"?' },
+      { text: '"Blue", "Green": training, gym or cardio?' },
     ]);
   });
 
@@ -184,7 +200,7 @@ describe('a missing RPE', () => {
   });
 
   test('becomes the typical one, marked as estimated', () => {
-    expect(parseLines(LINES, { 'rpe:run': 4, [ALL_RPE_ID]: 6 }).rows).toMatchObject([
+    expect(parseLines(LINES, { 'rpe:run': 4, 'rpe:gym': 6 }).rows).toMatchObject([
       { rpe: 8, isRpeEstimated: false },
       { rpe: 4, isRpeEstimated: true },
       { rpe: 6, isRpeEstimated: true },
@@ -192,7 +208,7 @@ describe('a missing RPE', () => {
   });
 
   test('can leave out only the rows that have none', () => {
-    expect(listValues(parseLines(LINES, { [ALL_RPE_ID]: LEAVE_OUT }), 'rowNumber')).toEqual([2]);
+    expect(listValues(parseLines(LINES, { 'rpe:run': LEAVE_OUT }), 'rowNumber')).toEqual([2, 4]);
   });
 });
 

@@ -6,15 +6,21 @@ import { normalizeCell, toWords } from './text.js';
 export const MS_PER_SECOND = 1000;
 export const MS_PER_DAY = 86_400_000;
 
+// An earlier '1:30' is likelier a duration than the start of a class.
+export const MIN_CLASS_START_MS = 4 * 3_600_000;
+
 // The serial number that spreadsheets give 1 January 1970.
 const EPOCH_SERIAL = 25_569;
 const ISO_PATTERN = /^(\d{4})-(\d\d)-(\d\d)(?:[ T]([01]\d|2[0-3]):([0-5]\d):([0-5]\d))?$/;
 const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+const NUMERIC_DATE_PATTERN = /\d ?[./ -] ?\d\d? ?[./ -] ?\d/;
+// '3-4 Jan' and 'Jan 15-16' are several days, not a day and a year.
+const DAY_RANGE_PATTERN = /\d ?[-–/&] ?\d\d?\b/;
 const TIME_PATTERN = /(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?/;
 // '18h30', '18.30', '18h' and the '6' of '6 pm': alone, or after a year.
 const INFORMAL_TIME_PATTERN =
-  /(^|\d{4}\D{0,6} )(\d{1,2})(?:(?:\.| ?h ?)(\d\d)(?:\.(\d\d))?|h|(?= ?[ap]m))(?=\D*$)/;
+  /(^|(?:\d{4}\D{0,6}|[-/]\d\d) )(\d{1,2})(?:(?:\.| ?h ?)(\d\d)(?:\.(\d\d))?|h|(?= ?[ap]m))(?=\D*$)/;
 const PM_PATTERN = /(^|[\d ])p\.? ?m\b|下午|午後|오후/;
 const AM_PATTERN = /(^|[\d ])a\.? ?m\b|上午|午前|오전/;
 const UTC_OFFSET_PATTERN = /^ ?(?:[ap]m ?)?(z\b|utc|gmt)? ?(?:([+-])(\d\d?):?([0-5]\d)?\b)?/;
@@ -95,15 +101,17 @@ function splitCalendarDate(text) {
   const [first, second, third] = numbers;
   const isYearFirst = digitGroups[0]?.length === 4;
   if (numbers.length === 3) {
-    return isYearFirst ? { year: first, month: second, day: third } : { numbers };
+    if (isYearFirst) return { year: first, month: second, day: third };
+    return NUMERIC_DATE_PATTERN.test(text) ? { numbers } : null;
   }
   if (numbers.length === 0 || numbers.length > 3) return null;
 
   // A weekday comes first, and can look like a month: 'mar. 4 août'.
   const month = toWords(text.replace(/\d/g, ' ')).split(' ').map(findMonth).findLast(Boolean);
   if (!month) return /^\D*\d\d?[./-]\d\d?\D*$/.test(text) ? { numbers } : null;
-  if (!isYearFirst) return { year: second, month, day: first };
-  return second === undefined ? null : { year: first, month, day: second };
+  if (isYearFirst) return second === undefined ? null : { year: first, month, day: second };
+  const isOneDay = !DAY_RANGE_PATTERN.test(text) && digitGroups[1]?.length !== 1;
+  return isOneDay ? { year: second, month, day: first } : null;
 }
 
 /**
@@ -119,7 +127,7 @@ export function splitDate(cell) {
   const normalizedCell = normalizeCell(cell);
   if (SERIAL_PATTERN.test(normalizedCell)) return splitSerialDate(parseNumber(normalizedCell));
 
-  const mayHaveInformalTime = !normalizedCell.includes(':') && /\d{4}\D* \d/.test(normalizedCell);
+  const mayHaveInformalTime = !normalizedCell.includes(':') && /\d\D* \d/.test(normalizedCell);
   const text = mayHaveInformalTime
     ? normalizedCell.replace(INFORMAL_TIME_PATTERN, formalizeTime)
     : normalizedCell;

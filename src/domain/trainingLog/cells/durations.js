@@ -1,12 +1,10 @@
 import { findDurationUnit, SECONDS_PER_UNIT } from '../vocabulary/units.js';
-import { MS_PER_DAY, MS_PER_SECOND, parseTimeRange } from './dates.js';
+import { MIN_CLASS_START_MS, MS_PER_DAY, MS_PER_SECOND, parseTimeRange } from './dates.js';
 import { parseLargeNumber, parseNumber } from './numbers.js';
 import { normalizeCell } from './text.js';
 
 const COLON_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)? ?([^\d\s.]*)\.?$/;
 const QUANTITY_PATTERN = /(\d+(?:[.,]\d+)?) ?([^\d\s.,:]*)[.,:]? ?(?:and )?/g;
-// '1h-1h30' is a vague duration, not a class at 01:00.
-const MIN_RANGE_START_MS = 4 * SECONDS_PER_UNIT.hours * MS_PER_SECOND;
 const NEXT_UNITS = { hours: 'minutes', minutes: 'seconds' };
 
 /** Returns the seconds from one clock time to the next occurrence of another. */
@@ -48,7 +46,7 @@ export function splitDuration(cell) {
   const colonMatch = text.match(COLON_PATTERN);
   if (colonMatch) return splitColonDuration(colonMatch);
   const range = parseTimeRange(text);
-  if (range?.startMs >= MIN_RANGE_START_MS)
+  if (range?.startMs >= MIN_CLASS_START_MS)
     return { seconds: countSecondsBetween(range.startMs, range.endMs) };
   // ISO 8601 writes 'PT1H30M'.
   return sumQuantities(text.replace(/^pt/, ''));

@@ -40,5 +40,7 @@ export function parseRpe(cell) {
 
 export function parseRounds(cell) {
   if (isMissingOrZero(cell)) return NULL_RESULT;
-  return requireRange(parseNumber(cell), LIMITS.rounds, { name: 'round count', cell });
+  // '6x5' is six rounds of five minutes.
+  const [countText] = normalizeCell(cell).split(/ ?[x×]/);
+  return requireRange(parseNumber(countText), LIMITS.rounds, { name: 'round count', cell });
 }

@@ -40,11 +40,13 @@ function inferColonUnit(amounts) {
 }
 
 /** Returns the unit of `durations`, which all have `notation`, or null while it is asked. */
-function chooseUnit(durations, notation, askQuestion) {
+function chooseUnit(durations, notation, { askQuestion, headerUnits }) {
   if (durations.length === 0) return 'minutes';
   const amounts = durations.map(({ amount }) => amount);
   const inferredUnit = notation === 'number' ? inferNumberUnit(amounts) : inferColonUnit(amounts);
-  if (inferredUnit) return inferredUnit;
+  // Under the header 'Mins', '1:30' could also be 90 seconds.
+  const contradictsHeader = inferredUnit === 'hours' && headerUnits.number === 'minutes';
+  if (inferredUnit && !contradictsHeader) return inferredUnit;
 
   const { cell } = durations.find(({ amount }) => amount <= MAX_HOURS) ?? durations[0];
   return askQuestion({
@@ -86,7 +88,7 @@ export function createDurationReader(cells, { headers, columns, format, askQuest
         .map(getDuration)
         .filter((duration) => duration.notation === notation && duration.amount > 0),
       notation,
-      askQuestion,
+      { askQuestion, headerUnits },
     );
   const units = { number: getUnit('number'), colon: getUnit('colon') };
   const hourFraction =

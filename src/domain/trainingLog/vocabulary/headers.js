@@ -5,12 +5,16 @@ import { findDurationUnit } from './units.js';
 // These name a duration in some files, and a clock time in others.
 const TIME_NAMES = 'time, temps, zeit, tiempo, tempo, tijd, tid, aika, czas, čas, время, タイム';
 
+export const STRAVA_DATE_NAMES = `activity date, date de l'activité, aktivitätsdatum,
+  fecha de la actividad, data da atividade, data dell'attività, datum van activiteit`;
+export const ELAPSED_TIME_NAMES = `elapsed time, temps écoulé, verstrichene zeit,
+  tiempo transcurrido, tempo decorrido, tempo complessivo, verstreken tijd`;
+
 // The header names of each role, likeliest first, without their units.
 const NAMES_BY_ROLE = {
-  date: `date, activity date, workout date, session date, training date, start date, date time,
-    datum, dato, data, fecha, päivämäärä, дата, 日付, date de l'activité, aktivitätsdatum,
-    fecha de la actividad, data da atividade, day, workout day, jour, tag, día, dag, when,
-    start time, start, started, started at, start date time, timestamp, end date time`,
+  date: `date, ${STRAVA_DATE_NAMES}, workout date, session date, training date, start date,
+    date time, datum, dato, data, fecha, päivämäärä, дата, 日付, day, workout day, jour, tag, día,
+    dag, when, start time, start, started, started at, start date time, timestamp, end date time`,
   startTime: `start time, start, started, from, begin, time of day, début, heure, beginn, uhrzeit,
     startzeit, von, hora, inicio, ora, ${TIME_NAMES}`,
   end: 'end time, end date time, end, ended, ended at, finish, finish time, to, until, fin, ende, bis',
@@ -18,29 +22,30 @@ const NAMES_BY_ROLE = {
     duración, duração, durata, duur, varighet, varighed, varaktighet, kesto, czas trwania,
     длительность, продолжительность, minuten, minutos, minuti, minuter, minutter, hours, hrs,
     heures, stunden, horas, mat time, mat hours, training time, total time, time spent,
-    session length, length, ${TIME_NAMES}, elapsed time, temps écoulé, verstrichene zeit,
-    tiempo transcurrido, tempo decorrido, moving time, seconds`,
+    session length, length, ${TIME_NAMES}, ${ELAPSED_TIME_NAMES}, moving time, seconds`,
   hours: 'hours, hrs, h, heures, stunden, horas',
   rpe: `rpe, session rpe, perceived exertion, perceived effort, rate of perceived exertion,
     rating of perceived exertion, effort, exertion, effort ressenti, effort perçu,
     gefühlte anstrengung, anstrengung, esfuerzo percibido, esfuerzo, esforço percebido, esforço,
-    sforzo percepito, sforzo, ervaren inspanning, pse, intensity, intensité, intensität,
-    intensidad, intensidade, difficulty, how hard, srpe`,
+    sforzo percepito, sforzo, ervaren inspanning, pse, intensity, intensité, intensität, intensidad,
+    intensidade, difficulty, how hard, srpe`,
   activity: `activity type, activity, activity names, session type, workout type, training type,
     class type, type, session, workout, training, class, kind, category, what, workout name,
     type d'activité, activité, séance, entraînement, nom de l'entraînement, aktivitätstyp,
     aktivitätsart, aktivität, einheit, art, typ, tipo de actividad, actividad, tipo de atividade,
     atividade, treino, tipo di attività, attività, tipo, activiteittype, activiteit, aktivitetstyp,
-    aktivitetstype, aktivitet, тип, sport, sportart, discipline, exercise, title, activity name, name`,
+    aktivitetstype, aktivitet, тип, sport, sportart, discipline, exercise, title, activity name,
+    name`,
   sport: 'sport, martial art, discipline, style, sportart, deporte',
-  title: 'title, activity name, name',
+  title: `title, titel, titre, título, titolo, activity name, nom de l'activité, name der aktivität,
+    name`,
   distance: `distance, distanz, strecke, distancia, distanza, afstand, distans, distanse, dystans,
     расстояние, km, kilometres, kilometers, miles, mileage, metres, meters`,
   rounds: 'rounds, sparring rounds, rolls',
-  notes: `workout notes, notes d'entraînement, workout-notizen, activity description, notes, note,
-    comments, comment, description, remarks, details, commentaire, commentaires, remarques, notizen,
-    notiz, kommentar, bemerkung, bemerkungen, notas, comentarios, observações, opmerkingen,
-    notater, заметки`,
+  notes: `workout notes, notes d'entraînement, workout-notizen, activity description,
+    description de l'activité, aktivitätsbeschreibung, notes, note, comments, comment, description,
+    remarks, details, commentaire, commentaires, remarques, notizen, notiz, kommentar, bemerkung,
+    bemerkungen, notas, comentarios, observações, opmerkingen, notater, заметки`,
   athlete: `athlete, athlete name, player, player name, judoka, fighter, student, athlete id,
     player id, athlet, atleta, name`,
   exercise: "exercise name, exercise title, exercise, nom de l'exercice, name der übung",
@@ -78,7 +83,10 @@ function isQualifier(word) {
 export function describeHeader(name) {
   const key = toKey(name);
   const [firstWord, ...otherWords] = listWords(name.split(/[([]/)[0]);
-  const keyWithoutUnit = [firstWord, ...otherWords.filter((word) => !isQualifier(word))].join('');
+  // 'Min HR' is a heart rate, not minutes with a unit.
+  const nameWords =
+    firstWord === 'min' ? otherWords : otherWords.filter((word) => !isQualifier(word));
+  const keyWithoutUnit = [firstWord, ...nameWords].join('');
 
   const ranksByRole = {};
   for (const [role, keys] of KEYS_BY_ROLE) {
