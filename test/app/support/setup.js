@@ -1,3 +1,5 @@
+import '../../support/idleCallback';
+
 // Each native module is replaced by the mock that its own package ships.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -7,6 +7,7 @@ import { countMonthTotals } from '../../../src/services/createServices';
 import { createFirestoreSettings } from '../../../src/services/sync/firestoreSettings';
 import { reopenStreams } from '../../../src/services/sync/reconnect';
 import { createRecordStore } from '../../../src/services/sync/recordStore';
+import '../../support/idleCallback';
 import { reopenStreamsWhileIdle } from '../../support/idleStore';
 import { createDisk } from './disk';
 import { startProxy } from './proxy';

@@ -3,11 +3,12 @@ import { getRecordMonth, USERS } from '../collections';
 import { listVersions } from '../outboxItem';
 
 const RECENT_DAY_COUNT = 10 * DAYS_PER_WEEK;
-const FIRST_PAINT_DELAY_MS = 200;
 const MONTHS_PER_SLICE = 12;
+// Syncing starts after the last slice, so a busy app must not postpone one for long.
+const IDLE_TIMEOUT_MS = 1000;
 
-function sleep(durationMs) {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
+function waitUntilIdle() {
+  return new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
 }
 
 function listItemMonths(item) {
@@ -36,12 +37,14 @@ export async function loadRecentData({
   await cache.loadMonths(cache.listUnloadedMonths().filter(isNeeded));
 }
 
-/** Loads the remaining months after the first paint, yielding to input events between slices. */
+/** Loads the remaining months in slices, whenever no render or input is waiting. */
 export async function loadOlderMonths(cache) {
-  // Without a cached account there is nothing to paint until the listeners have started.
-  if (cache.getIndex().user) await sleep(FIRST_PAINT_DELAY_MS);
-  while (cache.listUnloadedMonths().length > 0) {
-    await cache.loadMonths(cache.listUnloadedMonths().slice(0, MONTHS_PER_SLICE));
-    await sleep(0);
+  // Without a cached account there is nothing to render until the listeners have started.
+  if (cache.getIndex().user) await waitUntilIdle();
+  // Newest first, so that the view receives its records almost sorted.
+  const months = cache.listUnloadedMonths().sort().reverse();
+  for (let start = 0; start < months.length; start += MONTHS_PER_SLICE) {
+    await cache.loadMonths(months.slice(start, start + MONTHS_PER_SLICE));
+    await waitUntilIdle();
   }
 }
