@@ -72,7 +72,7 @@ export function createImportChanges({ replica, onSessionChange }) {
   return {
     addChange,
     dropChange,
-    handleCachedRecord,
+    handleReplicaChange,
     isCurrent,
     listPendingImports,
     listUnsentChanges,
