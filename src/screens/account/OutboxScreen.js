@@ -5,6 +5,7 @@ import EmptyState from '../../components/feedback/EmptyState';
 import List from '../../components/screen/List';
 import Screen from '../../components/screen/Screen';
 import FailedItemActions from '../../components/sync/FailedItemActions';
+import PendingImportCard from '../../components/sync/PendingImportCard';
 import { SyncDetail } from '../../components/sync/SyncBadge';
 import UnreadableItemsCard from '../../components/sync/UnreadableItemsCard';
 import Text from '../../components/Text';
@@ -30,19 +31,27 @@ function OutboxCard({ item }) {
   );
 }
 
-/** Lists the item `itemKey` first, then the other failed items, then the pending ones. */
+/** Lists the item `itemKey` first, then the other failed items, the pending ones and the imports. */
 function OutboxScreen({ route }) {
   const items = useRecordState((state) => state.outboxItems);
   const unreadableItemCount = useRecordState((state) => state.unreadableItemCount);
+  const pendingImports = useRecordState((state) => state.pendingImports);
   const getRank = ({ key, failure }) =>
     Number(key === route.params?.itemKey) + Number(failure !== null);
+  const sortedItems = [...items].sort((first, second) => getRank(second) - getRank(first));
 
   return (
     <Screen title="Sync" hasList>
       <List
-        items={[...items].sort((first, second) => getRank(second) - getRank(first))}
-        renderItem={(item) => <OutboxCard item={item} />}
-        getItemType={({ syncState }) => syncState}
+        items={[...sortedItems, ...pendingImports]}
+        renderItem={(item) =>
+          pendingImports.includes(item) ? (
+            <PendingImportCard pendingImport={item} />
+          ) : (
+            <OutboxCard item={item} />
+          )
+        }
+        getItemType={({ syncState }) => syncState ?? 'import'}
         header={unreadableItemCount > 0 && <UnreadableItemsCard itemCount={unreadableItemCount} />}
         emptyState={
           unreadableItemCount === 0 && (
