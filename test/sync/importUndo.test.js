@@ -9,7 +9,7 @@ import {
   waitForNoImportRows,
 } from './support/imports';
 import { launchSyncedPhone } from './support/phone';
-import { buildCoachNote, buildHistory, buildSession } from './support/records';
+import { buildCoachNote, buildHistory, buildInjury, buildSession } from './support/records';
 import { adminDb, createAccount, readRecords } from './support/server';
 
 let uid;
@@ -65,8 +65,9 @@ test('an offline undo holds in the first state after a kill, and uploads later',
 test('the undo of an import that never left the phone uploads nothing', async () => {
   phone.goOffline();
   await phone.store.undoImport(await phone.store.importSessions(buildHistory(uid, 3)));
-  await phone.reconnect();
   await waitForNoImportRows(phone);
+  phone.goOnline();
+  await phone.saveAndSettle('injuries', buildInjury(uid));
 
   expect(phone.state.sessions).toEqual([]);
   expect(await readRebuildRequest(uid)).toBeUndefined();

@@ -45,7 +45,7 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
   const importOutbox = createImportOutbox({
     accountStorage,
     importChanges,
-    onChange: publishAndUpload,
+    onChange: handleImportChange,
   });
   const localData = { cache, outbox, importOutbox, importChanges };
   const view = createView(localData);
@@ -72,6 +72,12 @@ export function createRecordStore({ uid, db, storage, network, countMonthTotals 
   function handleOutboxChange(items) {
     items.forEach(view.invalidateRecord);
     publishAndUpload();
+  }
+
+  function handleImportChange() {
+    publishAndUpload();
+    // An undo makes rows obsolete, also while no response of the server leads to a flush.
+    syncEngine?.flushToDisk();
   }
 
   function handleCacheChange(change) {

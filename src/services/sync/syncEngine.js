@@ -94,5 +94,5 @@ export function startSyncEngine({ db, uid, network, localData, canUpload, onChan
 
   uploadPendingItems();
   flushToDisk();
-  return { uploadPendingItems, retrySync, stopSync };
+  return { uploadPendingItems, flushToDisk, retrySync, stopSync };
 }
