@@ -1,6 +1,5 @@
 // A "date" is a YYYY-MM-DD string, which sorts and compares lexicographically.
 // An "instant" is epoch milliseconds. `utcOffsetMin` is positive east of Greenwich.
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -9,6 +8,8 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 export const MS_PER_MINUTE = 60_000;
 export const DAYS_PER_WEEK = 7;
+
+const MS_PER_UTC_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** Returns the date of `instant` in the time zone of this process. */
 export function toLocalDate(instant) {
@@ -25,8 +26,9 @@ export function findLatestDate(dates) {
   return dates.filter(Boolean).sort().pop() ?? null;
 }
 
+/** Computes in UTC, which needs no time zone look-up. */
 export function shiftDate(date, dayCount) {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  return toDateAtOffset(Date.parse(date) + dayCount * MS_PER_UTC_DAY, 0);
 }
 
 export function countDaysBetween(earlierDate, laterDate) {

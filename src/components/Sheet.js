@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,16 +13,23 @@ import Scrim from './modal/Scrim';
 import { KEYBOARD_PROPS } from './screen/keyboardProps';
 import KeyboardSafeView from './screen/KeyboardSafeView';
 
+/** Apart from SheetPanel, so that closing does not re-render the panel along with the next screen. */
+function SlideEffect({ startSlide }) {
+  const isClosing = useIsModalClosing();
+  const handleChange = useEffectEvent(startSlide);
+  useEffect(() => handleChange(isClosing), [isClosing]);
+  return null;
+}
+
 function SheetPanel({ title, hasDraggableContent, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { translateY, scrimOpacity, createDragGesture, handleLayout } = useSheetMotion({
-    isClosing: useIsModalClosing(),
-    onClose,
-  });
+  const { translateY, scrimOpacity, startSlide, createDragGesture, handleLayout } =
+    useSheetMotion(onClose);
 
   return (
     <KeyboardSafeView style={styles.overlay}>
+      <SlideEffect startSlide={startSlide} />
       <Scrim opacity={scrimOpacity} onPress={onClose} />
       <Animated.View
         style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}

@@ -51,20 +51,29 @@ function shiftTimer(timer, offsetMs) {
   };
 }
 
+function getLastEventInstant(timer) {
+  return timer.pausedAt ?? getOriginInstant(timer);
+}
+
 /**
- * Records `reading`, which is { now, monotonicMs }, and detects whether the system clock was set
- * back since the last one. The monotonic clock stops in deep sleep and restarts with the phone, so
- * it gives only a lower bound of the interval, and a clock set forward cannot be detected.
+ * Returns how far the system clock was set back between the last reading of `timer` and `reading`,
+ * which is { now, monotonicMs }, or 0. The monotonic clock stops in deep sleep and restarts with the
+ * phone, so it gives only a lower bound of the interval, and a clock set forward cannot be detected.
  */
-export function applyClockReading(timer, reading) {
-  const lastEventAt = timer.pausedAt ?? getOriginInstant(timer);
-  const lastReading = timer.lastReading ?? { ...reading, now: lastEventAt };
+export function getClockSetBackMs(timer, reading) {
+  const lastReading = timer.lastReading ?? { ...reading, now: getLastEventInstant(timer) };
   const minIntervalMs = Math.max(0, reading.monotonicMs - lastReading.monotonicMs);
   const setBackMs = lastReading.now + minIntervalMs - reading.now;
-  if (setBackMs <= CLOCK_TOLERANCE_MS) return { ...timer, lastReading: reading };
+  return setBackMs > CLOCK_TOLERANCE_MS ? setBackMs : 0;
+}
+
+/** Records `reading`, and whether the system clock was set back since the last one. */
+export function applyClockReading(timer, reading) {
+  const setBackMs = getClockSetBackMs(timer, reading);
+  if (setBackMs === 0) return { ...timer, lastReading: reading };
 
   return {
-    ...(lastEventAt > reading.now ? shiftTimer(timer, -setBackMs) : timer),
+    ...(getLastEventInstant(timer) > reading.now ? shiftTimer(timer, -setBackMs) : timer),
     lastReading: reading,
     // The elapsed time of a paused timer does not depend on the clock, so it stays exact.
     wasClockSetBack: timer.wasClockSetBack || !isTimerPaused(timer),

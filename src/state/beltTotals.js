@@ -4,6 +4,8 @@ import {
   fromStoredTotals,
 } from '../../functions/domain/belts';
 
+const totalsByState = new WeakMap();
+
 function addTotals(totals, otherTotals) {
   return {
     minutes: totals.minutes + otherTotals.minutes,
@@ -18,11 +20,9 @@ function toChange({ collection, operation, record, base, cachedRecord, failure }
   return { collection, before, after: failure ? before : null };
 }
 
-/**
- * Returns the belt totals of the record store's `state`, as a new object. The profile's totals lag
- * behind a write until its trigger has run, so they are used only while the history is downloading.
- */
-export function selectBeltTotals(state) {
+// The profile's totals lag behind a write until its trigger has run, so they are used only while the
+// history is downloading.
+function computeBeltTotals(state) {
   const { profile, outboxItems, uploadedItems } = state;
   if (!state.isDownloadingHistory || !profile) {
     return state.unloadedMonthTotals
@@ -33,4 +33,10 @@ export function selectBeltTotals(state) {
   return [...outboxItems, ...uploadedItems.filter(isAwaitingTrigger)]
     .map(toChange)
     .reduce(applyChangeToTotals, fromStoredTotals(profile.beltTotals));
+}
+
+/** Returns the belt totals of the record store's `state`, summing the history once for each state. */
+export function selectBeltTotals(state) {
+  if (!totalsByState.has(state)) totalsByState.set(state, computeBeltTotals(state));
+  return totalsByState.get(state);
 }

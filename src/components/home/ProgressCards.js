@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
 import BeltCard from '../belt/BeltCard';
@@ -26,4 +27,4 @@ function ProgressCards({ isSideBySide }) {
   );
 }
 
-export default ProgressCards;
+export default memo(ProgressCards);

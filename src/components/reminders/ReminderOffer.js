@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { hasTimetable } from '../../domain/reminders';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useLiveSession } from '../../hooks/session/useLiveSession';
+import { useUsualSession } from '../../hooks/session/useUsualSession';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { usePreference } from '../../state/AccountContext';
 import { useToday } from '../../state/ClockContext';
@@ -17,6 +18,7 @@ function ReminderOffer() {
   const today = useToday();
   const sessions = useSessions();
   const hasLiveSession = useLiveSession(Boolean);
+  const hasUsualSessionCard = Boolean(useUsualSession().slot);
   const [isAnswered, setIsAnswered] = usePreference('isReminderOfferAnswered');
   const { setReminderEnabled } = useReminderSettings();
   const [acceptOffer] = useAsyncAction(async () => {
@@ -24,8 +26,8 @@ function ReminderOffer() {
     if (!(await setReminderEnabled('usualSession', true))) navigation.navigate('Reminders');
   });
   const isOffered = useMemo(
-    () => !isAnswered && !hasLiveSession && hasTimetable(sessions, today),
-    [isAnswered, hasLiveSession, sessions, today],
+    () => !isAnswered && !hasLiveSession && !hasUsualSessionCard && hasTimetable(sessions, today),
+    [isAnswered, hasLiveSession, hasUsualSessionCard, sessions, today],
   );
   if (!isOffered) return null;
 

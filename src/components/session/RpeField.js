@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../functions/domain/constants';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -15,23 +16,27 @@ import Text from '../Text';
 const { min, max } = LIMITS.rpe;
 const UNRATED_POSITION = min - 1;
 const THUMB_SIZE = 28;
+const STOP_LINE_HEIGHT = 24;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Stops({ value, onChange }) {
+  const [pressedRpe, setPressedRpe] = useState(null);
   return (
     <View style={styles.stops}>
       {RPE_VALUES.map((rpe) => (
-        <Pressable key={rpe} tabIndex={-1} style={styles.stop} onPress={() => onChange(rpe)}>
-          {({ pressed }) => (
-            <Text
-              variant="figure"
-              tone={pressed || rpe === value ? 'brand' : 'subtle'}
-              style={styles.stopNumber}
-            >
-              {rpe}
-            </Text>
-          )}
-        </Pressable>
+        <Text
+          key={rpe}
+          variant="figure"
+          tone={rpe === pressedRpe || rpe === value ? 'brand' : 'subtle'}
+          isCentered
+          suppressHighlighting
+          style={styles.stop}
+          onPressIn={() => setPressedRpe(rpe)}
+          onPressOut={() => setPressedRpe(null)}
+          onPress={() => onChange(rpe)}
+        >
+          {rpe}
+        </Text>
       ))}
     </View>
   );
@@ -113,8 +118,12 @@ const styles = StyleSheet.create({
   // The library styles only a wrapper. As a row, it stretches the native slider to this height.
   slider: { flexDirection: 'row', height: TOUCH_TARGET, marginHorizontal: -THUMB_SIZE / 2 },
   stops: { flexDirection: 'row', marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
-  stop: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  stopNumber: { fontSize: 20 },
+  stop: {
+    flex: 1,
+    paddingVertical: (TOUCH_TARGET - STOP_LINE_HEIGHT) / 2,
+    fontSize: 20,
+    lineHeight: STOP_LINE_HEIGHT,
+  },
 });
 
 export default RpeField;

@@ -1,4 +1,4 @@
-import { applyClockReading, startTimer } from '../../domain/timer';
+import { applyClockReading, getClockSetBackMs, startTimer } from '../../domain/timer';
 import { createSessionValues } from '../../utils/sessionValues';
 import { useAccount } from '../../state/AccountContext';
 import { useScreenStore } from '../../state/useScreenStore';
@@ -30,6 +30,8 @@ export function useLiveSessionActions() {
     }));
   }
 
+  const recordClockReading = () => updateTimer((timer) => timer);
+
   return {
     getSession,
     /** Does nothing while another session is live. */
@@ -41,7 +43,11 @@ export function useLiveSessionActions() {
       live.updateValue({ session: { id: records.createId(), timer, values } });
     },
     updateTimer,
-    recordClockReading: () => updateTimer((timer) => timer),
+    recordClockReading,
+    /** Writes nothing, and so re-renders nothing, unless the system clock was set back. */
+    recordClockSetBack() {
+      if (getClockSetBackMs(getSession().timer, readClocks()) > 0) recordClockReading();
+    },
     setField: (field, value) =>
       updateSession(({ values }) => ({ values: { ...values, [field]: value } })),
     clearSession: () => live.updateValue({ session: null }),

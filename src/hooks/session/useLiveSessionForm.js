@@ -21,7 +21,7 @@ export function useLiveSessionForm(session) {
     initialValues: session.values,
     onFieldChange: live.setField,
     validate(values) {
-      // Finish records a clock reading first, which leaves `session.timer` stale.
+      // Finish can record a clock reading first, which leaves `session.timer` stale.
       const { timer } = live.getSession() ?? session;
       const now = finishedAtRef.current ?? Date.now();
       return validateSession(getFinishedValues({ timer, values }, now), now);
@@ -66,7 +66,7 @@ export function useLiveSessionForm(session) {
 
   async function finishSession() {
     if (!live.getSession() || finishedAtRef.current !== null) return;
-    live.recordClockReading();
+    live.recordClockSetBack();
     finishedAtRef.current = Date.now();
     const needsConfirmation =
       !isShortSessionKept && isUnderOneMinute(live.getSession(), finishedAtRef.current);

@@ -3,20 +3,17 @@ import { describeError } from '../../utils/errorMessages';
 import { useFeedback } from '../../state/FeedbackContext';
 
 /**
- * Returns [runAction, isRunning]. Calls made while `action` runs are ignored. If it throws, the
+ * Returns a function that runs `action`, and ignores calls made while it runs. If it throws, the
  * user-facing message goes to `onError`, or to a toast by default.
  */
-export function useAsyncAction(action, onError) {
+export function useExclusiveAction(action, onError) {
   const { showToast } = useFeedback();
-  const [isRunning, setIsRunning] = useState(false);
-  // State alone would let through a second tap that lands before the next render.
+  // State would let through a second tap that lands before the next render.
   const isRunningRef = useRef(false);
 
-  async function runAction(...args) {
+  return async function runAction(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    // Low priority: a local save ends before the busy state would be worth rendering.
-    startTransition(() => setIsRunning(true));
     try {
       await action(...args);
     } catch (error) {
@@ -25,9 +22,23 @@ export function useAsyncAction(action, onError) {
       else showToast({ message, tone: 'bad' });
     } finally {
       isRunningRef.current = false;
+    }
+  };
+}
+
+/** Like useExclusiveAction, but returns [runAction, isRunning]. */
+export function useAsyncAction(action, onError) {
+  const [isRunning, setIsRunning] = useState(false);
+
+  const runAction = useExclusiveAction(async (...args) => {
+    // Low priority: a local save ends before the busy state would be worth rendering.
+    startTransition(() => setIsRunning(true));
+    try {
+      await action(...args);
+    } finally {
       setIsRunning(false);
     }
-  }
+  }, onError);
 
   return [runAction, isRunning];
 }

@@ -1,22 +1,21 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { useAsyncAction } from './useAsyncAction';
+import { useExclusiveAction } from './useAsyncAction';
 
 /**
- * `changeLayout(action)` runs an action that moves the controls on a screen. `layoutChangeCount` is
- * the key of that screen's TouchGuard.
+ * `changeLayout(action)` runs an action that moves the controls on a screen. `guardRef` is the ref of
+ * that screen's LayoutChangeGuard.
  */
 export function useLayoutChange() {
-  const [layoutChangeCount, setLayoutChangeCount] = useState(0);
-  const countLayoutChange = () => setLayoutChangeCount((count) => count + 1);
+  const guardRef = useRef(null);
 
-  // Counted before and after, because the layout can change at any point of a slow disk write.
-  const [changeLayout] = useAsyncAction(async (action) => {
+  // Guarded before and after, because the layout can change at any point of a slow disk write.
+  const changeLayout = useExclusiveAction(async (action) => {
     Keyboard.dismiss();
-    countLayoutChange();
+    guardRef.current.restartGuard();
     await action();
-    countLayoutChange();
+    guardRef.current?.restartGuard();
   });
 
-  return { changeLayout, layoutChangeCount };
+  return { changeLayout, guardRef };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, Animated, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
@@ -13,10 +13,11 @@ const FLICK_VELOCITY = 500;
 const DRAG_START_OFFSET = 15;
 
 /**
- * Slides a sheet in on mount, and out once `isClosing`. A gesture of `createDragGesture` moves it
- * with the finger, and calls `onClose` after a flick down or a drag past half its height.
+ * `startSlide(isClosing)` slides a sheet in or out, and returns a cleanup function. A gesture of
+ * `createDragGesture` moves it with the finger, and calls `onClose` after a flick down or a drag past
+ * half its height.
  */
-export function useSheetMotion({ isClosing, onClose }) {
+export function useSheetMotion(onClose) {
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [hiddenFraction] = useState(() => new Animated.Value(1));
   const [exitVelocityY, setExitVelocityY] = useState(0);
@@ -27,13 +28,12 @@ export function useSheetMotion({ isClosing, onClose }) {
       Animated.spring(hiddenFraction, { ...SPRING, toValue, velocity: velocityY / height }).start();
   }
 
-  const startTransition = useEffectEvent((toValue) => springTo(toValue, exitVelocityY));
-  useEffect(() => {
+  function startSlide(isClosing) {
     const toValue = isClosing ? 1 : 0;
-    startTransition(toValue);
+    springTo(toValue, exitVelocityY);
     const timeoutId = setTimeout(() => hiddenFraction.setValue(toValue), SETTLE_MS);
     return () => clearTimeout(timeoutId);
-  }, [hiddenFraction, isClosing]);
+  }
 
   function handleRelease({ translationY, velocityY }, wasCompleted) {
     const isFlick = Math.abs(velocityY) > FLICK_VELOCITY;
@@ -60,6 +60,7 @@ export function useSheetMotion({ isClosing, onClose }) {
   return {
     translateY: interpolateFraction([0, height]),
     scrimOpacity: interpolateFraction([1, 0]),
+    startSlide,
     createDragGesture,
     handleLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
   };

@@ -7,17 +7,14 @@ import HomeBar from '../../components/home/HomeBar';
 import HomeLinks from '../../components/home/HomeLinks';
 import InjuryPrompt from '../../components/home/InjuryPrompt';
 import InsightTeaser from '../../components/home/InsightTeaser';
-import LoggedSessionRow from '../../components/home/LoggedSessionRow';
-import ProgressCards from '../../components/home/ProgressCards';
+import LayoutChangeGuard from '../../components/home/LayoutChangeGuard';
+import QuickLog from '../../components/home/QuickLog';
 import RemovalNotice from '../../components/home/RemovalNotice';
 import UnreadNoteRow from '../../components/home/UnreadNoteRow';
-import UsualSessionCard from '../../components/home/UsualSessionCard';
 import ReminderOffer from '../../components/reminders/ReminderOffer';
 import Screen from '../../components/screen/Screen';
 import StartButtons from '../../components/session/StartButtons';
 import SyncNotice from '../../components/sync/SyncNotice';
-import TouchGuard from '../../components/TouchGuard';
-import { useQuickLog } from '../../hooks/session/useQuickLog';
 import { useLayoutChange } from '../../hooks/ui/useLayoutChange';
 import { useNow } from '../../state/ClockContext';
 import { useUser } from '../../state/useRecords';
@@ -35,28 +32,24 @@ function Greeting() {
 }
 
 function AthleteHomeScreen() {
-  const { changeLayout, layoutChangeCount } = useLayoutChange();
-  const quickLog = useQuickLog(changeLayout);
-  const { slot, savedSession } = quickLog;
+  const { changeLayout, guardRef } = useLayoutChange();
   return (
     <>
       <Screen header={<Greeting />} footer={<StartButtons />}>
         <SyncNotice />
         <RemovalNotice changeLayout={changeLayout} />
         <DraftRows />
-        {savedSession && <LoggedSessionRow session={savedSession} onUndo={quickLog.undoSave} />}
-        {slot && <UsualSessionCard quickLog={quickLog} />}
-        <ProgressCards isSideBySide={Boolean(slot)} />
+        <QuickLog changeLayout={changeLayout} />
         <UnreadNoteRow />
         <CompetitionPrompt changeLayout={changeLayout} />
         <InjuryPrompt changeLayout={changeLayout} />
         <CompetitionCountdown />
         <CheckInCard />
-        {!slot && <ReminderOffer />}
+        <ReminderOffer />
         <InsightTeaser />
         <HomeLinks />
       </Screen>
-      {layoutChangeCount > 0 && <TouchGuard key={layoutChangeCount} />}
+      <LayoutChangeGuard ref={guardRef} />
     </>
   );
 }
