@@ -15,6 +15,7 @@ import ExportScreen from '../screens/account/ExportScreen';
 import FocusBalanceScreen from '../screens/progress/FocusBalanceScreen';
 import FocusScreen from '../screens/progress/FocusScreen';
 import GradeScreen from '../screens/progress/GradeScreen';
+import ImportScreen from '../screens/import/ImportScreen';
 import InjuriesScreen from '../screens/records/InjuriesScreen';
 import InjuryFormScreen from '../screens/records/InjuryFormScreen';
 import InsightsScreen from '../screens/progress/InsightsScreen';
@@ -23,11 +24,13 @@ import JourneyScreen from '../screens/progress/JourneyScreen';
 import LiveSessionScreen from '../screens/session/LiveSessionScreen';
 import OutboxScreen from '../screens/account/OutboxScreen';
 import PrivacyScreen from '../screens/account/PrivacyScreen';
+import RefusedRowsScreen from '../screens/import/RefusedRowsScreen';
 import RemindersScreen from '../screens/account/RemindersScreen';
 import SessionDetailScreen from '../screens/session/SessionDetailScreen';
 import SessionFormScreen from '../screens/session/SessionFormScreen';
 import SessionSavedScreen from '../screens/session/SessionSavedScreen';
 import ShareCardScreen from '../screens/progress/ShareCardScreen';
+import SkippedRowsScreen from '../screens/import/SkippedRowsScreen';
 import StartingBeltScreen from '../screens/progress/StartingBeltScreen';
 import TeamFormScreen from '../screens/coach/TeamFormScreen';
 import TeamScreen from '../screens/coach/TeamScreen';
@@ -62,6 +65,7 @@ const SCREENS = {
   Focus: FocusScreen,
   FocusBalance: FocusBalanceScreen,
   Grade: GradeScreen,
+  Import: ImportScreen,
   Injuries: InjuriesScreen,
   InjuryForm: InjuryFormScreen,
   Insights: InsightsScreen,
@@ -70,12 +74,14 @@ const SCREENS = {
   LiveSession: LiveSessionScreen,
   Outbox: OutboxScreen,
   Privacy: PrivacyScreen,
+  RefusedRows: RefusedRowsScreen,
   Reminders: RemindersScreen,
   SessionDetail: SessionDetailScreen,
   SessionForm: SessionFormScreen,
   SessionSaved: SessionSavedScreen,
   Settings: AccountSettingsScreen,
   ShareCard: ShareCardScreen,
+  SkippedRows: SkippedRowsScreen,
   StartingBelt: StartingBeltScreen,
   Team: TeamScreen,
   TeamForm: TeamFormScreen,

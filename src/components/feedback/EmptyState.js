@@ -6,7 +6,8 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
 
-function EmptyState({ icon, title, message, actionLabel, onAction }) {
+/** `children` follow the action. */
+function EmptyState({ icon, title, message, actionLabel, onAction, children }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[layout.centeredStack, styles.container]}>
@@ -20,6 +21,7 @@ function EmptyState({ icon, title, message, actionLabel, onAction }) {
         {message}
       </Text>
       {onAction && <Button label={actionLabel} style={styles.action} onPress={onAction} />}
+      {children}
     </View>
   );
 }

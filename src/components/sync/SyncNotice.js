@@ -12,10 +12,14 @@ import {
 import { useIsUnreachable } from '../../state/useSyncState';
 import { describeFailedItems, describeUnreadableItems } from '../../utils/failureText';
 import Icon from '../Icon';
+import ImportNotice from '../import/ImportNotice';
 import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
 
-/** The first that applies of: failed or unreadable items, no connection, an error, the first download. */
+/**
+ * The first that applies of: failed or unreadable items, no connection, an error, the first
+ * download, an import's upload.
+ */
 function SyncNotice() {
   const navigation = useNavigation();
   const { records } = useAccount();
@@ -91,7 +95,7 @@ function SyncNotice() {
       </StatusLabel>
     );
   }
-  return null;
+  return <ImportNotice />;
 }
 
 export default SyncNotice;

@@ -10,21 +10,26 @@ import { useOpenRemedy } from './useOpenRemedy';
 // These failures need a choice or a correction, and would only fail again on a retry.
 const REVIEW_REASONS = ['conflict', 'future-date', 'invalid'];
 
+/** The sessions of an import fail one at a time, and count as one failure. */
+function countFailures(state) {
+  return new Set(selectFailedItems(state).map(({ key, record }) => record.importId ?? key)).size;
+}
+
 /** Shows a toast when the server rejects an outbox item, or a local store cannot be written. */
 export function useFailureToasts() {
   const { records, live, preferences } = useAccount();
   const { device } = useAccountManager();
   const { showToast } = useFeedback();
   const openRemedy = useOpenRemedy();
-  const [retryItems] = useAsyncAction((items) =>
-    Promise.all(items.map(({ key }) => records.retryItem(key))),
+  const [retryItems] = useAsyncAction(() =>
+    Promise.all(selectFailedItems(records.getState()).map(({ key }) => records.retryItem(key))),
   );
 
   const announceFailures = useEffectEvent((state, previousState) => {
+    if (countFailures(state) <= countFailures(previousState)) return;
     const items = selectFailedItems(state);
-    if (items.length <= selectFailedItems(previousState).length) return;
     const action = items.every(({ failure }) => !REVIEW_REASONS.includes(failure.reason))
-      ? { label: 'Retry', onPress: () => retryItems(items) }
+      ? { label: 'Retry', onPress: retryItems }
       : { label: 'Review', onPress: () => openRemedy(items.length === 1 ? items[0].id : null) };
     showToast({ message: `${describeFailedItems(items)}. Nothing is lost.`, tone: 'bad', action });
   });

@@ -68,6 +68,14 @@ function AccountSettingsScreen({ navigation }) {
         <Overline role="heading">Your data</Overline>
         {profile && (
           <ListRow
+            icon="download-outline"
+            title="Import a log"
+            subtitle="From a spreadsheet or another app"
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
+        {profile && (
+          <ListRow
             icon="share-outline"
             title="Export your data"
             subtitle="For a spreadsheet, or a full copy"

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { ACCOUNT_CASES } from './screenCases/account';
 import { COACH_CASES } from './screenCases/coach';
+import { IMPORT_CASES } from './screenCases/import';
 import { PROGRESS_CASES } from './screenCases/progress';
 import { RECORD_CASES } from './screenCases/records';
 import { SESSION_CASES } from './screenCases/session';
@@ -16,6 +17,7 @@ const SCREEN_DIRECTORY = path.resolve(__dirname, '../../../src/screens');
 const CASES = {
   ...ACCOUNT_CASES,
   ...COACH_CASES,
+  ...IMPORT_CASES,
   ...PROGRESS_CASES,
   ...RECORD_CASES,
   ...SESSION_CASES,

@@ -49,6 +49,7 @@ export const SCREENS_BY_LOGIN = {
     Profile: ['Settings', /@matside/],
     'Change email': ['Settings', /@matside/, 'Change email'],
     Reminders: ['Settings', /^Reminders/],
+    Import: ['Settings', /^Import a log/],
     Sync: ['Settings', /^Sync/],
     Privacy: ['Settings', /^Privacy/],
   },

@@ -1,0 +1,28 @@
+import { useAccount } from '../../state/AccountContext';
+import { describeBulkDemotion, joinSentences } from '../../state/changeWarnings';
+import { useFeedback } from '../../state/FeedbackContext';
+import { describeUndo } from '../../utils/importStatusText';
+import { useAsyncAction } from '../ui/useAsyncAction';
+
+/** Returns [undoImport, isUndoing] for `pastImport`, an entry of useImports. It asks first. */
+export function useUndoImport(pastImport) {
+  const { records, preferences } = useAccount();
+  const { confirmAction, showToast } = useFeedback();
+
+  return useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Undo this import?',
+      message: joinSentences([
+        describeUndo(pastImport),
+        describeBulkDemotion(records.getState(), pastImport.removableMinutes),
+        'You can import the file again.',
+      ]),
+      confirmLabel: 'Undo import',
+    });
+    if (!isConfirmed) return;
+    // A session that was edited on another phone comes back, which is no promotion.
+    preferences.updateValue({ announcedImportId: pastImport.id });
+    await records.undoImport(pastImport.id);
+    showToast({ message: 'Import undone', tone: 'good' });
+  });
+}
