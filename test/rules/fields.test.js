@@ -74,6 +74,8 @@ describe('sessions', () => {
   test.each([
     ['a forged load', { load: 360 }, { load: 361 }],
     ['a fractional duration', { durationMin: 30 }, { durationMin: 30.5 }],
+    ['an estimate flag that is text', { isRpeEstimated: true }, { isRpeEstimated: 'yes' }],
+    ['a start time flag that is null', { hasStartTime: false }, { hasStartTime: null }],
     ['an unknown kind', { kind: 'gym' }, { kind: 'yoga' }],
     ['a judo type on gym work', { kind: 'gym' }, { kind: 'gym', judoType: 'randori' }],
     ['a gym focus on training', createGymFields(['mobility']), { gymFocus: ['mobility'] }],

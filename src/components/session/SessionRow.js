@@ -47,7 +47,7 @@ function SessionLabels({ session: { id, gymFocus, rounds }, hasCoachNotes }) {
 function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
   const units = useUnits();
   const today = useToday();
-  const separator = useIsNarrow() ? '\n' : ' · ';
+  const separator = useIsNarrow() || session.isRpeEstimated ? '\n' : ' · ';
   const startText = appendStartTime(formatDay(session.localDate, today), ' ', session);
   const loadFigure = (
     <View style={styles.load}>

@@ -66,11 +66,7 @@ function ExportScreen() {
       </View>
       <View style={layout.stack}>
         <Overline role="heading">A full copy</Overline>
-        <FileRow
-          file={JSON_FILE}
-          subtitle="With coach notes, insights and settings · JSON"
-          onExport={exportFile}
-        />
+        <FileRow file={JSON_FILE} subtitle="Coach notes included · JSON" onExport={exportFile} />
       </View>
       <Caption>These files hold health details. Anyone you send them to can read them.</Caption>
     </Screen>

@@ -1,4 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import { createUntimedStart } from '../../../src/domain/sessionTime';
+import { getAccountKey } from '../../../src/services/sync/storage/storageKeys';
 import { createSession } from '../../domain/support/records';
 import {
   expectNoText,
@@ -10,7 +13,8 @@ import {
   slideRpe,
   tapControls,
 } from './support/app';
-import { COACH, NEW_ATHLETE, toSessionDocument, YESTERDAY } from './support/documents';
+import { changeNetwork, NO_NETWORK } from './support/device';
+import { ATHLETE, COACH, NEW_ATHLETE, toSessionDocument, YESTERDAY } from './support/documents';
 import { server } from './support/fakeFirestore';
 
 const PATH = 'sessions/imported';
@@ -59,6 +63,27 @@ describe('a session with an estimated RPE and no clock time', () => {
     expectText('19:30');
     expect(server.getDocument(PATH).hasStartTime).toBe(true);
   });
+});
+
+test('a draft stored without the two fields does not count them as changes', async () => {
+  await launchApp({ documents: ATHLETE });
+  await openTab('Log');
+  await tapControls(/Randori/, 'Edit');
+  await fillInputs({ Notes: 'Draft' });
+  screen.unmount();
+  const key = getAccountKey('aiko', 'preferences');
+  const storedText = await AsyncStorage.getItem(key);
+  await AsyncStorage.setItem(key, storedText.replace(/,"(hasStartTime|isRpeEstimated)":\w+/g, ''));
+
+  await launchApp({ documents: ATHLETE });
+  await changeNetwork(NO_NETWORK);
+  await openTab('Log');
+  await tapControls(/Randori/, 'Edit');
+  expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
+  await fillInputs({ Notes: ATHLETE['sessions/randori'].notes });
+  await tapControls('Save');
+
+  expectText(/^Synced/);
 });
 
 test('a coach sees an estimated RPE as one, and no clock time', async () => {
