@@ -1,12 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_THEME } from '../../functions/domain/constants';
-import { needsSignInReview } from '../domain/signInReview';
+import { createAccountDeletion, NO_DELETION } from './accountDeletion';
 import { createLinkStore } from './linkStore';
 import { createDeviceStore, createLiveSessionStore, createPreferenceStore } from './localStores';
-import { listRetainedAccounts, removeAccountKeys } from './retainedAccounts';
-import { LIVE_SESSION_NAME } from './sync/storage/storageKeys';
-
-const NO_DELETION = { isDeleting: false, deletionError: null };
+import { createRetainedAccounts } from './retainedAccounts';
+import { createSignInReview } from './signInReview';
 
 /**
  * Opens and wipes an account's stores as the signed-in user changes. In the state, `account` is
@@ -16,23 +14,13 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
   const device = createDeviceStore(storage);
   const links = createLinkStore();
   const store = createStore(() => ({ account: undefined, ...NO_DELETION }));
+  const review = createSignInReview({ device, getAccount: () => store.getState().account });
+  const { refreshRetainedAccounts, retainEntries, eraseRetainedAccount } = createRetainedAccounts({
+    device,
+    storage,
+  });
   let transitionQueue;
   let isSignOutRequested = false;
-
-  async function finishReview() {
-    await device.updateValue({ unreviewedSignIn: null });
-    store.getState().account?.records.setUploadsPaused(false);
-  }
-
-  /** Uploads nothing until the user has reviewed the sign-in, or the account shows no need to. */
-  function beginReview(records, signIn) {
-    records.setUploadsPaused(true);
-    const unsubscribe = records.subscribe(({ user, profile }) => {
-      if (user === undefined || profile === undefined) return;
-      unsubscribe();
-      if (!needsSignInReview(signIn, { user, profile })) finishReview();
-    });
-  }
 
   function openAccount(identity) {
     const records = openRecordStore(identity.uid);
@@ -44,19 +32,8 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     records.subscribe(({ user }) => {
       if (user && user.theme !== device.getValue().theme) device.updateValue({ theme: user.theme });
     });
-    const { unreviewedSignIn } = device.getValue();
-    if (unreviewedSignIn) beginReview(records, unreviewedSignIn);
+    review.beginReview(records);
     return { ...identity, records, live, preferences };
-  }
-
-  /** Keeps the identity of a signed-out account only for as long as its entries. */
-  async function refreshRetainedAccounts(newIdentities = []) {
-    const identities = [...newIdentities, ...device.getValue().retainedAccounts];
-    const retainedAccounts = (await listRetainedAccounts(storage)).map((account) => ({
-      ...identities.find(({ uid }) => uid === account.uid),
-      ...account,
-    }));
-    await device.updateValue({ retainedAccounts });
   }
 
   /** Follows a change of the open account's address. Ignores the `identity` of another account. */
@@ -76,12 +53,7 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
 
     if (account) {
       store.setState({ account: null, ...NO_DELETION });
-      // Firebase Auth can end a revoked sign-in before the first read has finished.
-      await account.live.loadValue();
-      // Like an outbox item, a running session stays until this account signs in again.
-      await account.records.clearCache(account.live.getValue().session ? [LIVE_SESSION_NAME] : []);
-      const { uid, email } = account;
-      await refreshRetainedAccounts([{ uid, email, wasRevoked: !isSignOutRequested }]);
+      await retainEntries(account, { wasRevoked: !isSignOutRequested });
       isSignOutRequested = false;
       // The identity is removed last, so the next launch repeats an interrupted wipe.
       await device.updateValue({ identity: null, theme: DEFAULT_THEME, signUpDetails: null });
@@ -90,10 +62,7 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
       const retainedAccounts = device
         .getValue()
         .retainedAccounts.filter(({ uid }) => uid !== identity.uid);
-      const signIn = device.getValue().unreviewedSignIn;
-      // Whoever signs in to an unverified address has the password that it was registered with.
-      const unreviewedSignIn =
-        identity.isEmailVerified && signIn?.email === identity.email ? signIn : null;
+      const unreviewedSignIn = review.findUnreviewedSignIn(identity);
       await device.updateValue({ identity, linkEmail: null, retainedAccounts, unreviewedSignIn });
       links.clearLink();
       store.setState({ account: openAccount(identity) });
@@ -119,17 +88,16 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     };
   }
 
-  // A sign-in is stored before it is sent, so that no kill can skip its review.
   async function signInWithPassword({ email, password }) {
-    await device.updateValue({ unreviewedSignIn: { email, isLink: false } });
+    await review.recordSignIn({ email, isLink: false });
     await auth.signIn({ email, password });
   }
 
   async function signInWithLink({ email, url }) {
-    await device.updateValue({ unreviewedSignIn: { email, isLink: true } });
+    await review.recordSignIn({ email, isLink: true });
     const { isNewUser } = await auth.signInWithLink({ email, url });
     await transitionQueue;
-    if (isNewUser) await finishReview();
+    if (isNewUser) await review.finishReview();
   }
 
   /** Resolves once the account's stores are closed and wiped. */
@@ -139,34 +107,6 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     await transitionQueue;
   }
 
-  /** Removes all of `account` from this phone, and signs out. */
-  async function eraseAccount(account) {
-    await account.records.clearAll();
-    await signOut();
-  }
-
-  async function eraseRetainedAccount(uid) {
-    await removeAccountKeys(storage, uid);
-    await refreshRetainedAccounts();
-  }
-
-  /** Never rejects: a failure stays in the state as `deletionError` until closeDeletion. */
-  async function deleteAccount() {
-    const { account } = store.getState();
-    store.setState({ isDeleting: true, deletionError: null });
-    try {
-      await api.deleteAccount();
-      await eraseAccount(account);
-    } catch (deletionError) {
-      store.setState({ deletionError });
-    }
-  }
-
-  /** Does nothing if the user has closed the deletion meanwhile, or it is already running. */
-  async function retryDeletion() {
-    if (store.getState().deletionError) await deleteAccount();
-  }
-
   return {
     ...store,
     device,
@@ -174,13 +114,10 @@ export function createAccountManager({ api, auth, storage, openRecordStore }) {
     startWatching,
     signInWithPassword,
     signInWithLink,
-    finishReview,
+    finishReview: review.finishReview,
     updateIdentity,
     signOut,
-    eraseAccount,
     eraseRetainedAccount,
-    deleteAccount,
-    retryDeletion,
-    closeDeletion: () => store.setState(NO_DELETION),
+    ...createAccountDeletion({ api, store, signOut }),
   };
 }

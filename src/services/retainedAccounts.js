@@ -14,7 +14,7 @@ function countEntries(name) {
 }
 
 /** Returns a { uid, entryCount } for each account that has entries in `storage`. */
-export async function listRetainedAccounts(storage) {
+async function listRetainedAccounts(storage) {
   const accountKeys = (await storage.getAllKeys()).map(parseAccountKey).filter(Boolean);
   const entryCountsByUid = new Map();
   for (const { uid, name } of accountKeys) {
@@ -25,7 +25,36 @@ export async function listRetainedAccounts(storage) {
     .filter(({ entryCount }) => entryCount > 0);
 }
 
-export async function removeAccountKeys(storage, uid) {
+async function removeAccountKeys(storage, uid) {
   const keys = await storage.getAllKeys();
   await storage.multiRemove(keys.filter((key) => key.startsWith(getAccountKey(uid, ''))));
+}
+
+/** Keeps the `retainedAccounts` of the `device` store in step with the entries in `storage`. */
+export function createRetainedAccounts({ device, storage }) {
+  /** Keeps the identity of a signed-out account only for as long as its entries. */
+  async function refreshRetainedAccounts(newIdentities = []) {
+    const identities = [...newIdentities, ...device.getValue().retainedAccounts];
+    const retainedAccounts = (await listRetainedAccounts(storage)).map((account) => ({
+      ...identities.find(({ uid }) => uid === account.uid),
+      ...account,
+    }));
+    await device.updateValue({ retainedAccounts });
+  }
+
+  /** Wipes the signed-out `account` from this phone, except for its unsynced entries. */
+  async function retainEntries({ uid, email, live, records }, { wasRevoked }) {
+    // Firebase Auth can end a revoked sign-in before the first read has finished.
+    await live.loadValue();
+    // Like an outbox item, a running session stays until this account signs in again.
+    await records.clearCache(live.getValue().session ? [LIVE_SESSION_NAME] : []);
+    await refreshRetainedAccounts([{ uid, email, wasRevoked }]);
+  }
+
+  async function eraseRetainedAccount(uid) {
+    await removeAccountKeys(storage, uid);
+    await refreshRetainedAccounts();
+  }
+
+  return { refreshRetainedAccounts, retainEntries, eraseRetainedAccount };
 }
