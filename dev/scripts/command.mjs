@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const INTERRUPT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const INTERRUPTED_EXIT_CODE = 130;
+const WAIT_TIMEOUT_SECONDS = 300;
+const POLL_INTERVAL_MS = 100;
 
 // Turns off telemetry, update checks, and Google's probe of the cloud metadata address.
 const OFFLINE_ENVIRONMENT = {
@@ -36,6 +39,18 @@ export async function runCommand(main) {
     console.error(error instanceof CommandError ? error.message : error);
     process.exitCode = 1;
   }
+}
+
+/** Polls `getResult()` until it is truthy, and resolves with it. Rejects on an abort or a timeout. */
+export async function waitUntil(getResult, { signal, description }) {
+  const deadline = Date.now() + WAIT_TIMEOUT_SECONDS * 1000;
+  while (Date.now() < deadline) {
+    const result = await getResult();
+    if (result) return result;
+    signal.throwIfAborted();
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new CommandError(`Timed out after ${WAIT_TIMEOUT_SECONDS} s waiting for ${description}.`);
 }
 
 /** Resolves with the program's exit code. An abort interrupts it, and rejects once it has exited. */

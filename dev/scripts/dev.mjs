@@ -1,23 +1,34 @@
+import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { ensureDemoData } from '../demo/demoData.mjs';
+import { ensureDemoDataDuringStartup } from '../demo/demoData.mjs';
 import { DEMO_LOGINS, TEST_PASSWORD } from '../demo/logins.mjs';
-import { CommandError, runCommand, runProgram } from './command.mjs';
+import { CommandError, runCommand } from './command.mjs';
 import { EMULATOR_LOG_PATH, runWithEmulators } from './emulators.mjs';
 import { runWithInsightScheduler } from './insightScheduler.mjs';
+import { APP_URL, METRO_PORT, runWithMetro } from './metro.mjs';
 import { requireFreePort } from './prerequisites.mjs';
 
 const DATA_DIRECTORY = 'dev/.data';
-const METRO_PORT = 8081;
 
 function printInstructions() {
   const emails = Object.values(DEMO_LOGINS).map((login) => login.email);
   console.log(`
-Open Matside at http://localhost:${METRO_PORT}
+Open Matside at ${APP_URL}
   Demo logins   ${emails.join(', ')}
   Password      ${TEST_PASSWORD}
   Server log    ${EMULATOR_LOG_PATH} (emailed links appear there)
 Ctrl-C stops everything and saves the data to ${DATA_DIRECTORY}.
 `);
+}
+
+/** Prints the address once Metro serves it, and runs until `signal` aborts. */
+async function serveDemo(metro, signal) {
+  await metro.waitUntilReady();
+  signal.throwIfAborted();
+  printInstructions();
+  metro.showOutput();
+  await runWithInsightScheduler(() => once(signal, 'abort'));
+  signal.throwIfAborted();
 }
 
 await runCommand(async (signal) => {
@@ -28,14 +39,12 @@ await runCommand(async (signal) => {
   await requireFreePort(METRO_PORT, 'Metro');
   if (flags.includes('--reset')) rmSync(DATA_DIRECTORY, { recursive: true, force: true });
 
-  await runWithEmulators({ signal, dataDirectory: DATA_DIRECTORY }, async (taskSignal) => {
-    await ensureDemoData();
-    taskSignal.throwIfAborted();
-    printInstructions();
-    const hostType = flags.includes('--lan') ? 'lan' : 'localhost';
-    const args = ['start', '--port', METRO_PORT, '--host', hostType, 'dev'];
-    process.exitCode = await runWithInsightScheduler(() =>
-      runProgram('expo', args, { signal: taskSignal }),
-    );
-  });
+  const emulatorOptions = { dataDirectory: DATA_DIRECTORY, seedData: ensureDemoDataDuringStartup };
+  await runWithMetro({ signal, isLan: flags.includes('--lan') }, (metro) =>
+    runWithEmulators({ ...emulatorOptions, signal: metro.signal }, (taskSignal) =>
+      serveDemo(metro, taskSignal),
+    ),
+  );
 });
+// The Admin SDK would retry a request to the stopped emulators for minutes.
+process.exit();

@@ -4,9 +4,13 @@ import { createServer } from 'node:net';
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../emulatorConfig.js';
 import { CommandError } from './command.mjs';
 
-// Runs the program instead of searching PATH: macOS has a `java` stub even without a JDK.
-function requireProgram(program, args, message) {
-  if (spawnSync(program, args, { stdio: 'ignore' }).status !== 0) throw new CommandError(message);
+// Runs `java` instead of searching PATH: macOS has a stub of that name even without a JDK.
+function requireJava() {
+  if (spawnSync('java', ['-version'], { stdio: 'ignore' }).status !== 0) {
+    throw new CommandError(
+      'Java was not found on PATH. Install a JDK, version 17 or later, for the Firestore emulator.',
+    );
+  }
 }
 
 export async function requireFreePort(port, serviceName) {
@@ -23,16 +27,7 @@ export async function requireFreePort(port, serviceName) {
 }
 
 export async function checkEmulatorPrerequisites() {
-  requireProgram(
-    'java',
-    ['-version'],
-    'Java was not found on PATH. Install a JDK, version 17 or later, for the Firestore emulator.',
-  );
-  requireProgram(
-    'firebase',
-    ['--version'],
-    'The Firebase CLI was not found on PATH. Install it with "npm install -g firebase-tools@14".',
-  );
+  requireJava();
   for (const [name, port] of Object.entries(EMULATOR_PORTS)) {
     await requireFreePort(port, `${name} emulator`);
   }

@@ -7,9 +7,10 @@ import { createTeam } from '../../functions/teams/teams.js';
 import { createLogin } from '../demo/logins.mjs';
 import { seedRecords } from './seedRecords.mjs';
 
-async function ensureAuthUser(auth, user) {
-  const { users } = await auth.getUsers([{ uid: user.uid }]);
-  if (users.length === 0) await auth.createUser({ ...user, emailVerified: true });
+export async function ensureAuthUser(auth, { uid, email, password, displayName }) {
+  const { users } = await auth.getUsers([{ uid }]);
+  if (users.length > 0) return;
+  await auth.createUser({ uid, email, password, displayName, emailVerified: true });
 }
 
 async function ensureTeam(db, { coachId, name }) {
@@ -24,13 +25,13 @@ async function ensureMembership(db, { athleteId, code }) {
 }
 
 /**
- * Creates an account through the server's own modules. Safe to repeat for the same `uid`.
+ * Writes an account's documents through the server's own modules. Safe to repeat for a `uid`.
  * - `teamName` makes a coach who owns that team; `memberOf` is the `team` of a seeded coach.
  * - `sessions`, `injuries`, `competitions` and `checkIns` are partial records: see records.mjs.
  * - `insightWeeks` lists the Mondays to write an insight for.
  * Returns { uid, email, password, displayName, team } and the complete records by collection.
  */
-export async function seedAccount({ auth, db }, options) {
+export async function seedAccountDocuments(db, options) {
   const {
     uid,
     displayName,
@@ -50,7 +51,6 @@ export async function seedAccount({ auth, db }, options) {
   } = options;
   const user = { ...createLogin(uid), displayName };
 
-  await ensureAuthUser(auth, user);
   await createAccount(db, {
     uid,
     email: user.email,
@@ -75,4 +75,11 @@ export async function seedAccount({ auth, db }, options) {
   for (const weekStart of insightWeeks) await writeInsight(db, { athleteId: uid, weekStart });
 
   return { ...user, team, ...recordsByCollection };
+}
+
+/** Like seedAccountDocuments, and also creates the account's sign-in. */
+export async function seedAccount({ auth, db }, options) {
+  const account = await seedAccountDocuments(db, options);
+  await ensureAuthUser(auth, account);
+  return account;
 }
