@@ -3,11 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import LiveSessionBar from '../components/session/LiveSessionBar';
 import { useFailureToasts } from '../hooks/ui/useFailureToasts';
-import CalendarScreen from '../screens/progress/CalendarScreen';
-import HomeScreen from '../screens/session/HomeScreen';
-import LogScreen from '../screens/session/LogScreen';
 import SquadScreen from '../screens/coach/SquadScreen';
-import StatsScreen from '../screens/progress/StatsScreen';
 import { useRoles } from '../state/useRecords';
 import { usePalette } from '../theme/ThemeContext';
 import { TEXT_VARIANTS } from '../theme/typography';
@@ -16,15 +12,30 @@ const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 58;
 const TABS = [
-  { name: 'Home', icon: 'home-outline', focusedIcon: 'home', component: HomeScreen },
-  { name: 'Log', icon: 'list-outline', focusedIcon: 'list', component: LogScreen },
+  {
+    name: 'Home',
+    icon: 'home-outline',
+    focusedIcon: 'home',
+    getComponent: () => require('../screens/session/HomeScreen').default,
+  },
+  {
+    name: 'Log',
+    icon: 'list-outline',
+    focusedIcon: 'list',
+    getComponent: () => require('../screens/session/LogScreen').default,
+  },
   {
     name: 'Calendar',
     icon: 'calendar-outline',
     focusedIcon: 'calendar',
-    component: CalendarScreen,
+    getComponent: () => require('../screens/progress/CalendarScreen').default,
   },
-  { name: 'Stats', icon: 'bar-chart-outline', focusedIcon: 'bar-chart', component: StatsScreen },
+  {
+    name: 'Stats',
+    icon: 'bar-chart-outline',
+    focusedIcon: 'bar-chart',
+    getComponent: () => require('../screens/progress/StatsScreen').default,
+  },
 ];
 
 function renderTabBar(props) {
@@ -54,11 +65,11 @@ function MainTabs() {
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={screenOptions}>
-      {TABS.map(({ name, icon, focusedIcon, component }) => (
+      {TABS.map(({ name, icon, focusedIcon, getComponent }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? focusedIcon : icon} size={24} color={color} />

@@ -1,40 +1,6 @@
 import PromotionDialog from '../components/belt/PromotionDialog';
-import AccountSettingsScreen from '../screens/account/AccountSettingsScreen';
-import ChangeEmailScreen from '../screens/account/ChangeEmailScreen';
-import ConflictScreen from '../screens/account/ConflictScreen';
-import AthleteScreen from '../screens/coach/AthleteScreen';
-import AthleteSessionScreen from '../screens/coach/AthleteSessionScreen';
-import BeltScreen from '../screens/progress/BeltScreen';
-import CheckInScreen from '../screens/records/CheckInScreen';
-import CheckInsScreen from '../screens/records/CheckInsScreen';
-import CompetitionFormScreen from '../screens/records/CompetitionFormScreen';
-import CompetitionsScreen from '../screens/records/CompetitionsScreen';
-import EditNoteScreen from '../screens/coach/EditNoteScreen';
-import EditProfileScreen from '../screens/account/EditProfileScreen';
-import ExportScreen from '../screens/account/ExportScreen';
-import FocusBalanceScreen from '../screens/progress/FocusBalanceScreen';
-import FocusScreen from '../screens/progress/FocusScreen';
-import GradeScreen from '../screens/progress/GradeScreen';
-import ImportScreen from '../screens/import/ImportScreen';
-import InjuriesScreen from '../screens/records/InjuriesScreen';
-import InjuryFormScreen from '../screens/records/InjuryFormScreen';
-import InsightsScreen from '../screens/progress/InsightsScreen';
-import JoinTeamScreen from '../screens/account/JoinTeamScreen';
-import JourneyScreen from '../screens/progress/JourneyScreen';
 import LiveSessionScreen from '../screens/session/LiveSessionScreen';
-import OutboxScreen from '../screens/account/OutboxScreen';
-import PrivacyScreen from '../screens/account/PrivacyScreen';
-import RefusedRowsScreen from '../screens/import/RefusedRowsScreen';
-import RemindersScreen from '../screens/account/RemindersScreen';
-import SessionDetailScreen from '../screens/session/SessionDetailScreen';
-import SessionFormScreen from '../screens/session/SessionFormScreen';
 import SessionSavedScreen from '../screens/session/SessionSavedScreen';
-import ShareCardScreen from '../screens/progress/ShareCardScreen';
-import SkippedRowsScreen from '../screens/import/SkippedRowsScreen';
-import StartingBeltScreen from '../screens/progress/StartingBeltScreen';
-import TeamFormScreen from '../screens/coach/TeamFormScreen';
-import TeamScreen from '../screens/coach/TeamScreen';
-import TrophyRoomScreen from '../screens/progress/TrophyRoomScreen';
 import { useEmailStatusRefresh } from '../hooks/account/useEmailStatusRefresh';
 import { useLiveSessionMonitor } from '../hooks/session/useLiveSessionMonitor';
 import { useTimeZoneRefresh } from '../hooks/ui/useTimeZoneRefresh';
@@ -48,44 +14,45 @@ function MainScreen() {
   return <MainTabs />;
 }
 
+// The two screens of a timed session load at launch, so that Start and Finish never wait for a module.
 const SCREENS = {
-  Main: MainScreen,
-  Athlete: AthleteScreen,
-  AthleteSession: AthleteSessionScreen,
-  Belt: BeltScreen,
-  ChangeEmail: ChangeEmailScreen,
-  CheckIn: CheckInScreen,
-  CheckIns: CheckInsScreen,
-  CompetitionForm: CompetitionFormScreen,
-  Competitions: CompetitionsScreen,
-  Conflict: ConflictScreen,
-  EditNote: EditNoteScreen,
-  EditProfile: EditProfileScreen,
-  Export: ExportScreen,
-  Focus: FocusScreen,
-  FocusBalance: FocusBalanceScreen,
-  Grade: GradeScreen,
-  Import: ImportScreen,
-  Injuries: InjuriesScreen,
-  InjuryForm: InjuryFormScreen,
-  Insights: InsightsScreen,
-  JoinTeam: JoinTeamScreen,
-  Journey: JourneyScreen,
-  LiveSession: LiveSessionScreen,
-  Outbox: OutboxScreen,
-  Privacy: PrivacyScreen,
-  RefusedRows: RefusedRowsScreen,
-  Reminders: RemindersScreen,
-  SessionDetail: SessionDetailScreen,
-  SessionForm: SessionFormScreen,
-  SessionSaved: SessionSavedScreen,
-  Settings: AccountSettingsScreen,
-  ShareCard: ShareCardScreen,
-  SkippedRows: SkippedRowsScreen,
-  StartingBelt: StartingBeltScreen,
-  Team: TeamScreen,
-  TeamForm: TeamFormScreen,
-  TrophyRoom: TrophyRoomScreen,
+  Main: () => MainScreen,
+  Athlete: () => require('../screens/coach/AthleteScreen').default,
+  AthleteSession: () => require('../screens/coach/AthleteSessionScreen').default,
+  Belt: () => require('../screens/progress/BeltScreen').default,
+  ChangeEmail: () => require('../screens/account/ChangeEmailScreen').default,
+  CheckIn: () => require('../screens/records/CheckInScreen').default,
+  CheckIns: () => require('../screens/records/CheckInsScreen').default,
+  CompetitionForm: () => require('../screens/records/CompetitionFormScreen').default,
+  Competitions: () => require('../screens/records/CompetitionsScreen').default,
+  Conflict: () => require('../screens/account/ConflictScreen').default,
+  EditNote: () => require('../screens/coach/EditNoteScreen').default,
+  EditProfile: () => require('../screens/account/EditProfileScreen').default,
+  Export: () => require('../screens/account/ExportScreen').default,
+  Focus: () => require('../screens/progress/FocusScreen').default,
+  FocusBalance: () => require('../screens/progress/FocusBalanceScreen').default,
+  Grade: () => require('../screens/progress/GradeScreen').default,
+  Import: () => require('../screens/import/ImportScreen').default,
+  Injuries: () => require('../screens/records/InjuriesScreen').default,
+  InjuryForm: () => require('../screens/records/InjuryFormScreen').default,
+  Insights: () => require('../screens/progress/InsightsScreen').default,
+  JoinTeam: () => require('../screens/account/JoinTeamScreen').default,
+  Journey: () => require('../screens/progress/JourneyScreen').default,
+  LiveSession: () => LiveSessionScreen,
+  Outbox: () => require('../screens/account/OutboxScreen').default,
+  Privacy: () => require('../screens/account/PrivacyScreen').default,
+  RefusedRows: () => require('../screens/import/RefusedRowsScreen').default,
+  Reminders: () => require('../screens/account/RemindersScreen').default,
+  SessionDetail: () => require('../screens/session/SessionDetailScreen').default,
+  SessionForm: () => require('../screens/session/SessionFormScreen').default,
+  SessionSaved: () => SessionSavedScreen,
+  Settings: () => require('../screens/account/AccountSettingsScreen').default,
+  ShareCard: () => require('../screens/progress/ShareCardScreen').default,
+  SkippedRows: () => require('../screens/import/SkippedRowsScreen').default,
+  StartingBelt: () => require('../screens/progress/StartingBeltScreen').default,
+  Team: () => require('../screens/coach/TeamScreen').default,
+  TeamForm: () => require('../screens/coach/TeamFormScreen').default,
+  TrophyRoom: () => require('../screens/progress/TrophyRoomScreen').default,
 };
 
 function SignedInStack({ isNewCoach }) {

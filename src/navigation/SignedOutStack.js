@@ -1,18 +1,12 @@
-import CreateAccountScreen from '../screens/account/CreateAccountScreen';
-import OpenLinkScreen from '../screens/account/OpenLinkScreen';
-import PasteLinkScreen from '../screens/account/PasteLinkScreen';
-import RequestLinkScreen from '../screens/account/RequestLinkScreen';
-import ResetPasswordScreen from '../screens/account/ResetPasswordScreen';
-import SignInScreen from '../screens/account/SignInScreen';
 import StackNavigator from './StackNavigator';
 
 const SCREENS = {
-  SignIn: SignInScreen,
-  CreateAccount: CreateAccountScreen,
-  RequestLink: RequestLinkScreen,
-  PasteLink: PasteLinkScreen,
-  OpenLink: OpenLinkScreen,
-  ResetPassword: ResetPasswordScreen,
+  SignIn: () => require('../screens/account/SignInScreen').default,
+  CreateAccount: () => require('../screens/account/CreateAccountScreen').default,
+  RequestLink: () => require('../screens/account/RequestLinkScreen').default,
+  PasteLink: () => require('../screens/account/PasteLinkScreen').default,
+  OpenLink: () => require('../screens/account/OpenLinkScreen').default,
+  ResetPassword: () => require('../screens/account/ResetPasswordScreen').default,
 };
 
 function SignedOutStack({ signInUrl }) {

@@ -23,7 +23,10 @@ function createNavigationTheme(palette) {
   };
 }
 
-/** A themed stack of `screens` by route name. It opens on the first, with `pushedRoute` above it. */
+/**
+ * A themed stack that opens on the first of `screens`, with `pushedRoute` above it. `screens` maps each
+ * route name to a function that returns its component, so that launch evaluates no unopened screen.
+ */
 function StackNavigator({ screens, pushedRoute }) {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
@@ -33,8 +36,8 @@ function StackNavigator({ screens, pushedRoute }) {
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
