@@ -1,5 +1,5 @@
 // `state` is the record store's state. `change` is { collection, before, after }.
-import { applyChangeToTotals, isHigherBelt } from '../../functions/domain/belts';
+import { applyChangeToTotals, BELTS } from '../../functions/domain/belts';
 import { computeRank } from '../domain/promotions';
 import { findOverlappingSession } from '../domain/sessionTime';
 import { formatTrainingHours } from '../utils/beltText';
@@ -12,9 +12,11 @@ function describeRankLoss(state, changeTotals) {
   const totals = selectBeltTotals(state);
   const rank = computeRank(startingBelt, totals);
   const nextRank = computeRank(startingBelt, changeTotals(totals));
+  const lostBeltCount = BELTS.indexOf(rank.belt) - BELTS.indexOf(nextRank.belt);
+  const promotionText = lostBeltCount === 1 ? 'that promotion' : 'those promotions';
   return joinSentences([
-    isHigherBelt(rank.belt, nextRank.belt) &&
-      `This takes your training belt back from ${rank.belt} to ${nextRank.belt}, and removes that promotion from your Journey.`,
+    lostBeltCount > 0 &&
+      `This takes your training belt back from ${rank.belt} to ${nextRank.belt}, and removes ${promotionText} from your Journey.`,
     rank.milestoneHours > nextRank.milestoneHours &&
       `You drop below ${formatTrainingHours(rank.milestoneHours)}, and lose that milestone.`,
   ]);

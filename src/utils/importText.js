@@ -8,11 +8,13 @@ import { formatTrainingHours } from './beltText';
 import { formatDate } from './dateText';
 import { appendStartTime, formatLabelledRpe, getSessionTitle } from './sessionText';
 
-// From this total on, the minutes are noise.
-const WHOLE_HOURS_FROM_MIN = 600;
+// A total of at least this many minutes is shown in whole hours.
+const WHOLE_HOURS_THRESHOLD_MIN = 600;
 
 function formatTotalTime(minutes) {
-  return formatMinutes(minutes < WHOLE_HOURS_FROM_MIN ? minutes : countWholeHours(minutes) * 60);
+  return formatMinutes(
+    minutes < WHOLE_HOURS_THRESHOLD_MIN ? minutes : countWholeHours(minutes) * 60,
+  );
 }
 
 /** '8 Jan 2024 – 19 Dec 2026 · 538 h' */
@@ -35,19 +37,19 @@ export function describeDuplicates(duplicateCount) {
   return `${formatCount(duplicateCount, 'is', 'are')} already in your log and will be skipped`;
 }
 
+export function summarizeRefusals(refusals) {
+  return `${formatCount(refusals.length, 'row')} can’t be read`;
+}
+
 export function describeRefusal({ rowNumber, cause }) {
   return `Row ${rowNumber}: ${cause}`;
 }
 
-/** 'Mon 8 Jan 2024 18:30 · 90 min · RPE 7' */
+/** 'Mon 8 Jan 2024 18:30' above '90 min · RPE 7' */
 export function describeRow(row) {
-  return [
-    appendStartTime(formatDate(row.localDate, 'EEE d MMM yyyy'), ' ', row.start),
-    `${row.durationMin} min`,
-    row.rpe && formatLabelledRpe(row),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const startText = appendStartTime(formatDate(row.localDate, 'EEE d MMM yyyy'), ' ', row.start);
+  const rpeText = row.rpe === null ? 'no RPE' : formatLabelledRpe(row);
+  return `${startText}\n${row.durationMin} min · ${rpeText}`;
 }
 
 function formatHeaderName({ index, name }) {
@@ -55,10 +57,11 @@ function formatHeaderName({ index, name }) {
 }
 
 /** Returns the header that `column` reads, or null if it has to be chosen. */
-export function describeColumn({ index, isRequired }, headers) {
+export function describeColumn({ role, index, isRequired }, headers) {
   const header = headers.find((candidate) => candidate.index === index);
-  if (!header) return isRequired ? null : 'None';
-  return formatHeaderName(header);
+  if (header) return formatHeaderName(header);
+  if (isRequired) return null;
+  return role === 'duration' ? 'From start to end' : 'None';
 }
 
 export function listHeaderOptions({ isRequired }, headers) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
 import Caption from '../Caption';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -11,7 +12,7 @@ function ChoiceRow({ label, value, detail, onPress }) {
   return (
     <Touchable
       label={[`${label}: ${valueText}`, detail].filter(Boolean).join(', ')}
-      style={layout.row}
+      style={[layout.row, styles.row]}
       onPress={onPress}
     >
       <View style={[layout.fill, layout.spacedRow]}>
@@ -29,6 +30,7 @@ function ChoiceRow({ label, value, detail, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.xs },
   value: { flexGrow: 1, maxWidth: '100%' },
   valueText: { textAlign: 'right' },
 });

@@ -6,13 +6,11 @@ import ChoiceRow from './ChoiceRow';
 
 const MAIN_ROLES = ['date', 'duration', 'rpe', 'activity'];
 
-/** The header that each column reads. Other roles than MAIN_ROLES are folded away while unused. */
+/** The header that each column reads. Only those of MAIN_ROLES show at first. */
 function ColumnsCard({ preview: { columns, headers }, onOpen }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (columns.length === 0) return null;
-  const visibleColumns = columns.filter(
-    ({ role, index }) => isExpanded || index !== null || MAIN_ROLES.includes(role),
-  );
+  const visibleColumns = columns.filter(({ role }) => isExpanded || MAIN_ROLES.includes(role));
 
   return (
     <ChoiceCard title="Columns">

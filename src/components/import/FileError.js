@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { layout } from '../../theme/layout';
 import Card from '../Card';
+import Icon from '../Icon';
 import Text from '../Text';
 
 /** Why a whole file was refused. */
@@ -8,10 +10,10 @@ function FileError({ fileName, message }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Card title={fileName} isInvalid>
-      <Text variant="bodyStrong">This file can’t be imported</Text>
-      <Text role="alert" tone="subtle">
-        {message}
-      </Text>
+      <View style={layout.row}>
+        <Icon name="alert-circle" tone="bad" />
+        <Text role="alert">{message}</Text>
+      </View>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/formatting';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
-import { describeDuplicates, summarizePreview } from '../../utils/importText';
+import { describeDuplicates, summarizePreview, summarizeRefusals } from '../../utils/importText';
 import Caption from '../Caption';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -24,7 +24,7 @@ function DuplicatesLink({ duplicates }) {
 }
 
 function ImportSummary({ fileName, preview }) {
-  const { duplicates, leftOutCount } = preview;
+  const { duplicates, refusals, leftOutCount } = preview;
   const { title, subtitle } = summarizePreview(preview);
   return (
     <Card title={fileName} style={styles.card}>
@@ -33,6 +33,7 @@ function ImportSummary({ fileName, preview }) {
       </Text>
       {subtitle && <Caption>{subtitle}</Caption>}
       {leftOutCount > 0 && <Caption>{`You left ${formatCount(leftOutCount, 'row')} out`}</Caption>}
+      {refusals.length > 0 && <Caption>{summarizeRefusals(refusals)}</Caption>}
       {duplicates.length > 0 && <DuplicatesLink duplicates={duplicates} />}
     </Card>
   );

@@ -18,7 +18,12 @@ function findNextStep({ questions, columns }) {
   const column = columns.find(({ id }) => id === question.id);
   if (column)
     return { label: `Choose the ${column.label.toLowerCase()} column`, subject: { column } };
-  return { label: QUESTION_LABELS[question.type] ?? 'Answer', subject: { question } };
+  return { label: QUESTION_LABELS[question.type] ?? 'Answer the question', subject: { question } };
+}
+
+/** One answer can serve every RPE question, so those count once. */
+function countQuestions(questions) {
+  return new Set(questions.map(({ id, type }) => (type === 'rpe' ? type : id))).size;
 }
 
 /** The main action of a preview: Import, or what has to happen first. */
@@ -40,7 +45,7 @@ function PreviewFooter({ preview, isImporting, onAsk, onChooseFile, onImport }) 
     <>
       <Caption
         isCentered
-      >{`${formatCount(questions.length, 'question')} before you import`}</Caption>
+      >{`${formatCount(countQuestions(questions), 'question')} before you import`}</Caption>
       <Button label={label} onPress={() => onAsk(subject)} />
     </>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '../../../functions/domain/formatting';
-import { describeRefusal } from '../../utils/importText';
+import { describeRefusal, summarizeRefusals } from '../../utils/importText';
 import ListRow from '../ListRow';
 
 function RefusalsRow({ refusals }) {
@@ -9,7 +8,7 @@ function RefusalsRow({ refusals }) {
   return (
     <ListRow
       icon="alert-circle-outline"
-      title={`${formatCount(refusals.length, 'row')} can’t be read`}
+      title={summarizeRefusals(refusals)}
       subtitle={describeRefusal(refusals[0])}
       onPress={() => navigation.navigate('RefusedRows', { refusals })}
     />

@@ -31,7 +31,9 @@ export function useFailureToasts() {
     const action = items.every(({ failure }) => !REVIEW_REASONS.includes(failure.reason))
       ? { label: 'Retry', onPress: retryItems }
       : { label: 'Review', onPress: () => openRemedy(items.length === 1 ? items[0].id : null) };
-    showToast({ message: `${describeFailedItems(items)}. Nothing is lost.`, tone: 'bad', action });
+    const isImport = items.every(({ record }) => record.importId);
+    const summary = isImport ? 'Some of your import didn’t sync' : describeFailedItems(items);
+    showToast({ message: `${summary}. Nothing is lost.`, tone: 'bad', action });
   });
 
   useEffect(

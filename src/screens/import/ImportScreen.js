@@ -1,4 +1,5 @@
 import Button from '../../components/Button';
+import EmptyState from '../../components/feedback/EmptyState';
 import FileError from '../../components/import/FileError';
 import ImportGuide from '../../components/import/ImportGuide';
 import ImportPreview from '../../components/import/ImportPreview';
@@ -40,6 +41,13 @@ function ImportScreen() {
     );
   }
 
+  const introduction = (
+    <EmptyState
+      icon="download-outline"
+      title="Bring your history"
+      message="Past sessions count towards your stats, your usual week and your training belt."
+    />
+  );
   // This button takes the position of Import, so it must not get the second tap of a double tap.
   const footer = (
     <>
@@ -50,7 +58,7 @@ function ImportScreen() {
   return (
     <Screen title={TITLE} footer={footer}>
       {file && <FileError fileName={file.name} message={file.error} />}
-      <PastImports />
+      <PastImports emptyState={!file && introduction} />
       <ImportGuide />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { expectNoText, expectText, launchApp, openTab, tapControls } from './sup
 import { changeNetwork, dispatchEvent, NO_NETWORK, WIFI } from './support/device';
 import { chooseFile } from './support/documentPicker';
 import { COACH, NEW_ATHLETE, toSessionDocument } from './support/documents';
-import { server } from './support/fakeFirestore';
+import { library, server } from './support/fakeFirestore';
 
 const HEADER = 'Date,Activity,Minutes,RPE';
 const TWO_SESSIONS = `${HEADER}\n2024-03-04,Judo,90,7\n2024-03-06,Run,30,5`;
@@ -35,7 +35,7 @@ function listServerSessions() {
     .sort((first, second) => first.startedAt - second.startedAt);
 }
 
-describe('the way in', () => {
+describe('entry points', () => {
   test('the empty Log offers an import', async () => {
     await launchApp({ documents: NEW_ATHLETE });
     await openTab('Log');
@@ -48,6 +48,19 @@ describe('the way in', () => {
     await tapControls('Settings');
     expectNoText('Import a log');
   });
+});
+
+test('a new phone waits for its history', async () => {
+  const { onSnapshot } = library;
+  const listenSpy = jest
+    .spyOn(library, 'onSnapshot')
+    .mockImplementation((target, ...args) =>
+      target.collection === 'sessions' ? () => {} : onSnapshot(target, ...args),
+    );
+  await openImport();
+  listenSpy.mockRestore();
+  expectText('Your history comes first');
+  expectNoText('Choose a file');
 });
 
 describe('picking a file', () => {
@@ -105,6 +118,16 @@ describe('the preview', () => {
     expect(listServerSessions()[1]).toMatchObject({ kind: 'gym', gymFocus: ['mobility'] });
   });
 
+  test('replaces the proposed type Other with the one that the athlete picks', async () => {
+    await previewFile(TWO_SESSIONS);
+    await tapControls(/^Judo · 1/, 'More sports', 'BJJ', 'Rolling', 'Done', 'Import 2 sessions');
+    expect(listServerSessions()[0]).toMatchObject({
+      sport: 'bjj',
+      judoType: 'randori',
+      extraTypes: [],
+    });
+  });
+
   test('leaves an activity out', async () => {
     await previewFile(TWO_SESSIONS);
     await tapControls(/^Run · 1/, 'Leave 1 session out');
@@ -151,6 +174,19 @@ describe('importing', () => {
     expectText('In your log, and synced');
   });
 
+  test('Sync has one card for a pending import', async () => {
+    await previewFile(TWO_SESSIONS);
+    await changeNetwork(NO_NETWORK);
+    await tapControls('Import 2 sessions', 'Back', /^Sync/);
+    expect(screen.getAllByText(/^Pending\./)).toHaveLength(1);
+  });
+
+  test('the log opens from the finished import', async () => {
+    await previewFile(TWO_SESSIONS);
+    await tapControls('Import 2 sessions', 'Open your log');
+    expectText(/90 min · RPE 7/);
+  });
+
   test('a full disk keeps the preview', async () => {
     await previewFile(TWO_SESSIONS);
     AsyncStorage.multiSet.mockRejectedValueOnce(new Error('The disk is full.'));
@@ -174,6 +210,26 @@ describe('importing', () => {
     await tapControls('Continue');
     await receivePage([2, 3]);
     expectNoText(/belt earned/);
+  });
+});
+
+describe('an import that the server refuses', () => {
+  beforeEach(async () => {
+    await previewFile(TWO_SESSIONS);
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    server.setWritesRefused(true);
+    await tapControls('Import 2 sessions');
+    server.setWritesRefused(false);
+    warnSpy.mockRestore();
+  });
+
+  test('is reported as a whole', () => {
+    expectText('Some of your import didn’t sync. Nothing is lost.');
+  });
+
+  test('is retried with one tap', async () => {
+    await tapControls('Retry all');
+    expectText('In your log, and synced');
   });
 });
 

@@ -32,6 +32,7 @@ const documentsByPath = new Map();
 const listeners = new Set();
 let generatedIdCount = 0;
 let connectionState = 'open';
+let areWritesRefused = false;
 
 function createSnapshot(path) {
   const [collection, id] = path.split('/');
@@ -146,6 +147,9 @@ export const library = {
     }
     const transaction = { get: requestTarget, set: addWrite, update: addWrite, delete: addWrite };
     const result = await updateDocuments(transaction);
+    if (areWritesRefused && writes.length > 0) {
+      throw Object.assign(new Error('The write was refused.'), { code: 'permission-denied' });
+    }
     writes.forEach(({ path, fields }) => writeDocument(path, fields));
     notifyListeners();
     return result;
@@ -160,6 +164,9 @@ export const server = {
   /** `state` is 'open', 'refused', or 'dead', in which a request never gets a response. */
   setConnectionState(state) {
     connectionState = state;
+  },
+  setWritesRefused(isRefused) {
+    areWritesRefused = isRefused;
   },
   /** `fieldsByPath` holds the fields to merge into each document, or null to delete it. */
   writeDocuments(fieldsByPath) {
