@@ -2,19 +2,10 @@ import { createHash } from 'node:crypto';
 import { LIMITS } from '../../functions/domain/constants.js';
 import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../functions/domain/dates.js';
 import { sumMinutes } from '../../functions/domain/load.js';
+import { groupBy } from '../../functions/domain/math.js';
 import { createStart, getMinuteOfDay } from '../../src/domain/sessionTime.js';
 
 const DAY_END_MINUTE = 20 * 60;
-
-function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 /** 'Anna Berg' → 'anna-berg'. A name that loses characters gets a hash, to keep it distinct. */
 function toSlug(name) {

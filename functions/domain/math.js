@@ -9,6 +9,17 @@ export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns a Map from each key to its items, in their order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
 /** Sums `getValue(item) / getShareCount(item)`. Exact for integer values and counts up to 6. */
 export function sumShares(items, getValue, getShareCount) {
   return sumBy(items, (item) => (getValue(item) * SHARE_UNITS) / getShareCount(item)) / SHARE_UNITS;

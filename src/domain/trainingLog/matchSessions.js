@@ -1,6 +1,7 @@
 // Finds the rows that are already in the log. The surest rules run first, and a session matches one
 // row at most. Rows and sessions are compared as "items" of one shape.
 import { MS_PER_MINUTE } from '../../../functions/domain/dates.js';
+import { groupBy } from '../../../functions/domain/math.js';
 import { hasClockTime } from '../sessionTime.js';
 
 // How many sessions on each side of a row's start can overlap it. The bound keeps the search linear.
@@ -32,16 +33,6 @@ function linkItems(row, session) {
   session.match = row;
 }
 
-function groupItems(items, getKey) {
-  const itemsByKey = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
-    itemsByKey.get(key).push(item);
-  }
-  return itemsByKey;
-}
-
 function createKeyGetter(fields) {
   return (item) => fields.map((field) => item[field]).join();
 }
@@ -51,7 +42,7 @@ function matchEqualFields(rows, sessions, fields) {
   const unmatchedRows = rows.filter(isUnmatched);
   const unmatchedSessions = sessions.filter(isUnmatched);
   if (unmatchedRows.length === 0 || unmatchedSessions.length === 0) return;
-  const sessionsByKey = groupItems(unmatchedSessions, getKey);
+  const sessionsByKey = groupBy(unmatchedSessions, getKey);
   for (const row of unmatchedRows) {
     const session = sessionsByKey.get(getKey(row))?.pop();
     if (session) linkItems(row, session);
@@ -90,7 +81,7 @@ function listReimportedSessions(rows, sessions, timeField) {
   const getKey = ({ date, minutes, rpe, [timeField]: time }) => `${time ?? date},${minutes},${rpe}`;
   const rowKeys = new Set(rows.map(getKey));
   const importedSessions = sessions.filter(({ source }) => source.importId);
-  return [...groupItems(importedSessions, ({ source }) => source.importId).values()]
+  return [...groupBy(importedSessions, ({ source }) => source.importId).values()]
     .filter((group) => group.filter((item) => rowKeys.has(getKey(item))).length * 2 >= group.length)
     .flat();
 }
