@@ -2,6 +2,7 @@ import { EMULATOR_PORTS } from '../../dev/emulatorConfig.js';
 import { expect, test } from './support/fixtures.mjs';
 import { setWritesRejected, THURSDAY_EVENING } from './support/scenarios.mjs';
 import {
+  expectRowTexts,
   findControl,
   findHeading,
   findInput,
@@ -52,7 +53,7 @@ test('an offline save survives process death and syncs once', async ({
   await logPastSession(page, { durationMin: 40, rpe: 5 });
   await relaunchApp();
   await tapControls(page, 'Log');
-  await expect(findControl(page, /RPE/)).toHaveText([/Randori.*Pending/, /Run/]);
+  await expectRowTexts(findControl(page, /RPE/), [/Randori.*Pending/, /Run/]);
 
   await goOnline();
 
