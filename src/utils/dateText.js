@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, getMonday, shiftDate } from '../../functions/domain/dates';
+import { applyDatePattern } from './datePattern';
 
 let is24HourClock = true;
 
@@ -8,9 +8,9 @@ function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }
 
-/** Formats a YYYY-MM-DD or YYYY-MM string with a date-fns pattern. */
+/** Formats a YYYY-MM-DD or YYYY-MM string with a pattern of applyDatePattern. */
 export function formatDate(date, pattern = 'd MMM yyyy') {
-  return format(parseISO(date), pattern);
+  return applyDatePattern(parseISO(date), pattern);
 }
 
 /** Adds the year to `pattern` unless it is the current year. */
