@@ -14,6 +14,9 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/app/**/*.test.js'],
+    testEnvironment: '<rootDir>/test/domain/support/timeZoneEnvironment.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: '<rootDir>/test/app/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/support/setup.js'],
   };
@@ -23,9 +26,14 @@ function createPhoneProject(platform) {
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
-  testTimeout: 60_000,
+  // Leaves the fourth core to the emulators, which all workers share.
+  maxWorkers: 3,
+  // With an empty cache, the first launch of the app compiles React Native.
+  testTimeout: 240_000,
   projects: [
     ...['domain', 'rules', 'functions', 'sync', 'release', 'dev'].map(createNodeProject),
-    ...['ios', 'android'].map(createPhoneProject),
+    // The flows are the same on both platforms, so only one preset runs them.
+    { ...createPhoneProject('ios'), testPathIgnorePatterns: ['<rootDir>/test/app/quick/flows/'] },
+    createPhoneProject('android'),
   ],
 };

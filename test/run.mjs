@@ -3,7 +3,13 @@ import { CommandError, runCommand } from '../dev/scripts/command.mjs';
 import { runWithEmulators } from '../dev/scripts/emulators.mjs';
 import { sumBy } from '../functions/domain/math.js';
 import { findChromium } from './support/chromium.mjs';
-import { E2E_SUITE, runSuite, SUITE_NAMES, SUITES_WITHOUT_EMULATORS } from './support/suites.mjs';
+import {
+  E2E_SUITE,
+  runJest,
+  runPlaywright,
+  SUITE_NAMES,
+  SUITES_WITHOUT_EMULATORS,
+} from './support/suites.mjs';
 
 function selectSuites(suiteName) {
   if (suiteName === undefined) return SUITE_NAMES;
@@ -11,11 +17,12 @@ function selectSuites(suiteName) {
   throw new CommandError(`Unknown suite "${suiteName}". Use one of: ${SUITE_NAMES.join(', ')}.`);
 }
 
-async function runSuites(suiteNames, { args, signal }) {
+// The runners cannot overlap: Playwright's setup turns the triggers off while it seeds.
+async function runSuites(suiteNames, options) {
+  const projectNames = suiteNames.filter((suiteName) => suiteName !== E2E_SUITE);
   const results = [];
-  for (const suiteName of suiteNames) {
-    results.push({ suiteName, ...(await runSuite(suiteName, { args, signal })) });
-  }
+  if (projectNames.length > 0) results.push(await runJest(projectNames, options));
+  if (suiteNames.includes(E2E_SUITE)) results.push(await runPlaywright(options));
   return results;
 }
 
@@ -29,11 +36,9 @@ await runCommand(async (signal) => {
     ? await runSelection(signal)
     : await runWithEmulators({ signal }, runSelection);
 
-  const failedSuites = results.filter((result) => result.failedCount > 0);
-  if (failedSuites.length > 0) {
-    console.log(
-      `Suites with failures: ${failedSuites.map((result) => result.suiteName).join(', ')}`,
-    );
+  const failedResults = results.filter((result) => result.failedCount > 0);
+  if (failedResults.length > 0) {
+    console.log(`Runners with failures: ${failedResults.map(({ runner }) => runner).join(', ')}`);
     process.exitCode = 1;
   }
   const passedCount = sumBy(results, (result) => result.passedCount);

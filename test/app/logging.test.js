@@ -4,9 +4,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchAthleteApp, pressControl, slideRpe } from './support/phoneApp';
 
-// The first launch compiles the whole app.
-const LAUNCH_TIMEOUT_MS = 240_000;
-
 let app;
 
 function setConnected(isConnected) {
@@ -34,7 +31,7 @@ async function pickInNativePicker(date) {
 
 beforeEach(async () => {
   app = await launchAthleteApp();
-}, LAUNCH_TIMEOUT_MS);
+});
 
 afterEach(() => app.close());
 

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { pauseTimer, startTimer } from '../../src/domain/timer';

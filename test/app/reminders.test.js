@@ -9,9 +9,6 @@ import { createCheckIn } from '../domain/support/records';
 import { notificationCenter } from './support/fakeNotifications';
 import { launchAthleteApp, pressControl } from './support/phoneApp';
 
-// The first launch compiles the whole app.
-const LAUNCH_TIMEOUT_MS = 240_000;
-
 let app;
 
 const getFirebaseApp = () => getApps().at(-1);
@@ -33,7 +30,7 @@ beforeEach(async () => {
   app = await launchAthleteApp();
   await pressControl('button', 'Settings');
   await pressControl('button', /Reminders/);
-}, LAUNCH_TIMEOUT_MS);
+});
 
 afterEach(() => app.close());
 

@@ -13,27 +13,6 @@ export const SUITES_WITHOUT_EMULATORS = ['domain', 'release'];
 
 const REPORT_DIRECTORY = path.resolve('.cache/reports');
 
-function runJest(suiteName, { reportPath, args, signal }) {
-  // In band, because the test files of a suite share one set of emulators.
-  const options = [
-    '--selectProjects',
-    suiteName,
-    '--outputFile',
-    reportPath,
-    '--json',
-    '--runInBand',
-  ];
-  return runProgram('jest', [...options, ...args], { signal });
-}
-
-async function runPlaywright({ reportPath, args, signal }) {
-  const exportExitCode = await buildWebExport(signal);
-  if (exportExitCode !== 0) return exportExitCode;
-
-  process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = reportPath;
-  return runProgram('playwright', ['test', '--reporter=list,json', ...args], { signal });
-}
-
 /**
  * Returns { passedCount, failedCount } from a Jest or Playwright JSON report, or null for none.
  * A non-zero `exitCode` is at least one failure: a file that cannot load has no failed test.
@@ -44,16 +23,31 @@ export function countResults({ report, exitCode }) {
   return { passedCount, failedCount: Math.max(failedCount, exitCode === 0 ? 0 : 1) };
 }
 
-/** Runs one suite, passing `args` to its test runner. Returns { passedCount, failedCount }. */
-export async function runSuite(suiteName, { args, signal }) {
-  const reportPath = path.join(REPORT_DIRECTORY, `${suiteName}.json`);
+/** `runTests(reportPath)` resolves with an exit code. Returns { runner, passedCount, failedCount }. */
+async function collectResults(runner, runTests) {
+  const reportPath = path.join(REPORT_DIRECTORY, `${runner}.json`);
   mkdirSync(REPORT_DIRECTORY, { recursive: true });
   rmSync(reportPath, { force: true });
 
-  const options = { reportPath, args, signal };
-  const exitCode = await (suiteName === E2E_SUITE
-    ? runPlaywright(options)
-    : runJest(suiteName, options));
+  const exitCode = await runTests(reportPath);
   const report = existsSync(reportPath) ? JSON.parse(readFileSync(reportPath, 'utf8')) : null;
-  return countResults({ report, exitCode });
+  return { runner, ...countResults({ report, exitCode }) };
+}
+
+/** Runs the files of all `projectNames` in one pool of workers. */
+export function runJest(projectNames, { args, signal }) {
+  return collectResults('Jest', (reportPath) => {
+    const options = ['--selectProjects', ...projectNames, '--outputFile', reportPath, '--json'];
+    return runProgram('jest', [...options, ...args], { signal });
+  });
+}
+
+export function runPlaywright({ args, signal }) {
+  return collectResults('Playwright', async (reportPath) => {
+    const exportExitCode = await buildWebExport(signal);
+    if (exportExitCode !== 0) return exportExitCode;
+
+    process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = reportPath;
+    return runProgram('playwright', ['test', '--reporter=list,json', ...args], { signal });
+  });
 }

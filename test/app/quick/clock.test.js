@@ -1,7 +1,3 @@
-/**
- * @jest-environment ./test/domain/support/timeZoneEnvironment.js
- * @jest-environment-options {"customExportConditions": ["require", "react-native"]}
- */
 import { notificationCenter } from '../support/fakeNotifications';
 import { setTimeZone } from '../../domain/support/timeZones';
 import { expectText, finishLiveSession, launchApp, pickDate, tapControls } from './support/app';
