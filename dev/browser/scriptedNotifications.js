@@ -1,18 +1,13 @@
-const PERMISSION_KEY = 'notificationPermission';
 const REMINDERS_KEY = 'scheduledReminders';
 const TAP_EVENT = 'remindertap';
 
-async function hasPermission() {
-  return sessionStorage.getItem(PERMISSION_KEY) !== 'denied';
-}
-
 /**
  * Stand-in for the notification service, since a browser cannot schedule for a closed page. It
- * shows nothing: the permission and the reminders are in sessionStorage, and a tap is a window event.
+ * shows nothing: the reminders are in sessionStorage, and a tap is a window event.
  */
 export const scriptedNotifications = {
-  hasPermission,
-  requestPermission: hasPermission,
+  hasPermission: async () => true,
+  requestPermission: async () => true,
   async replaceReminders(reminders) {
     sessionStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders));
   },

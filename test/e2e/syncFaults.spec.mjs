@@ -17,7 +17,7 @@ import {
 
 const MS_PER_DAY = 86_400_000;
 
-function garbleStoredValue(page, keyPart) {
+function corruptStoredValue(page, keyPart) {
   return page.evaluate((part) => {
     const key = Object.keys(localStorage).find((candidate) => candidate.includes(part));
     localStorage.setItem(key, '{"version":1,"gar');
@@ -140,7 +140,7 @@ test('a first stream that never answers is replaced', async ({ createAccount, op
   expect(hangingRequests).toHaveLength(1);
 });
 
-test('a garbled outbox row is reported, and the rest of the log opens', async ({
+test('a corrupt outbox row is reported, and the rest of the log opens', async ({
   createAccount,
   openPhone,
 }) => {
@@ -149,7 +149,7 @@ test('a garbled outbox row is reported, and the rest of the log opens', async ({
   );
   await goOffline();
   await saveCheckIn(page);
-  await garbleStoredValue(page, '/outbox/');
+  await corruptStoredValue(page, '/outbox/');
   await relaunchApp();
 
   await tapControls(page, 'Log');
@@ -158,10 +158,10 @@ test('a garbled outbox row is reported, and the rest of the log opens', async ({
   await expect(findHeading(page, '1 entry can’t be read')).toBeVisible();
 });
 
-test('logging works offline with a garbled cache index', async ({ createAccount, openPhone }) => {
+test('logging works offline with a corrupt cache index', async ({ createAccount, openPhone }) => {
   const { page, goOffline, relaunchApp } = await openPhone(await createAccount());
   await goOffline();
-  await garbleStoredValue(page, '/cache/index');
+  await corruptStoredValue(page, '/cache/index');
   await relaunchApp();
 
   await logPastSession(page, { durationMin: 40, rpe: 5 });

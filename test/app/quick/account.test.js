@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { expectNoText, expectText, fillInputs, launchApp, tapControls } from './support/app';
+import {
+  expectNoText,
+  expectText,
+  fillInputs,
+  launchApp,
+  relaunchApp,
+  tapControls,
+} from './support/app';
 import { advanceTime, changeAppState, pressHardwareBack } from './support/device';
 import { NEW_ATHLETE } from './support/documents';
 import { auth, library, SIGN_IN_URL, USER } from './support/fakeAuth';
@@ -28,9 +34,8 @@ describe('the profile shows an address that was changed by its link', () => {
 
   test('after a relaunch', async () => {
     await launchApp();
-    screen.unmount();
 
-    await launchApp({ user: changedUser });
+    await relaunchApp({ user: changedUser });
     await tapControls('Settings', /@matside/);
 
     expectText(changedUser.email);

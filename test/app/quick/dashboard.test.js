@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createInjury } from '../../domain/support/records';
-import { expectNoText, expectText, fillInputs, launchApp, tapControls } from './support/app';
+import {
+  expectNoText,
+  expectText,
+  fillInputs,
+  launchApp,
+  relaunchApp,
+  tapControls,
+} from './support/app';
 import { advanceTime, changeAppState } from './support/device';
 import { COACH, YESTERDAY } from './support/documents';
 import { library, server } from './support/fakeFirestore';
@@ -18,7 +25,7 @@ const SQUAD = {
   },
 };
 
-function listNames() {
+function listAthleteNames() {
   return screen.queryAllByText(/^(Ben|Zoë)$/).map(({ props }) => props.children);
 }
 
@@ -26,26 +33,25 @@ describe('an open dashboard', () => {
   beforeEach(() => launchApp({ documents: SQUAD }));
 
   test('lists first who needs attention, with the reason', () => {
-    expect(listNames()).toEqual(['Zoë', 'Ben']);
+    expect(listAthleteNames()).toEqual(['Zoë', 'Ben']);
     expectText('Off the mat: head, minor');
   });
 
   test('filters to the injured', async () => {
     await tapControls('Injured 1');
-    expect(listNames()).toEqual(['Zoë']);
+    expect(listAthleteNames()).toEqual(['Zoë']);
   });
 
   test('finds a name without its accent', async () => {
     await tapControls('Search by name');
     await fillInputs({ 'Athlete’s name': 'zoe' });
-    expect(listNames()).toEqual(['Zoë']);
+    expect(listAthleteNames()).toEqual(['Zoë']);
   });
 
   test('keeps a chosen sort for the whole table after a relaunch', async () => {
     await tapControls(/^Sort/, 'Athlete');
-    screen.unmount();
-    await launchApp({ documents: SQUAD });
-    expect(listNames()).toEqual(['Ben', 'Zoë']);
+    await relaunchApp();
+    expect(listAthleteNames()).toEqual(['Ben', 'Zoë']);
   });
 
   test('lists a new injury under its own week only', async () => {
@@ -101,8 +107,7 @@ describe('an open dashboard', () => {
   });
 
   test('offers Retry after a relaunch on a dead connection', async () => {
-    screen.unmount();
-    await launchApp({ documents: SQUAD, connectionState: 'dead' });
+    await relaunchApp({ connectionState: 'dead' });
     await advanceTime(10_000);
     expectText(UNREACHABLE_TEXT);
 

@@ -5,18 +5,16 @@ import { shareAsync } from 'expo-sharing';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { expectText, fillInputs, launchApp, tapControls } from './support/app';
+import { expectText, fillInputs, launchApp, relaunchApp, tapControls } from './support/app';
 import { advanceTime, dispatchEvent } from './support/device';
 import { COACH } from './support/documents';
 import { SIGN_IN_URL, USER } from './support/fakeAuth';
 
-jest.mock(
-  '../../../src/screens/progress/JourneyScreen',
-  () =>
-    function FailingScreen() {
-      throw new Error('Render failed');
-    },
-);
+jest.mock('../../../src/screens/progress/JourneyScreen', () => ({
+  default: function FailingScreen() {
+    throw new Error('Render failed');
+  },
+}));
 
 describe('sharing', () => {
   test('a double tap sends the card to the share sheet once, as a file URL', async () => {
@@ -55,9 +53,8 @@ describe('a link on a cold start', () => {
     await tapControls('Email me a link');
     await fillInputs({ Email: USER.email });
     await tapControls('Send link');
-    screen.unmount();
 
-    await launchApp({ user: null, initialUrl: SIGN_IN_URL });
+    await relaunchApp({ user: null, initialUrl: SIGN_IN_URL });
 
     expectText(/, Aiko$/);
   });

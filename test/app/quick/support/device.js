@@ -34,6 +34,16 @@ export async function dispatchEvent(emitEvent) {
   await advanceTime(SETTLE_MS);
 }
 
+/** Advances by `durationMs` in one step: every timer fires, and React renders once. */
+export function fastForward(durationMs) {
+  return dispatchEvent(() => jest.advanceTimersByTime(durationMs));
+}
+
+/** Returns every [key, value] that the app has stored. */
+export async function readStoredRows() {
+  return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+}
+
 function reportNetwork() {
   networkListeners.forEach((listener) => listener(networkState));
 }
