@@ -11,7 +11,7 @@ import {
   THURSDAY,
 } from './support/timetables';
 
-function suggestAt(time, sessions, fields) {
+function suggestDurationsAt(time, sessions, fields) {
   const draft = createSessionAt(THURSDAY, time, { durationMin: undefined, ...fields });
   return suggestDurations(sortNewestFirst(sessions), draft);
 }
@@ -24,7 +24,7 @@ function createDailySessions(durations, fields) {
 }
 
 test.each(SESSION_KINDS)('an empty log gives five durations for %s, 60 first', (kind) => {
-  const durations = suggestAt('18:00', [], { kind });
+  const durations = suggestDurationsAt('18:00', [], { kind });
   expect([durations[0], durations.length]).toEqual([60, 5]);
 });
 
@@ -39,7 +39,7 @@ test.each([
       createHabit('18:00', shiftDates(EARLIER_THURSDAYS, dayCount)),
     ),
   ];
-  expect(suggestAt(time, sessions)[0]).toBe(expected);
+  expect(suggestDurationsAt(time, sessions)[0]).toBe(expected);
 });
 
 test('one long class last week does not replace the usual length', () => {
@@ -47,12 +47,12 @@ test('one long class last week does not replace the usual length', () => {
     ...createHabit('18:00', EARLIER_THURSDAYS.slice(1, 3)),
     createSessionAt(EARLIER_THURSDAYS[3], '18:00', { durationMin: 200 }),
   ];
-  expect(suggestAt('18:00', sessions).slice(0, 2)).toEqual([90, 200]);
+  expect(suggestDurationsAt('18:00', sessions).slice(0, 2)).toEqual([90, 200]);
 });
 
 test('sessions of another kind are ignored', () => {
   const gymSessions = createDailySessions([35, 35, 35], { kind: 'gym' });
-  expect(suggestAt('18:00', gymSessions)).not.toContain(35);
+  expect(suggestDurationsAt('18:00', gymSessions)).not.toContain(35);
 });
 
 test('the sport decides between durations that are equally common', () => {
@@ -60,30 +60,30 @@ test('the sport decides between durations that are equally common', () => {
     createSessionAt('2026-03-30', '18:00', { sport: 'boxing', durationMin: 50 }),
     createSessionAt('2026-03-31', '18:00', { sport: 'bjj', durationMin: 100 }),
   ];
-  expect(suggestAt('18:00', sessions, { sport: 'boxing' })[0]).toBe(50);
+  expect(suggestDurationsAt('18:00', sessions, { sport: 'boxing' })[0]).toBe(50);
 });
 
 test('timed sessions count as their nearest 5 minutes', () => {
-  expect(suggestAt('18:00', createDailySessions([88, 91, 92]))[0]).toBe(90);
+  expect(suggestDurationsAt('18:00', createDailySessions([88, 91, 92]))[0]).toBe(90);
 });
 
 test('a duration that is always the same is not rounded', () => {
-  expect(suggestAt('18:00', createDailySessions([42, 42]))[0]).toBe(42);
+  expect(suggestDurationsAt('18:00', createDailySessions([42, 42]))[0]).toBe(42);
 });
 
 test('a duration that would need typing is preferred to a neighbour of the likeliest', () => {
   const sessions = createDailySessions([60, 60, 60, 60, 55, 65, 60, 50, 70, 120]);
-  expect(suggestAt('18:00', sessions)).toContain(120);
+  expect(suggestDurationsAt('18:00', sessions)).toContain(120);
 });
 
 test('only the latest 200 sessions are read', () => {
   const sessions = createDailySessions([...Array(200).fill(60), ...Array(50).fill(200)]);
-  expect(suggestAt('18:00', sessions)).not.toContain(200);
+  expect(suggestDurationsAt('18:00', sessions)).not.toContain(200);
 });
 
 test('any log gives five distinct valid durations', () => {
   assertProperty(createSessionsArbitrary('2026-01-01', '2026-05-01'), (sessions) => {
-    const validDurations = suggestAt('18:00', sessions).filter(
+    const validDurations = suggestDurationsAt('18:00', sessions).filter(
       (duration) => Number.isInteger(duration) && duration >= 1 && duration <= 600,
     );
     expect(new Set(validDurations).size).toBe(5);

@@ -41,9 +41,12 @@ test("a coach's note on their own session is read", () => {
   expect(isNoteUnread({ ...NOTE, coachId: 'athlete' }, createReader([]))).toBe(false);
 });
 
-test('the list is bounded, and the notes that it drops stay read', () => {
+test('the list is bounded', () => {
+  expect(createReader(createLaterNotes(500)).readNoteKeys).toHaveLength(MAX_READ_NOTE_KEYS);
+});
+
+test('the notes that the list drops stay read', () => {
   const notes = createLaterNotes(500);
   const reader = createReader(notes);
-  expect(reader.readNoteKeys).toHaveLength(MAX_READ_NOTE_KEYS);
   expect(notes.filter((note) => isNoteUnread(note, reader))).toEqual([]);
 });

@@ -11,7 +11,7 @@ const THURSDAY = '2026-03-05';
 const HISTORY = [-7, -14, -21, -28].map((dayCount) => createSession(shiftDate(THURSDAY, dayCount)));
 
 const toInstant = (time, date = THURSDAY) => Date.parse(`${date}T${time}Z`);
-const startAtSix = () => startTimer(toInstant('18:00'));
+const startEveningTimer = () => startTimer(toInstant('18:00'));
 const createLiveSession = (timer, kind = 'training') => ({ id: 'live', timer, values: { kind } });
 
 function planTypes(enabledReminderTypes, { dismissedSlotKeys = [], ...state } = {}) {
@@ -41,21 +41,28 @@ describe('the usual-session reminder', () => {
   });
 
   test('skips the slot of a running session', () => {
-    expect(getFirstDate({ liveSession: createLiveSession(startAtSix()) })).toBe('2026-03-12');
+    expect(getFirstDate({ liveSession: createLiveSession(startEveningTimer()) })).toBe(
+      '2026-03-12',
+    );
   });
 
   test('keeps the slot of a paused session', () => {
-    const liveSession = createLiveSession(pauseTimer(startAtSix(), toInstant('18:20')));
+    const liveSession = createLiveSession(pauseTimer(startEveningTimer(), toInstant('18:20')));
     expect(getFirstDate({ liveSession })).toBe(THURSDAY);
   });
 
   test('keeps a slot of another kind than the running session', () => {
-    expect(getFirstDate({ liveSession: createLiveSession(startAtSix(), 'gym') })).toBe(THURSDAY);
+    expect(getFirstDate({ liveSession: createLiveSession(startEveningTimer(), 'gym') })).toBe(
+      THURSDAY,
+    );
   });
 });
 
 test('the timer reminder is due after 3 hours of running time', () => {
-  const timer = resumeTimer(pauseTimer(startAtSix(), toInstant('18:10')), toInstant('18:30'));
+  const timer = resumeTimer(
+    pauseTimer(startEveningTimer(), toInstant('18:10')),
+    toInstant('18:30'),
+  );
   expect(planTypes(['timer'], { liveSession: createLiveSession(timer) })).toMatchObject([
     { dueAt: toInstant('21:20') },
   ]);
@@ -79,7 +86,7 @@ test('hourly sessions are capped at 64 reminders', () => {
       durationMin: 30,
     });
   });
-  const liveSession = createLiveSession(startAtSix());
+  const liveSession = createLiveSession(startEveningTimer());
   const reminders = planTypes(['usualSession', 'timer', 'checkIn'], { sessions, liveSession });
   expect(reminders).toHaveLength(64);
 });

@@ -87,40 +87,42 @@ test('an entered duration outlasts a start correction to under 3 hours', () => {
 });
 
 describe('a change of the system clock', () => {
-  const readAt = (timer, time, monotonicMin) =>
+  const applyReadingAt = (timer, time, monotonicMin) =>
     applyClockReading(timer, { now: toSundayInstant(time), monotonicMs: monotonicMin * 60_000 });
-  const startAtSix = () => readAt(startTimer(toSundayInstant('18:00')), '18:00', 0);
+  const startEveningTimer = () => applyReadingAt(startTimer(toSundayInstant('18:00')), '18:00', 0);
 
   test.each([
     ['to before the start', '17:45', 45],
     ['by less than the elapsed time', '18:25', 45],
     ['while the monotonic clock was stopped', '17:45', 0],
   ])('is detected when set back %s', (_, time, monotonicMin) => {
-    const session = toLiveSession(readAt(startAtSix(), time, monotonicMin));
+    const session = toLiveSession(applyReadingAt(startEveningTimer(), time, monotonicMin));
     expect(getManualDurationReason(session, toSundayInstant(time))).toBe('clockSetBack');
   });
 
   test('is detected across a restart of the phone', () => {
-    const timer = readAt(readAt(startAtSix(), '18:40', 40), '18:25', 1);
+    const timer = applyReadingAt(applyReadingAt(startEveningTimer(), '18:40', 40), '18:25', 1);
     expect(timer.wasClockSetBack).toBe(true);
   });
 
   test('is detected on a timer with no earlier reading', () => {
-    expect(readAt(startTimer(toSundayInstant('18:00')), '17:45', 0).wasClockSetBack).toBe(true);
+    expect(applyReadingAt(startTimer(toSundayInstant('18:00')), '17:45', 0).wasClockSetBack).toBe(
+      true,
+    );
   });
 
   test('is not inferred from deep sleep', () => {
-    const session = toLiveSession(readAt(startAtSix(), '19:30', 2));
+    const session = toLiveSession(applyReadingAt(startEveningTimer(), '19:30', 2));
     expect(getFinishedValues(session, toSundayInstant('19:30')).durationMin).toBe('90');
   });
 
   test('keeps the elapsed time when set back to before the start', () => {
-    const timer = readAt(startAtSix(), '17:45', 45);
+    const timer = applyReadingAt(startEveningTimer(), '17:45', 45);
     expect(getElapsedMs(timer, toSundayInstant('17:45'))).toBe(45 * 60_000);
   });
 
   test('moves the start so that the entered duration has ended', () => {
-    const session = toLiveSession(readAt(startAtSix(), '17:45', 0), '45');
+    const session = toLiveSession(applyReadingAt(startEveningTimer(), '17:45', 0), '45');
     const { start } = getFinishedValues(session, toSundayInstant('17:45'));
     expect(start.startedAt).toBe(toSundayInstant('17:00'));
   });
@@ -130,14 +132,20 @@ describe('a change of the system clock', () => {
     ['back 5 minutes', '18:25', '19:05'],
     ['forward 4 hours', '22:30', '23:10'],
   ])('leaves the duration exact when set %s during a pause', (_, resumeTime, finishTime) => {
-    const pausedTimer = pauseTimer(readAt(startAtSix(), '18:20', 20), toSundayInstant('18:20'));
-    const timer = resumeTimer(readAt(pausedTimer, resumeTime, 30), toSundayInstant(resumeTime));
+    const pausedTimer = pauseTimer(
+      applyReadingAt(startEveningTimer(), '18:20', 20),
+      toSundayInstant('18:20'),
+    );
+    const timer = resumeTimer(
+      applyReadingAt(pausedTimer, resumeTime, 30),
+      toSundayInstant(resumeTime),
+    );
     const values = getFinishedValues(toLiveSession(timer), toSundayInstant(finishTime));
     expect(values.durationMin).toBe('60');
   });
 
   test('keeps the start when set forward and then corrected', () => {
-    const timer = readAt(readAt(startAtSix(), '23:10', 10), '18:20', 20);
+    const timer = applyReadingAt(applyReadingAt(startEveningTimer(), '23:10', 10), '18:20', 20);
     expect(timer.start.startedAt).toBe(toSundayInstant('18:00'));
   });
 });

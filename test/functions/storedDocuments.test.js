@@ -1,8 +1,7 @@
 // The triggers and the schedule on the documents that release 1.0.0 stored.
-import { Timestamp } from 'firebase-admin/firestore';
 import { handleUserUpdate } from '../../functions/accounts/handleUserUpdate.js';
 import { PROFILE_VERSION } from '../../functions/domain/profile.js';
-import firestoreSample from '../sync/samples/firestore-v1.json';
+import { VERSION_1_DOCUMENTS } from '../support/firestoreSample';
 import { expectFreshCount } from './support/derivedState';
 import { buildSession } from './support/documents.mjs';
 import { setUpInsightProject } from './support/insightFixtures';
@@ -17,16 +16,11 @@ const LATE_RUN_TIME = '2025-06-08T18:00Z';
 
 const { db, runScheduleAt, readInsight } = setUpInsightProject();
 
-function reviveTimestamp(_, value) {
-  return value?.$timestamp ? Timestamp.fromDate(new Date(value.$timestamp)) : value;
-}
-
-const documentsByPath = JSON.parse(JSON.stringify(firestoreSample), reviveTimestamp);
-
 beforeEach(async () => {
   await Promise.all((await db.listCollections()).map((ref) => db.recursiveDelete(ref)));
   const batch = db.batch();
-  for (const [path, document] of Object.entries(documentsByPath)) batch.set(db.doc(path), document);
+  for (const [path, document] of Object.entries(VERSION_1_DOCUMENTS))
+    batch.set(db.doc(path), document);
   await batch.commit();
 });
 
@@ -35,20 +29,30 @@ test.each([
   ['competitions/competition', { placing: '5' }],
   ['injuries/injury', { status: 'healed', healedDate: TODAY }],
 ])('an edit of %s gives a fresh count', async (path, fields) => {
-  await writeAndTrigger(db, path, { ...documentsByPath[path], ...fields, writeIds: ['a1'] }, NOW);
+  await writeAndTrigger(
+    db,
+    path,
+    { ...VERSION_1_DOCUMENTS[path], ...fields, writeIds: ['a1'] },
+    NOW,
+  );
   await expectFreshCount(db, UID, TODAY);
 });
 
 test('an edited check-in reaches the profile without its writeIds', async () => {
   const path = 'checkIns/aiko_2025-03-04';
-  await writeAndTrigger(db, path, { ...documentsByPath[path], sleep: 1, writeIds: ['a1'] }, NOW);
+  await writeAndTrigger(
+    db,
+    path,
+    { ...VERSION_1_DOCUMENTS[path], sleep: 1, writeIds: ['a1'] },
+    NOW,
+  );
   const { latestCheckIn } = await readProfile(db, UID);
   expect(latestCheckIn).toMatchObject({ sleep: 1, flag: 'watch' });
   expect(latestCheckIn).not.toHaveProperty('writeIds');
 });
 
 test("a new name reaches the profile as the athlete's and the coach's", async () => {
-  const before = documentsByPath[`users/${UID}`];
+  const before = VERSION_1_DOCUMENTS[`users/${UID}`];
   const after = { ...before, displayName: 'Renamed', focusTargets: { mobility: null } };
   await db.doc(`users/${UID}`).set(after);
 
@@ -64,7 +68,7 @@ test('a record write does not mark the profile as current', async () => {
 });
 
 test('a midweek run of the schedule rebuilds the profile', async () => {
-  const { localDate, load } = documentsByPath['sessions/session'];
+  const { localDate, load } = VERSION_1_DOCUMENTS['sessions/session'];
   await db.doc(`athleteProfiles/${UID}`).update({ loadByDate: {} });
   await runScheduleAt('2025-03-05T09:00Z');
   expect(await readProfile(db, UID)).toMatchObject({

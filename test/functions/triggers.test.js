@@ -2,6 +2,7 @@
 import { addDoc, collection, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
 import { shiftDate, toDateAtOffset } from '../../functions/domain/dates.js';
+import { waitForAssertion } from '../sync/support/waitUntil';
 import { closeClients, signUpClient } from './support/client.mjs';
 import { computeExpectedState, readStoredState } from './support/derivedState';
 import {
@@ -14,28 +15,15 @@ import {
 import { openProject } from './support/project.mjs';
 import { readProfile, seedUser } from './support/seeding.mjs';
 
-const TIMEOUT_MS = 150_000;
-const POLL_INTERVAL_MS = 200;
-jest.setTimeout(2 * TIMEOUT_MS);
+const POLL_OPTIONS = { timeoutMs: 150_000, intervalMs: 200 };
 
 const { db, close } = openProject(PROJECT_ID);
 let client;
 
-async function waitUntilPassing(runAssertion) {
-  const deadline = Date.now() + TIMEOUT_MS;
-  for (;;) {
-    try {
-      return await runAssertion();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    }
-  }
-}
-
-function expectEventualProfile(expectedFields) {
-  return waitUntilPassing(async () =>
-    expect(await readProfile(db, client.uid)).toMatchObject(expectedFields),
+function waitForProfile(expectedFields) {
+  return waitForAssertion(
+    async () => expect(await readProfile(db, client.uid)).toMatchObject(expectedFields),
+    POLL_OPTIONS,
   );
 }
 
@@ -52,13 +40,13 @@ test.each([
 ])('a write to %s updates the profile', async (collectionId, buildRecord, expectedFields) => {
   const ref = doc(client.db, collectionId, `${client.uid}_${DEFAULT_DATE}`);
   await setDoc(ref, { ...buildRecord(client.uid), updatedAt: serverTimestamp() });
-  await expectEventualProfile(expectedFields);
+  await waitForProfile(expectedFields);
 });
 
 test('a write to users updates the profile', async () => {
   const ref = doc(client.db, 'users', client.uid);
   await updateDoc(ref, { displayName: 'Renamed', updatedAt: serverTimestamp() });
-  await expectEventualProfile({ displayName: 'Renamed' });
+  await waitForProfile({ displayName: 'Renamed' });
 });
 
 test('200 queued sessions that arrive at once settle on the exact total', async () => {
@@ -75,7 +63,8 @@ test('200 queued sessions that arrive at once settle on the exact total', async 
 
   const expectedState = await computeExpectedState(db, client.uid, today);
   expect(expectedState.points).toBe(900);
-  await waitUntilPassing(async () =>
-    expect(await readStoredState(db, client.uid, today)).toEqual(expectedState),
+  await waitForAssertion(
+    async () => expect(await readStoredState(db, client.uid, today)).toEqual(expectedState),
+    POLL_OPTIONS,
   );
 });

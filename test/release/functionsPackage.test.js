@@ -48,9 +48,12 @@ function listLockedPackages({ packages }) {
     );
 }
 
-test('every function has the region that the app calls, and a cap on instances', async () => {
+test.each([
+  ['the region that the app calls', { region: [FUNCTIONS_REGION] }],
+  ['a cap on instances', { maxInstances: 10 }],
+])('every function has %s', async (_, expectedOptions) => {
   for (const endpoint of Object.values(await loadEndpoints())) {
-    expect(endpoint).toMatchObject({ region: [FUNCTIONS_REGION], maxInstances: 10 });
+    expect(endpoint).toMatchObject(expectedOptions);
   }
 });
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 /** Launches `phone`, and returns the growing list of the belts that it announces and acknowledges. */
-async function launchAndWatch(phone) {
+async function launchPromotionWatcher(phone) {
   await phone.relaunch();
   const preferences = createPreferenceStore(phone.disk.storage, uid);
   await preferences.loadValue();
@@ -35,7 +35,7 @@ async function launchAndWatch(phone) {
 
 test('a promotion that two offline phones earn together is announced once on each', async () => {
   const phones = [new Phone({ uid }), new Phone({ uid })];
-  const announcements = await Promise.all(phones.map(launchAndWatch));
+  const announcements = await Promise.all(phones.map(launchPromotionWatcher));
   for (const phone of phones) {
     phone.goOffline();
     await phone.store.saveRecord('sessions', buildSession(uid, { durationMin: 30, load: 180 }));
@@ -50,14 +50,14 @@ test('a promotion that two offline phones earn together is announced once on eac
 
 test('a relaunch, which loads the old months late, repeats no promotion', async () => {
   const phone = new Phone({ uid });
-  await launchAndWatch(phone);
+  await launchPromotionWatcher(phone);
   await phone.saveAndSettle('sessions', buildSession(uid));
 
-  expect(await launchAndWatch(phone)).toEqual([]);
+  expect(await launchPromotionWatcher(phone)).toEqual([]);
 });
 
 test("a new phone announces nothing, although the profile's totals lag behind", async () => {
   await writeRecords('sessions', [buildSession(uid)]);
 
-  expect(await launchAndWatch(new Phone({ uid }))).toEqual([]);
+  expect(await launchPromotionWatcher(new Phone({ uid }))).toEqual([]);
 });

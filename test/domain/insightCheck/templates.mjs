@@ -16,8 +16,8 @@ const reachesUsual = (log) => log.load >= log.usualLoad;
 const isTaper = (log) => isLighter(log) && !reachesUsual(log) && log.injuries.length === 0;
 const isAboveUsual = (log) => log.load > log.usualLoad;
 const isBelowUsual = (log) => log.load < log.usualLoad;
-const isBig = (log) => log.load >= log.usualLoad * 1.25;
-const isSlightlyAboveUsual = (log) => isAboveUsual(log) && !isBig(log);
+const isFarAboveUsual = (log) => log.load >= log.usualLoad * 1.25;
+const isSlightlyAboveUsual = (log) => isAboveUsual(log) && !isFarAboveUsual(log);
 const isNearUsual = (log) => Math.abs(log.load - log.usualLoad) * 10 <= log.usualLoad;
 const isNearPrevious = (log) => Math.abs(log.load - log.previousLoad) * 20 <= log.previousLoad;
 const hasFullStreak = (log) => !log.weeklyLoads.includes(0);
@@ -57,7 +57,7 @@ export const HEADLINE_TEMPLATES = [
   ['Still in line with your usual week', isNearUsual],
   ['Holding in line with your usual week', isNearUsual],
   '{ratio} times your usual week',
-  ['A big week: {ratio} times your usual', isBig],
+  ['A big week: {ratio} times your usual', isFarAboveUsual],
   ['A little above your usual week', isSlightlyAboveUsual],
   ['In line with your usual week', isNearUsual],
   ['A steady week', isNearPrevious],
@@ -117,7 +117,7 @@ export const FINDING_TEMPLATES_BY_TOPIC = {
     ],
     'You are back after {gapDays} days without a logged session.',
     'You are logging sessions again after a gap of {gapDays} days.',
-    ['It was a big week for you, at {ratio} times your usual {usualLoad}.', isBig],
+    ['It was a big week for you, at {ratio} times your usual {usualLoad}.', isFarAboveUsual],
     'Your load came to {ratio} times your usual {usualLoad}.',
     ['The week was on the easier side of your usual {usualLoad}.', isBelowUsual],
     ['Against your usual week of {usualLoad}, this was a quieter one.', isBelowUsual],
@@ -188,9 +188,9 @@ export const SUGGESTION_TEMPLATES = [
   ['When you build again, add one session at a time.', isTaper],
   ['Settle back into regular training days next week before you add intensity.', isReturn],
   ['Choose next week’s training days now, and keep the first one comfortable.', isReturn],
-  ['Aim nearer your usual {usualLoad} next week, so that this work can settle.', isBig],
-  ['Hold here or ease off next week rather than stepping up.', isBig],
-  ['Start next week with an easy session or a day off.', isBig],
+  ['Aim nearer your usual {usualLoad} next week, so that this work can settle.', isFarAboveUsual],
+  ['Hold here or ease off next week rather than stepping up.', isFarAboveUsual],
+  ['Start next week with an easy session or a day off.', isFarAboveUsual],
   ['If you feel ready, build towards your usual {usualLoad} next week.', isBelowUsual, isUninjured],
   'Put next week’s sessions in your calendar now, starting with the one that matters most.',
   ['Make one session next week deliberately easy and technical.', isHarder],
