@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { runEpisode } from './model/episode';
 import * as faults from './model/faultOperations';
+import * as imports from './model/importOperations';
 import * as user from './model/userOperations';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -18,6 +19,8 @@ const WEIGHTED_OPERATIONS = [
   [user.deleteRecord, 2],
   [user.saveInvalidRecord, 1],
   [user.resolveFailedItem, 2],
+  [imports.importSessions, 1],
+  [imports.undoImport, 1],
   [faults.waitForUploads, 3],
   [faults.recoverPhone, 4],
   [faults.goOffline, 3],

@@ -1,10 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isSettled } from '../support/phone';
 import { createAccount } from '../support/server';
-import { changeRecord } from './userOperations';
+import { importSessions, undoImport } from './importOperations';
+import { changeRecord, pickElement } from './userOperations';
 
 // Usually enough for an upload to reach the emulator. The model accepts either outcome.
 const REQUEST_DELAY_MS = 100;
+
+function makeChange(context, step) {
+  if (step.collection !== 'sessions') return changeRecord(context, step);
+  return pickElement([changeRecord, changeRecord, importSessions, undoImport], step.choice)(
+    context,
+    step,
+  );
+}
 
 export async function waitForUploads({ phone }) {
   if (phone.isOnline) await phone.waitForState((state) => isSettled(state) || state.syncError);
@@ -33,7 +42,7 @@ export async function killBetweenWrites(context, step) {
     isKilled = true;
     phone.proxy.suspendTraffic();
   });
-  await changeRecord(context, step);
+  await makeChange(context, step);
   if (phone.isOnline) {
     await phone.waitForState((state) => isKilled || isSettled(state) || state.syncError);
   }
@@ -48,7 +57,7 @@ export async function loseAcknowledgement(context, step) {
   await waitForUploads(context);
 
   phone.proxy.dropResponsesAfterCommit();
-  await changeRecord(context, step);
+  await makeChange(context, step);
   await sleep(REQUEST_DELAY_MS);
   phone.goOffline();
   if (step.writeCount % 2 === 0) await phone.relaunch();

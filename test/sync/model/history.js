@@ -16,6 +16,10 @@ function isPresentIn({ field, value, viewedValues }, values) {
   return Object.entries(viewedValues).every(([name, viewed]) => values?.[name] !== viewed);
 }
 
+function isEdit({ field, viewedValues }) {
+  return Boolean(field && viewedValues);
+}
+
 export function createHistory() {
   // Each is { phone, collection, id, field, value, viewedValues }. A delete has no `field`.
   const changes = [];
@@ -39,6 +43,12 @@ export function createHistory() {
     if (values)
       changes.push(...fields.map((field) => ({ ...change, field, value: values[field] })));
     else changes.push(change);
+  }
+
+  /** Records the undo of an imported `record`: a delete that gives way to any edit. */
+  function addUndo(phone, record, viewedValues) {
+    addChange(phone, record, { viewedValues, values: null });
+    changes.at(-1).isUndo = true;
   }
 
   /** Records that the athlete gave up those of the phone's `localValues` that `keptValues` lacks. */
@@ -68,6 +78,7 @@ export function createHistory() {
   function getOutcome(change, serverValues) {
     if (isPresentIn(change, serverValues)) return 'onServer';
     if (change.outcome) return change.outcome;
+    if (change.isUndo && listChanges(change).some(isEdit)) return 'keptByUndo';
     if (isOutrankedSetting(change, serverValues)) return 'outrankedSetting';
     return findOutboxItem(change)?.failure ? 'shown' : 'lost';
   }
@@ -93,6 +104,7 @@ export function createHistory() {
 
   return {
     addChange,
+    addUndo,
     withdrawChanges,
     listOutcomes,
     listUnconfirmedDocuments,

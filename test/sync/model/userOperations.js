@@ -19,14 +19,14 @@ export const SETTING_FIELDS = Object.keys(TRACKED_FIELDS.users);
 const CANDIDATE_COUNT = 2;
 const OVERLONG_TEXT = 'x'.repeat(2001);
 
-const pickElement = (elements, choice) => elements[choice % elements.length];
+export const pickElement = (elements, choice) => elements[choice % elements.length];
 
 function pickRecord(phone, { collection, choice }) {
   return pickElement(phone.state[collection]?.slice(0, CANDIDATE_COUNT) ?? [], choice);
 }
 
 /** Resolves to whether the store confirmed `command`. Only a full disk may refuse it. */
-async function isConfirmed(command) {
+export async function isConfirmed(command) {
   try {
     await command;
     return true;
@@ -56,7 +56,7 @@ function trackChange({ phone, history }, collection, { viewedRecord, record }) {
 }
 
 /** Returns the version of `record` that the phone's open form shows, if any, and closes the form. */
-function closeForm({ phone, openForms }, record) {
+export function closeForm({ phone, openForms }, record) {
   const formRecord = openForms.get(phone);
   if (formRecord?.id !== record.id) return record;
   openForms.delete(phone);
