@@ -138,6 +138,6 @@ describe('an older insight', () => {
 test('an edit of only notes and writeIds makes no run due', async () => {
   const session = buildWeekSession(1, { notes: 'Good grips.', writeIds: ['a1'] });
   await writeAndTrigger(db, getSessionPath(1), session, Date.parse(EDIT_TIME));
-  // The query for due athletes, and the two counts that look for outdated profiles.
-  expect(await countBilledReads(db, () => runScheduleAt(EDIT_TIME))).toBe(3);
+  // The queries for rebuild requests and due athletes, and the two counts of profiles.
+  expect(await countBilledReads(db, () => runScheduleAt(EDIT_TIME))).toBe(4);
 });

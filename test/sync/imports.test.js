@@ -1,5 +1,6 @@
 import { Transaction } from 'firebase/firestore';
-import { listRetainedAccounts } from '../../src/services/retainedAccounts';
+import { createDeviceStore } from '../../src/services/localStores';
+import { createRetainedAccounts } from '../../src/services/retainedAccounts';
 import { MAX_CREATIONS_PER_COMMIT } from '../../src/services/sync/upload/commitImport';
 import { selectBeltTotals } from '../../src/state/beltTotals';
 import { createDisk } from './support/disk';
@@ -66,9 +67,11 @@ describe('storing an import', () => {
   test('a sign-out keeps its sessions as entries', async () => {
     await phone.store.importSessions(buildHistory(uid, LARGE_SESSION_COUNT));
     await phone.store.clearCache();
-    expect(await listRetainedAccounts(phone.disk.storage)).toEqual([
-      { uid, entryCount: LARGE_SESSION_COUNT },
-    ]);
+    const { storage } = phone.disk;
+    const device = createDeviceStore(storage);
+    await device.loadValue();
+    await createRetainedAccounts({ device, storage }).refreshRetainedAccounts();
+    expect(device.getValue().retainedAccounts).toEqual([{ uid, entryCount: LARGE_SESSION_COUNT }]);
   });
 
   test('an unreadable row is reported until it is discarded', async () => {
