@@ -35,5 +35,6 @@ module.exports = {
     // The flows are the same on both platforms, so only one preset runs them.
     { ...createPhoneProject('ios'), testPathIgnorePatterns: ['<rootDir>/test/app/quick/flows/'] },
     createPhoneProject('android'),
+    createNodeProject('triggers'),
   ],
 };

@@ -9,6 +9,7 @@ import {
   runPlaywright,
   SUITE_NAMES,
   SUITES_WITHOUT_EMULATORS,
+  TRIGGERS_SUITE,
 } from './support/suites.mjs';
 
 function selectSuites(suiteName) {
@@ -17,11 +18,13 @@ function selectSuites(suiteName) {
   throw new CommandError(`Unknown suite "${suiteName}". Use one of: ${SUITE_NAMES.join(', ')}.`);
 }
 
-// The runners cannot overlap: Playwright's setup turns the triggers off while it seeds.
+// Two suites run alone: triggers fills the Functions emulator's queue, which would make callables
+// time out, and e2e turns the triggers off while it seeds.
 async function runSuites(suiteNames, options) {
-  const projectNames = suiteNames.filter((suiteName) => suiteName !== E2E_SUITE);
+  const parallelNames = suiteNames.filter((name) => ![TRIGGERS_SUITE, E2E_SUITE].includes(name));
   const results = [];
-  if (projectNames.length > 0) results.push(await runJest(projectNames, options));
+  if (parallelNames.length > 0) results.push(await runJest(parallelNames, options));
+  if (suiteNames.includes(TRIGGERS_SUITE)) results.push(await runJest([TRIGGERS_SUITE], options));
   if (suiteNames.includes(E2E_SUITE)) results.push(await runPlaywright(options));
   return results;
 }
@@ -36,9 +39,8 @@ await runCommand(async (signal) => {
     ? await runSelection(signal)
     : await runWithEmulators({ signal }, runSelection);
 
-  const failedResults = results.filter((result) => result.failedCount > 0);
-  if (failedResults.length > 0) {
-    console.log(`Runners with failures: ${failedResults.map(({ runner }) => runner).join(', ')}`);
+  for (const result of results.filter(({ failedCount }) => failedCount > 0)) {
+    console.log(`${result.failedCount} failed in: ${result.suiteNames.join(', ')}`);
     process.exitCode = 1;
   }
   const passedCount = sumBy(results, (result) => result.passedCount);

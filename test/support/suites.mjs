@@ -5,6 +5,7 @@ import jestConfig from '../../jest.config.js';
 import { buildWebExport } from './webExport.mjs';
 
 export const E2E_SUITE = 'e2e';
+export const TRIGGERS_SUITE = 'triggers';
 export const SUITE_NAMES = [
   ...jestConfig.projects.map((project) => project.displayName),
   E2E_SUITE,
@@ -23,27 +24,27 @@ export function countResults({ report, exitCode }) {
   return { passedCount, failedCount: Math.max(failedCount, exitCode === 0 ? 0 : 1) };
 }
 
-/** `runTests(reportPath)` resolves with an exit code. Returns { runner, passedCount, failedCount }. */
-async function collectResults(runner, runTests) {
-  const reportPath = path.join(REPORT_DIRECTORY, `${runner}.json`);
+/** `runTests(reportPath)` gives an exit code. Returns { suiteNames, passedCount, failedCount }. */
+async function collectResults(suiteNames, runTests) {
+  const reportPath = path.join(REPORT_DIRECTORY, `${suiteNames.join('-')}.json`);
   mkdirSync(REPORT_DIRECTORY, { recursive: true });
   rmSync(reportPath, { force: true });
 
   const exitCode = await runTests(reportPath);
   const report = existsSync(reportPath) ? JSON.parse(readFileSync(reportPath, 'utf8')) : null;
-  return { runner, ...countResults({ report, exitCode }) };
+  return { suiteNames, ...countResults({ report, exitCode }) };
 }
 
 /** Runs the files of all `projectNames` in one pool of workers. */
 export function runJest(projectNames, { args, signal }) {
-  return collectResults('Jest', (reportPath) => {
+  return collectResults(projectNames, (reportPath) => {
     const options = ['--selectProjects', ...projectNames, '--outputFile', reportPath, '--json'];
     return runProgram('jest', [...options, ...args], { signal });
   });
 }
 
 export function runPlaywright({ args, signal }) {
-  return collectResults('Playwright', async (reportPath) => {
+  return collectResults([E2E_SUITE], async (reportPath) => {
     const exportExitCode = await buildWebExport(signal);
     if (exportExitCode !== 0) return exportExitCode;
 

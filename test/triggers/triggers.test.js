@@ -2,18 +2,18 @@
 import { addDoc, collection, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
 import { shiftDate, toDateAtOffset } from '../../functions/domain/dates.js';
-import { waitForAssertion } from '../sync/support/waitUntil';
-import { closeClients, signUpClient } from './support/client.mjs';
-import { computeExpectedState, readStoredState } from './support/derivedState';
+import { closeClients, signUpClient } from '../functions/support/client.mjs';
+import { computeExpectedState, readStoredState } from '../functions/support/derivedState';
 import {
   buildCheckIn,
   buildCompetition,
   buildInjury,
   buildSession,
   DEFAULT_DATE,
-} from './support/documents.mjs';
-import { openProject } from './support/project.mjs';
-import { readProfile, seedUser } from './support/seeding.mjs';
+} from '../functions/support/documents.mjs';
+import { openProject } from '../functions/support/project.mjs';
+import { readProfile, seedUser } from '../functions/support/seeding.mjs';
+import { waitForAssertion } from '../sync/support/waitUntil';
 
 const POLL_OPTIONS = { timeoutMs: 150_000, intervalMs: 200 };
 
