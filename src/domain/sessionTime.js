@@ -1,11 +1,21 @@
 // A session start is { startedAt, localDate, utcOffsetMin }. The stored offset fixes its date and
 // clock time for every viewer, in every time zone. It has a clock time unless `hasStartTime` is false.
-import { parseISO } from 'date-fns/parseISO';
 import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
 
 export const START_ROUNDING_MIN = 5;
 /** The latest rounded clock time of a date. */
 export const MAX_START_MINUTE = 24 * 60 - START_ROUNDING_MIN;
+
+const UTC_OFFSET_RANGE_MIN = { min: -720, max: 840 };
+
+/** Returns null for an offset that no time zone has. `sign` is '+' or '-'. */
+export function toUtcOffsetMin(sign, hours, minutes) {
+  const magnitudeMin = hours * 60 + minutes;
+  // Subtraction instead of negation, which would give -0.
+  const utcOffsetMin = sign === '-' ? 0 - magnitudeMin : magnitudeMin;
+  const { min, max } = UTC_OFFSET_RANGE_MIN;
+  return utcOffsetMin >= min && utcOffsetMin <= max ? utcOffsetMin : null;
+}
 
 /** Returns the session start for `instant` in the time zone of this process. */
 export function createStart(instant) {
@@ -19,7 +29,8 @@ export function createStart(instant) {
 
 /** Returns the session start for a clock time in the time zone of this process. */
 export function createStartAt(localDate, minuteOfDay) {
-  return createStart(parseISO(localDate).setHours(0, minuteOfDay));
+  const [year, month, day] = localDate.split('-').map(Number);
+  return createStart(new Date(year, month - 1, day, 0, minuteOfDay).getTime());
 }
 
 /**

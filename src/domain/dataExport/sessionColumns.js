@@ -11,6 +11,7 @@ import {
   listTrainingTypes,
   toTypeFields,
 } from '../../../functions/domain/sports.js';
+import { toUtcOffsetMin } from '../sessionTime.js';
 import { unescapeFormula } from './formulaEscaping.js';
 
 // Milliseconds have their own column: Excel displays and saves 18:30:12.345 as 30:12.3.
@@ -34,7 +35,6 @@ export const SESSION_HEADERS = {
 
 const YES_LABEL = 'Yes';
 const UTC_OFFSET_PATTERN = /^UTC([+-])(\d\d):([0-5]\d)$/i;
-const UTC_OFFSET_RANGE_MIN = { min: -720, max: 840 };
 
 /** Returns { [stored value]: label } for the Type column of a session of `kind` and `sport`. */
 function getTypeLabels(kind, sport) {
@@ -60,11 +60,7 @@ function parseUtcOffset(cell) {
   const match = cell.trim().match(UTC_OFFSET_PATTERN);
   if (!match) return null;
   const [, sign, hours, minutes] = match;
-  const magnitudeMin = Number(hours) * 60 + Number(minutes);
-  // Subtraction instead of negation: Firestore stores -0 as a double, which the rules reject.
-  const utcOffsetMin = sign === '-' ? 0 - magnitudeMin : magnitudeMin;
-  const { min, max } = UTC_OFFSET_RANGE_MIN;
-  return utcOffsetMin >= min && utcOffsetMin <= max ? utcOffsetMin : null;
+  return toUtcOffsetMin(sign, Number(hours), Number(minutes));
 }
 
 function isLabel(cell, label) {
@@ -109,7 +105,7 @@ export function toSessionCells(session) {
 
 /**
  * Parses the cells that only Matside's own file has, or spells in its own way. `cells` is text keyed
- * like SESSION_HEADERS. An unknown label gives a choice that validateSession refuses, and an
+ * like SESSION_HEADERS. An unknown label gives a choice that validateChoices refuses, and an
  * unreadable offset gives null.
  */
 export function parseSessionCells(cells) {

@@ -7,10 +7,11 @@ import { LEAVE_OUT } from './answers.js';
 import { isMissing, memoizeByText, toExcerpt, toKey } from './cells/text.js';
 import { hasSetRows } from './proposeColumns.js';
 import {
-  createCardioChoices,
+  createDefaultChoices,
   createGymChoices,
   createTrainingChoices,
   findSport,
+  isClassName,
   proposeChoices,
 } from './vocabulary/activities.js';
 
@@ -30,11 +31,14 @@ function formatName(cell) {
   return isMissing(text) ? '' : toExcerpt(text.trim());
 }
 
-/** For a name that says nothing: 'Easy' under the header 'Run type', or no name. */
-function proposeFallbackChoices(name, { headers, columns, defaultSport }) {
+/** For a name with no sport or type: 'Easy' under the header 'Run type', 'Club night', or ''. */
+function proposeFallbackChoices(name, { headers, columns, format, defaultSport }) {
   const headerChoices = proposeChoices(headers[columns.activity]?.name ?? '', defaultSport);
   if (headerChoices?.kind === 'cardio') return headerChoices;
-  return name === '' && columns.distance === null ? createTrainingChoices(defaultSport) : null;
+  // Strava and Garmin translate their type 'Workout', which can be anything, as 'Training'.
+  const isClass =
+    name === '' ? columns.distance === null : format.name === 'spreadsheet' && isClassName(name);
+  return isClass ? createTrainingChoices(defaultSport) : null;
 }
 
 function proposeActivityChoices(name, context) {
@@ -99,14 +103,10 @@ function resolveUnknownActivities(activities, { askQuestion, defaultSport }) {
       LEAVE_OUT_OPTION,
     ],
   });
-  const choicesByKind = {
-    training: createTrainingChoices(defaultSport),
-    gym: createGymChoices(),
-    cardio: createCardioChoices(),
-  };
+  if (answer === null) return;
   for (const activity of unknownActivities) {
-    activity.choices = choicesByKind[answer] ?? null;
-    activity.isLeftOut = answer === LEAVE_OUT;
+    if (answer === LEAVE_OUT) activity.isLeftOut = true;
+    else activity.choices = createDefaultChoices(answer, defaultSport);
   }
 }
 

@@ -1,5 +1,5 @@
 import { getCell, toExcerpt } from './cells/text.js';
-import { hasSetRows, proposeColumns } from './proposeColumns.js';
+import { hasSetRows, hasSeveralSessionsPerRow, proposeColumns } from './proposeColumns.js';
 
 const ROLE_LABELS = {
   date: 'Date',
@@ -19,6 +19,8 @@ const QUESTION_TEXTS = {
   date: 'Which column has the date?',
   duration: 'Which column has the duration? Sessions can’t be imported without one.',
 };
+const SEVERAL_SESSIONS_TEXT =
+  'Each row has several sessions. Which duration is this import for? Check its other columns, and import the file again for the next.';
 // With more names than this, a gym app's workouts are one activity, and need one typical RPE.
 const MAX_WORKOUT_NAME_COUNT = 12;
 
@@ -49,6 +51,11 @@ export function describeHeaders(headers) {
 export function chooseColumns(records, { headers, format, answers, askQuestion }) {
   const proposedColumns = proposeColumns(headers, format);
   if (hasManyWorkoutNames(records, proposedColumns)) proposedColumns.activity = null;
+  const questionTexts = { ...QUESTION_TEXTS };
+  if (format.name === 'spreadsheet' && hasSeveralSessionsPerRow(headers)) {
+    proposedColumns.duration = null;
+    questionTexts.duration = SEVERAL_SESSIONS_TEXT;
+  }
 
   const columns = { ...proposedColumns };
   for (const role of Object.keys(ROLE_LABELS)) {
@@ -61,7 +68,7 @@ export function chooseColumns(records, { headers, format, answers, askQuestion }
   const missingRoles = requiredRoles.filter((role) => columns[role] === null);
   const options = headers.map(({ index, name }) => ({ value: index, label: name }));
   for (const role of missingRoles) {
-    askQuestion({ id: toColumnId(role), type: 'column', text: QUESTION_TEXTS[role], options });
+    askQuestion({ id: toColumnId(role), type: 'column', text: questionTexts[role], options });
   }
 
   const columnChoices = Object.entries(ROLE_LABELS)

@@ -1,9 +1,10 @@
-// An entry is the text of one session: { rowNumber, records } and its cell for each role.
 import { ALL_ATHLETES } from './answers.js';
 import { splitDate } from './cells/dates.js';
 import { isMissingOrZero } from './cells/numbers.js';
 import { getCell, isMissing, memoizeByText, toExcerpt } from './cells/text.js';
+import { createEntry } from './createEntry.js';
 import { hasSetRows } from './proposeColumns.js';
+import { hasUnlabelledSets, listSetEntries } from './setEntries.js';
 import { isRestName, isSummaryName } from './vocabulary/activities.js';
 
 // Fewer rows with no date are oversights, and are refused.
@@ -11,66 +12,15 @@ const MIN_UNDATED_COUNT = 3;
 // A date has at least two numbers. 'Total', 'March' and 'Week 2' do not.
 const TWO_NUMBERS_PATTERN = /\d\D{1,20}\d/;
 
-function createEntry(record, columns) {
-  return {
-    rowNumber: record.rowNumber,
-    records: [record],
-    athlete: getCell(record, columns.athlete),
-    date: getCell(record, columns.date),
-    startTime: getCell(record, columns.startTime),
-    end: getCell(record, columns.end),
-    duration: getCell(record, columns.duration),
-    hours: getCell(record, columns.hours),
-    rpe: getCell(record, columns.rpe),
-    activity: getCell(record, columns.activity),
-    sport: getCell(record, columns.sport),
-    title: getCell(record, columns.title),
-    distance: getCell(record, columns.distance),
-    rounds: getCell(record, columns.rounds),
-    notes: getCell(record, columns.notes),
-  };
-}
-
-/** Sets with the same start are one session. With no clock time, another duration starts another. */
-function isSetOfEntry(record, entry, columns) {
-  const hasSameStart =
-    getCell(record, columns.date) === entry?.date &&
-    getCell(record, columns.startTime) === entry.startTime &&
-    getCell(record, columns.athlete) === entry.athlete;
-  if (!hasSameStart) return false;
-  const duration = getCell(record, columns.duration);
-  const hasOtherDuration = duration !== entry.duration && duration !== '' && entry.duration !== '';
-  return !hasOtherDuration || entry.startTime !== '' || entry.date.includes(':');
-}
-
-function groupSets(records, columns) {
-  const entries = [];
-  const entriesByStart = new Map();
-  const getStartKey = (record) =>
-    [columns.date, columns.startTime, columns.athlete]
-      .map((index) => getCell(record, index))
-      .join();
-
-  function findEntry(record) {
-    // The sets of a session are adjacent unless the file has been sorted.
-    if (isSetOfEntry(record, entries.at(-1), columns)) return entries.at(-1);
-    const entry = entriesByStart.get(getStartKey(record));
-    return isSetOfEntry(record, entry, columns) ? entry : null;
-  }
-
-  for (const record of records) {
-    const entry = findEntry(record);
-    if (entry) {
-      entry.records.push(record);
-      entry.duration ||= getCell(record, columns.duration);
-      entry.rpe ||= getCell(record, columns.rpe);
-      entry.notes ||= getCell(record, columns.notes);
-    } else {
-      entries.push(createEntry(record, columns));
-      entriesByStart.set(getStartKey(record), entries.at(-1));
-    }
-  }
-  return entries;
+/** Puts the whole date in the date cell, where the year, month and day have a column each. */
+function joinDateCells(records, { year, month, date }) {
+  if (year === null || month === null) return records;
+  return records.map((record) => {
+    if (!/^\d\d?$/.test(getCell(record, date))) return record;
+    const cells = [...record.cells];
+    cells[date] = [year, month, date].map((index) => getCell(record, index)).join(' ');
+    return { ...record, cells };
+  });
 }
 
 /** True for a day marked as rest, and for a date with nothing beside it. */
@@ -89,12 +39,19 @@ function isSummary({ date, activity, records }, isSummaryCell) {
   return splitDate(date) === null && records[0].cells.some(isSummaryCell);
 }
 
+function createEntries(records, context) {
+  const { columns } = context;
+  if (hasSetRows(columns)) return listSetEntries(records, context);
+  const entries = records.map((record) => createEntry(record, columns));
+  return hasUnlabelledSets(entries, context)
+    ? listSetEntries(records, { ...context, columns: { ...columns, rpe: null } })
+    : entries.filter((entry) => !isRestDay(entry));
+}
+
 /** Returns the entries of `records`, without rest days and totals. */
-export function listEntries(records, columns) {
+export function listEntries(records, context) {
+  const entries = createEntries(joinDateCells(records, context.columns), context);
   const isSummaryCell = memoizeByText(isSummaryName);
-  const entries = hasSetRows(columns)
-    ? groupSets(records, columns)
-    : records.map((record) => createEntry(record, columns)).filter((entry) => !isRestDay(entry));
   return entries.filter((entry) => !isSummary(entry, isSummaryCell));
 }
 

@@ -2,7 +2,7 @@
 // in any language, by its layout. `indexesByRole` then locates the columns whose names are unknown.
 import { sumBy } from '../../../functions/domain/math.js';
 import { SESSION_HEADERS } from '../dataExport/sessionColumns.js';
-import { isWrittenDate } from './cells/dates.js';
+import { isWrittenDate, splitDate } from './cells/dates.js';
 import { parseLargeNumber } from './cells/numbers.js';
 import { splitList, toKey } from './cells/text.js';
 import { ELAPSED_TIME_NAMES, STRAVA_DATE_NAMES } from './vocabulary/headers.js';
@@ -15,14 +15,20 @@ const STRONG_LAYOUTS = [
   [null, ...STRONG_ROLES, null, null, 'setSeconds', null, 'notes'],
 ];
 
+// A spreadsheet saves Garmin's 'false' in its own language.
+const FAVORITE_PATTERN = /^(true|fals\w+|faux|onwaar)$/i;
+
 export const STRONG_COLUMN_COUNTS = STRONG_LAYOUTS.map((roles) => roles.length);
 
 function hasSample(header, pattern) {
   return header?.samples.some((sample) => pattern.test(sample)) ?? false;
 }
 
-function hasDates(header) {
-  return header?.samples.some(isWrittenDate) ?? false;
+function hasDateTimes(header) {
+  return (
+    header?.samples.some((sample) => isWrittenDate(sample) && splitDate(sample).timeMs !== null) ??
+    false
+  );
 }
 
 function isRepeated(headers, index) {
@@ -37,7 +43,7 @@ function createStrongFormat(roles) {
     name: 'strong',
     hasLayout: (headers) =>
       headers.length === roles.length &&
-      hasSample(headers[indexesByRole.date], /^\d{4}-\d\d-\d\d \d\d?:\d\d:\d\d/) &&
+      hasDateTimes(headers[indexesByRole.date]) &&
       hasSample(headers[indexesByRole.duration], /^\d+ ?[^\d\s:.,]|^\d{4}$/) &&
       hasSample(headers[indexesByRole.exercise], /^\D/) &&
       hasSample(headers[indexesByRole.setOrder], /^1$/),
@@ -57,23 +63,23 @@ const FORMATS = [
     name: 'strava',
     headerNames: [STRAVA_DATE_NAMES, ELAPSED_TIME_NAMES],
     hasLayout: (headers) =>
-      hasDates(headers[1]) &&
+      hasDateTimes(headers[1]) &&
       ((isRepeated(headers, 5) && isRepeated(headers, 6) && hasSample(headers[0], /^\d{4,}$/)) ||
         headers.slice(7).some((header) => hasSample(header, /^activities\/\d/))),
     indexesByRole: { date: 1, title: 2, activity: 3, notes: 4, duration: 5, distance: 6 },
     isUtc: true,
-    durationUnits: { number: 'seconds' },
+    numberUnit: 'seconds',
   },
   {
     name: 'garmin',
     headerNames: ['Activity Type', 'Favorite', 'Time'],
     hasLayout: (headers) =>
-      hasDates(headers[1]) &&
-      hasSample(headers[1], /:/) &&
-      hasSample(headers[2], /^(true|false)$/i) &&
+      hasDateTimes(headers[1]) &&
+      hasSample(headers[2], FAVORITE_PATTERN) &&
       hasSample(headers[6], /:/),
     indexesByRole: { activity: 0, date: 1, title: 3, distance: 4, duration: 6 },
-    durationUnits: { colon: 'minutes' },
+    // Most exports write 45 minutes as '45:00' or '00:45:00', but some as '0:45'.
+    defaultColonUnit: 'minutes',
     // Kilometres and miles have two decimals, so '5,000' is a track run in metres.
     hasGroupedMetres: true,
   },

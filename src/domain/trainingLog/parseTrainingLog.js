@@ -43,22 +43,15 @@ function refuseFile(error) {
 
 /** Returns the fields of the result that depend on the file's format. */
 function readContent({ records, maxSessionCount }, context) {
-  if (context.format.name === 'matside') {
-    return records.length > maxSessionCount
-      ? { error: SESSION_COUNT_ERROR }
-      : readMatsideRows(records, context);
-  }
   const { columns, columnChoices, isComplete } = chooseColumns(records, context);
   if (!isComplete) return { columns: columnChoices };
 
-  const entries = listEntries(records, columns);
-  if (entries.length > maxSessionCount) return { error: SESSION_COUNT_ERROR };
   const rowContext = { ...context, columns };
+  const entries = listEntries(records, rowContext);
+  if (entries.length > maxSessionCount) return { error: SESSION_COUNT_ERROR };
+  if (context.format.name === 'matside') return readMatsideRows(entries, rowContext);
   const athleteEntries = selectAthleteEntries(fillMissingDates(entries, context), rowContext);
-  return {
-    columns: columnChoices,
-    ...readRows(athleteEntries, rowContext),
-  };
+  return { columns: columnChoices, ...readRows(athleteEntries, rowContext) };
 }
 
 /** Applies `answers` to the result of readTable. An unnamed sport is the first of `sports`. */

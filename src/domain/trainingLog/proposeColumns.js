@@ -9,11 +9,11 @@ import {
 import { splitDuration } from './cells/durations.js';
 import { parseNumber, parseRounds, parseRpe } from './cells/numbers.js';
 import { findMetresIndex } from './formats.js';
-import { proposeChoices } from './vocabulary/activities.js';
+import { isClassName, proposeChoices } from './vocabulary/activities.js';
 import { ROLES } from './vocabulary/headers.js';
 
-// From 05:00 on, at a multiple of five minutes, or with AM or PM.
-const CLASS_TIME_PATTERN = /^(0?[5-9]|1\d|2[0-3])[:h]\d[05](:00)?$|[ap]m$/i;
+// From 03:00 on, at a multiple of five minutes, or with AM or PM.
+const CLASS_TIME_PATTERN = /^(0?[3-9]|1\d|2[0-3])[:h]\d[05](:00)?$|[ap]m$/i;
 const OTHER_SCALE_MAXIMUMS = ['5', '20', '100'];
 const MIN_SET_ROW_SHARE = 0.8;
 const MAX_MISTYPED_RPE_COUNT = 4;
@@ -25,6 +25,7 @@ const KEYWORDS_BY_ROLE = {
   distance: ['distance'],
   notes: ['notes', 'comments'],
 };
+// A figure under a header with one of these words is not the session's.
 const EXCLUDED_WORDS = ['sleep', 'slept', 'rest', 'planned', 'target', 'weekly', 'cumulative'];
 
 function hasMostly({ samples }, isValid) {
@@ -60,21 +61,33 @@ function isRpeColumn(header) {
 
 /** A column called Name lists either people or the sessions' titles. */
 function isAthleteColumn(header) {
-  return header.key !== 'name' || !hasSome(header, (cell) => proposeChoices(cell) !== null);
+  return (
+    header.key !== 'name' || !hasSome(header, (cell) => proposeChoices(cell) || isClassName(cell))
+  );
 }
 
 /** Returns the headers that can have `role`, likeliest first. */
 function listCandidates(headers, role) {
-  const namedHeaders = headers
+  const sessionHeaders = headers.filter(
+    ({ words }) => role === 'notes' || !words.some((word) => EXCLUDED_WORDS.includes(word)),
+  );
+  const namedHeaders = sessionHeaders
     .filter(({ ranksByRole }) => role in ranksByRole)
     .sort((first, second) => first.ranksByRole[role] - second.ranksByRole[role]);
   if (namedHeaders.length > 0) return namedHeaders;
-  const similarHeaders = headers.filter(
-    ({ words }) =>
-      words.some((word) => KEYWORDS_BY_ROLE[role]?.includes(word)) &&
-      !words.some((word) => EXCLUDED_WORDS.includes(word)),
+  const similarHeaders = sessionHeaders.filter(({ words }) =>
+    words.some((word) => KEYWORDS_BY_ROLE[role]?.includes(word)),
   );
   return similarHeaders.length === 1 ? similarHeaders : [];
+}
+
+/** Returns the headers whose values are dates. An end counts only where there is no other. */
+function listDatedHeaders(headers) {
+  const datedHeaders = headers.filter(
+    (header) => hasSome(header, isWrittenDate) && hasMostly(header, isWrittenDate),
+  );
+  const startHeaders = datedHeaders.filter(({ ranksByRole }) => !('end' in ranksByRole));
+  return startHeaders.length > 0 ? startHeaders : datedHeaders;
 }
 
 /** True if the column called Time says when a session began, rather than how long it took. */
@@ -99,6 +112,16 @@ export function hasSetRows(columns) {
   return columns.exercise !== null && (columns.setOrder ?? columns.reps) !== null;
 }
 
+/** True for headers such as 'Session 1, Mins 1, Session 2, Mins 2'. */
+export function hasSeveralSessionsPerRow(headers) {
+  const filledHeaders = headers.filter(({ samples }) => samples.length > 0);
+  const isRepeated = (role) => {
+    const [first, second] = listCandidates(filledHeaders, role);
+    return second !== undefined && first.ranksByRole[role] === second.ranksByRole[role];
+  };
+  return isRepeated('duration') && (isRepeated('activity') || isRepeated('rpe'));
+}
+
 /** Returns { [role]: column index or null }. */
 export function proposeColumns(headers, format) {
   const columns = {
@@ -112,10 +135,11 @@ export function proposeColumns(headers, format) {
   };
 
   assignRole('date', (header) => hasSome(header, splitDate));
-  columns.date ??=
-    headers.find((header) => hasSome(header, isWrittenDate) && hasMostly(header, isWrittenDate))
-      ?.index ?? null;
-  assignRole('date');
+  if (columns.date === null) {
+    const datedHeaders = listDatedHeaders(headers);
+    if (datedHeaders.length === 1) columns.date = datedHeaders[0].index;
+    if (datedHeaders.length === 0) ['date', 'month', 'year'].forEach((role) => assignRole(role));
+  }
   const dateHeader = headers[columns.date];
   if (dateHeader && 'end' in dateHeader.ranksByRole) columns.end = columns.date;
   assignRole('end', (header) => hasSome(header, isStartTime));
@@ -129,6 +153,7 @@ export function proposeColumns(headers, format) {
   if ((columns.setOrder ?? columns.reps) !== null) assignRole('exercise');
   if (hasSetRows(columns)) {
     ['setCount', 'weight', 'setSeconds'].forEach((role) => assignRole(role));
+    assignRole('rpe', (header) => header.words.includes('session') && isRpeColumn(header));
   } else {
     assignRole('rpe', isRpeColumn);
     assignRole('distance');

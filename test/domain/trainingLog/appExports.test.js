@@ -81,6 +81,15 @@ describe('Strong', () => {
     expect(rows).toMatchObject([{ durationMin: 60, rpe: null, notes: 'Gut\nSquat 2×5 at 80' }]);
   });
 
+  test('groups translated sets after a spreadsheet has rewritten their dates', () => {
+    const header =
+      'Fecha,Rutina,Duración,Ejercicio,Serie,Peso,Reps,Distancia,Segundos,Notas,Diario,RPE';
+    const lines = SETS.map((line) =>
+      line.replace(/^2025-05-(\d\d) (\d\d:\d\d):\d\d/, '$1/05/2025 $2'),
+    );
+    expect(listValues(parseLines([header, ...lines]), 'durationMin')).toEqual([70, 41]);
+  });
+
   test('names a forgotten timer once, however many sets it has', () => {
     const set = '"1";"2025-05-13 07:02:00";"Pull";"48000";"Pull Up";"1";"0.0";"8";"";"";"";"";""';
     const { refusals } = parseLines([
@@ -133,6 +142,11 @@ describe('Garmin Connect', () => {
 
   test('reads Time as the duration, with or without hours', () => {
     expect(listValues(parseLines(LINES), 'durationMin')).toEqual([32, 28, 20, 9, 90]);
+  });
+
+  test('reads an export that writes only hours and minutes', () => {
+    const lines = ['0:45', '1:02', '6:01'].map((time) => ACTIVITIES[0].replace('00:31:40', time));
+    expect(listValues(parseLines([HEADER, ...lines]), 'durationMin')).toEqual([45, 62, 361]);
   });
 
   test('keeps the seconds of a run', () => {
@@ -215,6 +229,34 @@ describe('PMSys', () => {
 describe('Matside', () => {
   const HEADER =
     'Date;Start time;Kind;Sport;Type;Duration (min);RPE;RPE estimated;Load (AU);Rounds;Distance (km);Exact time (s);Notes;UTC offset;Start millisecond';
+
+  test('reads its own export after an American spreadsheet has saved it', () => {
+    const { rows } = parseLines([
+      HEADER.replaceAll(';', ','),
+      '5/14/2025,6:30:00 PM,Training,Judo,Randori,90,7,No,630,,,,,UTC-07:00,0',
+    ]);
+    expect(rows[0].start.startedAt).toBe(Date.parse('2025-05-14T18:30-07:00'));
+  });
+
+  test.each([
+    ['Training;Judo;Randori;1h30;7/10', { durationMin: 90, rpe: 7 }],
+    ['Training;;randori;90;7', { choices: { sport: 'judo', judoType: 'randori' } }],
+    ['Training;BJJ;Randori;90;7', { choices: { sport: 'bjj', judoType: 'randori' } }],
+    ['Training;Sumo;;90;7', { choices: { sport: 'other', judoType: 'other' } }],
+    ['Gym;Judo;Randori;90;7', { choices: { kind: 'gym', gymFocus: ['maxStrength'] } }],
+    ['Laufen;;;30;5;;;;800 m', { choices: { cardioMode: 'run' }, distanceKm: 0.8 }],
+  ])('reads the hand-typed cells %s', (cells, expectedRow) => {
+    expect(parseLines([HEADER, `14.05.2025;;${cells}`]).rows).toMatchObject([expectedRow]);
+  });
+
+  test('skips an added total', () => {
+    const lines = [HEADER, '14.05.2025;;Training;Judo;Randori;90;7', 'Summe;;;;;90'];
+    expect(parseLines(lines).refusals).toEqual([]);
+  });
+
+  test('names an added row with no RPE', () => {
+    expect(parseLines([HEADER, '14.05.2025;;Gym;;;45']).refusals[0].cause).toBe('it has no RPE');
+  });
 
   test('reads its own export after a German spreadsheet has saved it', () => {
     const { rows } = parseLines([

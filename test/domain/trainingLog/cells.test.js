@@ -88,6 +88,18 @@ describe('dates', () => {
     expect(listQuestionIds(parseDates(['3/4/25', '3/14/25', '15/3/25']))).toEqual(['dateOrder']);
   });
 
+  test('takes no order from a mistyped date', () => {
+    expect(listQuestionIds(parseDates(['3/4/25', '33/6/25']))).toEqual(['dateOrder']);
+  });
+
+  test('asks about a dotted date with no leading zeros', () => {
+    expect(listQuestionIds(parseDates(['3.4.2025']))).toEqual(['dateOrder']);
+  });
+
+  test('reads a dotted date with leading zeros as day first', () => {
+    expect(listValues(parseDates(['03.04.2025']), 'localDate')).toEqual(['2025-04-03']);
+  });
+
   test('asks when a two-digit year could be first', () => {
     const log = parseDates(['25-03-04', '25-03-06'], { dateOrder: 'yearFirst' });
     expect(listValues(log, 'localDate')).toEqual(['2025-03-04', '2025-03-06']);
@@ -98,10 +110,29 @@ describe('dates', () => {
     expect(listValues(log, 'localDate')).toEqual(['2024-03-04', '2024-04-06']);
   });
 
-  test('refuses dates with no year that pass a New Year', () => {
-    expect(parseDates(['28 Dec', '3 Jan']).refusals[0].cause).toBe(
-      'the date is "28 Dec", with no year',
-    );
+  test.each([
+    [
+      ['28 Dec', '3 Jan'],
+      ['2024-12-28', '2025-01-03'],
+    ],
+    [
+      ['3 Jan', '28 Nov'],
+      ['2025-01-03', '2024-11-28'],
+    ],
+  ])('counts back from the year of the latest of %j', (dates, expectedDates) => {
+    expect(listValues(parseDates(dates, { year: 2025 }), 'localDate')).toEqual(expectedDates);
+  });
+
+  test.each([
+    ['could be in either order', ['4 Mar', '3 Nov']],
+    ['span a year', ['4 Mar', '3 Aug', '1 Dec', '8 Jan', '5 Mar']],
+  ])('refuses dates with no year that %s', (_, dates) => {
+    expect(parseDates(dates).refusals[0].cause).toBe('the date is "4 Mar", with no year');
+  });
+
+  test.each(['2025;3;4', '2025;March;4'])('joins the year, month and day of %s', (cells) => {
+    const log = parseLines(['Year;Month;Day;Mins', `${cells};90`]);
+    expect(listValues(log, 'localDate')).toEqual(['2025-03-04']);
   });
 
   test.each([
@@ -140,6 +171,10 @@ describe('durations', () => {
     ['Hours;Minutes', '1;30'],
     ['Hours;Minutes', '1.5;90'],
     ['Start;End', '23:00;00:30'],
+    ['Start;End', '11:30;1:00'],
+    ['Trainingsdauer', 'ca. 90'],
+    ['Duration (planned);Duration (actual)', '60;90'],
+    ['Hours (sleep);Length', '8;90'],
     ['Time;Duration', '18:30;90'],
     ['Min HR;Time;Moving Time', '70;1:30:00;1:20:00'],
     ['Sleep hours;Training minutes', '8;90'],
@@ -156,6 +191,8 @@ describe('durations', () => {
     ['Duration', ['3600', '5400'], 'durationUnit', 'seconds', [60, 90]],
     ['Duration', ['45:00', '2:00'], 'colonDurationUnit', 'minutes', [45, 2]],
     ['Mins', ['4:30'], 'colonDurationUnit', 'minutes', [5]],
+    ['Duration', ['1:30', '2:00', '7:10'], 'colonDurationUnit', 'minutes', [90, 120, 7]],
+    ['Duration', ['1,30 h', '45 min'], 'hourFraction', 'minutes', [90, 45]],
     ['Hours', ['1.30', '2'], 'hourFraction', 'minutes', [90, 120]],
   ])('waits for an answer on %s of %j', (header, cells, id, answer, expectedMinutes) => {
     expect(listQuestionIds(parseDurations(header, cells))).toEqual([id]);
@@ -187,9 +224,31 @@ describe('durations', () => {
 });
 
 describe('start times', () => {
-  test.each(['18:00', '6pm', '6:00 PM', '18h', '18.00', '1800'])('reads %s', (time) => {
-    const { rows } = parseDurations('Start time;Mins', [`${time};60`]);
-    expect(rows.map(formatStart)).toEqual(['2025-05-14 18:00']);
+  test.each(['18:00', '6pm', '6:00 PM', '18h', '18.00', '1800', '18 Uhr', '6:00p'])(
+    'reads %s',
+    (time) => {
+      const { rows } = parseDurations('Start time;Mins', [`${time};60`]);
+      expect(rows.map(formatStart)).toEqual(['2025-05-14 18:00']);
+    },
+  );
+
+  test('asks whether a time on the 12-hour clock is AM or PM', () => {
+    expect(listQuestionIds(parseDurations('Start;Mins', ['3:30;60']))).toEqual(['dayPeriod']);
+  });
+
+  test('applies the answer PM only to times that could be either', () => {
+    const cells = ['3:30;5:30', '6:00 AM;7:00 AM', '10:00;11:00', '8:30;10:00'];
+    const { rows } = parseDurations('Start;End', cells, { dayPeriod: 'pm' });
+    expect(rows.map((row) => [formatStart(row).slice(11), row.durationMin])).toEqual([
+      ['15:30', 120],
+      ['06:00', 60],
+      ['10:00', 60],
+      ['20:30', 90],
+    ]);
+  });
+
+  test('does not ask about AM or PM in a file with the 24-hour clock', () => {
+    expect(listQuestionIds(parseDurations('Start;Mins', ['7:00;60', '18:00;60']))).toEqual([]);
   });
 
   test('gives no clock time for a part of the day', () => {
@@ -238,6 +297,7 @@ describe('distances', () => {
     ['Miles', '2', 3.218688],
     ['Distance', '5k', 5],
     ['Distance', '1,500 m', 1.5],
+    ['Distance (m)', '5\u00a0203,4', 5.2034],
     ['Distance', '5000', 5],
   ])('reads %s of %s with no question', (header, cell, distanceKm) => {
     expect(parseDistance(header, cell)).toMatchObject({ rows: [{ distanceKm }], questions: [] });

@@ -1,6 +1,8 @@
 /** @jest-environment ./test/domain/support/timeZoneEnvironment.js */
+import * as fc from 'fast-check';
 import { createUntimedStart } from '../../../src/domain/sessionTime';
 import { planSessions } from '../../../src/domain/trainingLog/planSessions';
+import { assertProperty } from '../support/properties';
 import { setTimeZone, TIME_ZONES } from '../support/timeZones';
 import { NOW, parseLines, TODAY } from './support';
 
@@ -78,6 +80,51 @@ describe('a session logged by hand', () => {
   });
 });
 
+describe('any two files', () => {
+  const lineArbitrary = fc
+    .tuple(
+      fc.constantFrom('2025-05-13', '2025-05-14', '2025-05-14 18:00', '2025-05-14 18:30'),
+      fc.constantFrom('Judo', 'BJJ', 'Gym', 'Run', 'Swim'),
+      fc.constantFrom(45, 90),
+      fc.constantFrom(5, 7),
+      fc.constantFrom('', 'Tired'),
+    )
+    .map((cells) => cells.join());
+  const linesArbitrary = fc.array(lineArbitrary, { minLength: 1 });
+
+  test('joined after an import of one add only as many sessions as the other has', () => {
+    assertProperty(linesArbitrary, linesArbitrary, (oldLines, newLines) => {
+      const sessions = importLines(oldLines);
+      const { newSessions } = planLines([...newLines, ...oldLines], { sessions });
+      expect(newSessions).toHaveLength(newLines.length);
+    });
+  });
+
+  test('match each session of one with one row of the other at most', () => {
+    assertProperty(linesArbitrary, linesArbitrary, (loggedLines, lines) => {
+      const { duplicates } = planLines(lines, { sessions: logByHand(loggedLines) });
+      expect(new Set(duplicates.map(({ session }) => session)).size).toBe(duplicates.length);
+    });
+  });
+});
+
+describe('an edited session from another file', () => {
+  const answers = { 'rpe:run': 5, 'rpe:bike': 5 };
+  const planAfterEdit = (lines) => {
+    const sessions = planLines(['2025-05-14 07:00,Run,30,,Morning run'], { answers }).newSessions;
+    return planLines(lines, { sessions, answers });
+  };
+
+  test('does not skip another session of its day and kind', () => {
+    expect(planAfterEdit(['2025-05-14 18:00,Bike,50,,Commute']).duplicates).toEqual([]);
+  });
+
+  test('does not skip a session of another day with its minutes and a common note', () => {
+    const lines = ['2026-01-05 07:00,Run,30,,Morning run', '2026-01-06 07:00,Run,40,,Morning run'];
+    expect(planAfterEdit(lines).duplicates).toEqual([]);
+  });
+});
+
 describe('a second import', () => {
   const UNTIMED_LINES = [
     '2025-05-13,Gym,45,6,Squats',
@@ -93,6 +140,12 @@ describe('a second import', () => {
   test('adds only the new rows of a longer file', () => {
     const lines = [...UNTIMED_LINES, '2025-05-14,Judo,90,7'];
     expect(planLines(lines, { sessions: importLines(UNTIMED_LINES) }).newSessions).toHaveLength(1);
+  });
+
+  test('adds the new one of two rows that differ only in their sport', () => {
+    const lines = ['2025-05-14,BJJ,90,7', '2025-05-14,Judo,90,7'];
+    const { newSessions } = planLines(lines, { sessions: importLines(lines.slice(1)) });
+    expect(newSessions).toMatchObject([{ sport: 'bjj' }]);
   });
 
   test('skips a timed row whose minutes an untimed session has', () => {

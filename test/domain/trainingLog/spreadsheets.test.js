@@ -23,6 +23,10 @@ describe('layout', () => {
       'other columns, in another order and case',
       ['NOTES,coach,rpe,DURATIONMIN,date', 'Grips,Elena,7,90,2025-05-14'],
     ],
+    [
+      'a dated start and end',
+      ['Beginn,Ende,RPE,Notiz', '14.05.2025 18:00,14.05.2025 19:30,7,Grips'],
+    ],
     ['a weekday column', ['Day,When,Mins,RPE,Notes', 'Wed,2025-05-14,90,7,Grips']],
     ['a row of units', ['Date,Duration,RPE,Notes', ',hours,1-10,', '2025-05-14,1.5,7,Grips']],
     ['a repeated header', [HEADER, LINE, HEADER]],
@@ -114,8 +118,47 @@ describe('columns', () => {
     expect(listValues(log, 'localDate')).toEqual(Array(4).fill('2025-05-14'));
   });
 
+  test('asks which of two dated columns with unknown names to read', () => {
+    const log = parseLines(['Booked,Attended,Mins,RPE', '2025-05-10,2025-05-14,90,7']);
+    expect(listQuestionIds(log)).toEqual(['column:date']);
+  });
+
+  test('asks which duration to read when a row has two sessions', () => {
+    const log = parseLines(['Date,Session 1,Mins 1,Session 2,Mins 2', '2025-05-14,Gym,45,Judo,90']);
+    expect(listQuestionIds(log)).toEqual(['column:duration']);
+  });
+
   test('reads the first row of a file with no header', () => {
     expect(parseLines([LINE, LINE], { 'column:duration': 2 }).rows).toHaveLength(2);
+  });
+});
+
+describe('a gym sheet', () => {
+  const GYM_HEADER = 'Date,Exercise,Sets,Reps,Mins,Session RPE';
+
+  test.each([
+    ['exercise', [55]],
+    ['session', [20, 15]],
+  ])("reads a day's several durations as those of each %s", (durationScope, expectedMinutes) => {
+    const lines = [20, 20, 15].map((minutes) => `2025-05-14,Squat,3,5,${minutes},7`);
+    const log = parseLines([GYM_HEADER, ...lines], { durationScope });
+    expect(listValues(log, 'durationMin')).toEqual(expectedMinutes);
+  });
+
+  test('adds exercises with no date to the session above', () => {
+    const log = parseLines([GYM_HEADER, '2025-05-14,Squat,3,5,60,7', ',Dip,2,8,,']);
+    expect(listValues(log, 'notes')).toEqual(['Squat 3×5\nDip 2×8']);
+  });
+
+  test("reads an RPE that is labelled as the session's", () => {
+    expect(listValues(parseLines([GYM_HEADER, '2025-05-14,Squat,3,5,60,7']), 'rpe')).toEqual([7]);
+  });
+
+  test('joins sets under unknown headers, if the athlete says so', () => {
+    const lines = ['Datum,Dauer,Übung,RPE', ...Array(3).fill('2025-05-14 18:00,60,Squat,9')];
+    expect(parseLines(lines, { rowScope: 'set' }).rows).toMatchObject([
+      { durationMin: 60, rpe: null },
+    ]);
   });
 });
 
@@ -144,6 +187,10 @@ describe('activities', () => {
     ['Uchi-komi and randori', { sport: 'judo', judoType: 'randori', extraTypes: ['uchikomi'] }],
     ['No-gi open mat', { sport: 'bjj', judoType: 'randori' }],
     ['Kick boxing groundwork', { sport: 'kickboxing', judoType: 'other' }],
+    ['Kata course', { sport: 'judo', judoType: 'technique' }],
+    ['Boxtraining', { sport: 'boxing' }],
+    ['Club night', { sport: 'judo', judoType: 'other' }],
+    ['Entrenamiento en cinta', { cardioMode: 'run' }],
     ['Judo S&C', { kind: 'gym' }],
     ['Total body', { kind: 'gym' }],
     ['WeightTraining', { kind: 'gym', gymFocus: ['maxStrength'] }],

@@ -1,13 +1,14 @@
 // Splits date and time cells into numbers. What an ambiguous date means is decided for its column.
+import { toUtcOffsetMin } from '../../sessionTime.js';
 import { findMonth } from '../vocabulary/months.js';
 import { parseNumber } from './numbers.js';
 import { normalizeCell, toWords } from './text.js';
 
 export const MS_PER_SECOND = 1000;
-export const MS_PER_DAY = 86_400_000;
+const MS_PER_DAY = 86_400_000;
 
 // An earlier '1:30' is likelier a duration than the start of a class.
-export const MIN_CLASS_START_MS = 4 * 3_600_000;
+export const MIN_CLASS_START_MS = 3 * 3_600_000;
 
 // The serial number that spreadsheets give 1 January 1970.
 const EPOCH_SERIAL = 25_569;
@@ -18,13 +19,12 @@ const NUMERIC_DATE_PATTERN = /\d ?[./ -] ?\d\d? ?[./ -] ?\d/;
 // '3-4 Jan' and 'Jan 15-16' are several days, not a day and a year.
 const DAY_RANGE_PATTERN = /\d ?[-–/&] ?\d\d?\b/;
 const TIME_PATTERN = /(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?/;
-// '18h30', '18.30', '18h' and the '6' of '6 pm': alone, or after a year.
+// '18h30', '18.30', '18h' and the '6' of '6 pm' or '6 Uhr': alone, or after a year.
 const INFORMAL_TIME_PATTERN =
-  /(^|(?:\d{4}\D{0,6}|[-/]\d\d) )(\d{1,2})(?:(?:\.| ?h ?)(\d\d)(?:\.(\d\d))?|h|(?= ?[ap]m))(?=\D*$)/;
-const PM_PATTERN = /(^|[\d ])p\.? ?m\b|下午|午後|오후/;
-const AM_PATTERN = /(^|[\d ])a\.? ?m\b|上午|午前|오전/;
+  /(^|(?:\d{4}\D{0,6}|[-/]\d\d) )(\d{1,2})(?:(?:\.| ?h ?)(\d\d)(?:\.(\d\d))?|h|(?= ?(?:[ap]m|uhr)))(?=\D*$)/;
+const PM_PATTERN = /(^|[\d ])p\.? ?m\b|\d ?p$|下午|午後|오후/;
+const AM_PATTERN = /(^|[\d ])a\.? ?m\b|\d ?a$|上午|午前|오전/;
 const UTC_OFFSET_PATTERN = /^ ?(?:[ap]m ?)?(z\b|utc|gmt)? ?(?:([+-])(\d\d?):?([0-5]\d)?\b)?/;
-const UTC_OFFSET_RANGE_MIN = { min: -720, max: 840 };
 const TIME_RANGE_PATTERN = / ?(?:[-–—]| to ) ?/;
 
 function formalizeTime(_, prefix, hours, minutes = '00', seconds = '00') {
@@ -45,9 +45,7 @@ function toTimeMs([, hoursText, minutesText, secondsText = '0'], text) {
 function parseUtcOffset(suffix) {
   const [, utcName, sign, hours, minutes = 0] = suffix.match(UTC_OFFSET_PATTERN);
   if (!sign) return utcName ? 0 : null;
-  const offsetMin = Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
-  const { min, max } = UTC_OFFSET_RANGE_MIN;
-  return offsetMin >= min && offsetMin <= max ? offsetMin : null;
+  return toUtcOffsetMin(sign, Number(hours), Number(minutes));
 }
 
 /** Returns the milliseconds after midnight of a cell that has only a clock time, or null. */

@@ -1,15 +1,23 @@
 import { findDurationUnit, SECONDS_PER_UNIT } from '../vocabulary/units.js';
-import { MIN_CLASS_START_MS, MS_PER_DAY, MS_PER_SECOND, parseTimeRange } from './dates.js';
+import { MIN_CLASS_START_MS, MS_PER_SECOND, parseTimeRange } from './dates.js';
 import { parseLargeNumber, parseNumber } from './numbers.js';
 import { normalizeCell } from './text.js';
 
 const COLON_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)? ?([^\d\s.]*)\.?$/;
 const QUANTITY_PATTERN = /(\d+(?:[.,]\d+)?) ?([^\d\s.,:]*)[.,:]? ?(?:and )?/g;
+const APPROXIMATION_PATTERN = /^(~|ca\.?|approx\.?|about) ?/;
 const NEXT_UNITS = { hours: 'minutes', minutes: 'seconds' };
 
-/** Returns the seconds from one clock time to the next occurrence of another. */
+/** An amount below this is a usual session in hours, and no session in minutes. */
+export const MAX_USUAL_HOURS = 5;
+
+/** Returns the seconds between two clock times: 90 minutes for 23:00 to 0:30, and for 11:30 to 1:00. */
 export function countSecondsBetween(startMs, endMs) {
-  return ((endMs - startMs + MS_PER_DAY) % MS_PER_DAY) / MS_PER_SECOND;
+  const seconds = (endMs - startMs) / MS_PER_SECOND;
+  if (seconds >= 0) return seconds;
+  const secondsToPm = seconds + SECONDS_PER_UNIT.days / 2;
+  const isEndPm = secondsToPm > 0 && secondsToPm < MAX_USUAL_HOURS * SECONDS_PER_UNIT.hours;
+  return isEndPm ? secondsToPm : seconds + SECONDS_PER_UNIT.days;
 }
 
 function splitColonDuration([, first, second, third, fractionText, unitName]) {
@@ -40,7 +48,7 @@ function sumQuantities(text) {
  * '90' has the notation 'number'. '1:30' has 'colon', and the amount 1.5.
  */
 export function splitDuration(cell) {
-  const text = normalizeCell(cell);
+  const text = normalizeCell(cell).replace(APPROXIMATION_PATTERN, '');
   const amount = parseNumber(text) ?? parseLargeNumber(text);
   if (amount !== null) return { notation: 'number', amount };
   const colonMatch = text.match(COLON_PATTERN);

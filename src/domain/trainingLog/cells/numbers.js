@@ -3,7 +3,8 @@ import { NULL_RESULT } from '../../../../functions/domain/validation.js';
 import { isMissing, normalizeCell, refuseCell } from './text.js';
 
 const NUMBER_PATTERN = /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/;
-const THOUSANDS_PATTERN = /^[1-9](\d{0,2}[, '’]\d{3}(\.\d+)?|\d?\.\d{3}(,\d+)?)$/;
+// '5,203.4', '5 203,4' and '5.203,4'.
+const THOUSANDS_PATTERN = /^[1-9](\d{0,2}(,\d{3}(\.\d+)?|[ '’]\d{3}([.,]\d+)?)|\d?\.\d{3}(,\d+)?)$/;
 // The ends of '7/10', '7 - hard' and '7 (hard)'.
 const RPE_SUFFIX_PATTERN = / ?(\/ ?10|[-(] ?[a-z][a-z )]*)$/;
 

@@ -1,19 +1,23 @@
 // Decides what the dates of a column mean, and asks where they could mean two things.
 import { isExists } from 'date-fns/isExists';
+import { sumBy } from '../../../../functions/domain/math.js';
 import { hasYear, splitDate } from '../cells/dates.js';
 import { refuseCell, toExcerpt } from '../cells/text.js';
 import { PENDING_RESULT } from '../answers.js';
 
 const MIN_YEAR = 1980;
 const MONTHS_PER_YEAR = 12;
+const MAX_NEW_YEAR_GAP_MONTHS = 2;
 const YEAR_OPTION_COUNT = 8;
-// No country writes the month first in this form.
-const DAY_FIRST_PATTERN = /\d\. ?\d\d?\. ?\d{4}/;
+const MAX_DAY = 31;
+// No spreadsheet writes the month first in '04.03.2024', but an American can type '3.4.2024'.
+const DAY_FIRST_PATTERN = /\d\d\. ?\d\d\. ?\d{4}/;
 const ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
 
 /** Returns the only order that `numbers` can be in, or null. */
 function findForcedOrder([first, second]) {
   if (first > MONTHS_PER_YEAR === second > MONTHS_PER_YEAR) return null;
+  if (Math.max(first, second) > MAX_DAY) return null;
   return first > MONTHS_PER_YEAR ? 'dayFirst' : 'monthFirst';
 }
 
@@ -26,7 +30,8 @@ function mayBeYearFirst(numberLists, currentYear) {
   const countDistinct = (index) => new Set(numberLists.map((numbers) => numbers[index])).size;
   return (
     numberLists.every(
-      ([year, month, day]) => year <= currentYear % 100 && month <= MONTHS_PER_YEAR && day <= 31,
+      ([year, month, day]) =>
+        year <= currentYear % 100 && month <= MONTHS_PER_YEAR && day <= MAX_DAY,
     ) && countDistinct(0) < countDistinct(2)
   );
 }
@@ -64,20 +69,29 @@ function applyOrder([first, second, third], order) {
   return order === 'dayFirst' ? { year: third, month: second, day: first } : null;
 }
 
-/** True if `dates` never pass a New Year, whether they are listed oldest or newest first. */
-function isWithinOneYear(dates) {
-  const steps = dates.slice(1).map(({ month }, index) => month - dates[index].month);
-  return (
-    steps.every((step) => Math.abs(step) <= MONTHS_PER_YEAR / 2) &&
-    (steps.every((step) => step >= 0) || steps.every((step) => step <= 0))
-  );
+/** Returns the signed month count between two adjacent rows, or NaN if it could go either way. */
+function countMonthsBetween(firstMonth, secondMonth) {
+  const step = secondMonth - firstMonth;
+  if (Math.abs(step) <= MONTHS_PER_YEAR / 2) return step;
+  const newYearStep = step - Math.sign(step) * MONTHS_PER_YEAR;
+  return Math.abs(newYearStep) <= MAX_NEW_YEAR_GAP_MONTHS ? newYearStep : NaN;
+}
+
+/** Returns the latest of `dates`, or undefined unless they are sorted and span less than a year. */
+function findLatestYearlessDate(dates) {
+  const steps = dates
+    .slice(1)
+    .map(({ month }, index) => countMonthsBetween(dates[index].month, month));
+  if (sumBy(steps, Math.abs) >= MONTHS_PER_YEAR) return undefined;
+  if (steps.every((step) => step >= 0)) return dates.at(-1);
+  return steps.every((step) => step <= 0) ? dates[0] : undefined;
 }
 
 function askYear(cell, { askQuestion, currentYear }) {
   const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => currentYear - index);
   return askQuestion({
     id: 'year',
-    text: `Dates such as "${toExcerpt(cell)}" have no year. Which year are they in?`,
+    text: `The dates have no year. Which year is "${toExcerpt(cell)}" in?`,
     options: years.map((value) => ({ value, label: String(value) })),
   });
 }
@@ -113,11 +127,13 @@ export function createDateReader(cells, { askQuestion, today }) {
   const getCalendarDate = (parts) =>
     parts.numbers ? applyOrder(parts.numbers, getOrder(parts.numbers)) : parts;
 
-  const yearlessDates = dates.filter(({ parts }) => !hasYear(parts) && getCalendarDate(parts));
-  const isYearAsked =
-    yearlessDates.length > dates.length / 2 &&
-    isWithinOneYear(yearlessDates.map(({ parts }) => getCalendarDate(parts)));
-  const answeredYear = isYearAsked ? askYear(yearlessDates[0].cell, context) : null;
+  const yearlessDates = dates
+    .filter(({ parts }) => !hasYear(parts) && getCalendarDate(parts))
+    .map(({ cell, parts }) => ({ cell, month: getCalendarDate(parts).month }));
+  const latestDate =
+    yearlessDates.length > dates.length / 2 ? findLatestYearlessDate(yearlessDates) : undefined;
+  const latestYear = latestDate ? askYear(latestDate.cell, context) : null;
+  const inferYear = (month) => (month > latestDate.month ? latestYear - 1 : latestYear);
   // A spreadsheet or a script writes a date with no clock time as midnight.
   const hasClockTimes = dates.some(({ parts }) => parts.timeMs);
 
@@ -126,12 +142,12 @@ export function createDateReader(cells, { askQuestion, today }) {
     if (!parts) return refuseCell('date', cell);
     const calendarDate = getCalendarDate(parts);
     if (!calendarDate) return PENDING_RESULT;
-    const { year: writtenYear = answeredYear, month, day } = calendarDate;
-    if (writtenYear === null) {
-      return isYearAsked ? PENDING_RESULT : refuseCell('date', cell, 'with no year');
+    const { year: writtenYear, month, day } = calendarDate;
+    if (writtenYear === undefined && latestYear === null) {
+      return latestDate ? PENDING_RESULT : refuseCell('date', cell, 'with no year');
     }
 
-    const year = expandYear(writtenYear);
+    const year = expandYear(writtenYear ?? inferYear(month));
     if (year < MIN_YEAR) return refuseCell('date', cell, `which is before ${MIN_YEAR}`);
     if (year > 9999 || !isExists(year, month - 1, day)) {
       return refuseCell('date', cell, 'which is not in the calendar');

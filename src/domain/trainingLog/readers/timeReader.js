@@ -1,16 +1,20 @@
 // Combines an entry's date, start time, end and duration. A "moment" is { date, timeMs, utcOffsetMin }
 // as written: `timeMs` counts from midnight, and the last two can be null.
-import { LIMITS } from '../../../../functions/domain/constants.js';
 import { MS_PER_MINUTE, toDateAtOffset } from '../../../../functions/domain/dates.js';
-import { formatCount, formatMinutes } from '../../../../functions/domain/formatting.js';
+import { sumBy } from '../../../../functions/domain/math.js';
 import { createStart, createUntimedStart } from '../../sessionTime.js';
 import { isWrittenDate, MS_PER_SECOND, parseClockTime, parseTimeRange } from '../cells/dates.js';
 import { countSecondsBetween } from '../cells/durations.js';
 import { parseNumber } from '../cells/numbers.js';
-import { isMissing, memoizeByText, refuseCell } from '../cells/text.js';
+import { isMissing, memoizeByText, refuseCell, toExcerpt } from '../cells/text.js';
 import { SECONDS_PER_UNIT } from '../vocabulary/units.js';
 import { createDateReader } from './dateReader.js';
-import { createDurationReader } from './durationReader.js';
+import { createDurationReader, roundDuration } from './durationReader.js';
+
+// '3:30' and '3:30-5:30'. Hardly any session starts after 10 PM, so '10:00' is not ambiguous.
+const AMBIGUOUS_TIME_PATTERN = /^[1-9][:.]\d\d([\d :.–-]|to)*$/;
+const TWENTY_FOUR_HOUR_PATTERN = /(^|[ –-])(0\d|1[3-9]|2[0-3])/;
+const NOON_MS = 12 * 60 * MS_PER_MINUTE;
 
 /** A moment with no offset is in the time zone of this process. */
 export function toInstant({ date, timeMs, utcOffsetMin }) {
@@ -25,31 +29,30 @@ function toStart(startedAt, utcOffsetMin) {
   return { startedAt, localDate: toDateAtOffset(startedAt, utcOffsetMin), utcOffsetMin };
 }
 
-/** True if whole hours and the remaining minutes have a column each. */
+/** True if whole hours and the remaining minutes are in adjacent columns. */
 function hasSplitDuration(entries, columns) {
   return (
     columns.hours !== null &&
-    columns.hours !== columns.duration &&
+    columns.hours + 1 === columns.duration &&
     entries.every(({ hours, duration }) => /^\d?$/.test(hours) && parseNumber(duration) < 60)
   );
 }
 
-/** Returns { value: { durationMin, durationSec } } or { error }. Whole minutes have no `durationSec`. */
-function roundDuration(seconds) {
-  const { min, max } = LIMITS.durationMin;
-  // Rounding to milliseconds removes the binary error of decimal hours.
-  const exactSeconds = Math.round(seconds * MS_PER_SECOND) / MS_PER_SECOND;
-  const durationMin = Math.round(exactSeconds / 60);
-  if (seconds < 0) return { error: 'it ends before it starts' };
-  if (durationMin < min) return { error: 'the duration is under a minute' };
-  if (durationMin > max) {
-    return {
-      error: `the duration is ${formatCount(durationMin, 'minute')}, and the limit is ${formatMinutes(max)}`,
-    };
-  }
-  // 26:29.6 is 26 minutes, so its seconds must not round up to 26:30.
-  const durationSec = Math.min(Math.round(exactSeconds), durationMin * 60 + 29);
-  return { value: { durationMin, durationSec: durationSec % 60 === 0 ? null : durationSec } };
+/** True if start times such as '3:30' are PM. Asks unless `entries` use the 24-hour clock. */
+function hasPmStarts(entries, { askQuestion }) {
+  const entry = entries.find(({ startTime }) => AMBIGUOUS_TIME_PATTERN.test(startTime));
+  const isTwentyFourHour = ({ startTime, end }) =>
+    TWENTY_FOUR_HOUR_PATTERN.test(`${startTime} ${end}`);
+  if (!entry || entries.some(isTwentyFourHour)) return false;
+  const answer = askQuestion({
+    id: 'dayPeriod',
+    text: `Are start times such as "${toExcerpt(entry.startTime)}" AM or PM?`,
+    options: [
+      { value: 'am', label: 'AM' },
+      { value: 'pm', label: 'PM' },
+    ],
+  });
+  return answer === 'pm';
 }
 
 /**
@@ -68,11 +71,13 @@ export function createTimeReader(entries, context) {
     context,
   );
   const readDuration = createDurationReader(
-    entries.map(({ duration }) => duration),
+    entries.flatMap(({ duration, exerciseDurations }) => exerciseDurations ?? duration),
+    headers[columns.duration],
     context,
   );
 
   const isSplitDuration = hasSplitDuration(entries, columns);
+  const isPm = hasPmStarts(entries, context);
   const dateWords = headers[columns.date].words;
   const isUtc = format.isUtc || dateWords.includes('utc') || dateWords.includes('gmt');
 
@@ -86,10 +91,17 @@ export function createTimeReader(entries, context) {
     if (!/\d/.test(cell)) return { value: defaultMoment };
     if (isDateCell(cell)) return readDate(cell);
     const timeMs = parseClockTime(cell) ?? parseTimeRange(cell)?.startMs ?? null;
-    return timeMs === null ? refuseCell(name, cell) : { value: { ...defaultMoment, timeMs } };
+    if (timeMs === null) return refuseCell(name, cell);
+    const periodStartMs = isPm && AMBIGUOUS_TIME_PATTERN.test(cell) ? NOON_MS : 0;
+    return { value: { ...defaultMoment, timeMs: periodStartMs + timeMs } };
   }
 
   function readSeconds(entry, start, end) {
+    if (entry.exerciseDurations) {
+      const results = entry.exerciseDurations.map(readDuration);
+      const unreadResult = results.find(({ value }) => value === undefined);
+      return unreadResult ?? { value: sumBy(results, ({ value }) => value) };
+    }
     if (isSplitDuration) {
       const minutes = isMissing(entry.duration) ? 0 : parseNumber(entry.duration);
       if (minutes === null) return refuseCell('duration', entry.duration);

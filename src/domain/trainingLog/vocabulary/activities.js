@@ -29,14 +29,15 @@ const SPORT_TABLE = compileTable({
   sambo: 'sambo, самбо',
   mma: 'mma, mixed martial arts',
   kickboxing: 'kick box*, muay thai, thai box*, boxe thaï, k1',
-  boxing: 'boxing, boxe, boxen, boxeo, boks*, бокс',
+  boxing: 'boxing, shadow box*, box training, boxe, boxen, boxeo, boks*, бокс',
   karate: 'karate',
   taekwondo: 'tae kwon do, tkd',
   other: 'martial arts, kampfsport, aikido, ju jitsu, ju jutsu, krav maga, kung fu',
 });
 const TYPE_TABLE = compileTable({
   randori: 'randori, spar, sparring, roll, rolls, rolling, open mat, live, kumite, shiai',
-  uchikomi: 'uchi komi*, nage komi*, drill*, pads, pad work, bag, bag work, mitts',
+  uchikomi:
+    'uchi komi*, nage komi*, drill*, pads, pad work, bag, bag work, mitts, sandsack, pratzen*',
   newaza: 'ne waza, ground*, positional',
   technique: 'techni*, técnica, kata, fundamentals, basics, tachi waza, seminar',
 });
@@ -46,29 +47,35 @@ const FOCUS_TABLE = compileTable({
   hypertrophy: 'hypertroph*, body building',
   cardio: 'circuit*, cross fit, hiit, high intensity, wod, metcon',
   maxStrength: `strength, weight*, lift*, power lifting, gym, s&c, resistance, kettlebell*,
-    calisthenics, muscu*, kraft*, fuerza, força, forza, pesas, kracht*, styrke*, siłow*, силов*`,
+    calisthenics, muscu*, kraft*, fuerza, força, forza, pesas, kracht*, styrke*, siłow*,
+    erősítő, силов*`,
 });
 const CARDIO_MODE_TABLE = compileTable({
   swim: `swim*, natation, natación, natação, nuoto, schwimm*, freiwasser*, zwem*, svøm*, simning,
-    simbassäng, pływanie, плавание`,
+    simbassäng, pływanie, úszás, плавание`,
   bike: `bike, biking, cycl*, ride, spin, spinning, mtb, vélo, vtt, rad, radfahr*, rennrad*, cicl*,
-    bici*, pedalada, fiets*, cykling, inomhuscykling, sykling, kolarstwo, вело*`,
+    bici*, pedalada, fiets*, cykling, inomhuscykling, sykling, kolarstwo, kerékpár*, вело*`,
   row: 'row, rowing, rower, erg, aviron, rameur, ruder*, remo, roeien, rodd, roing, гребля',
-  run: `run, runs, running, jog*, treadmill, sprint*, trail, parkrun, fartlek, course, lauf*, carrera, correr,
-    corrida, corsa, hardlo*, löp*, løp*, løb*, juoksu, bieg*, бег`,
+  run: `run, runs, running, jog*, treadmill, sprint*, trail, parkrun, fartlek, road work, course,
+    lauf*, carrera, correr, cinta, corrida, esteira, corsa, tapis roulant, hardlo*, loopband, löp*,
+    løp*, løb*, juoksu, bieg*, futás, бег`,
   other: `cardio, conditioning, endurance, kondition*, ausdauer*, walk*, hike, hiking, elliptical,
-    interval*, stair*, skipping, jump rope, ski, skiing, snow*, skate, skating, kayak*, canoe*, paddl*, surf*,
+    interval*, stair*, skipping, jump rope, seilspringen, kardió,
+    ski, skiing, snow*, skate, skating, kayak*, canoe*, paddl*, surf*,
     climb*, boulder*, soccer, football, basketball, volleyball, rugby, tennis, padel, squash,
     badminton, golf, multisport, marche, randonnée, gehen, wander*, camin*, gång, vandring, wandel*`,
 });
+// These outrank a cardio keyword: 'Kata course' is not a run.
+const COMBAT_PATTERN = compileKeywords('randori, sparring, kata, uchi komi*, ne waza');
 // These decide only where no table above matches: 'Strength training' is not a class.
 const GYM_PATTERN = compileKeywords(`legs, leg day, push, pull, upper, lower, full body, total body,
   chest, arms, shoulders, core, abs, squat*, bench, deadlift*, power`);
-const TRAINING_PATTERN =
-  compileKeywords(`training, class, club, practice, dojo, mat, lesson, private,
-  squad, camp, competition, comp, entraînement, entrenamiento, treino`);
-const REST_PATTERN = compileKeywords(`rest, off, holiday, vacation, sick, ill, injured, repos,
-  ruhe*, pause, frei, descanso, riposo, rust*, vila, hvile*, отдых`);
+const CLASS_PATTERN = compileKeywords(`training, class, club, practice, dojo, mat, lesson, private,
+  squad, camp, grading, competition, comp, tournament, dual, turnier, wettkampf, entraînement,
+  entrenamiento, treino`);
+const REST_PATTERN = compileKeywords(`rest, off, holiday, vacation, sick, ill, injured, cancel*,
+  no practice, no training, no class, repos, ruhe*, pause, frei, krank, urlaub, verletzt, descanso,
+  riposo, rust*, vila, hvile*, отдых`);
 const SUMMARY_PATTERN = new RegExp(
   `^(\\S+ ){0,2}(${toAlternatives(`total, totals, subtotal, sum, average, avg, mean, summe, gesamt,
     totaal, totale, totalt, moyenne, итого`)})( (\\d+|time|minutes|mins|hours|week.*|month.*))?$`,
@@ -76,6 +83,11 @@ const SUMMARY_PATTERN = new RegExp(
 
 function listMatches(table, words) {
   return table.filter(({ pattern }) => pattern.test(words)).map(({ value }) => value);
+}
+
+/** True for a name such as 'Club night', which tells neither a sport nor a type. */
+export function isClassName(name) {
+  return CLASS_PATTERN.test(toWords(name));
 }
 
 export function isRestName(name) {
@@ -102,8 +114,14 @@ export function createGymChoices(focus = 'maxStrength') {
   return getChoices({ kind: 'gym', gymFocus: [focus] });
 }
 
-export function createCardioChoices(cardioMode = 'other') {
+function createCardioChoices(cardioMode = 'other') {
   return getChoices({ kind: 'cardio', cardioMode });
+}
+
+/** Returns the choices of a session of which only the `kind` is known. */
+export function createDefaultChoices(kind, sport) {
+  if (kind === 'training') return createTrainingChoices(sport);
+  return kind === 'gym' ? createGymChoices() : createCardioChoices();
 }
 
 /** Returns the session choices that an activity's `name` suggests, or null. */
@@ -116,8 +134,7 @@ export function proposeChoices(name, defaultSport) {
 
   if (sport && (types.length > 0 || !focus)) return createTrainingChoices(sport, types);
   if (focus) return createGymChoices(focus);
-  if (cardioMode) return createCardioChoices(cardioMode);
+  if (cardioMode && !COMBAT_PATTERN.test(words)) return createCardioChoices(cardioMode);
   if (types.length > 0) return createTrainingChoices(defaultSport, types);
-  if (GYM_PATTERN.test(words)) return createGymChoices();
-  return TRAINING_PATTERN.test(words) ? createTrainingChoices(defaultSport) : null;
+  return GYM_PATTERN.test(words) ? createGymChoices() : null;
 }
