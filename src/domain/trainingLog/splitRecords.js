@@ -3,8 +3,9 @@ import { isWrittenDate } from './cells/dates.js';
 import { isMissing } from './cells/text.js';
 import { SESSION_COUNT_ERROR } from './limits.js';
 
-// Rows are parsed in batches, so that a file past the limit is refused before its end.
-const BATCH_ROW_COUNT = 10_000;
+// Rows are parsed in batches, so that a file past the limit is refused before its end. One batch
+// is much faster than several, but each stray quote discards the rest of one.
+const BATCH_ROW_COUNTS = { first: 200_000, later: 10_000 };
 // Above a spreadsheet's own limit, because it can save every one of its rows as separators.
 const MAX_ROW_COUNT = 1_100_000;
 // Each stray quote can cost one scan of the rest of the text.
@@ -58,10 +59,10 @@ function findStrayQuoteIndex(text, { data, errors, meta }, dialect) {
 }
 
 /** Returns { rows, hasStrayQuote, remainingText }. A stray quote ends the batch, and its line is skipped. */
-function parseBatch(text, dialect) {
+function parseBatch(text, dialect, rowCount) {
   // Fast mode would split all the remaining text into lines for each batch.
   const parseRows = (preview) => Papa.parse(text, { ...dialect, fastMode: false, preview });
-  const result = parseRows(BATCH_ROW_COUNT);
+  const result = parseRows(rowCount);
   const strayIndex = findStrayQuoteIndex(text, result, dialect);
   if (strayIndex === -1) {
     const remainingText = result.meta.truncated ? text.slice(result.meta.cursor) : '';
@@ -84,7 +85,8 @@ export function splitRecords(text, dialect, maxRecordCount) {
   let rowNumber = 0;
   let remainingText = text;
   while (remainingText !== '') {
-    const batch = parseBatch(remainingText, dialect);
+    const rowCount = rowNumber === 0 ? BATCH_ROW_COUNTS.first : BATCH_ROW_COUNTS.later;
+    const batch = parseBatch(remainingText, dialect, Math.min(rowCount, maxRecordCount));
     for (const cells of batch.rows) {
       rowNumber += 1;
       if (!cells.every(isBlank)) records.push({ rowNumber, cells });
