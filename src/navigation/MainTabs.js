@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import LiveSessionBar from '../components/session/LiveSessionBar';
 import { useFailureToasts } from '../hooks/ui/useFailureToasts';
-import SquadScreen from '../screens/coach/SquadScreen';
+import HomeScreen from '../screens/session/HomeScreen';
 import { useRoles } from '../state/useRecords';
 import { usePalette } from '../theme/ThemeContext';
 import { TEXT_VARIANTS } from '../theme/typography';
@@ -16,7 +16,7 @@ const TABS = [
     name: 'Home',
     icon: 'home-outline',
     focusedIcon: 'home',
-    getComponent: () => require('../screens/session/HomeScreen').default,
+    getComponent: () => HomeScreen,
   },
   {
     name: 'Log',
@@ -52,7 +52,7 @@ function MainTabs() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useFailureToasts();
-  if (!useRoles().isAthlete) return <SquadScreen />;
+  if (!useRoles().isAthlete) return <HomeScreen />;
 
   const screenOptions = {
     headerShown: false,

@@ -1,12 +1,16 @@
 import { usePreference } from '../../state/AccountContext';
 import { useRoles } from '../../state/useRecords';
 import AthleteHomeScreen from './AthleteHomeScreen';
-import SquadScreen from '../coach/SquadScreen';
 
 function HomeScreen() {
-  const { isCoach } = useRoles();
+  const { isAthlete, isCoach } = useRoles();
   const [homeMode] = usePreference('homeMode');
-  return isCoach && homeMode === 'coaching' ? <SquadScreen /> : <AthleteHomeScreen />;
+  const showsSquad = !isAthlete || (isCoach && homeMode === 'coaching');
+  if (!showsSquad) return <AthleteHomeScreen />;
+
+  // Required here, so that an athlete's launch does not evaluate the coach's modules.
+  const SquadScreen = require('../coach/SquadScreen').default;
+  return <SquadScreen />;
 }
 
 export default HomeScreen;
