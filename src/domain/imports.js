@@ -14,6 +14,10 @@ export function getImportedSessionId(importId, index) {
   return `${importId}.${index}`;
 }
 
+export function isImportedSessionId(sessionId) {
+  return sessionId.includes('.');
+}
+
 /** Returns the sessions of an import that an undo would remove, and those that it would keep. */
 export function previewUndo({ sessions, coachNotes }, importId) {
   const annotatedIds = new Set(coachNotes.map(({ sessionId }) => sessionId));

@@ -11,15 +11,10 @@ export function computeRank(startingBelt, totals) {
   };
 }
 
-/** Returns the `importId` of a session that `sessions` gained over `previousSessions`, or null. */
-export function findArrivingImportId(previousSessions, sessions) {
-  const previousIds = new Set(previousSessions.map(({ id }) => id));
-  return sessions.find(({ id, importId }) => importId && !previousIds.has(id))?.importId ?? null;
-}
-
 /**
- * Returns the promotion to announce, or null, after a phone's rank changes from `lastRank` (null at
- * first) to `rank`. What still holds of an unacknowledged `promotion` is merged into the result.
+ * Returns the promotion to announce, or null, after a phone's rank changes from `lastRank` to
+ * `rank`. With a null `lastRank`, nothing is new. What still holds of an unacknowledged `promotion`
+ * is merged into the result.
  */
 export function findPromotion({ lastRank, rank, promotion }) {
   // A difference between the server's totals and the downloaded history is not new training.

@@ -68,8 +68,6 @@ export function createPreferenceStore(storage, uid) {
     // The rank that this phone saw last, and the promotion to it: see domain/promotions.js.
     lastRank: null,
     promotion: null,
-    // The import whose later sessions announce nothing.
-    announcedImportId: null,
     enabledReminderTypes: [],
     checkInReminderMinute: 8 * 60,
     isReminderOfferAnswered: false,

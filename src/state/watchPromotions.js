@@ -1,10 +1,26 @@
 import isDeepEqual from 'fast-deep-equal';
-import { computeRank, findArrivingImportId, findPromotion } from '../domain/promotions';
+import { isImportedSessionId } from '../domain/imports';
+import { computeRank, findPromotion } from '../domain/promotions';
 import { selectBeltTotals } from './beltTotals';
 
 /**
- * Keeps the `promotion` preference in step with the records, whichever phone saved them. An import
- * is announced once, although another phone's arrives in pages.
+ * Returns true if the update from `previousState` may be one of several that deliver an import. During
+ * the first download the rank follows the server's totals, which do not say what raised them.
+ */
+function isHistoryUpdate(state, previousState) {
+  if (state.isDownloadingHistory) {
+    return !isDeepEqual(state.profile.beltTotals, previousState.profile?.beltTotals);
+  }
+  const previousIds = new Set(previousState.sessions.map(({ id }) => id));
+  return state.sessions.some(
+    ({ id, syncState }) =>
+      syncState === 'synced' && isImportedSessionId(id) && !previousIds.has(id),
+  );
+}
+
+/**
+ * Keeps the `promotion` preference in step with the records, whichever phone saved them. Only the
+ * phone that makes an import announces it: another receives it in pages, and cannot tell the last.
  * `preferences` must have loaded. Returns the function that unsubscribes.
  */
 export function watchPromotions({ records, preferences }) {
@@ -16,17 +32,13 @@ export function watchPromotions({ records, preferences }) {
       startingBelt,
       isFromServerTotals: state.isDownloadingHistory,
     };
-    const { lastRank, promotion, announcedImportId } = preferences.getValue();
+    const { lastRank, promotion } = preferences.getValue();
     if (isDeepEqual(rank, lastRank)) return;
 
-    const importId = findArrivingImportId(previousState.sessions, state.sessions);
-    const isDialogOpen = promotion?.isAcknowledged === false;
-    const isRepeat = importId !== null && importId === announcedImportId && !isDialogOpen;
-    const nextPromotion = isRepeat ? null : findPromotion({ lastRank, rank, promotion });
+    const comparedRank = isHistoryUpdate(state, previousState) ? null : lastRank;
     preferences.updateValue({
       lastRank: rank,
-      promotion: nextPromotion,
-      announcedImportId: nextPromotion && importId ? importId : announcedImportId,
+      promotion: findPromotion({ lastRank: comparedRank, rank, promotion }),
     });
   }
 

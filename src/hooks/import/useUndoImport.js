@@ -6,7 +6,7 @@ import { useAsyncAction } from '../ui/useAsyncAction';
 
 /** Returns [undoImport, isUndoing] for `pastImport`, an entry of useImports. It asks first. */
 export function useUndoImport(pastImport) {
-  const { records, preferences } = useAccount();
+  const { records } = useAccount();
   const { confirmAction, showToast } = useFeedback();
 
   return useAsyncAction(async () => {
@@ -20,8 +20,6 @@ export function useUndoImport(pastImport) {
       confirmLabel: 'Undo import',
     });
     if (!isConfirmed) return;
-    // A session that was edited on another phone comes back, which is no promotion.
-    preferences.updateValue({ announcedImportId: pastImport.id });
     await records.undoImport(pastImport.id);
     showToast({ message: 'Import undone', tone: 'good' });
   });
