@@ -1,8 +1,15 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
-function subscribeWhileVisible(store, navigation, listener) {
-  // A tab is revealed with the stack screen that holds it.
+/** Returns true for a tab other than the selected one, and false for any stack screen. */
+function isUnselectedTab({ navigation, routeKey }) {
+  const { type, routes, index } = navigation.getState();
+  return type === 'tab' && routes[index].key !== routeKey;
+}
+
+function subscribeWhileVisible(store, screen, listener) {
+  const { navigation } = screen;
+  // The selected tab is revealed with the stack screen that holds it.
   const stackNavigation = navigation.getParent() ?? navigation;
   const unsubscribeFunctions = [
     store.subscribe(() => {
@@ -11,7 +18,7 @@ function subscribeWhileVisible(store, navigation, listener) {
     navigation.addListener('focus', listener),
     // The back swipe of iOS reveals a screen as it starts, and focuses it only when it ends.
     stackNavigation.addListener('transitionStart', ({ data }) => {
-      if (!data.closing) listener();
+      if (!data.closing && !isUnselectedTab(screen)) listener();
     }),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
@@ -23,10 +30,13 @@ function subscribeWhileVisible(store, navigation, listener) {
  */
 export function useScreenStore(store, selector) {
   const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
   const subscribe = useCallback(
     (listener) =>
-      navigation ? subscribeWhileVisible(store, navigation, listener) : store.subscribe(listener),
-    [store, navigation],
+      navigation
+        ? subscribeWhileVisible(store, { navigation, routeKey }, listener)
+        : store.subscribe(listener),
+    [store, navigation, routeKey],
   );
 
   return useSyncExternalStore(subscribe, () => selector(store.getState()));

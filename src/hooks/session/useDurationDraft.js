@@ -44,7 +44,11 @@ export function useDurationDraft(session) {
   async function saveText() {
     setError(parsed.error);
     if (parsed.error) return false;
-    if (!isDirty) return true;
+    if (!isDirty) {
+      // Kept, the text would count as an edit once the session's duration changes elsewhere.
+      setTypedText(null);
+      return true;
+    }
     pendingSaveRef.current ??= saveDuration(parsed.value);
     const isSaved = await pendingSaveRef.current;
     pendingSaveRef.current = null;

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createSession } from '../../domain/support/records';
-import { finishLiveSession, launchApp, openTab, tapControls } from './support/app';
+import { fillInputs, finishLiveSession, launchApp, openTab, tapControls } from './support/app';
 import { dispatchEvent } from './support/device';
 import { NEW_ATHLETE, toSessionDocument, YESTERDAY } from './support/documents';
 
@@ -38,6 +38,19 @@ test('a screen is current when the one above it closes', async () => {
 test('a screen is current as a back swipe starts to reveal it', async () => {
   await dispatchEvent(() => fireEvent(getMainScreen(), 'willAppear'));
   expect(countWeekFigures(WEEK_AFTER_SAVE)).toBeGreaterThan(0);
+});
+
+test('a tab that is not selected stays as it is when the tabs are revealed', async () => {
+  await dispatchEvent(() => fireEvent(getMainScreen(), 'willAppear'));
+  expect(countWeekFigures(WEEK_BEFORE_SAVE)).toBe(1);
+});
+
+test('a duration retyped on the saved screen does not undo a later edit', async () => {
+  await fillInputs({ 'Duration in minutes': '45' });
+  await tapControls('Edit');
+  await fillInputs({ 'Duration in minutes': '30' });
+  await tapControls('Save', 'Done');
+  expect(screen.getByLabelText(/^This week: 510 load/)).toBeOnTheScreen();
 });
 
 test('a tab is current when it is opened again', async () => {
