@@ -17,7 +17,8 @@ export function useImportPreview({ table, pickedAt }, onImported) {
   // While the import is stored, its own sessions must not turn the preview into duplicates.
   const [frozenSessions, setFrozenSessions] = useState(null);
   const sessions = frozenSessions ?? currentSessions;
-  useDiscardGuard(Object.keys(answers).length > 0);
+  const isImporting = frozenSessions !== null;
+  useDiscardGuard(Object.keys(answers).length > 0 && !isImporting);
 
   const log = useMemo(
     () => interpretTable(table, { today: toLocalDate(pickedAt), answers, sports }),
@@ -43,6 +44,6 @@ export function useImportPreview({ table, pickedAt }, onImported) {
     preview,
     addAnswers: (newAnswers) => setAnswers((current) => ({ ...current, ...newAnswers })),
     importSessions,
-    isImporting: frozenSessions !== null,
+    isImporting,
   };
 }

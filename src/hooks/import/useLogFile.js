@@ -4,10 +4,20 @@ import { readTable } from '../../domain/trainingLog/readTable';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../ui/useAsyncAction';
 
+const READ_ERROR =
+  'Matside can’t open this file. If it’s in cloud storage, save a copy to this phone first.';
+
 async function readLogFile({ byteCount, readBytes }) {
   const sizeError = findFileSizeError(byteCount);
   if (sizeError) return { error: sizeError };
-  const { value: text, error } = decodeFile(await readBytes());
+  let bytes;
+  try {
+    bytes = await readBytes();
+  } catch (readError) {
+    console.warn('Failed to read the picked file.', readError);
+    return { error: READ_ERROR };
+  }
+  const { value: text, error } = decodeFile(bytes);
   return error ? { error } : { table: readTable(text) };
 }
 

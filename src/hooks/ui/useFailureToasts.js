@@ -10,9 +10,14 @@ import { useOpenRemedy } from './useOpenRemedy';
 // These failures need a choice or a correction, and would only fail again on a retry.
 const REVIEW_REASONS = ['conflict', 'future-date', 'invalid'];
 
+/** Returns null unless the outbox item creates a session of an import. */
+function getImportId({ operation, record }) {
+  return (operation === 'save' && record.importId) || null;
+}
+
 /** The sessions of an import fail one at a time, and count as one failure. */
 function countFailures(state) {
-  return new Set(selectFailedItems(state).map(({ key, record }) => record.importId ?? key)).size;
+  return new Set(selectFailedItems(state).map((item) => getImportId(item) ?? item.key)).size;
 }
 
 /** Shows a toast when the server rejects an outbox item, or a local store cannot be written. */
@@ -31,7 +36,7 @@ export function useFailureToasts() {
     const action = items.every(({ failure }) => !REVIEW_REASONS.includes(failure.reason))
       ? { label: 'Retry', onPress: retryItems }
       : { label: 'Review', onPress: () => openRemedy(items.length === 1 ? items[0].id : null) };
-    const isImport = items.every(({ record }) => record.importId);
+    const isImport = items.every(getImportId);
     const summary = isImport ? 'Some of your import didn’t sync' : describeFailedItems(items);
     showToast({ message: `${summary}. Nothing is lost.`, tone: 'bad', action });
   });
