@@ -35,9 +35,10 @@ export function describeFailure(item) {
 }
 
 export function describeFailedItems(items) {
-  const subject =
-    items.length === 1 ? `Your ${getRecordName(items[0].collection)}` : `${items.length} entries`;
-  return `${subject} didn’t sync`;
+  if (items.length !== 1) return `${items.length} entries didn’t sync`;
+  const [{ collection, operation }] = items;
+  const outcome = operation === 'delete' ? 'wasn’t deleted' : 'didn’t sync';
+  return `Your ${getRecordName(collection)} ${outcome}`;
 }
 
 /** Returns the { title, message } that say what discarding `item` does. */

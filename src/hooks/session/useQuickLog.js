@@ -60,6 +60,12 @@ export function useQuickLog(changeLayout) {
     setLastSave({ session, savedAt: Date.now() });
   }
 
+  // A refused deletion restores the session, which must not show as a new save.
+  async function undoSave() {
+    await deleteWithoutAsking(savedSession);
+    setLastSave(null);
+  }
+
   return {
     slot,
     durations,
@@ -68,7 +74,7 @@ export function useQuickLog(changeLayout) {
     savedSession,
     setDurationText: (text) => setInput({ durationText: text }),
     saveSlot: (rpe) => changeLayout(() => saveSlot(rpe)),
-    undoSave: () => changeLayout(() => deleteWithoutAsking(savedSession)),
+    undoSave: () => changeLayout(undoSave),
     dismissSlot: () => changeLayout(dismissSlot),
   };
 }

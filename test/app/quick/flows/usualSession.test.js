@@ -40,6 +40,25 @@ describe('on the morning after a usual Wednesday class', () => {
     expect(getControl('60 minutes')).toBeChecked();
   });
 
+  describe('when the server refuses an Undo', () => {
+    beforeEach(async () => {
+      await tapControls(/^Save with RPE 7/);
+      const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+      server.setWritesRefused(true);
+      await tapControls('Undo');
+      server.setWritesRefused(false);
+      warnSpy.mockRestore();
+    });
+
+    test('Home says that the deletion failed', () => {
+      expectText('Your session wasn’t deleted');
+    });
+
+    test('Home does not confirm the save again', () => {
+      expectNoText(/^Saved ·/);
+    });
+  });
+
   test('an invalid duration is refused on the card', async () => {
     await fillInputs({ 'Duration in minutes': '900' });
     await tapControls(/^Save with RPE 7/);
