@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
@@ -41,10 +42,15 @@ function WhileFocused({ children }) {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true) ? children : null;
 }
 
-/** Sits at the bottom, or over the header if it would cover the control that was pressed last. */
+/**
+ * Sits at the bottom or, if it would cover the control that was pressed last, over the header's
+ * title. Back stays in reach.
+ */
 function ToastFrame({ pressPageYRef, onInsetChange, children }) {
   const frameRef = useRef(null);
   const [isOverHeader, setIsOverHeader] = useState(false);
+  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const headerStyle = isTabScreen ? styles.top : styles.besideBack;
 
   useLayoutEffect(() => {
     frameRef.current.measure((_x, _y, _width, height, _pageX, pageY) => {
@@ -54,7 +60,7 @@ function ToastFrame({ pressPageYRef, onInsetChange, children }) {
   }, [pressPageYRef, onInsetChange]);
 
   return (
-    <View ref={frameRef} style={[styles.frame, isOverHeader ? styles.top : styles.bottom]}>
+    <View ref={frameRef} style={[styles.frame, isOverHeader ? headerStyle : styles.bottom]}>
       {children}
     </View>
   );
@@ -111,6 +117,7 @@ function ToastHost({ children }) {
 const styles = StyleSheet.create({
   frame: { position: 'absolute', left: SPACING.sm, right: SPACING.sm },
   top: { top: 0 },
+  besideBack: { top: 0, left: SPACING.sm + TOUCH_TARGET },
   bottom: { bottom: SPACING.xs },
 });
 

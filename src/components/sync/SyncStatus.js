@@ -1,25 +1,14 @@
 import { View } from 'react-native';
-import { useFailedItem } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
-import Card from '../Card';
-import FailedItemActions from './FailedItemActions';
 import { SyncDetail } from './SyncBadge';
 
-/** The sync state of the record that a screen shows, with the remedy if it failed. */
-function SyncStatus({ record }) {
-  const failedItem = useFailedItem(record.id);
-  if (!failedItem) {
-    return (
-      <View style={layout.centeredStack}>
-        <SyncDetail syncState={record.syncState} />
-      </View>
-    );
-  }
+/** The sync state of the record that a screen shows. SyncFailureCard shows a failure. */
+function SyncStatus({ record: { syncState } }) {
+  if (syncState === 'failed') return null;
   return (
-    <Card isInvalid>
-      <SyncDetail syncState="failed" />
-      <FailedItemActions item={failedItem} />
-    </Card>
+    <View style={layout.centeredStack}>
+      <SyncDetail syncState={syncState} />
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import FormFooter from '../../components/form/FormFooter';
 import BodyWeightField from '../../components/records/BodyWeightField';
 import ScoreField from '../../components/records/ScoreField';
 import Screen from '../../components/screen/Screen';
+import SyncFailureCard from '../../components/sync/SyncFailureCard';
 import SyncStatus from '../../components/sync/SyncStatus';
 import Text from '../../components/Text';
 import { useAccount } from '../../state/AccountContext';
@@ -48,6 +49,7 @@ function CheckInScreen({ navigation, route }) {
       headerAction={form.storedRecord && <DeleteButton onPress={form.deleteRecord} />}
       footer={<FormFooter form={form} />}
     >
+      {form.storedRecord && <SyncFailureCard record={form.storedRecord} />}
       <Text tone="subtle" isCentered>
         {formatNearDate(date, today, 'EEEE d MMMM')}
       </Text>

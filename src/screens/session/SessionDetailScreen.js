@@ -6,6 +6,7 @@ import Screen from '../../components/screen/Screen';
 import CoachNoteThread from '../../components/session/CoachNoteThread';
 import MissingSession from '../../components/session/MissingSession';
 import SessionSummary from '../../components/session/SessionSummary';
+import SyncFailureCard from '../../components/sync/SyncFailureCard';
 import SyncStatus from '../../components/sync/SyncStatus';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useRecordActions } from '../../hooks/form/useRecordActions';
@@ -53,6 +54,7 @@ function SessionDetailScreen({ navigation, route }) {
       headerAction={<DeleteButton onPress={deleteSession} />}
       footer={footer}
     >
+      <SyncFailureCard record={session} />
       {hasNewNote && noteThread}
       <SessionSummary
         session={session}

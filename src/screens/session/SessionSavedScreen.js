@@ -12,6 +12,7 @@ import MissingSession from '../../components/session/MissingSession';
 import SessionLoad from '../../components/session/SessionLoad';
 import SessionTags from '../../components/session/SessionTags';
 import WeekCard from '../../components/stats/WeekCard';
+import SyncFailureCard from '../../components/sync/SyncFailureCard';
 import SyncStatus from '../../components/sync/SyncStatus';
 import Text from '../../components/Text';
 import TouchGuard from '../../components/TouchGuard';
@@ -58,6 +59,7 @@ function SavedSession({ session, onKeepGoing }) {
 
   return (
     <Screen header={<StackHeader title="Session saved" backIcon={null} />} footer={footer}>
+      <SyncFailureCard record={session} />
       <View>
         <SessionLoad session={session} />
         <Text variant="bodyStrong" isCentered>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ToastHost from '../../../src/components/feedback/ToastHost';
+import { TOUCH_TARGET } from '../../../src/theme/metrics';
 import { expectNoText, launchApp, tapControls } from './support/app';
 import { advanceTime } from './support/device';
 import { COACH } from './support/documents';
@@ -10,11 +11,15 @@ const TOAST_HEIGHT = 60;
 
 const getHost = () => screen.UNSAFE_getAllByType(ToastHost).at(-1);
 
-function getToastPosition() {
+function getToastStyle() {
   const styles = getHost()
     .findAllByType(View)
     .map((view) => StyleSheet.flatten(view.props.style));
-  return styles.findLast((style) => style?.position === 'absolute').top === 0 ? 'header' : 'bottom';
+  return styles.findLast((style) => style?.position === 'absolute');
+}
+
+function getToastPosition() {
+  return getToastStyle().top === 0 ? 'header' : 'bottom';
 }
 
 /** Jest has no layout, so this gives the press a position on the screen. */
@@ -40,6 +45,11 @@ describe('a toast', () => {
   test('moves to the header rather than cover the pressed control', async () => {
     await copyCodeAt(TOAST_PAGE_Y + 10);
     expect(getToastPosition()).toBe('header');
+  });
+
+  test('leaves Back uncovered when it is over the header', async () => {
+    await copyCodeAt(TOAST_PAGE_Y + 10);
+    expect(getToastStyle().left).toBeGreaterThan(TOUCH_TARGET);
   });
 
   test('lets the end of the body scroll clear of it', async () => {
