@@ -1,9 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSports } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import Caption from '../Caption';
-import ChipGroup from '../ChipGroup';
 import TextField from '../form/TextField';
+import ScrollingChipGroup from '../ScrollingChipGroup';
 
 const JUDO_DIVISIONS = [
   { label: 'Women’s classes', limits: ['−48', '−52', '−57', '−63', '−70', '−78', '+78'] },
@@ -15,13 +15,7 @@ function DivisionRow({ label, limits, value, onChange }) {
   return (
     <View style={layout.tightStack}>
       <Caption>{label}</Caption>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <ChipGroup label={label} options={options} value={value} onChange={onChange} />
-      </ScrollView>
+      <ScrollingChipGroup label={label} options={options} value={value} onChange={onChange} />
     </View>
   );
 }

@@ -14,8 +14,9 @@ import StackHeader from './StackHeader';
 /**
  * The frame of every screen: safe areas, keyboard avoidance, a header and a pinned `footer`.
  * `title` gives the standard header with Back. Set `hasList` if the children scroll by themselves.
+ * `isDense` tightens the spacing of a body that has to fit without scrolling.
  */
-function Screen({ title, headerAction, header, footer, hasList, children }) {
+function Screen({ title, headerAction, header, footer, hasList, isDense, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -29,7 +30,7 @@ function Screen({ title, headerAction, header, footer, hasList, children }) {
         {hasList ? (
           <View style={layout.fill}>{children}</View>
         ) : (
-          <ScrollBody>{children}</ScrollBody>
+          <ScrollBody isDense={isDense}>{children}</ScrollBody>
         )}
       </ToastHost>
       {footer && <View style={styles.footer}>{footer}</View>}

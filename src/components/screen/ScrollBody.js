@@ -1,7 +1,8 @@
 import { createContext, useContext, useMemo, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/metrics';
 import { useToastInsetStyle } from '../feedback/ToastHost';
 import { KEYBOARD_PROPS } from './keyboardProps';
 
@@ -15,7 +16,7 @@ export function useScrollControls() {
   return useContext(ScrollControlsContext);
 }
 
-function ScrollBody({ children }) {
+function ScrollBody({ isDense, children }) {
   const scrollRef = useRef(null);
   const toastInsetStyle = useToastInsetStyle();
   const isAnchoredRef = useRef(false);
@@ -45,7 +46,7 @@ function ScrollBody({ children }) {
       ref={scrollRef}
       tabIndex={0}
       {...KEYBOARD_PROPS}
-      contentContainerStyle={[layout.scrollContent, toastInsetStyle]}
+      contentContainerStyle={[layout.scrollContent, isDense && styles.dense, toastInsetStyle]}
       onLayout={handleLayout}
       onContentSizeChange={keepInputInView}
       onFocus={keepInputInView}
@@ -55,5 +56,9 @@ function ScrollBody({ children }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  dense: { gap: SPACING.sm, paddingTop: 0, paddingBottom: 0 },
+});
 
 export default ScrollBody;

@@ -109,7 +109,7 @@ function RpeField({ value, isEstimated, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.sm },
+  card: { gap: 0, paddingVertical: SPACING.xs },
   // Room for a two-line label, so that the slider stays under the thumb as the words change.
   heading: { minHeight: 34 },
   scale: { marginHorizontal: -SPACING.sm },

@@ -81,8 +81,8 @@ function TimerCard({ timer }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  start: { alignSelf: 'flex-start', marginTop: -SPACING.md },
+  card: { gap: 0, paddingVertical: 0 },
+  start: { alignSelf: 'flex-start', marginTop: -SPACING.lg },
 });
 
 export default TimerCard;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import {
   getSport,
-  getSportLabel,
   isTypeOffered,
   listTrainingTypes,
   toTypeFields,
@@ -9,10 +8,10 @@ import {
 import { useAccount } from '../../state/AccountContext';
 import { findLastTrainingChoices } from '../../utils/sessionValues';
 import { listTypeOptions } from '../../utils/sportText';
-import ChipGroup from '../ChipGroup';
 import FieldError from '../form/FieldError';
 import TileField from '../form/TileField';
 import RoundsStepper from './RoundsStepper';
+import SportChips from './SportChips';
 
 /** The sport, types and rounds of a class. The sport is asked for only if `sports` has several. */
 function TrainingFields({ form, sports }) {
@@ -45,14 +44,7 @@ function TrainingFields({ form, sports }) {
 
   return (
     <>
-      {hasSportChoice && (
-        <ChipGroup
-          label="Sport"
-          options={sports.map((value) => ({ value, label: getSportLabel(value) }))}
-          value={sport}
-          onChange={chooseSport}
-        />
-      )}
+      {hasSportChoice && <SportChips sports={sports} value={sport} onChange={chooseSport} />}
       <TileField
         label="Type"
         isLabelHidden={hasSportChoice}

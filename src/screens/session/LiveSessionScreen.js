@@ -34,7 +34,7 @@ function LiveSessionForm({ session }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isDense>
       <TimerCard timer={session.timer} />
       <FieldError message={form.errors.start} />
       <ManualDuration session={session} {...form.bindField('durationMin')} />
