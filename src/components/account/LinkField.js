@@ -1,10 +1,11 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import Button from '../Button';
 import TextField from '../form/TextField';
 
 function LinkField({ onChange, ...props }) {
-  const [pasteLink] = useAsyncAction(async () => onChange(await getStringAsync()));
+  const pasteLink = useExclusiveAction(async () => onChange(await getStringAsync()));
   return (
     <TextField
       label="Link"

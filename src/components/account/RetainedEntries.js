@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatCount } from '../../../functions/domain/formatting';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { layout } from '../../theme/layout';
@@ -24,7 +25,7 @@ function describeAccount({ email = 'an earlier account', wasRevoked }) {
 function RetainedAccountCard({ account }) {
   const { eraseRetainedAccount } = useAccountManager();
   const { confirmAction } = useFeedback();
-  const [eraseEntries] = useAsyncAction(async () => {
+  const eraseEntries = useExclusiveAction(async () => {
     if (await confirmAction(ERASE_CONFIRMATION)) await eraseRetainedAccount(account.uid);
   });
 

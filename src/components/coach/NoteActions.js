@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useOutboxItem } from '../../state/useRecords';
@@ -21,7 +22,7 @@ function NoteActions({ note }) {
   const { records } = useAccount();
   const { confirmAction } = useFeedback();
   const outboxItem = useOutboxItem('coachNotes', note.id);
-  const [withdrawNote] = useAsyncAction(async () => {
+  const withdrawNote = useExclusiveAction(async () => {
     if (await confirmAction(WITHDRAW_CONFIRMATION)) {
       await records.deleteRecord('coachNotes', note.id, note);
     }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { layout } from '../../theme/layout';
 import { formatInvitation } from '../../utils/teamText';
 import Button from '../Button';
@@ -13,11 +14,11 @@ import Text from '../Text';
 function TeamCodeCard({ team, children }) {
   const { sharing } = useServices();
   const { showToast } = useFeedback();
-  const [copyCode] = useAsyncAction(async () => {
+  const copyCode = useExclusiveAction(async () => {
     await setStringAsync(team.code);
     showToast({ message: 'Code copied', tone: 'good' });
   });
-  const [shareCode] = useAsyncAction(() => sharing.shareText(formatInvitation(team)));
+  const shareCode = useExclusiveAction(() => sharing.shareText(formatInvitation(team)));
 
   return (
     <Card title="Team code">

@@ -20,7 +20,7 @@ import ImportFailures from './ImportFailures';
 /** An entry of useImports, with its progress and Undo. */
 function ImportCard({ pastImport }) {
   const { createdAt, sessionCount, removableCount, failedCount, pendingRemovalCount } = pastImport;
-  const [undoImport] = useUndoImport(pastImport);
+  const undoImport = useUndoImport(pastImport);
   const connection = { isOnline: useIsOnline(), isUnreachable: useIsUnreachable() };
   const status = describeImportStatus(pastImport, connection);
   const start = createStart(createdAt);

@@ -5,6 +5,7 @@ import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useLiveSession } from '../../hooks/session/useLiveSession';
 import { useUsualSession } from '../../hooks/session/useUsualSession';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { usePreference } from '../../state/AccountContext';
 import { useToday } from '../../state/ClockContext';
 import { useSessions } from '../../state/useRecords';
@@ -21,7 +22,7 @@ function ReminderOffer() {
   const hasUsualSessionCard = Boolean(useUsualSession().slot);
   const [isAnswered, setIsAnswered] = usePreference('isReminderOfferAnswered');
   const { setReminderEnabled } = useReminderSettings();
-  const [acceptOffer] = useAsyncAction(async () => {
+  const acceptOffer = useExclusiveAction(async () => {
     // That screen explains a denied permission.
     if (!(await setReminderEnabled('usualSession', true))) navigation.navigate('Reminders');
   });

@@ -1,4 +1,4 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { useSports } from '../../state/useRecords';
@@ -11,6 +11,7 @@ import { listDictationVocabulary } from '../../utils/sportText';
 import Button from '../Button';
 import NotesInput from '../form/NotesInput';
 import IconButton from '../IconButton';
+import PhoneSettingsButton from '../PhoneSettingsButton';
 import { useScrollControls } from '../screen/ScrollBody';
 import StatusLabel from '../StatusLabel';
 
@@ -39,7 +40,6 @@ const HOLD_PROPS = { cancelable: false, blockNativeResponder: true, pressRetenti
 function DictationFailure({ failure }) {
   const { speech } = useServices();
   const { showToast } = useFeedback();
-  const [openSettings] = useAsyncAction(() => Linking.openSettings());
   const [downloadModel, isDownloading] = useAsyncAction(async () => {
     await speech.downloadLanguageModel();
     showToast({ message: 'Try the mic again once the download has finished.', tone: 'good' });
@@ -51,9 +51,7 @@ function DictationFailure({ failure }) {
       <StatusLabel icon="mic-off" tone="caution">
         {FAILURE_MESSAGES[failure]}
       </StatusLabel>
-      {failure === 'permission-denied' && (
-        <Button variant="compact" label="Open phone settings" onPress={openSettings} />
-      )}
+      {failure === 'permission-denied' && <PhoneSettingsButton />}
       {failure === 'model-missing' && (
         <Button
           variant="compact"

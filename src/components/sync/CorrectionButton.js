@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { toLocalDate } from '../../../functions/domain/dates';
 import { getCheckInId } from '../../../functions/domain/wellness';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { formatDate } from '../../utils/dateText';
@@ -39,7 +40,7 @@ function CorrectionButton({ item }) {
   }
 
   const openForm = () => navigation.navigate(FORM_ROUTES[collection], { recordId: id });
-  const [correctItem] = useAsyncAction(collection === 'checkIns' ? moveCheckIn : openForm);
+  const correctItem = useExclusiveAction(collection === 'checkIns' ? moveCheckIn : openForm);
 
   if (!isDateRefused && !FORM_ROUTES[collection]) return null;
   return (

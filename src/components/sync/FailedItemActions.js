@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { describeDemotion, joinSentences } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
@@ -13,8 +14,8 @@ import CorrectionButton from './CorrectionButton';
 function RefusalButtons({ item }) {
   const { records } = useAccount();
   const { confirmAction } = useFeedback();
-  const [retryItem] = useAsyncAction(() => records.retryItem(item.key));
-  const [discardItem] = useAsyncAction(async () => {
+  const retryItem = useExclusiveAction(() => records.retryItem(item.key));
+  const discardItem = useExclusiveAction(async () => {
     const { collection, operation, record, cachedRecord } = item;
     const change = {
       collection,

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { layout } from '../../theme/layout';
@@ -17,7 +18,7 @@ const DISCARD_CONFIRMATION = {
 function UnreadableItemsCard({ itemCount }) {
   const { records } = useAccount();
   const { confirmAction } = useFeedback();
-  const [discardItems] = useAsyncAction(async () => {
+  const discardItems = useExclusiveAction(async () => {
     if (await confirmAction(DISCARD_CONFIRMATION)) await records.discardUnreadableItems();
   });
 

@@ -4,6 +4,7 @@ import { formatJsonExport } from '../../domain/dataExport/jsonExport';
 import { useAccount } from '../../state/AccountContext';
 import { useServices } from '../../state/ServicesContext';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 /**
  * Returns a function that opens the share sheet for { title, collection }: the collection as CSV, or
@@ -23,11 +24,10 @@ export function useExport() {
     };
   }
 
-  const [exportFile] = useAsyncAction(({ title, collection }) =>
+  return useExclusiveAction(({ title, collection }) =>
     sharing.shareFile({
       baseName: `matside-${title.toLowerCase()}-${toLocalDate(Date.now())}`,
       ...formatContent(collection),
     }),
   );
-  return exportFile;
 }

@@ -7,6 +7,7 @@ import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { countLocalEntries } from '../../state/useSyncState';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useSignInLink } from './useSignInLink';
 
 function describeSwitch(account, recipient) {
@@ -33,7 +34,7 @@ export function useLinkWhileSignedIn(isAccountLoaded) {
   const { confirmAction, showToast } = useFeedback();
   const link = useSignInLink();
 
-  const [offerSwitch] = useAsyncAction(async ({ url }) => {
+  const offerSwitch = useExclusiveAction(async ({ url }) => {
     const recipient = readLinkRecipient(url);
     if (recipient === account.email) {
       showToast({ message: `You’re already signed in as ${recipient}`, tone: 'good' });

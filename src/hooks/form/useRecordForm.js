@@ -4,6 +4,7 @@ import { applyRecordDefaults } from '../../../functions/domain/records/recordTyp
 import { useAccount } from '../../state/AccountContext';
 import { findFormDraft, removeFormDraft, saveFormDraft } from '../../state/formDrafts';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useRecordActions } from './useRecordActions';
 import { useRecord } from '../../state/useRecords';
 import { useScreenForm } from './useScreenForm';
@@ -48,7 +49,7 @@ export function useRecordForm({ collection, recordId, toValues, onSaved, ...form
     else removeFormDraft(preferences, id);
   });
 
-  const [deleteRecord] = useAsyncAction(async () => {
+  const deleteRecord = useExclusiveAction(async () => {
     if (await actions.deleteRecord(viewedRecord ?? storedRecord)) form.leaveScreen();
   });
 

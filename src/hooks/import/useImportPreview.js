@@ -7,6 +7,7 @@ import { useAccount } from '../../state/AccountContext';
 import { useSessions, useSports } from '../../state/useRecords';
 import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 /** Previews `file`, a readable result of useLogFile, under the athlete's answers, and imports it. */
 export function useImportPreview({ table, pickedAt }, onImported) {
@@ -29,7 +30,7 @@ export function useImportPreview({ table, pickedAt }, onImported) {
     [log, sessions, pickedAt],
   );
 
-  const [importSessions] = useAsyncAction(async () => {
+  const importSessions = useExclusiveAction(async () => {
     setFrozenSessions(sessions);
     try {
       await records.importSessions(preview.newSessions);

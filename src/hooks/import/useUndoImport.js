@@ -3,13 +3,14 @@ import { describeBulkDemotion, joinSentences } from '../../state/changeWarnings'
 import { useFeedback } from '../../state/FeedbackContext';
 import { describeUndo } from '../../utils/importStatusText';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 
-/** Returns [undoImport, isUndoing] for `pastImport`, an entry of useImports. It asks first. */
+/** Returns a function that undoes `pastImport`, an entry of useImports. It asks first. */
 export function useUndoImport(pastImport) {
   const { records } = useAccount();
   const { confirmAction, showToast } = useFeedback();
 
-  return useAsyncAction(async () => {
+  return useExclusiveAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Undo this import?',
       message: joinSentences([

@@ -4,13 +4,14 @@ import { MS_PER_MINUTE } from '../../../functions/domain/dates';
 import { useAccount } from '../../state/AccountContext';
 import { completeInterruptedTransfer } from '../../state/liveSessionTransfer';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useLiveSessionActions } from './useLiveSession';
 
 /** Repairs the live session at launch, and checks its timer for changes of the system clock. */
 export function useLiveSessionMonitor() {
   const account = useAccount();
   const { recordClockReading } = useLiveSessionActions();
-  const [completeTransfer] = useAsyncAction(() => completeInterruptedTransfer(account));
+  const completeTransfer = useExclusiveAction(() => completeInterruptedTransfer(account));
   const repairSession = useEffectEvent(completeTransfer);
   const checkClock = useEffectEvent(recordClockReading);
 

@@ -4,6 +4,7 @@ import { resumeTimer } from '../../domain/timer';
 import { useAccount } from '../../state/AccountContext';
 import { reopenSession } from '../../state/liveSessionTransfer';
 import { useAsyncAction } from '../ui/useAsyncAction';
+import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useLiveSessionActions } from './useLiveSession';
 
 /** `keepGoing` undoes the Finish that saved `sessionId`, as if `timer` had run on. */
@@ -14,7 +15,7 @@ export function useReopenSession(sessionId, timer) {
   // Stays true after success, while the screen of the deleted record closes.
   const [isReopening, setIsReopening] = useState(false);
 
-  const [keepGoing] = useAsyncAction(async () => {
+  const keepGoing = useExclusiveAction(async () => {
     const record = account.records.getState().sessions.find(({ id }) => id === sessionId);
     // A second tap can arrive after the first has deleted the record.
     if (!record) return;

@@ -5,6 +5,7 @@ import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { selectFailedItems } from '../../state/useRecords';
 import { useAsyncAction } from './useAsyncAction';
+import { useExclusiveAction } from './useExclusiveAction';
 import { useOpenRemedy } from './useOpenRemedy';
 
 // These failures need a choice or a correction, and would only fail again on a retry.
@@ -26,7 +27,7 @@ export function useFailureToasts() {
   const { device } = useAccountManager();
   const { showToast } = useFeedback();
   const openRemedy = useOpenRemedy();
-  const [retryItems] = useAsyncAction(() =>
+  const retryItems = useExclusiveAction(() =>
     Promise.all(selectFailedItems(records.getState()).map(({ key }) => records.retryItem(key))),
   );
 

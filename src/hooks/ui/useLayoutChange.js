@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { useExclusiveAction } from './useAsyncAction';
+import { useExclusiveAction } from './useExclusiveAction';
 
 /**
  * `changeLayout(action)` runs an action that moves the controls on a screen. `guardRef` is the ref of

@@ -7,6 +7,7 @@ import { PLANNED_DAY_COUNT, USUAL_SESSION_DELAY_MIN } from '../../domain/reminde
 import { MAX_PLAUSIBLE_HOURS } from '../../domain/timer';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 
 const ROWS = {
   usualSession: {
@@ -28,7 +29,7 @@ const ROWS = {
 
 function RemindersScreen() {
   const { enabledTypes, isBlocked, setReminderEnabled } = useReminderSettings();
-  const [toggleReminder] = useAsyncAction(setReminderEnabled);
+  const toggleReminder = useExclusiveAction(setReminderEnabled);
 
   return (
     <Screen title="Reminders">
