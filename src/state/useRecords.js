@@ -1,10 +1,6 @@
 import { useAccount } from './AccountContext';
 import { useScreenStore } from './useScreenStore';
 
-export function selectFailedItems({ outboxItems }) {
-  return outboxItems.filter((item) => item.syncState === 'failed');
-}
-
 export function useRecordState(selector) {
   return useScreenStore(useAccount().records, selector);
 }
@@ -20,12 +16,6 @@ export function useSessions() {
 
 export function useRecord(collection, id) {
   return useRecordState((state) => state[collection].find((record) => record.id === id));
-}
-
-export function useOutboxItem(collection, id) {
-  return useRecordState((state) =>
-    state.outboxItems.find((item) => item.collection === collection && item.id === id),
-  );
 }
 
 export function useUser() {
@@ -60,8 +50,4 @@ export function useRoles() {
     isAthlete: useRecordState((state) => Boolean(state.profile)),
     isCoach: useRecordState((state) => state.user.isCoach),
   };
-}
-
-export function useSyncError() {
-  return useRecordState((state) => state.loadError ?? state.syncError);
 }

@@ -1,5 +1,9 @@
 import { useRecordState } from './useRecords';
 
+export function selectFailedItems({ outboxItems }) {
+  return outboxItems.filter((item) => item.syncState === 'failed');
+}
+
 export function selectFailedItem({ outboxItems }, recordId) {
   return outboxItems.find(({ id, failure }) => id === recordId && failure);
 }
@@ -18,6 +22,12 @@ export function countLocalEntries({ records, live }) {
   return selectUnsyncedCount(records.getState()) + (live.getValue().session ? 1 : 0);
 }
 
+export function useOutboxItem(collection, id) {
+  return useRecordState((state) =>
+    state.outboxItems.find((item) => item.collection === collection && item.id === id),
+  );
+}
+
 export function useFailedItem(recordId) {
   return useRecordState((state) => selectFailedItem(state, recordId));
 }
@@ -25,4 +35,8 @@ export function useFailedItem(recordId) {
 /** Returns true while the phone has a connection and the server does not answer. */
 export function useIsUnreachable() {
   return useRecordState((state) => state.isUnreachable);
+}
+
+export function useSyncError() {
+  return useRecordState((state) => state.loadError ?? state.syncError);
 }

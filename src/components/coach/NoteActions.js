@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
-import { useOutboxItem } from '../../state/useRecords';
+import { useOutboxItem } from '../../state/useSyncState';
 import { SPACING } from '../../theme/metrics';
 import Button from '../Button';
 import Caption from '../Caption';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatCount } from '../../../functions/domain/formatting';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useAccount } from '../../state/AccountContext';
-import { selectFailedItems } from '../../state/useRecords';
+import { selectFailedItems } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
 import Button from '../Button';
 import StatusLabel from '../StatusLabel';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { toLocalDate } from '../../../functions/domain/dates';
 import { useToday } from '../../state/ClockContext';
-import { useOutboxItem } from '../../state/useRecords';
+import { useOutboxItem } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
 import { formatDay } from '../../utils/dateText';
 import Caption from '../Caption';

@@ -1,5 +1,6 @@
 import { useAccount } from '../../state/AccountContext';
-import { useIsDownloadingHistory, useSyncError } from '../../state/useRecords';
+import { useIsDownloadingHistory } from '../../state/useRecords';
+import { useSyncError } from '../../state/useSyncState';
 import LoadingState from '../feedback/LoadingState';
 import Skeleton from '../feedback/Skeleton';
 

@@ -3,13 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOpenRemedy } from '../../hooks/ui/useOpenRemedy';
 import { useAccount } from '../../state/AccountContext';
 import { useIsOnline } from '../../state/ServicesContext';
-import {
-  selectFailedItems,
-  useIsDownloadingHistory,
-  useRecordState,
-  useSyncError,
-} from '../../state/useRecords';
-import { useIsUnreachable } from '../../state/useSyncState';
+import { useIsDownloadingHistory, useRecordState } from '../../state/useRecords';
+import { selectFailedItems, useIsUnreachable, useSyncError } from '../../state/useSyncState';
 import { describeFailedItems, describeUnreadableItems } from '../../utils/failureText';
 import Icon from '../Icon';
 import ImportNotice from '../import/ImportNotice';

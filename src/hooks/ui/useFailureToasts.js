@@ -3,7 +3,7 @@ import { STORAGE_MESSAGE } from '../../utils/errorMessages';
 import { describeFailedItems } from '../../utils/failureText';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
-import { selectFailedItems } from '../../state/useRecords';
+import { selectFailedItems } from '../../state/useSyncState';
 import { useAsyncAction } from './useAsyncAction';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useOpenRemedy } from './useOpenRemedy';

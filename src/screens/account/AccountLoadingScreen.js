@@ -3,7 +3,7 @@ import LoadingState from '../../components/feedback/LoadingState';
 import Screen from '../../components/screen/Screen';
 import TabHeader from '../../components/screen/TabHeader';
 import { useAccount } from '../../state/AccountContext';
-import { useSyncError } from '../../state/useRecords';
+import { useSyncError } from '../../state/useSyncState';
 
 /** Shown on a phone that has no copy of the account yet, until the server answers. */
 function AccountLoadingScreen() {
