@@ -3,6 +3,7 @@ import { applyChangeToTotals, BELTS } from '../../functions/domain/belts';
 import { computeRank } from '../domain/promotions';
 import { findOverlappingSession } from '../domain/sessionTime';
 import { formatTrainingHours } from '../utils/beltText';
+import { joinSentences } from '../utils/commonText';
 import { describeSessionSlot } from '../utils/sessionText';
 import { selectBeltTotals } from './beltTotals';
 
@@ -45,8 +46,4 @@ export function describeLostNotes({ coachNotes }, { collection, before }) {
   const noteCount = coachNotes.filter(({ sessionId }) => sessionId === before.id).length;
   if (collection !== 'sessions' || noteCount === 0) return '';
   return `This also deletes its ${noteCount === 1 ? 'coach note' : `${noteCount} coach notes`}.`;
-}
-
-export function joinSentences(sentences) {
-  return sentences.filter(Boolean).join(' ');
 }

@@ -1,24 +1,20 @@
 import { computeBeltStanding } from '../../functions/domain/belts';
-import { formatCount, formatInteger, formatMinutes } from '../../functions/domain/formatting';
+import { formatCount, formatInteger } from '../../functions/domain/formatting';
 import { FOCUS_LABELS, KIND_LABELS } from '../../functions/domain/labels';
-import { computeMilestoneStanding, countWholeHours } from '../domain/milestones';
+import { computeMilestoneStanding } from '../domain/milestones';
 import { LEAVE_OUT } from '../domain/trainingLog/answers';
 import { toExcerpt } from '../domain/trainingLog/cells/text';
 import { formatTrainingHours } from './beltText';
 import { formatDate } from './dateText';
-import { appendStartTime, formatLabelledRpe, getSessionTitle } from './sessionText';
-
-// A total of at least this many minutes is shown in whole hours.
-const WHOLE_HOURS_THRESHOLD_MIN = 600;
-
-function formatTotalTime(minutes) {
-  return formatMinutes(
-    minutes < WHOLE_HOURS_THRESHOLD_MIN ? minutes : countWholeHours(minutes) * 60,
-  );
-}
+import {
+  appendStartTime,
+  formatLabelledRpe,
+  formatTotalTime,
+  getSessionTitle,
+} from './sessionText';
 
 /** '8 Jan 2024 – 19 Dec 2026 · 538 h' */
-export function describeSpan({ firstDate, lastDate, minutes }) {
+function describeSpan({ firstDate, lastDate, minutes }) {
   const dates = [...new Set([firstDate, lastDate])].map((date) => formatDate(date));
   return `${dates.join(' – ')} · ${formatTotalTime(minutes)}`;
 }

@@ -9,21 +9,15 @@ import { KIND_LABELS } from '../../functions/domain/labels';
 import { apportionTotal } from '../../functions/domain/math';
 import { getSportLabel } from '../../functions/domain/sports';
 import { countWholeHours } from '../domain/milestones';
+import { joinSentences } from './commonText';
 import { formatDate } from './dateText';
+import { WHOLE_HOURS_THRESHOLD_MIN } from './sessionText';
 
-// A total below this shows its minutes.
-const WHOLE_HOURS_MIN_MINUTES = 600;
 const MAX_SPOKEN_EVENT_COUNT = 5;
 
 /** 'Jul 2026 – Jan 2027' */
 export function formatMonthRange(firstDate, lastDate) {
   return [firstDate, lastDate].map((date) => formatDate(date, 'MMM yyyy')).join(' – ');
-}
-
-/** '112 h' or '2 h 35 min' */
-export function formatTotalTime(minutes) {
-  if (minutes < WHOLE_HOURS_MIN_MINUTES) return formatMinutes(minutes);
-  return `${formatInteger(countWholeHours(minutes))} h`;
 }
 
 /** '118 sessions · 264 rounds' */
@@ -34,7 +28,7 @@ export function formatCounts({ sessionCount, roundCount }) {
 
 /** Returns [{ activity, label, minutes, timeText }]. Whole hours add up to formatTotalTime's. */
 export function listActivityRows(summary) {
-  const isInWholeHours = summary.minutes >= WHOLE_HOURS_MIN_MINUTES;
+  const isInWholeHours = summary.minutes >= WHOLE_HOURS_THRESHOLD_MIN;
   const hours = apportionTotal(
     countWholeHours(summary.minutes),
     summary.activities.map(({ minutes }) => minutes),
@@ -76,7 +70,7 @@ export function describeLoadChart(summary) {
   const loads = summary.periods.map(({ weeklyLoad }) => weeklyLoad);
   const newestPeriods = [...summary.periods].reverse();
   const { usualLoad } = newestPeriods[0];
-  return [
+  return joinSentences([
     describeSeries(summary, loads, formatInteger),
     usualLoad && `Usual week ${formatInteger(usualLoad)} at the start of this ${summary.unit}.`,
     describeEvents(
@@ -89,7 +83,5 @@ export function describeLoadChart(summary) {
       newestPeriods.flatMap(({ injuries }) => injuries),
       (injury) => `${formatInjurySite(injury)}, ${formatDate(injury.onsetDate)}`,
     ),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatMinutes } from '../../functions/domain/formatting';
+import { formatCount, formatInteger, formatMinutes } from '../../functions/domain/formatting';
 import { CARDIO_MODE_LABELS, FOCUS_LABELS, KIND_LABELS } from '../../functions/domain/labels';
 import {
   getSport,
@@ -6,6 +6,7 @@ import {
   getTrainingTypeLabel,
   listTrainingTypes,
 } from '../../functions/domain/sports';
+import { countWholeHours } from '../domain/milestones';
 import { getMinuteOfDay, hasClockTime } from '../domain/sessionTime';
 import { formatClockTime } from './dateText';
 
@@ -25,6 +26,9 @@ const RPE_WORDS = [
 
 // Judo's types name the sport by themselves, and 'other' has no name.
 const UNNAMED_SPORTS = ['judo', 'other'];
+
+// A total of at least this many minutes is shown in whole hours.
+export const WHOLE_HOURS_THRESHOLD_MIN = 600;
 
 export const RPE_VALUES = RPE_WORDS.map((_, index) => index + 1);
 
@@ -94,4 +98,10 @@ export function formatLoadFactors(session) {
 /** '3 sessions · 4 h' */
 export function formatVolume({ sessionCount, minutes }) {
   return `${formatCount(sessionCount, 'session')} · ${formatMinutes(minutes)}`;
+}
+
+/** '112 h' or '2 h 35 min' */
+export function formatTotalTime(minutes) {
+  if (minutes < WHOLE_HOURS_THRESHOLD_MIN) return formatMinutes(minutes);
+  return `${formatInteger(countWholeHours(minutes))} h`;
 }

@@ -1,11 +1,10 @@
-import { formatCount } from '../../../functions/domain/formatting';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
-import { joinSentences } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useIsOnline } from '../../state/ServicesContext';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useServerAction } from '../../hooks/ui/useServerAction';
 import { countLocalEntries } from '../../state/useSyncState';
+import { formatEntryCount, joinSentences } from '../../utils/commonText';
 import Button from '../Button';
 
 const DELETE_CONFIRMATION = {
@@ -19,10 +18,7 @@ const DELETE_CONFIRMATION = {
 function describeSignOut({ unsyncedCount, isReachable }) {
   if (unsyncedCount === 0 && isReachable) return null;
   return {
-    title:
-      unsyncedCount > 0
-        ? `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`
-        : 'Sign out now?',
+    title: unsyncedCount > 0 ? `${formatEntryCount(unsyncedCount)} not synced` : 'Sign out now?',
     message: joinSentences([
       unsyncedCount > 0 &&
         'Anything unsynced or still running stays on this phone, for your account only, until you next sign in here.',

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatCount } from '../../../functions/domain/formatting';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { layout } from '../../theme/layout';
+import { formatEntryCount } from '../../utils/commonText';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -30,7 +30,7 @@ function RetainedAccountCard({ account }) {
   });
 
   return (
-    <Card title={`${formatCount(account.entryCount, 'entry', 'entries')} not synced`}>
+    <Card title={`${formatEntryCount(account.entryCount)} not synced`}>
       <Text>{describeAccount(account)}</Text>
       <View style={layout.wrappingRow}>
         <Button variant="compact" label="Erase from this phone" onPress={eraseEntries} />

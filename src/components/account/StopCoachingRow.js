@@ -1,9 +1,9 @@
 import { useServerAction } from '../../hooks/ui/useServerAction';
 import { useAccount } from '../../state/AccountContext';
-import { joinSentences } from '../../state/changeWarnings';
 import { useServices } from '../../state/ServicesContext';
 import { useLiveQuery } from '../../state/useLiveQuery';
 import { useRoles } from '../../state/useRecords';
+import { joinSentences } from '../../utils/commonText';
 import ActionRow from '../ActionRow';
 import Button from '../Button';
 import Icon from '../Icon';

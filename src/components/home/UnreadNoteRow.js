@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useUnreadNotes } from '../../state/useNoteReads';
 import { useSessions } from '../../state/useRecords';
+import { getFirstName } from '../../utils/commonText';
 import Caption from '../Caption';
 import ListRow from '../ListRow';
 
@@ -13,7 +14,7 @@ function UnreadNoteRow() {
   );
   if (!note) return null;
 
-  const [firstName] = note.coachName.split(/\s/);
+  const firstName = getFirstName(note.coachName);
   return (
     <ListRow
       icon="chatbubble-ellipses"

@@ -3,12 +3,12 @@ import {
   describeDemotion,
   describeLostNotes,
   describeNewOverlap,
-  joinSentences,
 } from '../../state/changeWarnings';
 import { getRecordName } from '../../utils/recordText';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { removeFormDraft } from '../../state/formDrafts';
+import { joinSentences } from '../../utils/commonText';
 import { useUnlikelyValueReview } from '../session/useUnlikelyValueReview';
 
 /** Saves and deletes an athlete's records. Both resolve to false if the user cancels at a warning. */

@@ -1,6 +1,7 @@
 import { useAccount } from '../../state/AccountContext';
-import { describeBulkDemotion, joinSentences } from '../../state/changeWarnings';
+import { describeBulkDemotion } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
+import { joinSentences } from '../../utils/commonText';
 import { describeUndo } from '../../utils/importStatusText';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';

@@ -1,4 +1,3 @@
-import { formatCount } from '../../../functions/domain/formatting';
 import Button from '../../components/Button';
 import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/screen/Screen';
@@ -6,6 +5,7 @@ import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useRecordState } from '../../state/useRecords';
 import { selectUnsyncedCount } from '../../state/useSyncState';
+import { formatEntryCount } from '../../utils/commonText';
 
 function AccountDeletedScreen() {
   const account = useAccount();
@@ -13,9 +13,7 @@ function AccountDeletedScreen() {
   const unsyncedCount = useRecordState(selectUnsyncedCount);
   const [eraseAccount, isErasing] = useAsyncAction(() => accountManager.eraseAccount(account));
   const unsyncedText =
-    unsyncedCount > 0
-      ? `, with ${formatCount(unsyncedCount, 'entry', 'entries')} that never synced`
-      : '';
+    unsyncedCount > 0 ? `, with ${formatEntryCount(unsyncedCount)} that never synced` : '';
 
   return (
     <Screen

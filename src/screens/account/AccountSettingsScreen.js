@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { formatCount } from '../../../functions/domain/formatting';
 import { DeleteAccountButton, SignOutButton } from '../../components/account/AccountActions';
 import MembershipRow from '../../components/account/MembershipRow';
 import SportsPicker from '../../components/account/SportsPicker';
@@ -13,15 +12,14 @@ import Screen from '../../components/screen/Screen';
 import { useProfile, useRecordState, useUser } from '../../state/useRecords';
 import { selectUnsyncedCount } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
+import { formatEntryCount } from '../../utils/commonText';
 
 function AccountSettingsScreen({ navigation }) {
   const user = useUser();
   const profile = useProfile();
   const unsyncedCount = useRecordState(selectUnsyncedCount);
   const syncSummary =
-    unsyncedCount === 0
-      ? 'Everything is synced'
-      : `${formatCount(unsyncedCount, 'entry', 'entries')} not synced`;
+    unsyncedCount === 0 ? 'Everything is synced' : `${formatEntryCount(unsyncedCount)} not synced`;
   const openExport = () => navigation.navigate('Export');
 
   return (

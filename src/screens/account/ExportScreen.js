@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { formatCount } from '../../../functions/domain/formatting';
 import ExportNotices from '../../components/account/ExportNotices';
 import Caption from '../../components/Caption';
 import Icon from '../../components/Icon';
@@ -11,6 +10,7 @@ import Text from '../../components/Text';
 import { useExport } from '../../hooks/account/useExport';
 import { useIsHistoryComplete, useRecordState } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
+import { formatEntryCount } from '../../utils/commonText';
 
 const TITLE = 'Export your data';
 const CSV_FILES = [
@@ -40,7 +40,7 @@ function CsvRow({ file, onExport }) {
     const icon = <Icon name={file.icon} tone="subtle" />;
     return <ListRow leading={icon} title={file.title} subtitle="Nothing to export yet" />;
   }
-  const subtitle = `${formatCount(entryCount, 'entry', 'entries')} · CSV`;
+  const subtitle = `${formatEntryCount(entryCount)} · CSV`;
   return <FileRow file={file} subtitle={subtitle} onExport={onExport} />;
 }
 

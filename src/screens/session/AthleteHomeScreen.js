@@ -18,6 +18,7 @@ import SyncNotice from '../../components/sync/SyncNotice';
 import { useLayoutChange } from '../../hooks/ui/useLayoutChange';
 import { useNow } from '../../state/ClockContext';
 import { useUser } from '../../state/useRecords';
+import { getFirstName } from '../../utils/commonText';
 
 function getDayPeriod(hour) {
   if (hour < 4 || hour >= 17) return 'Evening';
@@ -26,7 +27,7 @@ function getDayPeriod(hour) {
 
 function Greeting() {
   const { displayName } = useUser();
-  const [firstName] = displayName.split(/\s/);
+  const firstName = getFirstName(displayName);
   const dayPeriod = getDayPeriod(new Date(useNow()).getHours());
   return <HomeBar title={`${dayPeriod}, ${firstName}`} leading={<Avatar name={displayName} />} />;
 }
