@@ -1,3 +1,4 @@
+import { MINUTES_PER_POINT } from '../../functions/domain/belts.js';
 import { compareSessions } from '../../functions/domain/journey.js';
 import { compareValues } from '../../functions/domain/math.js';
 
@@ -17,6 +18,13 @@ export function computeMilestoneStanding(minutes) {
   const nextHours = MILESTONE_HOURS.find((milestone) => milestone > hours) ?? null;
   const progress = nextHours ? (hours - reachedHours) / (nextHours - reachedHours) : 1;
   return { hours, reachedHours, nextHours, progress };
+}
+
+/** Returns the points to the next belt or, at black, the next milestone. Null after the last. */
+export function countRemainingPoints({ nextBelt, pointsToNext, milestone, totals }) {
+  if (nextBelt) return pointsToNext;
+  if (!milestone.nextHours) return null;
+  return (milestone.nextHours * 60 - totals.minutes) / MINUTES_PER_POINT;
 }
 
 /** Returns one journey event for each milestone, dated by the session that reached it. */

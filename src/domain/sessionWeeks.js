@@ -5,7 +5,7 @@ import { getMonday } from '../../functions/domain/dates.js';
  * returns { weeks, hasMore }. It stops at the end of the week that reaches `minSessionCount`, so
  * every week is complete.
  */
-export function groupSessionsByWeek(sessions, { minSessionCount, isMatch = () => true }) {
+export function groupLatestWeeks(sessions, { minSessionCount, isMatch = () => true }) {
   const weeks = [];
   let week = null;
   let sessionCount = 0;

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { estimateWeeksToEarn, MINUTES_PER_POINT } from '../../../functions/domain/belts';
+import { estimateWeeksToEarn } from '../../../functions/domain/belts';
 import { formatCount } from '../../../functions/domain/formatting';
+import { countRemainingPoints } from '../../domain/milestones';
 import { useToday } from '../../state/ClockContext';
 import { useIsHistoryComplete, useSessions } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
@@ -12,13 +13,6 @@ import {
 } from '../../utils/beltText';
 import Text from '../Text';
 import BeltRing from './BeltRing';
-
-/** Returns the points to the next belt or, at black, the next milestone. Null after the last. */
-function countRemainingPoints({ nextBelt, pointsToNext, milestone, totals }) {
-  if (nextBelt) return pointsToNext;
-  if (!milestone.nextHours) return null;
-  return (milestone.nextHours * 60 - totals.minutes) / MINUTES_PER_POINT;
-}
 
 /** The ring, and how far off the next belt or, at black, the next milestone is. */
 function BeltOutlook({ standing }) {

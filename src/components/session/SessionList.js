@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { sumLoad, sumMinutes } from '../../../functions/domain/load';
+import { groupBy } from '../../../functions/domain/math';
 import { useSessionWeeks } from '../../hooks/session/useSessionWeeks';
 import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
@@ -25,14 +26,6 @@ function getItemType(item) {
 
 function sumWholeSessions({ sessions }) {
   return { sessionCount: sessions.length, minutes: sumMinutes(sessions), load: sumLoad(sessions) };
-}
-
-function groupBySessionId(coachNotes) {
-  const notesBySessionId = new Map();
-  for (const note of coachNotes) {
-    notesBySessionId.set(note.sessionId, [...(notesBySessionId.get(note.sessionId) ?? []), note]);
-  }
-  return notesBySessionId;
 }
 
 function WeekHeader({ monday, total, isPartial, isFiltered }) {
@@ -63,7 +56,10 @@ function SessionList({
 }) {
   const { weeks, showNextPage } = useSessionWeeks(sessions, { isMatch, resetKey: searchText });
   const items = useMemo(() => flattenWeeks(weeks), [weeks]);
-  const notesBySessionId = useMemo(() => groupBySessionId(coachNotes), [coachNotes]);
+  const notesBySessionId = useMemo(
+    () => groupBy(coachNotes, (note) => note.sessionId),
+    [coachNotes],
+  );
 
   function renderItem(item) {
     if (!item.monday)

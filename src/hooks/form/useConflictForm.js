@@ -1,7 +1,7 @@
 import { applyChoices, listQuestions, toConflict } from '../../domain/conflictChoices';
 import { useAccount } from '../../state/AccountContext';
 import { useToday } from '../../state/ClockContext';
-import { useUser } from '../../state/useRecords';
+import { useUnits } from '../../state/useRecords';
 import { describeKeptVersion, formatUnitValue, getUnitLabel } from '../../utils/conflictText';
 import { useForm } from './useForm';
 
@@ -34,7 +34,7 @@ function createDeletionField(conflict, units) {
 /** A useForm that resolves the conflict of an outbox `item`, with the `fields` to choose in. */
 export function useConflictForm(item) {
   const { records } = useAccount();
-  const { units } = useUser();
+  const units = useUnits();
   const today = useToday();
   const conflict = toConflict(item);
   const hasTwoEdits = Boolean(conflict.local && conflict.remote);

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { groupSessionsByWeek } from '../../domain/sessionWeeks';
+import { groupLatestWeeks } from '../../domain/sessionWeeks';
 
 const PAGE_SESSION_COUNT = 100;
 
@@ -12,7 +12,7 @@ export function useSessionWeeks(sessions, { isMatch, resetKey }) {
   const pageCount = paging.resetKey === resetKey ? paging.pageCount : 1;
   const minSessionCount = pageCount * PAGE_SESSION_COUNT;
   const { weeks, hasMore } = useMemo(
-    () => groupSessionsByWeek(sessions, { minSessionCount, isMatch }),
+    () => groupLatestWeeks(sessions, { minSessionCount, isMatch }),
     [sessions, minSessionCount, isMatch],
   );
   const showNextPage = () => setPaging({ resetKey, pageCount: pageCount + 1 });

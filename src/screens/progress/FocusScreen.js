@@ -13,14 +13,14 @@ import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import Text from '../../components/Text';
 import { useToday } from '../../state/ClockContext';
-import { useSessions, useUser } from '../../state/useRecords';
+import { useSessions, useSports } from '../../state/useRecords';
 import { layout } from '../../theme/layout';
 import { getFocusGuide } from '../../utils/focusGuides';
 
 function FocusScreen({ navigation, route }) {
   const { focus, weekCount } = route.params;
   const today = useToday();
-  const guide = getFocusGuide(focus, useUser().sports);
+  const guide = getFocusGuide(focus, useSports());
   const sessions = useSessions();
   const focusSessions = useMemo(
     () => sessions.filter((session) => session.gymFocus.includes(focus)),

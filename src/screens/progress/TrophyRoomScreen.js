@@ -1,4 +1,3 @@
-import { hasMedal } from '../../../functions/domain/belts';
 import { MEDAL_LABELS } from '../../../functions/domain/labels';
 import AddButton from '../../components/AddButton';
 import JourneyRow from '../../components/records/JourneyRow';
@@ -7,21 +6,16 @@ import List from '../../components/screen/List';
 import Screen from '../../components/screen/Screen';
 import StatTiles from '../../components/StatTiles';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
+import { listTrophyEvents } from '../../domain/trophies';
 import { useJourneyEvents } from '../../state/useJourneyEvents';
 import { useRecords } from '../../state/useRecords';
 
 function TrophyRoomScreen({ navigation }) {
   const competitions = useRecords('competitions');
-  const medals = competitions.filter(hasMedal);
-  const events = useJourneyEvents() ?? [];
-  const medalIds = new Set(medals.map(({ id }) => id));
-  const trophyEvents = [
-    ...events.filter(({ type, refId }) => type === 'competition' && medalIds.has(refId)),
-    ...events.filter(({ type }) => type === 'promotion' || type === 'milestone'),
-  ];
+  const trophyEvents = listTrophyEvents(useJourneyEvents() ?? [], competitions);
   const medalCounts = Object.entries(MEDAL_LABELS).map(([placing, label]) => ({
     label,
-    value: medals.filter((medal) => medal.placing === placing).length,
+    value: competitions.filter((competition) => competition.placing === placing).length,
     icon: <PlacingIcon placing={placing} size={40} />,
   }));
   const addCompetition = () => navigation.navigate('CompetitionForm');
