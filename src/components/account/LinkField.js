@@ -1,5 +1,4 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import Button from '../Button';
 import TextField from '../form/TextField';

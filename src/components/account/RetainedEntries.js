@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';

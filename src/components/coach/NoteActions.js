@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';

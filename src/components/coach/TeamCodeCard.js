@@ -2,7 +2,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { layout } from '../../theme/layout';
 import { formatInvitation } from '../../utils/teamText';

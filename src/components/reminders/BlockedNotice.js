@@ -1,5 +1,4 @@
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import Card from '../Card';
 import PhoneSettingsButton from '../PhoneSettingsButton';
 import StatusLabel from '../StatusLabel';

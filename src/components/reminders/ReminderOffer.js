@@ -4,7 +4,6 @@ import { hasTimetable } from '../../domain/reminders';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { useLiveSession } from '../../hooks/session/useLiveSession';
 import { useUsualSession } from '../../hooks/session/useUsualSession';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { usePreference } from '../../state/AccountContext';
 import { useToday } from '../../state/ClockContext';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { toLocalDate } from '../../../functions/domain/dates';
 import { getCheckInId } from '../../../functions/domain/wellness';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { describeDemotion } from '../../state/changeWarnings';

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccount } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';

@@ -3,7 +3,6 @@ import { formatCsvExport } from '../../domain/dataExport/csvExport';
 import { formatJsonExport } from '../../domain/dataExport/jsonExport';
 import { useAccount } from '../../state/AccountContext';
 import { useServices } from '../../state/ServicesContext';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 /**

@@ -6,7 +6,6 @@ import { useFeedback } from '../../state/FeedbackContext';
 import { useServices } from '../../state/ServicesContext';
 import { countLocalEntries } from '../../state/useSyncState';
 import { joinSentences } from '../../utils/commonText';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useSignInLink } from './useSignInLink';
 

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from 'react';
 import { applyRecordDefaults } from '../../../functions/domain/records/recordTypes';
 import { useAccount } from '../../state/AccountContext';
 import { findFormDraft, removeFormDraft, saveFormDraft } from '../../state/formDrafts';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useRecordActions } from './useRecordActions';
 import { useRecord } from '../../state/useRecords';

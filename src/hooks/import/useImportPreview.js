@@ -6,7 +6,6 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { useAccount } from '../../state/AccountContext';
 import { useSessions, useSports } from '../../state/useRecords';
 import { useDiscardGuard } from '../form/useDiscardGuard';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 /** Previews `file`, a readable result of useLogFile, under the athlete's answers, and imports it. */

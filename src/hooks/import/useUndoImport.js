@@ -3,7 +3,6 @@ import { describeBulkDemotion } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
 import { joinSentences } from '../../utils/commonText';
 import { describeUndo } from '../../utils/importStatusText';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 /** Returns a function that undoes `pastImport`, an entry of useImports. It asks first. */

@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '../../../functions/domain/dates';
 import { useAccount } from '../../state/AccountContext';
 import { completeInterruptedTransfer } from '../../state/liveSessionTransfer';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useLiveSessionActions } from './useLiveSession';
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { resumeTimer } from '../../domain/timer';
 import { useAccount } from '../../state/AccountContext';
 import { reopenSession } from '../../state/liveSessionTransfer';
-import { useAsyncAction } from '../ui/useAsyncAction';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useLiveSessionActions } from './useLiveSession';
 

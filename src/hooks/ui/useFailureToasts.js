@@ -4,7 +4,6 @@ import { describeFailedItems } from '../../utils/failureText';
 import { useAccount, useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
 import { selectFailedItems } from '../../state/useSyncState';
-import { useAsyncAction } from './useAsyncAction';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useOpenRemedy } from './useOpenRemedy';
 

@@ -6,7 +6,6 @@ import SwitchRow from '../../components/SwitchRow';
 import { PLANNED_DAY_COUNT, USUAL_SESSION_DELAY_MIN } from '../../domain/reminders';
 import { MAX_PLAUSIBLE_HOURS } from '../../domain/timer';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 
 const ROWS = {
