@@ -12,8 +12,8 @@ import FieldError from '../form/FieldError';
 import IconButton from '../IconButton';
 import Overline from '../Overline';
 import DurationPicker from '../session/DurationPicker';
+import RpeGrid from '../session/RpeGrid';
 import Text from '../Text';
-import RpeGrid from './RpeGrid';
 
 /** Logs the offered slot with one tap. `quickLog` is the result of useQuickLog. */
 function UsualSessionCard({ quickLog }) {

@@ -4,7 +4,7 @@ import { sumBy } from '../../../functions/domain/math';
 import { LEAVE_OUT } from '../../domain/trainingLog/answers';
 import { formatLeaveOut } from '../../utils/importText';
 import Button from '../Button';
-import RpeGrid from '../home/RpeGrid';
+import RpeGrid from '../session/RpeGrid';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
 import Text from '../Text';

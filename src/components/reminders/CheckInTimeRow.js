@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { usePreference } from '../../state/AccountContext';
 import { formatClockTime } from '../../utils/dateText';
+import TimePicker from '../form/TimePicker';
 import ListRow from '../ListRow';
-import TimePicker from '../session/TimePicker';
 
 const LABEL = 'Check-in time';
 

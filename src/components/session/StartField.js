@@ -11,7 +11,7 @@ import { formatStartTime } from '../../utils/sessionText';
 import Chip from '../Chip';
 import DateChip from '../form/DateChip';
 import Field from '../form/Field';
-import TimePicker from './TimePicker';
+import TimePicker from '../form/TimePicker';
 
 // Where the picker opens for a start with no clock time.
 const DEFAULT_MINUTE_OF_DAY = 18 * 60;

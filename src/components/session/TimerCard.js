@@ -12,11 +12,11 @@ import { formatDaysAgo } from '../../utils/dateText';
 import { formatStartTime } from '../../utils/sessionText';
 import Caption from '../Caption';
 import Card from '../Card';
+import TimePicker from '../form/TimePicker';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 import ElapsedTime from './ElapsedTime';
-import TimePicker from './TimePicker';
 
 function describeStart(start, today) {
   const day =
