@@ -1,5 +1,5 @@
 // Each `item` is a failed entry of the record store's `outboxItems`.
-import { formatCount } from '../../functions/domain/formatting';
+import { formatEntryCount } from './commonText';
 import { formatDate } from './dateText';
 import { PARTLY_DELETED_MESSAGE } from './errorMessages';
 import { getRecordName } from './recordText';
@@ -65,5 +65,5 @@ export function describeDiscard({ collection, operation, base, cachedRecord }) {
 }
 
 export function describeUnreadableItems(itemCount) {
-  return `${formatCount(itemCount, 'entry', 'entries')} can’t be read`;
+  return `${formatEntryCount(itemCount)} can’t be read`;
 }

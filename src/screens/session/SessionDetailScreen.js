@@ -8,7 +8,7 @@ import MissingSession from '../../components/session/MissingSession';
 import SessionSummary from '../../components/session/SessionSummary';
 import SyncFailureCard from '../../components/sync/SyncFailureCard';
 import SyncStatus from '../../components/sync/SyncStatus';
-import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useRecordActions } from '../../hooks/form/useRecordActions';
 import { useMarkNotesRead } from '../../hooks/session/useMarkNotesRead';
 import { useRecord, useRecords } from '../../state/useRecords';
@@ -21,7 +21,7 @@ function SessionDetailScreen({ navigation, route }) {
   const coachNotes = useRecords('coachNotes');
   const newNoteIds = useMarkNotesRead(sessionId);
   const { deleteRecord } = useRecordActions('sessions');
-  const [deleteSession] = useAsyncAction(async () => {
+  const deleteSession = useExclusiveAction(async () => {
     if (await deleteRecord(session)) navigation.goBack();
   });
   if (!session) return <MissingSession />;
