@@ -10,19 +10,24 @@ import FocusIcon from './FocusIcon';
 
 function FocusShareRow({ focus, share, metric, status, onPress }) {
   const palette = usePalette();
+  const rowProps = {
+    leading: <FocusIcon focus={focus} size={22} />,
+    title: FOCUS_LABELS[focus],
+    onPress,
+  };
+  if (share.sessionCount === 0) return <ListRow {...rowProps} subtitle={status} />;
+
   const percent = metric === 'load' ? share.loadPercent : share.minutesPercent;
   const totals = `${formatInteger(share.minutes)} min · ${formatInteger(share.load)} load`;
   return (
     <ListRow
-      leading={<FocusIcon focus={focus} size={22} />}
-      title={FOCUS_LABELS[focus]}
+      {...rowProps}
       subtitle={status ? `${totals} · ${status}` : totals}
       trailing={
         <Text variant="figure" style={styles.percent}>
           {percent}%
         </Text>
       }
-      onPress={onPress}
     >
       <View style={styles.bar}>
         <ProgressBar progress={percent / 100} color={palette.focus[focus]} />

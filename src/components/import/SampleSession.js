@@ -5,6 +5,7 @@ import { formatDistance } from '../../utils/distanceText';
 import { describeRow } from '../../utils/importText';
 import { getSessionTitle } from '../../utils/sessionText';
 import ListRow from '../ListRow';
+import Overline from '../Overline';
 import KindIcon from '../session/KindIcon';
 import Text from '../Text';
 
@@ -21,6 +22,7 @@ function SampleSession({ rows }) {
       accessible
       leading={<KindIcon kind={choices.kind} />}
       title={[getSessionTitle(choices), distance].filter(Boolean).join(' · ')}
+      badge={<Overline>Example</Overline>}
       subtitle={describeRow(row)}
       trailing={row.rpe && <Text variant="figure">{formatInteger(computeLoad(row))}</Text>}
     >

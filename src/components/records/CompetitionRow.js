@@ -26,13 +26,12 @@ function CompetitionRow({ competition, onOpen }) {
       record={competition}
       onPress={onOpen && (() => onOpen(competition.id))}
     >
-      {notes !== '' && <Caption numberOfLines={onOpen && 2}>{notes}</Caption>}
-
       <Text variant="captionStrong">
         {isUpcoming(competition, today)
           ? `Coming up ${formatCountdown(date, today)}`
           : describeResult(competition)}
       </Text>
+      {notes !== '' && <Caption numberOfLines={onOpen && 2}>{notes}</Caption>}
     </RecordRow>
   );
 }

@@ -35,11 +35,10 @@ function InjuryRow({ injury, onOpen }) {
       record={injury}
       onPress={onOpen && (() => onOpen(injury.id))}
     >
-      {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
-
       <Text variant="captionStrong" tone={tone}>
         {describeStatus(injury)}
       </Text>
+      {injury.notes !== '' && <Caption numberOfLines={onOpen && 2}>{injury.notes}</Caption>}
     </RecordRow>
   );
 }

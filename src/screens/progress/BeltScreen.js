@@ -40,6 +40,7 @@ function BeltScreen({ navigation }) {
       <GradeCard grade={grade} onEdit={() => navigation.navigate('Grade')} />
       <MilestoneList milestone={standing.milestone} events={events} />
       <BeltLadder standing={standing} events={events} />
+      <Overline role="heading">Where your points came from</Overline>
       <StatTiles
         stats={[
           { label: 'Start', value: formatInteger(sources.start) },
