@@ -36,7 +36,7 @@ function BeltTile() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  card: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });
 
 export default BeltTile;

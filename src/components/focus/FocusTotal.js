@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount, formatInteger } from '../../../functions/domain/formatting';
 import Caption from '../Caption';
 import Overline from '../Overline';
@@ -6,12 +6,16 @@ import Text from '../Text';
 
 function FocusTotal({ title, total: { minutes, load, sessionCount } }) {
   return (
-    <View accessible>
+    <View accessible style={styles.total}>
       <Overline>{title}</Overline>
       <Text variant="figure">{formatInteger(minutes)} min</Text>
       <Caption>{`${formatInteger(load)} load · ${formatCount(sessionCount, 'session')}`}</Caption>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { maxWidth: '100%' },
+});
 
 export default FocusTotal;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { playSelectionHaptic } from '../../services/haptics';
 import { layout } from '../../theme/layout';
-import { LARGE_TOUCH_TARGET, RADIUS } from '../../theme/metrics';
+import { LARGE_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
 import Caption from '../Caption';
 import Field from '../form/Field';
@@ -37,9 +37,9 @@ function ScoreField({ label, endWords, value, error, onChange }) {
           </Touchable>
         ))}
       </View>
-      <View aria-hidden style={layout.spacedRow}>
+      <View aria-hidden style={[styles.row, styles.endWords]}>
         <Caption>{endWords[1]}</Caption>
-        <Caption>{endWords[5]}</Caption>
+        <Caption style={styles.highEndWord}>{endWords[5]}</Caption>
       </View>
     </Field>
   );
@@ -47,6 +47,8 @@ function ScoreField({ label, endWords, value, error, onChange }) {
 
 const createStyles = (palette) => ({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
+  endWords: { gap: SPACING.lg },
+  highEndWord: { textAlign: 'right' },
   score: {
     alignItems: 'center',
     width: '18.4%',

@@ -5,6 +5,7 @@ import { useSports } from '../../state/useRecords';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
 import { useDictation } from '../../hooks/session/useDictation';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { listDictationVocabulary } from '../../utils/sportText';
@@ -33,6 +34,7 @@ const PLACEHOLDERS = {
   starting: 'Starting the mic…',
   listening: 'Listening…',
 };
+const LARGE_TEXT_PLACEHOLDERS = { ...PLACEHOLDERS, idle: 'Notes' };
 
 // Neither a drifting finger nor the enclosing ScrollView may end the hold.
 const HOLD_PROPS = { cancelable: false, blockNativeResponder: true, pressRetentionOffset: 200 };
@@ -72,6 +74,7 @@ function DictatedNotes({ value, error, onChange }) {
     vocabulary,
   );
   useAnnouncement(FAILURE_MESSAGES[failure]);
+  const placeholders = useHasLargeText() ? LARGE_TEXT_PLACEHOLDERS : PLACEHOLDERS;
   const isHeld = status !== 'idle';
 
   // A screen reader cannot hold a button, so its activation toggles instead.
@@ -96,7 +99,7 @@ function DictatedNotes({ value, error, onChange }) {
   return (
     <>
       <NotesInput
-        placeholder={PLACEHOLDERS[status]}
+        placeholder={placeholders[status]}
         value={value}
         error={error}
         trailing={micButton}

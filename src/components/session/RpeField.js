@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../functions/domain/constants';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText';
 import { layout } from '../../theme/layout';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
@@ -45,6 +46,7 @@ function Stops({ value, onChange }) {
 /** A slider with numbered stops. A screen reader gets both as one adjustable control. */
 function RpeField({ value, isEstimated, error, onChange }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const position = value ?? UNRATED_POSITION;
   const valueText =
     value === null ? 'Not rated' : formatRpe({ rpe: value, isRpeEstimated: isEstimated });
@@ -65,8 +67,8 @@ function RpeField({ value, isEstimated, error, onChange }) {
   // While unrated the thumb rests at 1, where a touch fires only onSlidingComplete.
   return (
     <Card isCompact isInvalid={Boolean(error)} style={styles.card}>
-      <View style={[layout.tightRow, styles.heading]}>
-        <Overline style={layout.fill}>How hard was it?</Overline>
+      <View style={!hasLargeText && [layout.tightRow, styles.heading]}>
+        <Overline style={!hasLargeText && layout.fill}>How hard was it?</Overline>
         <Text variant="figure" tone={value === null ? 'subtle' : 'text'}>
           {valueText}
         </Text>

@@ -38,7 +38,8 @@ function WeekCard({ isHalfWidth, onPress }) {
 
 const styles = StyleSheet.create({
   card: { flexWrap: 'wrap', justifyContent: 'flex-start' },
-  halfCard: { flexGrow: 1, flexBasis: 130, paddingHorizontal: SPACING.md },
+  // Takes nearly all the spare width, which the other card needs only when it is alone in a row.
+  halfCard: { flexGrow: 20, flexBasis: 130, paddingHorizontal: SPACING.md },
   chart: { flexGrow: 1, flexBasis: 105 },
 });
 

@@ -2,6 +2,7 @@ import { KIND_LABELS } from '../../../functions/domain/labels';
 import Button from '../../components/Button';
 import FieldError from '../../components/form/FieldError';
 import FormStatus from '../../components/form/FormStatus';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/screen/Screen';
 import StackHeader from '../../components/screen/StackHeader';
 import DictatedNotes from '../../components/session/DictatedNotes';
@@ -13,6 +14,16 @@ import RpeField from '../../components/session/RpeField';
 import TimerCard from '../../components/session/TimerCard';
 import { useLiveSession } from '../../hooks/session/useLiveSession';
 import { useLiveSessionForm } from '../../hooks/session/useLiveSessionForm';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText';
+
+/** In large text, the word does not fit beside the title. */
+function DiscardButton({ onPress }) {
+  return useHasLargeText() ? (
+    <IconButton icon="trash-outline" tone="subtle" label="Discard" onPress={onPress} />
+  ) : (
+    <Button variant="quiet" label="Discard" onPress={onPress} />
+  );
+}
 
 function LiveSessionForm({ session }) {
   const form = useLiveSessionForm(session);
@@ -21,7 +32,7 @@ function LiveSessionForm({ session }) {
     <StackHeader
       title={KIND_LABELS[form.values.kind]}
       backIcon="chevron-down"
-      action={<Button variant="quiet" label="Discard" onPress={form.confirmDiscard} />}
+      action={<DiscardButton onPress={form.confirmDiscard} />}
     />
   );
   const footer = (

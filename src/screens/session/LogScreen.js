@@ -9,6 +9,7 @@ import OwnSessionList from '../../components/session/OwnSessionList';
 import HistoryEmptyState from '../../components/sync/HistoryEmptyState';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useLogFilter } from '../../hooks/session/useLogFilter';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText';
 import { useSessions } from '../../state/useRecords';
 import { toOptions } from '../../utils/options';
 
@@ -17,6 +18,7 @@ const KIND_OPTIONS = toOptions({ all: 'All', ...KIND_LABELS });
 function LogScreen({ navigation }) {
   const sessions = useSessions();
   const { filter, isMatch, updateFilter, clearFilter } = useLogFilter();
+  const hasLargeText = useHasLargeText();
   const logSession = () => navigation.navigate('SessionForm');
   const hasSessions = sessions.length > 0;
 
@@ -30,7 +32,7 @@ function LogScreen({ navigation }) {
       <SyncNotice />
       <Input
         label="Search notes"
-        placeholder="Search notes, sport, type or focus"
+        placeholder={hasLargeText ? 'Search' : 'Search notes, sport, type or focus'}
         returnKeyType="search"
         autoCorrect={false}
         clearButtonMode="while-editing"
