@@ -241,7 +241,7 @@ test('a failed deletion of an imported session is not reported as a failed impor
   const edit = { notes: 'Edited on another phone', importId: null };
   await dispatchEvent(() => server.writeDocuments({ [`sessions/${sessionId}`]: edit }));
   await changeNetwork(WIFI);
-  expectText('Your session didn’t sync. Nothing is lost.');
+  expectText('Your session wasn’t deleted. Nothing is lost.');
 });
 
 describe('undo', () => {
