@@ -88,6 +88,10 @@ describe('a rebuild request', () => {
     expect(await listAllowedUids(saveRequest)).toEqual(['owner']);
   });
 
+  test('is read by no client', async () => {
+    expect(await listAllowedUids((client) => getDoc(doc(client, REQUEST_PATH)))).toEqual([]);
+  });
+
   test('is deleted by no client', async () => {
     expect(await listAllowedUids((client) => deleteDoc(doc(client, REQUEST_PATH)))).toEqual([]);
   });

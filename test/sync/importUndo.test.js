@@ -1,6 +1,7 @@
 import * as serverQueries from '../../src/services/sync/download/serverQueries';
 import { MAX_REMOVALS_PER_COMMIT } from '../../src/services/sync/upload/commitImport';
 import { selectBeltTotals } from '../../src/state/beltTotals';
+import { createDisk } from './support/disk';
 import {
   countServerSessions,
   listPhoneImports,
@@ -8,7 +9,7 @@ import {
   waitForDueRebuildRequest,
   waitForNoImportRows,
 } from './support/imports';
-import { launchSyncedPhone } from './support/phone';
+import { launchSyncedPhone, Phone } from './support/phone';
 import { buildCoachNote, buildHistory, buildInjury, buildSession } from './support/records';
 import { adminDb, createAccount, readRecords } from './support/server';
 
@@ -91,6 +92,33 @@ test('the same sessions can be imported again while the undo is pending', async 
   const importId = await phone.store.importSessions(sessions);
   await phone.reconnect();
   expect(await readRecords('sessions', uid)).toMatchObject([{ importId }, { importId }]);
+});
+
+test('after a relaunch, an undo uploads before the import that replaces it', async () => {
+  const sessions = buildHistory(uid, 1);
+  const firstImportId = await importAndSettle(sessions);
+  phone.goOffline();
+  await phone.store.undoImport(firstImportId);
+  await phone.store.importSessions(sessions);
+  await phone.kill();
+  // AsyncStorage lists keys in no defined order.
+  phone = new Phone({ uid, disk: createDisk([...phone.disk.values].reverse()) });
+  await phone.launch();
+  await phone.waitUntilSettled();
+
+  const tombstones = await adminDb.collection('deletions').where('athleteId', '==', uid).get();
+  const deletionTime = tombstones.docs[0].get('updatedAt').toMillis();
+  expect(deletionTime).toBeLessThanOrEqual(phone.state.sessions[0].updatedAt);
+});
+
+test('two phones can undo one import at once', async () => {
+  const importId = await importAndSettle(buildHistory(uid, 2));
+  const phones = [phone, await launchSyncedPhone(uid)];
+  await Promise.all(phones.map(({ store }) => store.undoImport(importId)));
+  await Promise.all(phones.map((eachPhone) => eachPhone.waitUntilSettled()));
+
+  expect(await countServerSessions(uid)).toBe(0);
+  expect(phones.flatMap(({ state }) => state.sessions)).toEqual([]);
 });
 
 test('the tombstones are cached in the months of their sessions', async () => {

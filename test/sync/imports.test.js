@@ -13,7 +13,7 @@ import {
 } from './support/imports';
 import { launchSyncedPhone, Phone } from './support/phone';
 import { buildHistory, buildSession } from './support/records';
-import { createAccount, readRecord, readRecords } from './support/server';
+import { createAccount, deleteRecords, readRecord, readRecords } from './support/server';
 
 const SESSION_COUNT = MAX_CREATIONS_PER_COMMIT + 2;
 // This many sessions take three rows on disk.
@@ -83,6 +83,17 @@ describe('storing an import', () => {
     await phone.store.discardUnreadableItems();
     expect(phone.state.unreadableItemCount).toBe(0);
     expect(phone.disk.listKeys('/imports/')).toEqual([]);
+  });
+
+  test('an edit does not overwrite an unreadable edit of the same session', async () => {
+    await phone.store.importSessions(buildHistory(uid, 1));
+    const [{ id }] = phone.state.sessions;
+    await phone.store.saveRecord('sessions', { id, notes: 'First edit' });
+    phone.disk.values.set(phone.disk.listKeys('/outbox/')[0], '{"version":2,"coll');
+    await phone.relaunch();
+
+    await phone.store.saveRecord('sessions', { id, rpe: 9 });
+    expect(phone.disk.listKeys('/outbox/')).toHaveLength(2);
   });
 });
 
@@ -174,5 +185,30 @@ describe('uploading an import', () => {
     expect(stalePhone.state.outboxItems).toEqual([]);
     expect(await readRecord('sessions', edited.id)).toMatchObject({ rpe: 9, importId: null });
     expect(await readRecord('sessions', deleted.id)).toBeNull();
+  });
+});
+
+describe('an uploaded session', () => {
+  let session;
+
+  beforeEach(async () => {
+    await phone.store.importSessions(buildHistory(uid, 1));
+    await waitForDueRebuildRequest(uid);
+    await phone.waitUntilSettled();
+    await deleteRecords([{ collection: 'rebuildRequests', id: uid }]);
+    [session] = phone.state.sessions;
+  });
+
+  test('is deleted with a due rebuild request', async () => {
+    await phone.store.deleteRecord('sessions', session.id);
+    await phone.waitUntilSettled();
+    expect(await readRebuildRequest(uid)).toMatchObject({ isDue: true });
+  });
+
+  test('accepts an edit whose form opened on a discarded edit', async () => {
+    const viewedSession = { ...session, notes: 'Discarded', importId: null };
+    await phone.store.saveRecord('sessions', { id: session.id, rpe: 9 }, viewedSession);
+    await phone.waitUntilSettled();
+    expect(await readRecord('sessions', session.id)).toMatchObject({ rpe: 9, importId: null });
   });
 });

@@ -1,9 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
-import { collection as getCollectionReference, doc } from 'firebase/firestore';
 import { applyRecordDefaults, findRecordType } from '../../../functions/domain/records/recordTypes';
 import { listChangedUnits, pickUnits } from '../../domain/recordMerge';
 import { isStorableRecord, USERS } from './collections';
-import { toContent } from './documents';
+import { createRandomId, toContent } from './documents';
 import { getLocalVersion, rebaseOnViewedVersion, toCreationItem } from './outboxItem';
 import { pickChangedSettings } from './settings';
 import { getOutboxName } from './storage/storageKeys';
@@ -18,7 +17,7 @@ export function createCommands({
   view,
   waitUntilLoaded,
 }) {
-  const createId = () => doc(getCollectionReference(db, USERS)).id;
+  const createId = () => createRandomId(db);
   const createRevision = (changes) => ({ writeId: createId(), changes });
   const getCurrentVersion = (collection, id) => toContent(view.getVisibleRecord(collection, id));
 
@@ -29,7 +28,7 @@ export function createCommands({
     const isFailedDelete = item?.failure && item.revisions.at(-1).changes === null;
     if (item && !item.receipt && !isFailedDelete) return item;
     const unsyncedSession = importChanges.findChange(collection, id)?.session;
-    if (!item && unsyncedSession) return toCreationItem(unsyncedSession);
+    if (!item && unsyncedSession) return toCreationItem(unsyncedSession, createId());
     const key = item?.key ?? getOutboxName(collection, id, createId());
     return { key, collection, id, base, revisions: [] };
   }
@@ -50,8 +49,6 @@ export function createCommands({
     if (units.length === 0) return [];
 
     const changes = pickUnits(version, units);
-    // Undoing an import keeps the sessions that were edited.
-    if (viewed?.importId || current?.importId) changes.importId = null;
     const item = getOpenItem(collection, id, viewed);
     if (!getLocalVersion(item))
       return [addRevision(item, { ...viewed, id, athleteId, ...changes })];

@@ -1,6 +1,17 @@
-import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import {
+  collection as getCollectionReference,
+  doc,
+  serverTimestamp,
+  Timestamp,
+} from 'firebase/firestore';
 import { normalizeNames } from '../../../functions/domain/names';
 import { applyRecordDefaults, isInstantField } from '../../../functions/domain/records/recordTypes';
+import { USERS } from './collections';
+
+/** Needs no connection. */
+export function createRandomId(db) {
+  return doc(getCollectionReference(db, USERS)).id;
+}
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(

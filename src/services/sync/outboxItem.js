@@ -15,10 +15,10 @@ import { getOutboxName } from './storage/storageKeys';
 export const IMPORT_WRITE_ID = 'import';
 
 /** Returns the item that creates the imported `session` by itself. */
-export function toCreationItem(session) {
+export function toCreationItem(session, uniqueId) {
   const { collection } = SESSION;
   return {
-    key: getOutboxName(collection, session.id, IMPORT_WRITE_ID),
+    key: getOutboxName(collection, session.id, uniqueId),
     collection,
     id: session.id,
     base: null,
@@ -26,10 +26,20 @@ export function toCreationItem(session) {
   };
 }
 
+/** Every edit clears `importId`: the rules require it, and an undo then keeps the session. */
+export function clearImportId(version) {
+  return version?.importId ? { ...version, importId: null } : version;
+}
+
+function applyRevision(version, { writeId, changes }) {
+  const nextVersion = changes && { ...version, ...changes };
+  return writeId === IMPORT_WRITE_ID ? nextVersion : clearImportId(nextVersion);
+}
+
 /** Returns the base of a record's `item`, followed by its version after each revision. */
 export function listVersions({ collection, base, revisions }) {
   const versions = [base];
-  for (const { changes } of revisions) versions.push(changes && { ...versions.at(-1), ...changes });
+  for (const revision of revisions) versions.push(applyRevision(versions.at(-1), revision));
   const completeVersion = (version) =>
     deriveFields(findRecordType(collection), applyRecordDefaults(collection, version));
   return versions.map((version) => version && completeVersion(version));

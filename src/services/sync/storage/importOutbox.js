@@ -1,13 +1,9 @@
-import {
-  buildCreationEntries,
-  buildUndoEntry,
-  IMPORT_ROW_FORMAT,
-  isUndoRowName,
-  toRow,
-} from './importRows';
+import { buildCreationEntries, buildUndoEntry, IMPORT_ROW_FORMAT, toRow } from './importRows';
 import { IMPORT_PREFIX, parseImportRowName } from './storageKeys';
 
 const getImportId = (key) => parseImportRowName(key).importId;
+const isUndoRowName = (key) => parseImportRowName(key).isUndo;
+const isCreationRowName = (key) => !isUndoRowName(key);
 
 /** The outbox of imports and their undos. It stores the rows that fill `importChanges`. */
 export function createImportOutbox({ accountStorage, importChanges, onChange }) {
@@ -31,13 +27,16 @@ export function createImportOutbox({ accountStorage, importChanges, onChange }) 
   /** `names` lists every key of the account. */
   async function loadRows(names) {
     const keys = names.filter((name) => name.startsWith(IMPORT_PREFIX));
-    const undoneImportIds = keys.filter(isUndoRowName).map(getImportId);
-    const isObsolete = (key) => !isUndoRowName(key) && undoneImportIds.includes(getImportId(key));
-    const currentKeys = keys.filter((key) => !isObsolete(key));
+    const undoKeys = keys.filter(isUndoRowName);
+    const creationKeys = keys.filter(isCreationRowName);
+    const undoneImportIds = undoKeys.map(getImportId);
+    const isObsolete = (key) => undoneImportIds.includes(getImportId(key));
+    // Undos upload first, so that the server never counts a file that was imported again twice.
+    const currentKeys = [...undoKeys, ...creationKeys.filter((key) => !isObsolete(key))];
     const values = await accountStorage.runExclusive(() =>
       accountStorage.readValues(IMPORT_ROW_FORMAT, currentKeys),
     );
-    keys.filter(isObsolete).forEach(addObsoleteRow);
+    creationKeys.filter(isObsolete).forEach(addObsoleteRow);
     unreadableKeys = currentKeys.filter((_, index) => !values[index]);
     currentKeys.forEach((key, index) => {
       if (values[index]) addRow([key, values[index]]);
@@ -54,7 +53,7 @@ export function createImportOutbox({ accountStorage, importChanges, onChange }) 
     if (keys.length === 0) return;
     await accountStorage.runExclusive(async () => {
       // An undo row must outlast the creation rows that it makes obsolete.
-      await accountStorage.removeValues(keys.filter((key) => !isUndoRowName(key)));
+      await accountStorage.removeValues(keys.filter(isCreationRowName));
       await accountStorage.removeValues(keys.filter(isUndoRowName));
       for (const key of keys) rowsByKey.delete(key);
     });
@@ -86,8 +85,8 @@ export function createImportOutbox({ accountStorage, importChanges, onChange }) 
 
   function dropCreations(importId) {
     for (const { key, changes } of rowsByKey.values()) {
-      const isCreationRow = !isUndoRowName(key) && getImportId(key) === importId;
-      if (isCreationRow) changes.forEach(importChanges.dropChange);
+      const isCancelled = isCreationRowName(key) && getImportId(key) === importId;
+      if (isCancelled) changes.forEach(importChanges.dropChange);
     }
   }
 

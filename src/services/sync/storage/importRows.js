@@ -31,10 +31,6 @@ export function buildUndoEntry(importId, uniqueId, removals) {
   return [getUndoRowName(importId, uniqueId), { removals }];
 }
 
-export function isUndoRowName(name) {
-  return parseImportRowName(name).isUndo;
-}
-
 export function toRow([key, { sessions = [], removals = [] }]) {
   const { importId } = parseImportRowName(key);
   const toCreation = (session) => ({

@@ -8,7 +8,14 @@ const MONTHS_PER_SLICE = 12;
 const IDLE_TIMEOUT_MS = 1000;
 
 function waitUntilIdle() {
-  return new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+  return new Promise((resolve) => {
+    // React Native 0.86 does not schedule an idle callback by its `timeout` option.
+    const timeoutId = setTimeout(resolve, IDLE_TIMEOUT_MS);
+    requestIdleCallback(() => {
+      clearTimeout(timeoutId);
+      resolve();
+    });
+  });
 }
 
 function listItemMonths(item) {

@@ -2,7 +2,7 @@ import {
   applyRecordDefaults,
   findRecordType,
 } from '../../../../functions/domain/records/recordTypes';
-import { listChangedUnits, pickUnits } from '../../../domain/recordMerge';
+import { listChangedUnits, pickUnits, UNLIMITED_CLOCK } from '../../../domain/recordMerge';
 import { isStorableRecord, USERS } from '../collections';
 import { listVersions } from '../outboxItem';
 import { pickChangedSettings } from '../settings';
@@ -15,9 +15,18 @@ function toSettingChanges({ id, base, record }) {
   return pickChangedSettings(base, { focusTargets });
 }
 
-function toRecordChanges({ collection, base, record }) {
+/** Version 1's `record` lacks the newer fields of its `base`. This keeps those that still apply. */
+function restoreNewerFields({ collection, base, record }) {
+  const combined = applyRecordDefaults(collection, { ...base, ...record });
+  const { value } = findRecordType(collection).validateRecord(combined, UNLIMITED_CLOCK);
+  return applyRecordDefaults(collection, { ...value, ...record });
+}
+
+function toRecordChanges(item) {
+  const { collection, base, record } = item;
   if (!base) return record;
-  const [before, after] = [base, record].map((version) => applyRecordDefaults(collection, version));
+  const before = applyRecordDefaults(collection, base);
+  const after = restoreNewerFields(item);
   return pickUnits(after, listChangedUnits(findRecordType(collection), before, after));
 }
 

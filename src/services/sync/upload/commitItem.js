@@ -7,7 +7,7 @@ import { findRecordType } from '../../../../functions/domain/records/recordTypes
 import { mergeVersions } from '../../../domain/recordMerge';
 import { DELETIONS, getTombstoneId, USERS } from '../collections';
 import { toContent, toDocument, toRecord, toStoredFields } from '../documents';
-import { getLastContent, listVersions } from '../outboxItem';
+import { clearImportId, getLastContent, listVersions } from '../outboxItem';
 import { applySettingRevisions } from '../settings';
 import { isSessionDeleted, readServerFields, recordNoteActivity } from './coachNotes';
 import { requestRebuild } from './rebuildRequests';
@@ -85,9 +85,10 @@ async function commitRecord(scope, item) {
     return { failure: { reason: 'conflict', base, remote, writeTime } };
   }
 
-  if (merged) {
-    const changes = { ...pickUnstoredFields(merged, snapshot), writeIds };
-    const serverFields = isCoachNote ? await readServerFields(scope, merged, remote) : {};
+  const version = remote ? clearImportId(merged) : merged;
+  if (version) {
+    const changes = { ...pickUnstoredFields(version, snapshot), writeIds };
+    const serverFields = isCoachNote ? await readServerFields(scope, version, remote) : {};
     const document = { ...toDocument(collection, changes), ...serverFields };
     transaction.set(recordRef, document, { merge: true });
     if (isCoachNote && !remote) recordNoteActivity(scope, athleteId);
@@ -95,7 +96,7 @@ async function commitRecord(scope, item) {
     const fields = { athleteId, collection, recordId: id, writeIds };
     transaction.delete(recordRef).set(tombstoneRef, toDocument(DELETIONS, fields), { merge: true });
   }
-  if ((merged ?? remote)?.importId) requestRebuild(scope, { isDue: !scope.defersRebuild });
+  if ((version ?? remote)?.importId) requestRebuild(scope, { isDue: !scope.defersRebuild });
   return { minWriteTime: writeTime + 1 };
 }
 

@@ -1,3 +1,4 @@
+import { createRandomId } from '../documents';
 import { toCreationItem } from '../outboxItem';
 import {
   commitCreations,
@@ -39,7 +40,7 @@ export function createImportUploader({ outbox, importOutbox, importChanges }) {
 
   /** A session that the rules refuse becomes a failed outbox item. */
   async function uploadSingleCreation(account, creation) {
-    const item = toCreationItem(creation.session);
+    const item = toCreationItem(creation.session, createRandomId(account.db));
     const { failure } = await uploadItem({ ...account, defersRebuild: true }, item);
     // Only this import creates the id, so a conflict is with a later edit or delete.
     if (!failure || failure.reason === 'conflict') {
