@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
 import { LIMITS } from '../../functions/domain/constants.js';
-import { countDaysBetween, DAYS_PER_WEEK, shiftDate } from '../../functions/domain/dates.js';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  findLatestDate,
+  shiftWeek,
+} from '../../functions/domain/dates.js';
 import { sumMinutes } from '../../functions/domain/load.js';
 import { groupBy } from '../../functions/domain/math.js';
 import { createStart, getMinuteOfDay } from '../../src/domain/sessionTime.js';
@@ -37,15 +42,12 @@ function scheduleDay(rows, { localDate, endMinute }) {
 export function planImport({ logName, rows, now }) {
   const currentStart = createStart(now);
   const today = currentStart.localDate;
-  const lastDate = rows
-    .map((row) => row.date)
-    .sort()
-    .at(-1);
+  const lastDate = findLatestDate(rows.map((row) => row.date));
   const weekCount = Math.floor(countDaysBetween(lastDate, today) / DAYS_PER_WEEK);
 
   const scheduleRows = (athleteRows) =>
     [...groupBy(athleteRows, (row) => row.date)].flatMap(([date, dayRows]) => {
-      const localDate = shiftDate(date, weekCount * DAYS_PER_WEEK);
+      const localDate = shiftWeek(date, weekCount);
       const endMinute =
         localDate === today
           ? Math.min(DAY_END_MINUTE, getMinuteOfDay(currentStart))

@@ -1,10 +1,10 @@
 import { createAccount } from '../../functions/accounts/createAccount.js';
 import { createStart } from '../../src/domain/sessionTime.js';
-import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
 import { joinTeam } from '../../functions/teams/membership.js';
 import { createTeam } from '../../functions/teams/teams.js';
 import { createLogin } from '../demo/logins.mjs';
+import { seedInsight } from './seedInsight.mjs';
 import { seedRecords } from './seedRecords.mjs';
 
 export async function ensureAuthUser(auth, { uid, email, password, displayName }) {
@@ -72,7 +72,7 @@ export async function seedAccountDocuments(db, options) {
 
   const recordsByCollection = await seedRecords(db, uid, options);
   if (isAthlete) await rebuildAthlete(db, uid);
-  for (const weekStart of insightWeeks) await writeInsight(db, { athleteId: uid, weekStart });
+  for (const weekStart of insightWeeks) await seedInsight(db, { athleteId: uid, weekStart });
 
   return { ...user, team, ...recordsByCollection };
 }

@@ -1,15 +1,13 @@
 import { updateAthleteState } from '../profiles/athleteState.js';
 import { readUserChanges } from '../profiles/userFields.js';
-import { addUpdatedAt } from '../shared/documents.js';
+import { addUpdatedAt, queryByCoach } from '../shared/documents.js';
 import { readActiveUser } from '../shared/guards.js';
 
 function updateCoachName(db, coachId) {
   return db.runTransaction(async (transaction) => {
     const coach = await readActiveUser(db, transaction, coachId);
     if (!coach?.isCoach) return;
-    const members = await transaction.get(
-      db.collection('athleteProfiles').where('coachId', '==', coachId),
-    );
+    const members = await transaction.get(queryByCoach(db, 'athleteProfiles', coachId));
     for (const member of members.docs) {
       transaction.update(member.ref, addUpdatedAt({ coachName: coach.displayName }));
     }

@@ -1,7 +1,6 @@
-import { addUpdatedAt } from '../shared/documents.js';
+import { addUpdatedAt, queryByCoach } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
 import { requireAthleteProfile } from '../shared/guards.js';
-import { queryByCoach } from '../teams/teams.js';
 
 /** Idempotent. It needs the athlete role, because an account must keep one role. */
 export function removeCoachRole(db, uid) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { BELTS } from '../domain/belts.js';
+import { UTC_OFFSET_RANGE_MIN } from '../domain/dates.js';
 import { parseDisplayName, parseTeamCode, parseTeamName } from '../domain/parsing.js';
 
 /** Adapts a form's parser, so that the form and the callable accept the same text. */
@@ -28,7 +29,12 @@ export const SCHEMAS = {
       isCoach: v.boolean(),
       startingBelt: v.nullable(belt),
       timeZone: v.nullable(v.pipe(v.string(), v.maxLength(64))),
-      utcOffsetMin: v.pipe(v.number(), v.integer(), v.minValue(-720), v.maxValue(840)),
+      utcOffsetMin: v.pipe(
+        v.number(),
+        v.integer(),
+        v.minValue(UTC_OFFSET_RANGE_MIN.min),
+        v.maxValue(UTC_OFFSET_RANGE_MIN.max),
+      ),
     }),
     v.check(({ isAthlete, isCoach }) => isAthlete || isCoach, 'isAthlete or isCoach must be true.'),
   ),

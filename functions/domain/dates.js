@@ -1,15 +1,14 @@
 // A "date" is a YYYY-MM-DD string, which sorts and compares lexicographically.
 // An "instant" is epoch milliseconds. `utcOffsetMin` is positive east of Greenwich.
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_UTC_DAY = 24 * 60 * MS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
-
-const MS_PER_UTC_DAY = 24 * 60 * MS_PER_MINUTE;
+export const UTC_OFFSET_RANGE_MIN = { min: -720, max: 840 };
 
 /** Returns the date of `instant` in the time zone of this process. */
 export function toLocalDate(instant) {
@@ -31,12 +30,20 @@ export function shiftDate(date, dayCount) {
   return toDateAtOffset(Date.parse(date) + dayCount * MS_PER_UTC_DAY, 0);
 }
 
+export function shiftWeek(date, weekCount) {
+  return shiftDate(date, weekCount * DAYS_PER_WEEK);
+}
+
 export function countDaysBetween(earlierDate, laterDate) {
-  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / MS_PER_UTC_DAY;
 }
 
 export function getMonday(date) {
   return toLocalDate(startOfISOWeek(parseISO(date)));
+}
+
+export function getWeekEnd(weekStart) {
+  return shiftDate(weekStart, DAYS_PER_WEEK - 1);
 }
 
 export function listWeekDates(monday) {
@@ -46,7 +53,7 @@ export function listWeekDates(monday) {
 /** Returns `weekCount` consecutive Mondays, oldest first, ending with `lastMonday`. */
 export function listMondays(lastMonday, weekCount) {
   return Array.from({ length: weekCount }, (_, index) =>
-    shiftDate(lastMonday, (index + 1 - weekCount) * DAYS_PER_WEEK),
+    shiftWeek(lastMonday, index + 1 - weekCount),
   );
 }
 

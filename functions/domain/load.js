@@ -1,5 +1,12 @@
-import { DAYS_PER_WEEK, listMondays, listWeekDates, shiftDate } from './dates.js';
-import { computeMedian, sumBy, sumValues } from './math.js';
+import {
+  DAYS_PER_WEEK,
+  getWeekEnd,
+  listMondays,
+  listWeekDates,
+  shiftDate,
+  shiftWeek,
+} from './dates.js';
+import { computeMean, computeMedian, sumBy, sumValues } from './math.js';
 
 /** The usual week comes from this many 7-day blocks before the 7 days being judged. */
 export const BASELINE_WEEKS = 4;
@@ -44,7 +51,7 @@ export function getBaselineStart(lastDate) {
 /** Returns the daily loads of each baseline block of the 7 days that end on `lastDate`. */
 function listBaselineBlocks(loadByDate, lastDate) {
   return Array.from({ length: BASELINE_WEEKS }, (_, index) =>
-    listDailyLoads(loadByDate, shiftDate(lastDate, (index - BASELINE_WEEKS) * DAYS_PER_WEEK)),
+    listDailyLoads(loadByDate, shiftWeek(lastDate, index - BASELINE_WEEKS)),
   );
 }
 
@@ -98,19 +105,18 @@ export function countEstimatedRpes(sessions) {
 
 /** Summarizes the week that starts on `monday`, given all of an athlete's sessions in any order. */
 export function summarizeWeek(sessions, monday) {
-  const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
+  const sunday = getWeekEnd(monday);
   const recentSessions = filterSessionsBetween(sessions, getBaselineStart(sunday), sunday);
   const weekSessions = filterSessionsBetween(recentSessions, monday, sunday);
   const loadByDate = sumLoadByDate(recentSessions);
   const dailyLoads = listDailyLoads(loadByDate, sunday);
-  const sessionCount = weekSessions.length;
 
   return {
     ...compareWithUsualWeek(loadByDate, sunday),
     ...computeLoadPattern(dailyLoads),
     minutes: sumMinutes(weekSessions),
-    sessionCount,
-    avgRpe: sessionCount === 0 ? null : sumBy(weekSessions, ({ rpe }) => rpe) / sessionCount,
+    sessionCount: weekSessions.length,
+    avgRpe: computeMean(weekSessions.map(({ rpe }) => rpe)),
     dailyLoads,
   };
 }
@@ -118,9 +124,9 @@ export function summarizeWeek(sessions, monday) {
 /** Returns [{ monday, sessions }] for `weekCount` weeks, oldest first. */
 export function groupSessionsByWeek(sessions, lastMonday, weekCount) {
   const mondays = listMondays(lastMonday, weekCount);
-  const periodSessions = filterSessionsBetween(sessions, mondays[0], shiftDate(lastMonday, 6));
+  const periodSessions = filterSessionsBetween(sessions, mondays[0], getWeekEnd(lastMonday));
   return mondays.map((monday) => ({
     monday,
-    sessions: filterSessionsBetween(periodSessions, monday, shiftDate(monday, 6)),
+    sessions: filterSessionsBetween(periodSessions, monday, getWeekEnd(monday)),
   }));
 }

@@ -25,6 +25,11 @@ export function sumShares(items, getValue, getShareCount) {
   return sumBy(items, (item) => (getValue(item) * SHARE_UNITS) / getShareCount(item)) / SHARE_UNITS;
 }
 
+/** Returns null if `values` is empty. */
+export function computeMean(values) {
+  return values.length > 0 ? sumValues(values) / values.length : null;
+}
+
 /** An even count gives the mean of the two middle values. `values` must not be empty. */
 export function computeMedian(values) {
   const sortedValues = [...values].sort(compareValues);

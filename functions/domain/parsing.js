@@ -132,7 +132,7 @@ function createTextParser({ min, max }, tooShortError) {
     const length = countCharacters(value);
     if (length < min) return { error: tooShortError };
     if (length <= max) return { value };
-    const [limit, excess] = [max, length - max].map((count) => count.toLocaleString('en-US'));
+    const [limit, excess] = [max, length - max].map(formatInteger);
     return { error: `The limit is ${limit} characters. Shorten this by ${excess}.` };
   };
 }

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, findLatestDate, shiftDate } from './dates.js';
+import { findLatestDate, getWeekEnd, shiftDate, shiftWeek } from './dates.js';
 import { wasInjuredBetween } from './injuries.js';
 import {
   compareWithUsualWeek,
@@ -24,7 +24,7 @@ export function isSimilarLoad(load, referenceLoad) {
  * else yesterday or the date of its latest session, whichever is later.
  */
 export function findLastComparedDate(sessions, monday, today) {
-  const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
+  const sunday = getWeekEnd(monday);
   if (today > sunday) return sunday;
 
   const weekSessions = filterSessionsBetween(sessions, monday, sunday);
@@ -46,11 +46,7 @@ export function compareWithPreviousWeek({ sessions, injuries, monday, lastDate }
   const recentSessions = filterSessionsBetween(sessions, getBaselineStart(lastDate), lastDate);
   const load = sumLoad(filterSessionsBetween(recentSessions, monday, lastDate));
   const previousLoad = sumLoad(
-    filterSessionsBetween(
-      recentSessions,
-      shiftDate(monday, -DAYS_PER_WEEK),
-      shiftDate(lastDate, -DAYS_PER_WEEK),
-    ),
+    filterSessionsBetween(recentSessions, shiftWeek(monday, -1), shiftWeek(lastDate, -1)),
   );
   if (load === 0 || previousLoad === 0) return null;
 

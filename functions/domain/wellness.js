@@ -24,7 +24,7 @@ export function normalizeScores(checkIn) {
 }
 
 /** Returns 5 to 25. Higher is better. */
-export function sumScores(checkIn) {
+function sumScores(checkIn) {
   return sumValues(normalizeScores(checkIn));
 }
 

@@ -1,7 +1,7 @@
 // What the insight writer reads. `scope` has `db` and `athleteId`.
 import { FieldPath } from 'firebase-admin/firestore';
+import { getWeekEnd, shiftWeek } from '../domain/dates.js';
 import { queryByAthlete, querySessions, readRecords } from '../shared/documents.js';
-import { getWeekEnd, shiftWeek } from './scheduleTimes.js';
 import { INSIGHT_HISTORY_WEEKS } from './wording/composeInsight.js';
 
 const NO_RECORDS = { sessions: [], checkIns: [], injuries: [], competitions: [] };

@@ -4,7 +4,7 @@
 // - changedWeekStart: the earliest written week whose records changed since the last run, or null
 import { Timestamp } from 'firebase-admin/firestore';
 import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
-import { DAYS_PER_WEEK, getMonday, MS_PER_MINUTE, shiftDate } from '../domain/dates.js';
+import { getMonday, getWeekEnd, MS_PER_MINUTE, shiftWeek } from '../domain/dates.js';
 
 const DUE_TIME = '18:00';
 const MIN_WEEK_START = '0001-01-01';
@@ -14,14 +14,6 @@ function resolveZone({ timeZone, utcOffsetMin }) {
   return IANAZone.isValidZone(timeZone)
     ? IANAZone.create(timeZone)
     : FixedOffsetZone.instance(utcOffsetMin);
-}
-
-export function shiftWeek(weekStart, weekCount) {
-  return shiftDate(weekStart, weekCount * DAYS_PER_WEEK);
-}
-
-export function getWeekEnd(weekStart) {
-  return shiftDate(weekStart, DAYS_PER_WEEK - 1);
 }
 
 function getDueInstant(zoneSettings, weekStart) {

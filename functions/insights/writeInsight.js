@@ -3,12 +3,11 @@
 // Each write costs every listening phone a read, so an unchanged insight is never written.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
+import { getWeekEnd } from '../domain/dates.js';
 import { filterSessionsBetween } from '../domain/load.js';
 import { applyRecordDefaults } from '../domain/records/recordTypes.js';
-import { updateAthleteState } from '../profiles/athleteState.js';
 import { addUpdatedAt, deleteWithTombstone } from '../shared/documents.js';
-import { getInsightId, readInsightRecords, readInsightsByWeek } from './insightRecords.js';
-import { getWeekEnd } from './scheduleTimes.js';
+import { getInsightId } from './insightRecords.js';
 import { composeInsight } from './wording/composeInsight.js';
 
 const MAX_ATTEMPT_COUNT = 4;
@@ -76,14 +75,4 @@ function matchesLog(week) {
 export function saveOutdatedFlag(scope, week) {
   const isOutdated = !matchesLog(week);
   if (isOutdated !== week.storedInsight.isOutdated) saveFields(scope, week, { isOutdated });
-}
-
-/** Writes the insight of any week, outside the schedule. */
-export function writeInsight(db, { athleteId, weekStart }) {
-  return updateAthleteState(db, athleteId, async (scope) => {
-    const insightsByWeek = await readInsightsByWeek(scope, weekStart);
-    const records = await readInsightRecords(scope, [weekStart]);
-    saveInsight(scope, { weekStart, storedInsight: insightsByWeek.get(weekStart), records });
-    return {};
-  });
 }

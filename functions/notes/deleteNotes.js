@@ -1,5 +1,5 @@
 import { readActiveUser } from '../shared/guards.js';
-import { deleteWithTombstone, queryByAthlete } from '../shared/documents.js';
+import { deleteWithTombstone, queryByAthlete, queryByCoach } from '../shared/documents.js';
 
 async function deleteAthleteNotes(db, athleteId, query) {
   const notes = await query.select().get();
@@ -32,7 +32,7 @@ export async function deleteOrphanedNotes(db, athleteId) {
 }
 
 export async function deleteNotesByCoach(db, coachId) {
-  const query = db.collection('coachNotes').where('coachId', '==', coachId);
+  const query = queryByCoach(db, 'coachNotes', coachId);
   const notes = await query.select('athleteId').get();
   for (const athleteId of new Set(notes.docs.map((note) => note.get('athleteId')))) {
     await deleteAthleteNotes(db, athleteId, query.where('athleteId', '==', athleteId));

@@ -2,7 +2,7 @@
 import { AggregateField } from 'firebase-admin/firestore';
 import { computeBeltStanding, toStoredTotals } from '../domain/belts.js';
 import { MEDAL_PLACINGS, PLACINGS, WELLNESS_ITEMS } from '../domain/constants.js';
-import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
+import { getWeekEnd, shiftDate, toDateAtOffset } from '../domain/dates.js';
 import { getBaselineStart, sumLoadByDate } from '../domain/load.js';
 import { BASELINE_DAYS, computeCheckInFlag } from '../domain/wellness.js';
 import { queryByAthlete, querySessions } from '../shared/documents.js';
@@ -33,7 +33,7 @@ export async function readBeltTotals({ db, athleteId }) {
 
 /** Returns the dates that this week, last week and their baselines span at `now`, in any time zone. */
 function getLoadDateRange(now) {
-  const earliestSunday = shiftDate(getFirstDashboardDate(now), DAYS_PER_WEEK - 1);
+  const earliestSunday = getWeekEnd(getFirstDashboardDate(now));
   return {
     firstDate: getBaselineStart(earliestSunday),
     lastDate: shiftDate(toDateAtOffset(now, 0), 1),

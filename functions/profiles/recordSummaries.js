@@ -1,6 +1,6 @@
 // The injuries and competitions that a profile repeats for the coach's dashboard, without their
 // notes. `scope` has `db` and `athleteId`.
-import { DAYS_PER_WEEK, shiftDate, toDateAtOffset } from '../domain/dates.js';
+import { shiftWeek, toDateAtOffset } from '../domain/dates.js';
 import { compareInjuryUrgency, isInjuryActive } from '../domain/injuries.js';
 import { normalizeNames } from '../domain/names.js';
 import { queryByAthlete, readRecords } from '../shared/documents.js';
@@ -20,7 +20,7 @@ const COMPETITION_FIELDS = ['name', 'date', 'placing', 'wins', 'losses'];
 
 /** Returns the earliest date on which last week can begin at `now`, in any time zone. */
 export function getFirstDashboardDate(now) {
-  return shiftDate(toDateAtOffset(now, 0), -2 * DAYS_PER_WEEK);
+  return shiftWeek(toDateAtOffset(now, 0), -2);
 }
 
 function toSummaries(records, fields) {

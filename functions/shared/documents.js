@@ -24,6 +24,10 @@ export function queryByAthlete(db, collection, athleteId) {
   return db.collection(collection).where('athleteId', '==', athleteId);
 }
 
+export function queryByCoach(db, collection, coachId) {
+  return db.collection(collection).where('coachId', '==', coachId);
+}
+
 /** With `direction` 'asc', the order is that of compareSessions. */
 export function querySessions(db, athleteId, direction) {
   return queryByAthlete(db, 'sessions', athleteId)

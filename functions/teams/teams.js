@@ -4,13 +4,9 @@ import { requireCoach } from '../shared/guards.js';
 import { TEAM_CODE_ALPHABET, TEAM_CODE_LENGTH } from '../domain/constants.js';
 import { toSingleLine } from '../domain/names.js';
 import { MAX_TEAMS_PER_COACH } from '../domain/teams.js';
-import { addUpdatedAt } from '../shared/documents.js';
+import { addUpdatedAt, queryByCoach } from '../shared/documents.js';
 import { createCallableError } from '../shared/errors.js';
 import { detachMember } from './membership.js';
-
-export function queryByCoach(db, collection, coachId) {
-  return db.collection(collection).where('coachId', '==', coachId);
-}
 
 function queryMembers(db, teamId) {
   return db.collection('athleteProfiles').where('teamId', '==', teamId);

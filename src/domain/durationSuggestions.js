@@ -1,5 +1,5 @@
 // Predicts the duration of a session from the athlete's similar and recent ones.
-import { sumBy } from '../../functions/domain/math.js';
+import { groupBy, sumBy } from '../../functions/domain/math.js';
 import {
   countDaysApart,
   getWeeklyDistanceMin,
@@ -79,14 +79,13 @@ function roundToStep(durationMin) {
 
 /** Timed sessions of 88, 91 and 92 minutes all count as 90. A duration that is always 42 stays. */
 function roundDurations(sessions) {
-  const durationsByStep = {};
-  for (const { durationMin } of sessions) {
-    durationsByStep[roundToStep(durationMin)] ??= [];
-    durationsByStep[roundToStep(durationMin)].push(durationMin);
-  }
+  const durationsByStep = groupBy(
+    sessions.map(({ durationMin }) => durationMin),
+    roundToStep,
+  );
   return sessions.map((session) => {
     const roundedMin = roundToStep(session.durationMin);
-    const durations = durationsByStep[roundedMin];
+    const durations = durationsByStep.get(roundedMin);
     const isHabit = durations.length > 1 && durations.every((other) => other === durations[0]);
     return isHabit ? session : { ...session, durationMin: roundedMin };
   });

@@ -6,7 +6,7 @@ export function createImportId(randomId, createdAt) {
   return `${randomId}-${createdAt}`;
 }
 
-export function getImportTime(importId) {
+function getImportTime(importId) {
   return Number(importId.split('-')[1]);
 }
 

@@ -1,32 +1,32 @@
-// Days are numbered from 1970-01-01 here, because date-fns is too slow to call for each record.
+// Days are numbered from 1970-01-01 here, so that an array can hold the daily loads.
 import { hasResult } from '../../functions/domain/competitions.js';
-import { DAYS_PER_WEEK, getMonday, toDateAtOffset } from '../../functions/domain/dates.js';
+import {
+  DAYS_PER_WEEK,
+  getMonday,
+  MS_PER_UTC_DAY,
+  toDateAtOffset,
+} from '../../functions/domain/dates.js';
 import { BASELINE_WEEKS, computeLoad, computeUsualValue } from '../../functions/domain/load.js';
-import { compareValues, sumValues } from '../../functions/domain/math.js';
+import { compareValues, computeMean, sumValues } from '../../functions/domain/math.js';
 import { getSport } from '../../functions/domain/sports.js';
 import { normalizeScores } from '../../functions/domain/wellness.js';
 
-const MS_PER_DAY = 86_400_000;
 // The range 'all' also reaches back to the first session or check-in.
 const MIN_WEEK_COUNTS = { sixMonths: 26, year: 52, all: 8 };
 const BASELINE_DAY_COUNT = BASELINE_WEEKS * DAYS_PER_WEEK;
 
 function toDayNumber(date) {
-  return Date.parse(date) / MS_PER_DAY;
+  return Date.parse(date) / MS_PER_UTC_DAY;
 }
 
 function fromDayNumber(dayNumber) {
-  return toDateAtOffset(dayNumber * MS_PER_DAY, 0);
+  return toDateAtOffset(dayNumber * MS_PER_UTC_DAY, 0);
 }
 
 /** Returns the first day of the month that is `monthOffset` months after that of `dayNumber`. */
 function getMonthStart(dayNumber, monthOffset = 0) {
-  const date = new Date(dayNumber * MS_PER_DAY);
-  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset) / MS_PER_DAY;
-}
-
-function computeMean(values) {
-  return values.length > 0 ? sumValues(values) / values.length : null;
+  const date = new Date(dayNumber * MS_PER_UTC_DAY);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset) / MS_PER_UTC_DAY;
 }
 
 /** Returns the { unit, firstDay, lastDay } of `range`. */

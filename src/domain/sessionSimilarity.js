@@ -1,5 +1,5 @@
 // Compares sessions, slots and drafts by their choices and their time of the week.
-import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../../functions/domain/dates.js';
+import { countDaysBetween, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../functions/domain/dates.js';
 import { getSport, listTrainingTypes } from '../../functions/domain/sports.js';
 import { hasClockTime } from './sessionTime.js';
 
@@ -20,8 +20,7 @@ export function toChoiceKey(session) {
 
 /** Returns the unsigned number of days between two dates. */
 export function countDaysApart(firstDate, secondDate) {
-  const differenceMs = Math.abs(Date.parse(firstDate) - Date.parse(secondDate));
-  return differenceMs / (MINUTES_PER_DAY * MS_PER_MINUTE);
+  return Math.abs(countDaysBetween(firstDate, secondDate));
 }
 
 export function isSameWeekday(first, second) {

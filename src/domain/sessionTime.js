@@ -1,12 +1,10 @@
 // A session start is { startedAt, localDate, utcOffsetMin }. The stored offset fixes its date and
 // clock time for every viewer, in every time zone. It has a clock time unless `hasStartTime` is false.
-import { MS_PER_MINUTE, toLocalDate } from '../../functions/domain/dates.js';
+import { MS_PER_MINUTE, toLocalDate, UTC_OFFSET_RANGE_MIN } from '../../functions/domain/dates.js';
 
 export const START_ROUNDING_MIN = 5;
 /** The latest rounded clock time of a date. */
 export const MAX_START_MINUTE = 24 * 60 - START_ROUNDING_MIN;
-
-const UTC_OFFSET_RANGE_MIN = { min: -720, max: 840 };
 
 /** Returns null for an offset that no time zone has. `sign` is '+' or '-'. */
 export function toUtcOffsetMin(sign, hours, minutes) {

@@ -1,5 +1,10 @@
 // Decides which slots of the timetable are still to be logged.
-import { MS_PER_MINUTE, shiftDate, toLocalDate } from '../../functions/domain/dates.js';
+import {
+  findLatestDate,
+  MS_PER_MINUTE,
+  shiftDate,
+  toLocalDate,
+} from '../../functions/domain/dates.js';
 import { filterSessionsBetween } from '../../functions/domain/load.js';
 import { countDaysApart, matchNearest } from './sessionSimilarity.js';
 import { getEndInstant, hasClockTime } from './sessionTime.js';
@@ -17,7 +22,7 @@ function filterRelevantSessions(sessions, date) {
 
 function isOnBreak(sessions, date) {
   const earlierDates = sessions.map(({ localDate }) => localDate).filter((other) => other < date);
-  const lastLoggedDate = earlierDates.sort().at(-1);
+  const lastLoggedDate = findLatestDate(earlierDates);
   if (!lastLoggedDate) return true;
 
   const emptyDayCount = countDaysApart(lastLoggedDate, date) - 1;

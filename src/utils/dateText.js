@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween, getMonday, shiftDate } from '../../functions/domain/dates';
+import { countDaysBetween, getMonday, getWeekEnd } from '../../functions/domain/dates';
 import { applyDatePattern } from './datePattern';
 
 let is24HourClock = true;
@@ -42,7 +42,7 @@ export function formatDaysAgo(date, today) {
 
 /** '2–8 Mar' or '23 Feb – 1 Mar' */
 export function formatWeekRange(monday, today) {
-  const sunday = shiftDate(monday, 6);
+  const sunday = getWeekEnd(monday);
   const isSameMonth = monday.slice(0, 7) === sunday.slice(0, 7);
   return (
     formatDate(monday, isSameMonth ? 'd–' : 'd MMM – ') + formatNearDate(sunday, today, 'd MMM')

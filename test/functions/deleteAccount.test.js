@@ -1,7 +1,7 @@
 import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { seedInsight } from '../../dev/seed/seedInsight.mjs';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { runInsightSchedule } from '../../functions/insights/runInsightSchedule.js';
-import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { handleRecordWrite } from '../../functions/profiles/handleRecordWrite.js';
 import { joinTeam, NO_TEAM } from '../../functions/teams/membership.js';
 import { closeClients, signUpClient } from './support/client.mjs';
@@ -60,7 +60,7 @@ describe('deleting an account with both roles and 3,000 sessions, interrupted an
     await seedDocuments(db, 'deletions', [{ athleteId: uid, collection: 'sessions' }]);
     const history = { sessionCount: SESSION_COUNT, lastDate: DEFAULT_DATE };
     const [sessionId] = await seedHistory(db, uid, history);
-    await writeInsight(db, { athleteId: uid, weekStart: '2025-06-02' });
+    await seedInsight(db, { athleteId: uid, weekStart: '2025-06-02' });
     [noteId] = await seedDocuments(db, 'coachNotes', [
       buildCoachNote({ coachId: uid, athleteId: memberId, sessionId: memberSessionId }),
       buildCoachNote({ coachId: uid, athleteId: uid, sessionId }),

@@ -2,12 +2,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
+import { seedInsight } from '../../dev/seed/seedInsight.mjs';
 import { deleteAccount } from '../../functions/accounts/deleteAccount.js';
 import { handleUserUpdate } from '../../functions/accounts/handleUserUpdate.js';
 import { toDateAtOffset } from '../../functions/domain/dates.js';
 import { RECORD_TYPES } from '../../functions/domain/records/recordTypes.js';
 import { runInsightSchedule } from '../../functions/insights/runInsightSchedule.js';
-import { writeInsight } from '../../functions/insights/writeInsight.js';
 import { rebuildAthlete } from '../../functions/profiles/rebuildAthlete.js';
 import { renameTeam } from '../../functions/teams/teams.js';
 import { createQueries } from '../../src/services/queries';
@@ -42,7 +42,7 @@ async function runServerQueries() {
   await writeAndTrigger(db, 'sessions/recent', buildSession(uid, { localDate }));
   await writeAndTrigger(db, 'sessions/record', buildSession(uid));
   await rebuildAthlete(db, uid);
-  await writeInsight(db, { athleteId: uid, weekStart: '2025-06-02' });
+  await seedInsight(db, { athleteId: uid, weekStart: '2025-06-02' });
   await runInsightSchedule(db, Date.now());
   await writeAndTrigger(db, 'sessions/record', null);
   await db.doc('coachNotes/note').set({ athleteId: uid, coachId: uid });

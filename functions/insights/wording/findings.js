@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, shiftDate } from '../../domain/dates.js';
+import { shiftWeek } from '../../domain/dates.js';
 import { describeCompetitions, describeInjuries } from './eventFindings.js';
 import { describeEffort, describeRecord, describeStreak } from './historyFindings.js';
 import { describeLoad } from './loadFindings.js';
@@ -36,7 +36,7 @@ export function listFindings(context) {
 
 /** A week without sessions has no insight, and so no findings. */
 function listEarlierKeys(records, weeksBefore) {
-  const weekStart = shiftDate(records.weekStart, -weeksBefore * DAYS_PER_WEEK);
+  const weekStart = shiftWeek(records.weekStart, -weeksBefore);
   const context = buildWeekContext({ ...records, weekStart });
   return hasSessions(context.sessions) ? listFindings(context).map(({ key }) => key) : [];
 }

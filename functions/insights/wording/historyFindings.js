@@ -1,6 +1,6 @@
 import { formatDecimal, formatInteger, formatMinutes } from '../../domain/formatting.js';
 import { countEstimatedRpes, sumLoad } from '../../domain/load.js';
-import { sumBy } from '../../domain/math.js';
+import { computeMean } from '../../domain/math.js';
 import { PRIORITY } from './priorities.js';
 import { hasSessions } from './weekContext.js';
 
@@ -87,7 +87,7 @@ export function describeEffort(context) {
   const earlierSessions = earlierWeeks.flat();
   // An estimated RPE is not a rating, so it cannot show how a session felt.
   if (countEstimatedRpes([...sessions, ...earlierSessions]) > 0) return null;
-  const usualRpe = sumBy(earlierSessions, (session) => session.rpe) / earlierSessions.length;
+  const usualRpe = computeMean(earlierSessions.map(({ rpe }) => rpe));
   if (Math.abs(summary.avgRpe - usualRpe) < MIN_RPE_CHANGE) return null;
 
   const isHarder = summary.avgRpe > usualRpe;

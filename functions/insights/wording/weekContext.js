@@ -1,5 +1,11 @@
 import { hasResult } from '../../domain/competitions.js';
-import { countDaysBetween, DAYS_PER_WEEK, findLatestDate, shiftDate } from '../../domain/dates.js';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  findLatestDate,
+  getWeekEnd,
+  shiftDate,
+} from '../../domain/dates.js';
 import { isInjuryActive } from '../../domain/injuries.js';
 import { groupSessionsByWeek, summarizeWeek } from '../../domain/load.js';
 import { compareWithPreviousWeek } from '../../domain/weekComparison.js';
@@ -30,7 +36,7 @@ function isActiveAfter(injury, date) {
  */
 export function buildWeekContext(records) {
   const { weekStart: monday, sessions, checkIns, injuries, competitions } = records;
-  const sunday = shiftDate(monday, DAYS_PER_WEEK - 1);
+  const sunday = getWeekEnd(monday);
   const weeks = groupSessionsByWeek(sessions, monday, COMPARED_WEEKS + 1);
   const weekCompetitions = filterByDate(competitions, monday, sunday);
 

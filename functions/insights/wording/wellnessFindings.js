@@ -1,7 +1,7 @@
 import { LIMITS, WELLNESS_ITEMS } from '../../domain/constants.js';
 import { formatDecimal } from '../../domain/formatting.js';
 import { WELLNESS_LABELS } from '../../domain/labels.js';
-import { sumBy } from '../../domain/math.js';
+import { computeMean } from '../../domain/math.js';
 import { normalizeScores } from '../../domain/wellness.js';
 import { PRIORITY } from './priorities.js';
 
@@ -32,15 +32,12 @@ const DECLINE_SUGGESTIONS = {
   ],
 };
 
-function computeMean(checkIns, getScore) {
-  return sumBy(checkIns, getScore) / checkIns.length;
-}
-
 /** Returns { item, improvement } for the largest notable decline, else for the largest improvement. */
 function findMainChange({ checkIns, earlierCheckIns }) {
   const changes = WELLNESS_ITEMS.map((item, index) => {
     const getScore = (checkIn) => normalizeScores(checkIn)[index];
-    const improvement = computeMean(checkIns, getScore) - computeMean(earlierCheckIns, getScore);
+    const improvement =
+      computeMean(checkIns.map(getScore)) - computeMean(earlierCheckIns.map(getScore));
     return { item, improvement };
   }).sort((first, second) => first.improvement - second.improvement);
   return changes[0].improvement <= -MIN_SCORE_CHANGE ? changes[0] : changes[changes.length - 1];
@@ -65,8 +62,8 @@ export function describeWellness(context) {
   }
 
   const name = WELLNESS_LABELS[item].toLowerCase();
-  const mean = computeMean(checkIns, (checkIn) => checkIn[item]);
-  const earlierMean = computeMean(earlierCheckIns, (checkIn) => checkIn[item]);
+  const mean = computeMean(checkIns.map((checkIn) => checkIn[item]));
+  const earlierMean = computeMean(earlierCheckIns.map((checkIn) => checkIn[item]));
   const direction = mean > earlierMean ? 'higher' : 'lower';
   const score = `${formatDecimal(mean)} out of ${LIMITS.wellnessScore.max}`;
   const finding = {

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 import {
-  DAYS_PER_WEEK,
   getMonday,
+  getWeekEnd,
   listMondays,
-  shiftDate,
   toDateAtOffset,
 } from '../../../functions/domain/dates';
 import { compareValues } from '../../../functions/domain/math';
@@ -36,7 +35,7 @@ function AthleteWeekReport({ athleteId, monday, today }) {
   const sessions = useLiveQuery(queries.watchSessionsBetween, {
     athleteId,
     firstDate: listMondays(monday, TREND_WEEK_COUNT)[0],
-    lastDate: shiftDate(monday, DAYS_PER_WEEK - 1),
+    lastDate: getWeekEnd(monday),
   });
   const injuries = useLiveQuery(queries.watchInjuries, { athleteId });
   const pendingQuery = [sessions, injuries].find((query) => !query.data);

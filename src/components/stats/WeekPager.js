@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, getMonday, shiftDate } from '../../../functions/domain/dates';
+import { getMonday, shiftWeek } from '../../../functions/domain/dates';
 import { formatWeekRange } from '../../utils/dateText';
 import PeriodPager from '../PeriodPager';
 
@@ -10,7 +10,7 @@ function WeekPager({ monday, today, hasPrevious, onChange }) {
       unit="week"
       hasPrevious={hasPrevious}
       hasNext={monday < getMonday(today)}
-      onStep={(step) => onChange(shiftDate(monday, step * DAYS_PER_WEEK))}
+      onStep={(step) => onChange(shiftWeek(monday, step))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { shiftDate } from '../../../functions/domain/dates';
+import { getWeekEnd } from '../../../functions/domain/dates';
 import { formatCount, formatDecimal, formatInteger } from '../../../functions/domain/formatting';
 import {
   countEstimatedRpes,
@@ -26,7 +26,7 @@ import TrendCard from './TrendCard';
 /** Stats for the week of `monday`, from any athlete's records. */
 function WeekReport({ monday, today, sessions, injuries, isBaselineLoaded = true }) {
   const { possessive } = usePronouns();
-  const sunday = shiftDate(monday, 6);
+  const sunday = getWeekEnd(monday);
   const isWeekInProgress = today <= sunday;
   const lastDate = findLastComparedDate(sessions, monday, today);
   const summary = summarizeWeek(sessions, monday);

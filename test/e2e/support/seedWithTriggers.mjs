@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { seedAccount } from '../../../dev/seed/seedAccount.mjs';
 import { seedRecords } from '../../../dev/seed/seedRecords.mjs';
+import { seedInsight } from '../../../dev/seed/seedInsight.mjs';
 import { hasResult } from '../../../functions/domain/competitions.js';
 import { isInjuryActive } from '../../../functions/domain/injuries.js';
 import { sumMinutes } from '../../../functions/domain/load.js';
-import { writeInsight } from '../../../functions/insights/writeInsight.js';
 
 // The profile fields that show that a collection's trigger has run.
 const EXPECTED_PROFILE_FIELDS = {
@@ -54,6 +54,6 @@ export async function seedAccountWithTriggers(admin, options) {
       .toMatchObject(EXPECTED_PROFILE_FIELDS[collection](account[collection]));
   }
   for (const weekStart of insightWeeks)
-    await writeInsight(admin.db, { athleteId: account.uid, weekStart });
+    await seedInsight(admin.db, { athleteId: account.uid, weekStart });
   return account;
 }

@@ -1,6 +1,10 @@
 // The rules give no reason for a refusal, so this checks what they check.
 import { doc } from 'firebase/firestore';
-import { MS_PER_MINUTE, toDateAtOffset } from '../../../../functions/domain/dates';
+import {
+  MS_PER_MINUTE,
+  toDateAtOffset,
+  UTC_OFFSET_RANGE_MIN,
+} from '../../../../functions/domain/dates';
 import { findRecordType } from '../../../../functions/domain/records/recordTypes';
 import { SESSION } from '../../../../functions/domain/records/session';
 import { UNLIMITED_CLOCK } from '../../../domain/recordMerge';
@@ -9,9 +13,8 @@ import { toDocument, toRecord } from '../documents';
 import { getLastContent, getLocalVersion } from '../outboxItem';
 import { catchRefusal, runTransactionOnce } from './requests';
 
-// How far firestore.rules lets an instant and a date be ahead of the server's clock.
+// How far firestore.rules lets an instant be ahead of the server's clock.
 const MAX_SKEW_MS = 10 * MS_PER_MINUTE;
-const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 /** Reads in a transaction, because a plain read can be answered by a listener that lags behind. */
 async function readRecord(db, collection, id) {
@@ -41,7 +44,7 @@ async function diagnoseValues(account, recordType, record) {
   const serverTime = await readServerTime(account);
   const { errors: dateErrors } = recordType.validateRecord(record, {
     now: serverTime + MAX_SKEW_MS,
-    today: toDateAtOffset(serverTime, MAX_UTC_OFFSET_MIN),
+    today: toDateAtOffset(serverTime, UTC_OFFSET_RANGE_MIN.max),
   });
   if (!dateErrors) return null;
   return { reason: 'future-date', field: Object.keys(dateErrors)[0], serverTime };
