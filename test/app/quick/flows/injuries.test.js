@@ -31,6 +31,11 @@ describe('after "Not yet" on an overdue injury and a relaunch', () => {
     await tapControls('Injuries');
     expectControl(/^Left knee.*Active/);
   });
+
+  test('its row says that the return is overdue', async () => {
+    await tapControls('Injuries');
+    expectText('Since 10 Feb 2026 · was due back 4 Mar 2026');
+  });
 });
 
 describe('an injury of the left knee', () => {
