@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useFeedback } from '../../state/FeedbackContext';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -11,6 +13,8 @@ import Text from '../Text';
 function Toast({ toast: { message, tone, action } }) {
   const styles = useStyles(createStyles);
   const { closeToast } = useFeedback();
+  const isNarrow = useIsNarrow();
+  const isStacked = useHasLargeText() && Boolean(action);
 
   function runAction() {
     closeToast();
@@ -18,9 +22,11 @@ function Toast({ toast: { message, tone, action } }) {
   }
 
   return (
-    <View role="alert" style={styles.toast}>
-      <Icon name={tone === 'bad' ? 'alert-circle' : 'checkmark-circle'} tone={tone} />
-      <Text style={layout.fill}>{message}</Text>
+    <View role="alert" style={[styles.toast, isStacked ? styles.stacked : styles.inline]}>
+      {!isNarrow && (
+        <Icon name={tone === 'bad' ? 'alert-circle' : 'checkmark-circle'} tone={tone} />
+      )}
+      <Text style={!isStacked && layout.fill}>{message}</Text>
       <View style={styles.actions}>
         {action && <Button variant="link" label={action.label} onPress={runAction} />}
         <IconButton icon="close" tone="subtle" label="Dismiss message" onPress={closeToast} />
@@ -31,9 +37,6 @@ function Toast({ toast: { message, tone, action } }) {
 
 const createStyles = (palette) => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
@@ -41,12 +44,9 @@ const createStyles = (palette) => ({
     borderColor: palette.control,
     backgroundColor: palette.raised,
   },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    justifyContent: 'flex-end',
-    maxWidth: '40%',
-  },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stacked: { paddingRight: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });
 
 export default Toast;

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatCount } from '../../../functions/domain/formatting';
 import { useAsyncAction } from '../../hooks/ui/useAsyncAction';
+import { useOpenRemedy } from '../../hooks/ui/useOpenRemedy';
 import { useAccount } from '../../state/AccountContext';
 import { selectFailedItems } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
@@ -10,7 +10,7 @@ import StatusLabel from '../StatusLabel';
 
 /** The sessions of an import that the server refused. Sync lists each with its cause. */
 function ImportFailures({ pastImport: { id, failedCount } }) {
-  const navigation = useNavigation();
+  const openRemedy = useOpenRemedy();
   const { records } = useAccount();
   const [retryAll, isRetrying] = useAsyncAction(async () => {
     for (const { key, record } of selectFailedItems(records.getState())) {
@@ -25,7 +25,7 @@ function ImportFailures({ pastImport: { id, failedCount } }) {
       </StatusLabel>
       <View style={layout.wrappingRow}>
         <Button variant="compact" label="Retry all" isBusy={isRetrying} onPress={retryAll} />
-        <Button variant="link" label="See why" onPress={() => navigation.navigate('Outbox')} />
+        <Button variant="link" label="See why" onPress={() => openRemedy(null)} />
       </View>
     </>
   );

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
+import { useOpenRemedy } from '../../hooks/ui/useOpenRemedy';
 import { useAccount } from '../../state/AccountContext';
 import { describeDemotion } from '../../state/changeWarnings';
 import { useFeedback } from '../../state/FeedbackContext';
@@ -43,17 +43,13 @@ function RefusalButtons({ item }) {
 
 /** The cause of a failed outbox `item`, and its remedies. */
 function FailedItemActions({ item }) {
-  const navigation = useNavigation();
+  const openRemedy = useOpenRemedy();
   return (
     <View style={layout.stack}>
       <Caption>{describeFailure(item)}</Caption>
       <View style={layout.wrappingRow}>
         {item.failure.reason === 'conflict' ? (
-          <Button
-            variant="compact"
-            label="Choose a version"
-            onPress={() => navigation.navigate('Conflict', { itemKey: item.key })}
-          />
+          <Button variant="compact" label="Choose a version" onPress={() => openRemedy(item.id)} />
         ) : (
           <RefusalButtons item={item} />
         )}

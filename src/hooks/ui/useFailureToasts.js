@@ -24,14 +24,17 @@ function countFailures(state) {
 export function useFailureToasts() {
   const { records, live, preferences } = useAccount();
   const { device } = useAccountManager();
-  const { showToast } = useFeedback();
+  const { showToast, closeToast } = useFeedback();
   const openRemedy = useOpenRemedy();
   const retryItems = useExclusiveAction(() =>
     Promise.all(selectFailedItems(records.getState()).map(({ key }) => records.retryItem(key))),
   );
 
   const announceFailures = useEffectEvent((state, previousState) => {
-    if (countFailures(state) <= countFailures(previousState)) return;
+    const failureCount = countFailures(state);
+    const previousFailureCount = countFailures(previousState);
+    if (failureCount === 0 && previousFailureCount > 0) closeToast();
+    if (failureCount <= previousFailureCount) return;
     const items = selectFailedItems(state);
     const action = items.every(({ failure }) => !REVIEW_REASONS.includes(failure.reason))
       ? { label: 'Retry', onPress: retryItems }
