@@ -30,13 +30,14 @@ function LatestCheckInCard({ checkIn, today, needsAttention }) {
           <View
             key={item}
             accessible
+            style={layout.grow}
             role="group"
             aria-label={`${WELLNESS_LABELS[item]} ${checkIn[item]} of 5`}
           >
             <Text variant="figure" tone={poorItems.includes(item) ? 'caution' : 'text'} isCentered>
               {checkIn[item]}
             </Text>
-            <Caption>{WELLNESS_LABELS[item]}</Caption>
+            <Caption isCentered>{WELLNESS_LABELS[item]}</Caption>
           </View>
         ))}
       </View>

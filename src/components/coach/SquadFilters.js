@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { SQUAD_FILTERS } from '../../domain/squad';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import ChipGroup from '../ChipGroup';
 import Input from '../form/Input';
@@ -10,9 +11,12 @@ const FILTER_LABELS = { all: 'All', injured: 'Injured', watch: 'Watch' };
 /** `filter` is { name, searchText }. `searchText` is null while the search box is closed. */
 function SquadFilters({ rows, filter, onChange }) {
   const isSearching = filter.searchText !== null;
+  // Without its first count, the row of chips fits one line of a small phone.
+  const isNarrow = useIsNarrow();
   const options = Object.entries(FILTER_LABELS).map(([name, label]) => ({
     value: name,
-    label: `${label} ${rows.filter(SQUAD_FILTERS[name]).length}`,
+    label:
+      isNarrow && name === 'all' ? label : `${label} ${rows.filter(SQUAD_FILTERS[name]).length}`,
   }));
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../../functions/domain/formatting';
 import { isHighLoad } from '../../domain/squad';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatGrade, formatTrainingBelt } from '../../utils/beltText';
@@ -21,9 +22,10 @@ function describeUsualLoad({ isOutdated, ratio }) {
   return ratio > 0 && !isHighLoad(ratio) ? `${formatRatio(ratio)} usual` : null;
 }
 
-/** `row` is a result of buildSquadRow. */
+/** `row` is a result of buildSquadRow. On a narrow screen the details go below the name. */
 function SquadRow({ row }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const belt = formatTrainingBelt(row.belt);
   const load = formatInteger(row.rollingLoad);
   const usualLoadText = describeUsualLoad(row);
@@ -41,6 +43,23 @@ function SquadRow({ row }) {
   ]
     .filter(Boolean)
     .join(', ');
+  const name = (
+    <Text variant="bodyStrong" style={styles.leftAligned}>
+      {row.displayName}
+    </Text>
+  );
+  const details = (
+    <>
+      <Caption style={styles.leftAligned}>{row.grade ? `${row.grade} · ${belt}` : belt}</Caption>
+      <View style={layout.legend}>
+        {row.flag !== 'watch' && (
+          <CheckInFlag flag={row.flag} needsAttention={row.needsAttention} />
+        )}
+        {usualLoadText && <Caption>{usualLoadText}</Caption>}
+      </View>
+    </>
+  );
+  const beltIcon = <BeltIcon belt={row.belt} width={38} />;
 
   return (
     <Card
@@ -49,17 +68,17 @@ function SquadRow({ row }) {
       style={styles.card}
       onPress={() => navigation.navigate('Athlete', { athleteId: row.id })}
     >
+      {isNarrow && (
+        <View style={layout.row}>
+          {beltIcon}
+          {name}
+        </View>
+      )}
       <View style={layout.row}>
-        <BeltIcon belt={row.belt} width={38} />
+        {!isNarrow && beltIcon}
         <View style={layout.fill}>
-          <Text variant="bodyStrong">{row.displayName}</Text>
-          <Caption>{row.grade ? `${row.grade} · ${belt}` : belt}</Caption>
-          <View style={layout.legend}>
-            {row.flag !== 'watch' && (
-              <CheckInFlag flag={row.flag} needsAttention={row.needsAttention} />
-            )}
-            {usualLoadText && <Caption>{usualLoadText}</Caption>}
-          </View>
+          {!isNarrow && name}
+          {details}
         </View>
         <View style={styles.figures}>
           <Text variant="figure">{lastSession ? load : '–'}</Text>
@@ -73,6 +92,8 @@ function SquadRow({ row }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  // Right-to-left text would otherwise align with the figures.
+  leftAligned: { textAlign: 'left' },
   figures: { alignItems: 'flex-end', maxWidth: '35%' },
   lastSession: { textAlign: 'right' },
 });

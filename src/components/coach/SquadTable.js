@@ -58,7 +58,9 @@ function SquadTable({ rows, children }) {
       <SquadFilters rows={rows} filter={filter} onChange={setFilter} />
       <View style={[layout.spacedRow, styles.columns]}>
         <SquadSortButton sort={sort} onChange={setSort} />
-        <Caption aria-hidden>7-day load</Caption>
+        <Caption aria-hidden style={styles.loadHeading}>
+          7-day load
+        </Caption>
       </View>
     </>
   );
@@ -85,6 +87,7 @@ function SquadTable({ rows, children }) {
 
 const styles = StyleSheet.create({
   columns: { marginVertical: -SPACING.sm, marginLeft: -SPACING.sm, paddingRight: SPACING.md },
+  loadHeading: { marginLeft: 'auto' },
   heading: { paddingTop: SPACING.xs },
 });
 

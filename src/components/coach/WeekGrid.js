@@ -21,7 +21,7 @@ function describeWeek({ dailyLoads, load, ratio }) {
   const days = dailyLoads.map(
     (dailyLoad, index) => dailyLoad > 0 && `${WEEKDAY_NAMES[index]} ${formatInteger(dailyLoad)}`,
   );
-  return [`load ${formatInteger(load)}`, ratio !== null && `${formatRatio(ratio)} usual`, ...days]
+  return [`load ${formatInteger(load)}`, ratio > 0 && `${formatRatio(ratio)} usual`, ...days]
     .filter(Boolean)
     .join(', ');
 }
@@ -32,6 +32,24 @@ function RatioLabel({ ratio }) {
     <StatusLabel icon="trending-up" tone="caution">
       {formatRatio(ratio)}
     </StatusLabel>
+  );
+}
+
+/** Wraps only after the first word, and truncates a part that is too long instead of breaking it. */
+function NameCell({ name }) {
+  const styles = useStyles(createStyles);
+  const [firstWord, ...otherWords] = name.split(' ');
+  return (
+    <View style={styles.nameColumn}>
+      <Text variant="captionStrong" numberOfLines={1}>
+        {firstWord}
+      </Text>
+      {otherWords.length > 0 && (
+        <Text variant="captionStrong" numberOfLines={1}>
+          {otherWords.join(' ')}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -69,7 +87,7 @@ export function WeekGridRow({ row, shortName, monday }) {
   const total = week && (
     <>
       <Text variant="bodyStrong">{formatInteger(week.load)}</Text>
-      {week.ratio !== null && <RatioLabel ratio={week.ratio} />}
+      {week.ratio > 0 && <RatioLabel ratio={week.ratio} />}
     </>
   );
 
@@ -89,9 +107,7 @@ export function WeekGridRow({ row, shortName, monday }) {
         </View>
       ) : (
         <View style={layout.tightRow}>
-          <Text variant="captionStrong" numberOfLines={2} style={styles.nameColumn}>
-            {shortName}
-          </Text>
+          <NameCell name={shortName} />
           <View style={[styles.days, layout.fill]}>{cells}</View>
           <View style={styles.totalColumn}>{total}</View>
         </View>
@@ -135,7 +151,7 @@ const createStyles = (palette) => ({
     borderBottomRightRadius: RADIUS.card,
   },
   stackedRow: { gap: SPACING.xs, paddingVertical: SPACING.xs },
-  nameColumn: { width: '19%' },
+  nameColumn: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, width: '19%' },
   totalColumn: { width: '15%', alignItems: 'flex-end' },
   days: { flexDirection: 'row', gap: 2 },
 });

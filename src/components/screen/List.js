@@ -58,7 +58,7 @@ function List({
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={<View style={layout.grow}>{emptyState}</View>}
+      ListEmptyComponent={emptyState ? <View style={layout.grow}>{emptyState}</View> : null}
       onEndReached={onEndReached}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
     />

@@ -14,7 +14,7 @@ export function validateNoteForm({ note }) {
 export function useCoachNoteForm({ athleteId, sessionId }) {
   const { uid, records } = useAccount();
   const { displayName } = useUser();
-  // True from a save until the next keystroke, so that a double tap does not submit the emptied box.
+  // True from a save until the next keystroke, so that a double tap saves the note only once.
   const isSavedRef = useRef(false);
 
   async function saveNote({ note }) {

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { LIMITS } from '../../../functions/domain/constants';
 import { KIND_LABELS } from '../../../functions/domain/labels';
 import CoachLoadingState from '../../components/coach/CoachLoadingState';
@@ -25,7 +26,11 @@ function AnnotatedSession({ athlete, sessionId }) {
   } = useLiveQuery(useServices().queries.watchSession, { sessionId });
   const notes = useAuthoredNotes(athlete.id);
   const form = useCoachNoteForm({ athleteId: athlete.id, sessionId });
+  const noteInputRef = useRef(null);
   useRememberNoteSubject(athlete, session);
+
+  // The note box can be scrolled out of view, so with no text the pinned button focuses it.
+  const submit = form.isDirty ? form.submit : () => noteInputRef.current.focus();
 
   if (session === null) return <MissingSession />;
   if (!session) {
@@ -36,7 +41,10 @@ function AnnotatedSession({ athlete, sessionId }) {
     );
   }
   return (
-    <Screen title={KIND_LABELS[session.kind]} footer={<FormFooter form={form} label="Add note" />}>
+    <Screen
+      title={KIND_LABELS[session.kind]}
+      footer={<FormFooter form={{ ...form, submit }} label="Add note" />}
+    >
       <ConnectionNotice isInline />
       <Text variant="bodyStrong" isCentered>
         {athlete.displayName}
@@ -48,6 +56,7 @@ function AnnotatedSession({ athlete, sessionId }) {
         renderActions={(note) => <NoteActions note={note} />}
       />
       <NotesInput
+        ref={noteInputRef}
         label="Note"
         placeholder="Write a note on this session"
         maxLength={LIMITS.coachNote.max}

@@ -84,9 +84,11 @@ function TeamScreen({ navigation, route }) {
               />
             </TeamCodeCard>
             <Overline role="heading">{formatCount(members.length, 'member')}</Overline>
+            {members.length === 0 && (
+              <Text tone="subtle">Share the code to add your first athlete.</Text>
+            )}
           </>
         }
-        emptyState={<Text tone="subtle">Share the code to add your first athlete.</Text>}
         footer={
           <Button
             variant="danger"
