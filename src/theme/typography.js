@@ -43,6 +43,6 @@ export function getMaxFontScale(variant) {
 }
 
 /** A long header title takes the smaller size, so that more of it fits. */
-export function getTitleVariant(title) {
-  return title.length > 20 ? 'heading' : 'title';
+export function getTitleVariant(title, isNarrow) {
+  return title.length > (isNarrow ? 15 : 20) ? 'heading' : 'title';
 }

@@ -8,7 +8,7 @@ import Overlay from '../modal/Overlay';
 import Scrim from '../modal/Scrim';
 import Text from '../Text';
 
-/** `onClose` receives the `value` of the chosen action, or undefined if dismissed. */
+/** Only the text scrolls. `onClose` receives the chosen action's `value`, or undefined. */
 function Dialog({ illustration, title, message, actions, hasStackedActions, onClose }) {
   const styles = useStyles(createStyles);
   const isCentered = Boolean(illustration);
@@ -16,12 +16,14 @@ function Dialog({ illustration, title, message, actions, hasStackedActions, onCl
     <Overlay label={title} onClose={onClose}>
       <View style={styles.overlay}>
         <Scrim onPress={onClose} />
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          {illustration}
-          <ModalTitle isCentered={isCentered}>{title}</ModalTitle>
-          <Text tone="subtle" isCentered={isCentered}>
-            {message}
-          </Text>
+        <View style={styles.dialog}>
+          <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
+            {illustration}
+            <ModalTitle isCentered={isCentered}>{title}</ModalTitle>
+            <Text tone="subtle" isCentered={isCentered}>
+              {message}
+            </Text>
+          </ScrollView>
           <View style={[hasStackedActions ? layout.stack : layout.wrappingRow, styles.actions]}>
             {actions.map(({ label, value, variant }) => (
               <Button
@@ -33,7 +35,7 @@ function Dialog({ illustration, title, message, actions, hasStackedActions, onCl
               />
             ))}
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -42,7 +44,6 @@ function Dialog({ illustration, title, message, actions, hasStackedActions, onCl
 const createStyles = (palette) => ({
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 360,
     maxHeight: '88%',
@@ -51,8 +52,8 @@ const createStyles = (palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.surface,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  actions: { marginTop: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  actions: { padding: SPACING.xl, paddingTop: SPACING.md },
 });
 
 export default Dialog;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { LARGE_TOUCH_TARGET, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { getTitleVariant } from '../../theme/typography';
 import IconButton from '../IconButton';
@@ -7,6 +8,7 @@ import Text from '../Text';
 
 function StackHeader({ title, action, backIcon = 'chevron-back' }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -14,7 +16,7 @@ function StackHeader({ title, action, backIcon = 'chevron-back' }) {
       </View>
       <Text
         role="heading"
-        variant={getTitleVariant(title)}
+        variant={getTitleVariant(title, isNarrow)}
         tone="brand"
         isCentered
         numberOfLines={2}
@@ -32,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: LARGE_TOUCH_TARGET,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: TOUCH_TARGET },
   trailing: { alignItems: 'flex-end' },
