@@ -3,9 +3,19 @@ import { parseEmail } from '../../functions/domain/parsing';
 
 // Looser than the SDK's own check, so that a truncated link gets an error message.
 const SIGN_IN_URL_PATTERN = /\/__\/auth\/links|mode=signIn/;
+const UNUSABLE_LINK_ERROR_CODES = [
+  'auth/expired-action-code',
+  'auth/invalid-action-code',
+  'auth/argument-error',
+];
 
 export function isSignInUrl(url) {
   return SIGN_IN_URL_PATTERN.test(url);
+}
+
+/** Returns true if the sign-in `error` means that the link is expired, used or incomplete. */
+export function isUnusableLinkError(error) {
+  return UNUSABLE_LINK_ERROR_CODES.includes(error.code) || error.name === 'URIError';
 }
 
 /** Finds the sign-in link in pasted text. Returns { value } or { error }. */

@@ -107,7 +107,7 @@ test.describe('a link sign-in to an unverified account in a team', () => {
     await expect(findText(page, 'Harbour Judo')).toBeVisible();
     await expect(findText(page, /password is gone/)).toBeVisible();
 
-    await tapControls(page, 'Leave');
+    await tapControls(page, 'Leave team');
 
     await expect(findControl(page, 'Start')).toBeVisible();
     expect(await readTeamId(admin, athlete)).toBeNull();

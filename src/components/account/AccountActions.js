@@ -7,12 +7,18 @@ import { countLocalEntries } from '../../state/useSyncState';
 import { formatEntryCount, joinSentences } from '../../utils/commonText';
 import Button from '../Button';
 
-const DELETE_CONFIRMATION = {
-  title: 'Delete your account?',
-  message:
-    'This deletes your sign-in, sessions, check-ins, injuries, competitions, insights and coach notes, here and on the server. Teams you coach are deleted too: their athletes keep their own logs, and lose your notes. You can’t undo it.',
-  confirmLabel: 'Delete everything',
-};
+function describeDeletion(isCoach) {
+  return {
+    title: 'Delete your account?',
+    message: joinSentences([
+      'This deletes your sign-in, sessions, check-ins, injuries, competitions, insights and coach notes, here and on the server.',
+      isCoach &&
+        'Teams you coach are deleted too: their athletes keep their own logs, and lose your notes.',
+      'You can’t undo it.',
+    ]),
+    confirmLabel: 'Delete everything',
+  };
+}
 
 /** Returns the question to ask before signing out, or null if there is nothing to warn of. */
 function describeSignOut({ unsyncedCount, isReachable }) {
@@ -48,10 +54,10 @@ export function SignOutButton({ variant = 'outline' }) {
 }
 
 /** With `onExport`, the confirmation offers the export first. */
-export function DeleteAccountButton({ variant = 'danger', onExport }) {
+export function DeleteAccountButton({ variant = 'danger', isCoach, onExport }) {
   const alternative = onExport && { label: 'Export first', onPress: onExport };
   const [deleteAccount] = useServerAction(
-    { ...DELETE_CONFIRMATION, alternative },
+    { ...describeDeletion(isCoach), alternative },
     useAccountManager().deleteAccount,
   );
   return <Button variant={variant} label="Delete account" onPress={deleteAccount} />;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { validateEmailForm } from '../../../functions/domain/validation';
 import { useForm } from '../../hooks/form/useForm';
+import Button from '../Button';
 import EmptyState from '../feedback/EmptyState';
 import FormFooter from '../form/FormFooter';
 import Screen from '../screen/Screen';
@@ -23,14 +24,11 @@ function EmailRequestForm({ title, hint, initialEmail = '', sendEmail, describeS
 
   if (sentEmail) {
     return (
-      <Screen title={title} footer={children}>
-        <EmptyState
-          icon="mail-outline"
-          title="Check your email"
-          message={describeSent(sentEmail)}
-          actionLabel="Send another"
-          onAction={() => setSentEmail(null)}
-        />
+      <Screen title={title}>
+        <EmptyState icon="mail-outline" title="Check your email" message={describeSent(sentEmail)}>
+          {children}
+          <Button variant="link" label="Send another" onPress={() => setSentEmail(null)} />
+        </EmptyState>
       </Screen>
     );
   }

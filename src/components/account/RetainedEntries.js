@@ -1,9 +1,7 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useExclusiveAction } from '../../hooks/ui/useExclusiveAction';
 import { useAccountManager } from '../../state/AccountContext';
 import { useFeedback } from '../../state/FeedbackContext';
-import { layout } from '../../theme/layout';
 import { formatEntryCount } from '../../utils/commonText';
 import Button from '../Button';
 import Card from '../Card';
@@ -31,9 +29,12 @@ function RetainedAccountCard({ account }) {
   return (
     <Card title={`${formatEntryCount(account.entryCount)} not synced`}>
       <Text>{describeAccount(account)}</Text>
-      <View style={layout.wrappingRow}>
-        <Button variant="compact" label="Erase from this phone" onPress={eraseEntries} />
-      </View>
+      <Button
+        variant="quiet"
+        icon="trash-outline"
+        label="Erase from this phone"
+        onPress={eraseEntries}
+      />
     </Card>
   );
 }

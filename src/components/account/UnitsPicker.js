@@ -2,7 +2,7 @@ import { useSaveSettings } from '../../hooks/form/useSaveSettings';
 import { useUnits } from '../../state/useRecords';
 import ChoiceField from '../form/ChoiceField';
 
-const UNIT_SYSTEM_LABELS = { metric: 'Kilometres', imperial: 'Miles' };
+const UNIT_SYSTEM_LABELS = { metric: 'Kilometres and kilos', imperial: 'Miles and pounds' };
 
 function UnitsPicker() {
   const saveSettings = useSaveSettings();

@@ -24,21 +24,23 @@ function AccountSettingsScreen({ navigation }) {
 
   return (
     <Screen title="Settings">
-      <ListRow
-        icon="person-circle-outline"
-        title={user.displayName}
-        subtitle={user.email}
-        onPress={() => navigation.navigate('EditProfile')}
-      />
-      {profile && (
+      <View style={layout.stack}>
         <ListRow
-          icon="ribbon-outline"
-          title="Your grade"
-          subtitle={user.grade || 'Add what your club awarded'}
-          onPress={() => navigation.navigate('Grade')}
+          icon="person-circle-outline"
+          title={user.displayName}
+          subtitle={user.email}
+          onPress={() => navigation.navigate('EditProfile')}
         />
-      )}
-      {profile && <RemindersRow />}
+        {profile && (
+          <ListRow
+            icon="ribbon-outline"
+            title="Your grade"
+            subtitle={user.grade || 'Add what your club awarded'}
+            onPress={() => navigation.navigate('Grade')}
+          />
+        )}
+        {profile && <RemindersRow />}
+      </View>
       {profile && <SportsPicker />}
       <UnitsPicker />
       <ThemePicker />
@@ -94,7 +96,7 @@ function AccountSettingsScreen({ navigation }) {
         />
       </View>
       <SignOutButton />
-      <DeleteAccountButton onExport={profile && openExport} />
+      <DeleteAccountButton isCoach={user.isCoach} onExport={profile && openExport} />
     </Screen>
   );
 }

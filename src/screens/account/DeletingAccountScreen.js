@@ -28,7 +28,7 @@ function DeletingAccountScreen() {
     return (
       <Screen>
         <EmptyState
-          icon="hourglass-outline"
+          isBusy
           title="Deleting your account"
           message="A long history can take a minute. Keep Matside open."
         />

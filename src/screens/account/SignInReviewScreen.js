@@ -66,7 +66,7 @@ function TeamChoice() {
       {!isLeaving && (
         <Button variant="outline" label="Stay" style={layout.fill} onPress={finishReview} />
       )}
-      <Button label="Leave" isBusy={isLeaving} style={layout.fill} onPress={leaveTeam} />
+      <Button label="Leave team" isBusy={isLeaving} style={layout.fill} onPress={leaveTeam} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {
   tapControls,
 } from './support/app';
 import { advanceTime, changeAppState, pressHardwareBack } from './support/device';
-import { NEW_ATHLETE } from './support/documents';
+import { COACH, NEW_ATHLETE } from './support/documents';
 import { auth, library, SIGN_IN_URL, USER } from './support/fakeAuth';
 import { callFunction } from './support/fakeFunctions';
 
@@ -51,6 +51,51 @@ test.each([
   await fillInputs({ Email: USER.email });
   await tapControls('Continue');
   expectText(expectedText);
+});
+
+describe('a sign-in link that this phone requested', () => {
+  async function openRequestedLink() {
+    await fillInputs({ Email: USER.email });
+    await tapControls('Email me a link', 'Send link', 'Paste a link');
+    await fillInputs({ Link: SIGN_IN_URL });
+    await tapControls('Use this link');
+  }
+
+  beforeEach(() => launchApp({ user: null }));
+
+  test('shows progress during the sign-in', async () => {
+    library.signInWithEmailLink.mockReturnValueOnce(new Promise(() => {}));
+    await openRequestedLink();
+    expectText('Signing you in');
+  });
+
+  test('offers only a new link if it has expired', async () => {
+    library.signInWithEmailLink.mockRejectedValueOnce({ code: 'auth/expired-action-code' });
+    await openRequestedLink();
+    expectText('Get a new link');
+    expectNoText('Continue');
+  });
+
+  test('can be retried after a network failure', async () => {
+    library.signInWithEmailLink.mockRejectedValueOnce({ code: 'auth/network-request-failed' });
+    await openRequestedLink();
+    await tapControls('Continue');
+    expect(library.signInWithEmailLink).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the confirmation of an account deletion', () => {
+  test('warns a coach about their teams', async () => {
+    await launchApp({ documents: COACH });
+    await tapControls('Settings', 'Delete account');
+    expectText(/Teams you coach/);
+  });
+
+  test('mentions no teams to an athlete', async () => {
+    await launchApp();
+    await tapControls('Settings', 'Delete account');
+    expectNoText(/Teams you coach/);
+  });
 });
 
 test('a sign-out with an unreachable server does not say that the phone is offline', async () => {

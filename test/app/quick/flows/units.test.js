@@ -20,7 +20,7 @@ describe('a 5 km run on a 12-hour phone set to miles', () => {
       sessions: [{ localDate: '2026-03-02', kind: 'cardio', distanceKm: 5, durationMin: 25 }],
     });
     await launchApp({ documents, uses24hourClock: false });
-    await tapControls('Settings', 'Miles', 'Back');
+    await tapControls('Settings', 'Miles and pounds', 'Back');
     await openTab('Log');
     await tapControls(/^Run · 3.11 mi/);
   });
