@@ -29,6 +29,16 @@ function useNewestFirst(records, dateField) {
   );
 }
 
+function EmptyPeriod() {
+  return (
+    <EmptyState
+      icon="stats-chart-outline"
+      title="Nothing in this period"
+      message="Figures build up here as the athlete logs."
+    />
+  );
+}
+
 /** Reads only the weeks of the trend, which include those of the usual week. */
 function AthleteWeekReport({ athleteId, monday, today }) {
   const { queries } = useServices();
@@ -40,6 +50,7 @@ function AthleteWeekReport({ athleteId, monday, today }) {
   const injuries = useLiveQuery(queries.watchInjuries, { athleteId });
   const pendingQuery = [sessions, injuries].find((query) => !query.data);
   if (pendingQuery) return <TabLoadingState query={pendingQuery} />;
+  if (sessions.data.length === 0) return <EmptyPeriod />;
 
   return (
     <WeekReport monday={monday} today={today} sessions={sessions.data} injuries={injuries.data} />
@@ -68,13 +79,7 @@ function AthleteLongView({ athleteId, range, today, onOpenWeek }) {
       range={range}
       today={today}
       units={units}
-      emptyState={
-        <EmptyState
-          icon="stats-chart-outline"
-          title="Nothing in this period"
-          message="Figures build up here as the athlete logs."
-        />
-      }
+      emptyState={<EmptyPeriod />}
       onOpenWeek={onOpenWeek}
     />
   );

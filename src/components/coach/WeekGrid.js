@@ -17,6 +17,8 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import DayLoadCell from './DayLoadCell';
 
+const MAX_SINGLE_LINE_NAME_LENGTH = 8;
+
 function describeWeek({ dailyLoads, load, ratio }) {
   const days = dailyLoads.map(
     (dailyLoad, index) => dailyLoad > 0 && `${WEEKDAY_NAMES[index]} ${formatInteger(dailyLoad)}`,
@@ -35,20 +37,19 @@ function RatioLabel({ ratio }) {
   );
 }
 
-/** Wraps only after the first word, and truncates a part that is too long instead of breaking it. */
+/** A long `name` wraps after its first word. Each line is truncated, so no word breaks across two. */
 function NameCell({ name }) {
   const styles = useStyles(createStyles);
   const [firstWord, ...otherWords] = name.split(' ');
+  const lines =
+    name.length > MAX_SINGLE_LINE_NAME_LENGTH ? [firstWord, otherWords.join(' ')] : [name];
   return (
     <View style={styles.nameColumn}>
-      <Text variant="captionStrong" numberOfLines={1}>
-        {firstWord}
-      </Text>
-      {otherWords.length > 0 && (
-        <Text variant="captionStrong" numberOfLines={1}>
-          {otherWords.join(' ')}
+      {lines.filter(Boolean).map((line, index) => (
+        <Text key={index} variant="captionStrong" numberOfLines={1} style={styles.name}>
+          {line}
         </Text>
-      )}
+      ))}
     </View>
   );
 }
@@ -151,7 +152,8 @@ const createStyles = (palette) => ({
     borderBottomRightRadius: RADIUS.card,
   },
   stackedRow: { gap: SPACING.xs, paddingVertical: SPACING.xs },
-  nameColumn: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, width: '19%' },
+  nameColumn: { width: '19%' },
+  name: { textAlign: 'left' },
   totalColumn: { width: '15%', alignItems: 'flex-end' },
   days: { flexDirection: 'row', gap: 2 },
 });

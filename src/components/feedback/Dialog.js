@@ -17,7 +17,12 @@ function Dialog({ illustration, title, message, actions, hasStackedActions, onCl
       <View style={styles.overlay}>
         <Scrim onPress={onClose} />
         <View style={styles.dialog}>
-          <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            bounces={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {illustration}
             <ModalTitle isCentered={isCentered}>{title}</ModalTitle>
             <Text tone="subtle" isCentered={isCentered}>
@@ -52,6 +57,8 @@ const createStyles = (palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.surface,
   },
+  // A ScrollView grows by default, which can stretch the dialog to its maxHeight.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
   actions: { padding: SPACING.xl, paddingTop: SPACING.md },
 });

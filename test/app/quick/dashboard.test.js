@@ -126,3 +126,9 @@ test('Week claims no empty week for a profile of release 1.0.0', async () => {
   expectText('Updating figures');
   expectNoText('No results or new injuries.');
 });
+
+test('the Stats of an athlete with no sessions show an empty state', async () => {
+  await launchApp({ documents: SQUAD });
+  await tapControls(/^Zoë/, 'Stats');
+  expectText('Nothing in this period');
+});
