@@ -9,6 +9,7 @@ import ListRow from '../../components/ListRow';
 import Overline from '../../components/Overline';
 import RemindersRow from '../../components/reminders/RemindersRow';
 import Screen from '../../components/screen/Screen';
+import { useOpenRemedy } from '../../hooks/ui/useOpenRemedy';
 import { useProfile, useRecordState, useUser } from '../../state/useRecords';
 import { selectUnsyncedCount } from '../../state/useSyncState';
 import { layout } from '../../theme/layout';
@@ -17,6 +18,7 @@ import { formatEntryCount } from '../../utils/commonText';
 function AccountSettingsScreen({ navigation }) {
   const user = useUser();
   const profile = useProfile();
+  const openRemedy = useOpenRemedy();
   const unsyncedCount = useRecordState(selectUnsyncedCount);
   const syncSummary =
     unsyncedCount === 0 ? 'Everything is synced' : `${formatEntryCount(unsyncedCount)} not synced`;
@@ -86,7 +88,7 @@ function AccountSettingsScreen({ navigation }) {
           icon="cloud-outline"
           title="Sync"
           subtitle={syncSummary}
-          onPress={() => navigation.navigate('Outbox')}
+          onPress={() => openRemedy(null)}
         />
         <ListRow
           icon="lock-closed-outline"
