@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import AppShell from './src/components/AppShell';
+import DoubleTapHost from './src/components/DoubleTapHost';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import FeedbackProvider from './src/components/feedback/FeedbackProvider';
 import ModalHost from './src/components/modal/ModalHost';
@@ -24,11 +25,13 @@ function App({ services }) {
           <ThemeProvider theme={theme} setColorScheme={services.setColorScheme}>
             <ErrorBoundary>
               <ClockProvider>
-                <ModalHost>
-                  <FeedbackProvider>
-                    <RootNavigator />
-                  </FeedbackProvider>
-                </ModalHost>
+                <DoubleTapHost>
+                  <ModalHost>
+                    <FeedbackProvider>
+                      <RootNavigator />
+                    </FeedbackProvider>
+                  </ModalHost>
+                </DoubleTapHost>
               </ClockProvider>
             </ErrorBoundary>
           </ThemeProvider>

@@ -8,7 +8,7 @@ const GUARD_MS = 400;
  * Covers its parent for a moment after it mounts, so that the second tap of a double tap does not
  * hit what the first one brought up. Render it last, and change its key to start it again.
  */
-function TouchGuard() {
+function TouchGuard({ style }) {
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
@@ -20,7 +20,7 @@ function TouchGuard() {
   return (
     <View
       collapsable={false}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, style]}
       onStartShouldSetResponder={() => true}
     />
   );

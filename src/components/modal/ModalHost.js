@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../../state/DoubleTapContext';
 import { useServices } from '../../state/ServicesContext';
 import { layout } from '../../theme/layout';
 import TouchGuard from '../TouchGuard';
@@ -29,7 +30,7 @@ function ModalLayer({ label, content, isClosing = false, onClose }) {
       aria-label={label}
       aria-modal={!isClosing}
       aria-hidden={isClosing}
-      style={[StyleSheet.absoluteFill, styles.layer]}
+      style={[StyleSheet.absoluteFill, styles.layer, isClosing && styles.closing]}
       onAccessibilityEscape={() => onClose()}
     >
       <IsClosingContext value={isClosing}>{content}</IsClosingContext>
@@ -45,8 +46,7 @@ function ModalLayer({ label, content, isClosing = false, onClose }) {
 function ModalHost({ children }) {
   const [queue, setQueue] = useState([]);
   const modal = queue[0];
-  // Restarts the guard that keeps a double tap on a modal from reaching the screen beneath.
-  const [closeCount, setCloseCount] = useState(0);
+  const guardLastTouch = useDoubleTapGuard();
 
   const queueControls = useMemo(() => {
     function putModal(nextModal) {
@@ -58,7 +58,7 @@ function ModalHost({ children }) {
     }
 
     function closeModal(modalId) {
-      setCloseCount((count) => count + 1);
+      guardLastTouch();
       setQueue((modals) => {
         const [shownModal, ...waitingModals] = modals;
         return shownModal?.id === modalId && shownModal.exitMs > 0
@@ -68,7 +68,7 @@ function ModalHost({ children }) {
     }
 
     return { putModal, closeModal };
-  }, []);
+  }, [guardLastTouch]);
 
   useEffect(() => {
     if (!modal?.isClosing) return;
@@ -87,13 +87,13 @@ function ModalHost({ children }) {
         {children}
       </View>
       {modal && <ModalLayer key={modal.id} {...modal} />}
-      {closeCount > 0 && <TouchGuard key={closeCount} />}
     </ModalQueueContext>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
+  closing: { pointerEvents: 'none' },
 });
 
 export default ModalHost;

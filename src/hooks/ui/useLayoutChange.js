@@ -1,21 +1,16 @@
-import { useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { useDoubleTapGuard } from '../../state/DoubleTapContext';
 import { useExclusiveAction } from './useExclusiveAction';
 
-/**
- * `changeLayout(action)` runs an action that moves the controls on a screen. `guardRef` is the ref of
- * that screen's LayoutChangeGuard.
- */
+/** Returns `changeLayout(action)`, which runs an action that moves the controls on a screen. */
 export function useLayoutChange() {
-  const guardRef = useRef(null);
+  const guardLastTouch = useDoubleTapGuard();
 
   // Guarded before and after, because the layout can change at any point of a slow disk write.
-  const changeLayout = useExclusiveAction(async (action) => {
+  return useExclusiveAction(async (action) => {
     Keyboard.dismiss();
-    guardRef.current.restartGuard();
+    guardLastTouch();
     await action();
-    guardRef.current?.restartGuard();
+    guardLastTouch();
   });
-
-  return { changeLayout, guardRef };
 }

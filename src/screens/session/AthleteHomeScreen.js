@@ -7,7 +7,6 @@ import HomeBar from '../../components/home/HomeBar';
 import HomeLinks from '../../components/home/HomeLinks';
 import InjuryPrompt from '../../components/home/InjuryPrompt';
 import InsightTeaser from '../../components/home/InsightTeaser';
-import LayoutChangeGuard from '../../components/home/LayoutChangeGuard';
 import QuickLog from '../../components/home/QuickLog';
 import RemovalNotice from '../../components/home/RemovalNotice';
 import UnreadNoteRow from '../../components/home/UnreadNoteRow';
@@ -33,25 +32,22 @@ function Greeting() {
 }
 
 function AthleteHomeScreen() {
-  const { changeLayout, guardRef } = useLayoutChange();
+  const changeLayout = useLayoutChange();
   return (
-    <>
-      <Screen header={<Greeting />} footer={<StartButtons />}>
-        <SyncNotice />
-        <RemovalNotice changeLayout={changeLayout} />
-        <DraftRows />
-        <QuickLog changeLayout={changeLayout} />
-        <UnreadNoteRow />
-        <CompetitionPrompt changeLayout={changeLayout} />
-        <InjuryPrompt changeLayout={changeLayout} />
-        <CompetitionCountdown />
-        <CheckInCard />
-        <ReminderOffer />
-        <InsightTeaser />
-        <HomeLinks />
-      </Screen>
-      <LayoutChangeGuard ref={guardRef} />
-    </>
+    <Screen header={<Greeting />} footer={<StartButtons />}>
+      <SyncNotice />
+      <RemovalNotice changeLayout={changeLayout} />
+      <DraftRows />
+      <QuickLog changeLayout={changeLayout} />
+      <UnreadNoteRow />
+      <CompetitionPrompt changeLayout={changeLayout} />
+      <InjuryPrompt changeLayout={changeLayout} />
+      <CompetitionCountdown />
+      <CheckInCard />
+      <ReminderOffer />
+      <InsightTeaser />
+      <HomeLinks />
+    </Screen>
   );
 }
 

@@ -42,6 +42,7 @@ function SavedSession({ session, onKeepGoing }) {
     if (await durationDraft.saveText()) onKeepGoing();
   }
 
+  // These buttons take the position of Finish or Save, so they must not get the second of two taps.
   const footer = (
     <>
       {onKeepGoing && (
@@ -54,6 +55,7 @@ function SavedSession({ session, onKeepGoing }) {
         <Button variant="outline" label="Edit" style={layout.grow} onPress={openEditor} />
         <Button label="Done" style={styles.doneButton} onPress={() => navigation.popTo('Main')} />
       </View>
+      <TouchGuard />
     </>
   );
 
@@ -86,12 +88,7 @@ function SessionSavedScreen({ route }) {
   const session = useRecord('sessions', sessionId);
   const { keepGoing, isReopening } = useReopenSession(sessionId, timer);
   if (!session) return isReopening ? null : <MissingSession />;
-  return (
-    <>
-      <SavedSession session={session} onKeepGoing={timer && keepGoing} />
-      <TouchGuard />
-    </>
-  );
+  return <SavedSession session={session} onKeepGoing={timer && keepGoing} />;
 }
 
 const styles = StyleSheet.create({
