@@ -5,8 +5,7 @@ import { compareValues } from '../../functions/domain/math.js';
 import { isProfileCurrent } from '../../functions/domain/profile.js';
 import { findLastComparedDate } from '../../functions/domain/weekComparison.js';
 
-// The lowest ratio that is displayed as 1.5×, so that equal figures are flagged alike.
-const HIGH_LOAD_RATIO = 1.45;
+const HIGH_LOAD_RATIO = 1.5;
 const INACTIVE_DAY_COUNT = 10;
 
 // Most urgent first. An 'unratedInjury' is one whose details an outdated profile lacks.
