@@ -11,6 +11,8 @@ import { KEYBOARD_PROPS } from './keyboardProps';
 const KEEP_SCROLL_OFFSET = { disabled: true };
 // In viewport heights. A fling must not reach the end before the next page is there.
 const END_REACHED_THRESHOLD = 2;
+// In points. The list draws 1.4 times this ahead of a scroll, which is about one screen.
+const DRAW_DISTANCE = 600;
 
 function Gap() {
   return <View style={styles.separator} />;
@@ -52,6 +54,7 @@ function List({
       renderItem={renderRow}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       {...KEYBOARD_PROPS}
       contentContainerStyle={[layout.listContent, toastInsetStyle]}

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { findNoteMatch } from '../../utils/sessionSearch';
 import Text from '../Text';
 
 // More than a row can show. A screen reader reads clipped text too, so the text itself is cut.
@@ -10,9 +9,8 @@ function truncateText(text) {
   return characters.length > MAX_LENGTH ? `${characters.slice(0, MAX_LENGTH).join('')}…` : text;
 }
 
-/** The match of `searchText` in a session's notes or coach notes, or else its notes' first line. */
-function NotePreview({ notes, coachNotes, searchText }) {
-  const excerpt = findNoteMatch({ notes, coachNotes }, searchText);
+/** The `excerpt` that findNoteMatch returned for a search, or else the first line of `notes`. */
+function NotePreview({ notes, excerpt }) {
   if (excerpt) {
     return (
       <Text variant="caption" numberOfLines={2} style={styles.note}>

@@ -8,6 +8,7 @@ import { useToday } from '../../state/ClockContext';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/metrics';
 import { formatWeek } from '../../utils/dateText';
+import { findNoteMatch } from '../../utils/sessionSearch';
 import { formatVolume } from '../../utils/sessionText';
 import Caption from '../Caption';
 import Skeleton from '../feedback/Skeleton';
@@ -47,7 +48,7 @@ function WeekHeader({ monday, total, isPartial, isFiltered }) {
 function SessionList({
   sessions,
   coachNotes,
-  searchText,
+  searchText = '',
   isMatch,
   onOpen,
   onLoadMore,
@@ -61,16 +62,20 @@ function SessionList({
     [coachNotes],
   );
 
+  function renderSession(session) {
+    const ownCoachNotes = notesBySessionId.get(session.id) ?? [];
+    return (
+      <SessionRow
+        session={session}
+        hasCoachNotes={ownCoachNotes.length > 0}
+        noteExcerpt={findNoteMatch({ notes: session.notes, coachNotes: ownCoachNotes }, searchText)}
+        onOpen={onOpen}
+      />
+    );
+  }
+
   function renderItem(item) {
-    if (!item.monday)
-      return (
-        <SessionRow
-          session={item}
-          coachNotes={notesBySessionId.get(item.id)}
-          searchText={searchText}
-          onOpen={onOpen}
-        />
-      );
+    if (!item.monday) return renderSession(item);
     return (
       <WeekHeader
         monday={item.monday}

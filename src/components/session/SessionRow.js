@@ -44,7 +44,7 @@ function SessionLabels({ session: { id, gymFocus, rounds }, hasCoachNotes }) {
   );
 }
 
-function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
+function SessionRow({ session, hasCoachNotes, noteExcerpt, onOpen }) {
   const units = useUnits();
   const today = useToday();
   const separator = useIsNarrow() || session.isRpeEstimated ? '\n' : ' · ';
@@ -65,8 +65,8 @@ function SessionRow({ session, coachNotes = [], searchText = '', onOpen }) {
       trailing={loadFigure}
       onPress={() => onOpen(session.id)}
     >
-      <SessionLabels session={session} hasCoachNotes={coachNotes.length > 0} />
-      <NotePreview notes={session.notes} coachNotes={coachNotes} searchText={searchText} />
+      <SessionLabels session={session} hasCoachNotes={hasCoachNotes} />
+      <NotePreview notes={session.notes} excerpt={noteExcerpt} />
     </RecordRow>
   );
 }
