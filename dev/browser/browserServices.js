@@ -7,6 +7,9 @@ import { pickFileWithInput } from './inputFilePicker';
 import { scriptedNotifications } from './scriptedNotifications';
 import { createScriptedSpeech } from './scriptedSpeech';
 
+// React Native has this function, and Safari does not.
+globalThis.requestIdleCallback ??= (callback) => setTimeout(callback);
+
 function setColorScheme(colorScheme) {
   document.documentElement.style.colorScheme = colorScheme;
 }

@@ -158,6 +158,7 @@ describe('durations', () => {
     ['Duration', '01:30:00'],
     ['Duration', '89:45.2'],
     ['Duration', '1h30'],
+    ['Duration', '1½ h'],
     ['Duration', '1 hour and 30 minutes'],
     ['Duration', '1,5 h'],
     ['Duration', "90'"],

@@ -6,6 +6,8 @@ import { normalizeCell } from './text.js';
 const COLON_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)? ?([^\d\s.]*)\.?$/;
 const QUANTITY_PATTERN = /(\d+(?:[.,]\d+)?) ?([^\d\s.,:]*)[.,:]? ?(?:and )?/g;
 const APPROXIMATION_PATTERN = /^(~|ca\.?|approx\.?|about) ?/;
+const FRACTION_PATTERN = /(\d?) ?([¼½¾])/;
+const FRACTION_DECIMALS = { '¼': '.25', '½': '.5', '¾': '.75' };
 const NEXT_UNITS = { hours: 'minutes', minutes: 'seconds' };
 
 /** An amount below this is a usual session in hours, and no session in minutes. */
@@ -30,6 +32,14 @@ function splitColonDuration([, first, second, third, fractionText, unitName]) {
   return unit ? { seconds: amount * SECONDS_PER_UNIT[unit] } : { notation: 'colon', amount };
 }
 
+/** '1½ h' → '1.5 h' */
+function expandFraction(cell) {
+  return cell.replace(
+    FRACTION_PATTERN,
+    (_, digit, sign) => (digit || '0') + FRACTION_DECIMALS[sign],
+  );
+}
+
 /** Reads '1h 5min', '1.5 hours' and '1h30'. */
 function sumQuantities(text) {
   if (text === '' || text.replace(QUANTITY_PATTERN, '') !== '') return null;
@@ -48,7 +58,7 @@ function sumQuantities(text) {
  * '90' has the notation 'number'. '1:30' has 'colon', and the amount 1.5.
  */
 export function splitDuration(cell) {
-  const text = normalizeCell(cell).replace(APPROXIMATION_PATTERN, '');
+  const text = normalizeCell(expandFraction(cell)).replace(APPROXIMATION_PATTERN, '');
   const amount = parseNumber(text) ?? parseLargeNumber(text);
   if (amount !== null) return { notation: 'number', amount };
   const colonMatch = text.match(COLON_PATTERN);
