@@ -49,11 +49,12 @@ function ModalHost({ children }) {
   const guardLastTouch = useDoubleTapGuard();
 
   const queueControls = useMemo(() => {
+    // A new modal does not wait for a closing one, because the screen beneath that takes touches.
     function putModal(nextModal) {
       setQueue((modals) =>
         modals.some(({ id }) => id === nextModal.id)
           ? modals.map((queued) => (queued.id === nextModal.id ? nextModal : queued))
-          : [...modals, nextModal],
+          : [...modals.filter(({ isClosing }) => !isClosing), nextModal],
       );
     }
 

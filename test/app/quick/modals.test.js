@@ -112,6 +112,12 @@ describe('a sheet', () => {
     expect(countModals()).toBe(expectedModalCount);
   });
 
+  test('gives way at once to a dialog that opens while it slides out', async () => {
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Gym/ })));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
+    expectText('Discard this session?');
+  });
+
   test('stays until it has slid out', async () => {
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Close' })));
     expect(countModals()).toBe(1);
