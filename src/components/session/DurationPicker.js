@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import { LIMITS } from '../../../functions/domain/constants';
 import { parseDurationMin } from '../../../functions/domain/parsing';
@@ -94,4 +96,4 @@ const createStyles = (palette) => ({
   invalidInput: { color: palette.bad },
 });
 
-export default DurationPicker;
+export default memo(DurationPicker, isDeepEqual);

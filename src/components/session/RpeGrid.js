@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/ThemeContext';
@@ -54,4 +55,4 @@ const createStyles = (palette) => ({
   word: { fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
 });
 
-export default RpeGrid;
+export default memo(RpeGrid);

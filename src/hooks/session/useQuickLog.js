@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { getChoices, getStart, validateSession } from '../../../functions/domain/records/session';
 import { suggestDurations } from '../../domain/durationSuggestions';
 import { useAccount } from '../../state/AccountContext';
@@ -42,8 +43,9 @@ export function useQuickLog({ changeLayout, onSave }) {
     durations,
     durationText,
     error,
-    setDurationText: (text) => setInput({ durationText: text }),
-    saveSlot: (rpe) => changeLayout(() => saveSlot(rpe)),
+    // Stable, so that a change to the log does not re-render the card's buttons.
+    setDurationText: useLatestCallback((text) => setInput({ durationText: text })),
+    saveSlot: useLatestCallback((rpe) => changeLayout(() => saveSlot(rpe))),
     dismissSlot: () => changeLayout(dismissSlot),
   };
 }
