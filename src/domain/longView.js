@@ -14,6 +14,7 @@ import { normalizeScores } from '../../functions/domain/wellness.js';
 // The range 'all' also reaches back to the first session or check-in.
 const MIN_WEEK_COUNTS = { sixMonths: 26, year: 52, all: 8 };
 const BASELINE_DAY_COUNT = BASELINE_WEEKS * DAYS_PER_WEEK;
+const MIN_DATE = '0000-01-01';
 
 function toDayNumber(date) {
   return Date.parse(date) / MS_PER_UTC_DAY;
@@ -29,6 +30,16 @@ function getMonthStart(dayNumber, monthOffset = 0) {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset) / MS_PER_UTC_DAY;
 }
 
+function getDefaultStartDay(range, today) {
+  return toDayNumber(getMonday(today)) - (MIN_WEEK_COUNTS[range] - 1) * DAYS_PER_WEEK;
+}
+
+/** Returns the date of the earliest session or check-in that can affect the summary of `range`. */
+export function getFirstRelevantDate(range, today) {
+  if (range === 'all') return MIN_DATE;
+  return fromDayNumber(getDefaultStartDay(range, today) - BASELINE_DAY_COUNT);
+}
+
 /** Returns the { unit, firstDay, lastDay } of `range`. */
 function findSpan({ sessions, checkIns }, range, today) {
   // A record that was saved in a time zone that is ahead can be dated after `today`.
@@ -42,7 +53,7 @@ function findSpan({ sessions, checkIns }, range, today) {
     .filter(Boolean)
     .sort();
   const lastDay = toDayNumber(sortedDates.at(-1));
-  const defaultStart = toDayNumber(getMonday(today)) - (MIN_WEEK_COUNTS[range] - 1) * DAYS_PER_WEEK;
+  const defaultStart = getDefaultStartDay(range, today);
   if (range !== 'all') return { unit: 'week', firstDay: defaultStart, lastDay };
 
   const firstDay = Math.min(defaultStart, toDayNumber(getMonday(sortedDates[0])));

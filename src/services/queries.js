@@ -90,11 +90,21 @@ export function createQueries(db) {
     watchCoachNotes: createListWatcher(({ athleteId, coachId }) =>
       buildAthleteQuery('coachNotes', athleteId, where('coachId', '==', coachId)),
     ),
-    watchCheckIns: createListWatcher(({ athleteId }) =>
-      buildAthleteQuery('checkIns', athleteId, orderBy('date', 'desc')),
+    watchCheckInsSince: createListWatcher(({ athleteId, firstDate }) =>
+      buildAthleteQuery(
+        'checkIns',
+        athleteId,
+        where('date', '>=', firstDate),
+        orderBy('date', 'desc'),
+      ),
     ),
-    watchAllSessions: createListWatcher(({ athleteId }) =>
-      buildAthleteQuery('sessions', athleteId, ...NEWEST_FIRST),
+    watchSessionsSince: createListWatcher(({ athleteId, firstDate }) =>
+      buildAthleteQuery(
+        'sessions',
+        athleteId,
+        where('localDate', '>=', firstDate),
+        ...NEWEST_FIRST,
+      ),
     ),
     watchSessionsBetween: createListWatcher(({ athleteId, firstDate, lastDate }) =>
       buildAthleteQuery(

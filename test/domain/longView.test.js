@@ -1,7 +1,11 @@
 import { listMondays, shiftDate } from '../../functions/domain/dates';
 import { summarizeWeek } from '../../functions/domain/load';
 import { listIsolatedPoints } from '../../src/components/longView/plot';
-import { findOpeningMonday, summarizeLongView } from '../../src/domain/longView';
+import {
+  findOpeningMonday,
+  getFirstRelevantDate,
+  summarizeLongView,
+} from '../../src/domain/longView';
 import { listLoadTicks, listTimeLabels, TIME_LABEL_WIDTH } from '../../src/utils/chartAxes';
 import { describeLoadChart, listActivityRows } from '../../src/utils/longViewText';
 import {
@@ -25,6 +29,24 @@ function summarizeRange(range, records) {
 function createDailySessions(dayCount) {
   return Array.from({ length: dayCount }, (_, index) => createSession(shiftDate(TODAY, -index)));
 }
+
+describe('getFirstRelevantDate', () => {
+  test.each(['sixMonths', 'year', 'all'])('earlier sessions do not affect %s', (range) => {
+    const sessions = createDailySessions(500).map((session, index) => ({
+      ...session,
+      durationMin: index + 1,
+    }));
+    const firstDate = getFirstRelevantDate(range, TODAY);
+    const relevantSessions = sessions.filter(({ localDate }) => localDate >= firstDate);
+    expect(summarizeRange(range, { sessions: relevantSessions })).toEqual(
+      summarizeRange(range, { sessions }),
+    );
+  });
+
+  test('six months need 26 weeks and the 4 before them', () => {
+    expect(getFirstRelevantDate('sixMonths', TODAY)).toBe(listMondays('2026-03-02', 30)[0]);
+  });
+});
 
 describe('periods', () => {
   test.each([

@@ -6,6 +6,7 @@ import {
   toDateAtOffset,
 } from '../../../functions/domain/dates';
 import { compareValues } from '../../../functions/domain/math';
+import { getFirstRelevantDate } from '../../domain/longView';
 import { useNow } from '../../state/ClockContext';
 import { PronounContext, THIRD_PERSON_PRONOUNS } from '../../state/PronounContext';
 import { useServices } from '../../state/ServicesContext';
@@ -60,8 +61,9 @@ function AthleteWeekReport({ athleteId, monday, today }) {
 function AthleteLongView({ athleteId, range, today, onOpenWeek }) {
   const { queries } = useServices();
   const units = useUnits();
-  const sessions = useLiveQuery(queries.watchAllSessions, { athleteId });
-  const checkIns = useLiveQuery(queries.watchCheckIns, { athleteId });
+  const firstDate = getFirstRelevantDate(range, today);
+  const sessions = useLiveQuery(queries.watchSessionsSince, { athleteId, firstDate });
+  const checkIns = useLiveQuery(queries.watchCheckInsSince, { athleteId, firstDate });
   const competitions = useLiveQuery(queries.watchCompetitions, { athleteId });
   const injuries = useLiveQuery(queries.watchInjuries, { athleteId });
   const records = {
