@@ -7,8 +7,13 @@ import { findGroup, findInput, findText, tapControls, tapRpe } from './support/u
 async function countInputEvents(page) {
   await page.evaluate(() => {
     window.inputEventCounts = { pointerdown: 0, input: 0, scroll: 0 };
+    function countEvent({ type, target }) {
+      // Playwright also scrolls the clipped layer in which a sheet slides in, which a finger cannot.
+      if (type === 'scroll' && getComputedStyle(target).overflowY === 'hidden') return;
+      window.inputEventCounts[type] += 1;
+    }
     for (const type of Object.keys(window.inputEventCounts)) {
-      document.addEventListener(type, () => (window.inputEventCounts[type] += 1), true);
+      document.addEventListener(type, countEvent, true);
     }
   });
   return () => page.evaluate(() => window.inputEventCounts);

@@ -114,7 +114,7 @@ describe('a sheet', () => {
 
   test('gives way at once to a dialog that opens while it slides out', async () => {
     await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Gym/ })));
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
     expectText('Discard this session?');
   });
 
