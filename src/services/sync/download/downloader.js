@@ -67,7 +67,9 @@ export function startDownloader({ db, uid, cache, retries, onResponse, onStale }
     );
     // Set-up creates both documents at once, and the account must not open with only one of them.
     const isNewAccount = record && user === null && profile === null;
-    if (isNewAccount) restartListener(collectionName === USERS ? PROFILES : USERS);
+    // The listener on a missing profile does not always report its creation.
+    const isNewAthlete = collectionName === USERS && record?.isAthlete && profile === null;
+    if (isNewAccount || isNewAthlete) restartListener(collectionName === USERS ? PROFILES : USERS);
     handleData(collectionName, true);
   }
 
